@@ -1,0 +1,31 @@
+import type { Catalog, Challenge, Exercise } from '@/types/catalog';
+
+import challengesJson from './challenges.json';
+import exercisesJson from './exercises.json';
+
+function getEntry<Entry>(entriesById: Map<string, Entry>, id: string): Entry {
+  const entry = entriesById.get(id);
+  if (entry === undefined) {
+    throw new Error(`id must be in the catalog, received "${id}"`);
+  }
+  return entry;
+}
+
+export function createCatalog(exercises: Exercise[], challenges: Challenge[]): Catalog {
+  const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+  const challengesById = new Map(challenges.map((challenge) => [challenge.id, challenge]));
+  return {
+    exercises,
+    challenges,
+    findExercise: (exerciseId) => exercisesById.get(exerciseId),
+    getExercise: (exerciseId) => getEntry(exercisesById, exerciseId),
+    findChallenge: (challengeId) => challengesById.get(challengeId),
+    getChallenge: (challengeId) => getEntry(challengesById, challengeId),
+  };
+}
+
+// JSON imports widen string literals; the catalog's tests validate both files against the types.
+export const catalog: Catalog = createCatalog(
+  exercisesJson as Exercise[],
+  challengesJson as Challenge[],
+);

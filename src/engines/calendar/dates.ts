@@ -1,0 +1,43 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import type { CalendarDate, WeekDay } from '@/types/calendar';
+
+export const DAYS_PER_WEEK = 7;
+
+/** The days of the week in display order, Monday first. */
+export const WEEK_DAYS: readonly WeekDay[] = [1, 2, 3, 4, 5, 6, 0];
+
+/** Returns local midnight of `date`, for use with date-fns. */
+export function toLocalDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function toCalendarDate(localDate: Date): CalendarDate {
+  return lightFormat(localDate, 'yyyy-MM-dd');
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(toLocalDate(date), dayCount));
+}
+
+/** Returns the number of days from `start` to `end`; negative when `end` is earlier. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
+}
+
+export function getWeekDay(date: CalendarDate): WeekDay {
+  return toLocalDate(date).getDay();
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return toCalendarDate(startOfISOWeek(toLocalDate(date)));
+}
+
+export function listDates(start: CalendarDate, dayCount: number): CalendarDate[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) => addCalendarDays(start, dayIndex));
+}

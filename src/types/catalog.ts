@@ -1,0 +1,66 @@
+export const AREAS = ['belly', 'glutes', 'thighs', 'arms', 'back', 'posture'] as const;
+export type Area = (typeof AREAS)[number];
+
+export const CAUTIONS = ['neck', 'wrists', 'lowerBack', 'knees', 'shoulders', 'bones'] as const;
+export type Caution = (typeof CAUTIONS)[number];
+
+export type BodyPosition = 'supine' | 'sideLying' | 'prone' | 'allFours' | 'seated';
+
+export type SpineAction =
+  'neutral' | 'flexion' | 'extension' | 'flexionExtension' | 'rotation' | 'lateral';
+
+export type ExerciseRole = 'warmUp' | 'main' | 'coolDown';
+
+export interface Exercise {
+  id: string;
+  name: string;
+  areas: Area[];
+  /** The unit of every amount: repetitions for `reps`, seconds for `hold`. Amounts are per side. */
+  mode: 'reps' | 'hold';
+  baseAmount: number;
+  minAmount: number;
+  maxAmount: number;
+  /** 1-5. */
+  difficulty: number;
+  position: BodyPosition;
+  sides: 1 | 2;
+  spine: SpineAction;
+  role: ExerciseRole;
+  cautions: Caution[];
+  steps: string[];
+  breathing: string;
+  easierVersion: string;
+  harderExerciseId?: string;
+  /** Spoken during the preceding rest: how to get into position, and one form cue. */
+  cueText: string;
+  /** A short form reminder, shown under the video during the work. */
+  formTip: string;
+  demoVideoKey: string;
+  /** Media key of the spoken `name`. */
+  nameAudioKey: string;
+  /** Media key of the spoken `cueText`. */
+  cueAudioKey: string;
+}
+
+export const CHALLENGE_DAY_COUNT = 28;
+
+export interface Challenge {
+  id: string;
+  title: string;
+  description: string;
+  area: Area;
+  intensity: 'gentle' | 'stronger';
+  coverExerciseId: string;
+  /** One list for each of the 28 days. */
+  dailyExerciseIds: string[][];
+}
+
+/** The `find` methods return undefined for an unknown id; the `get` methods throw. */
+export interface Catalog {
+  exercises: readonly Exercise[];
+  challenges: readonly Challenge[];
+  findExercise(exerciseId: string): Exercise | undefined;
+  getExercise(exerciseId: string): Exercise;
+  findChallenge(challengeId: string): Challenge | undefined;
+  getChallenge(challengeId: string): Challenge;
+}

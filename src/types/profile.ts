@@ -1,0 +1,50 @@
+import type { TimeOfDay, Timestamp } from './calendar';
+import type { Area } from './catalog';
+
+export const GOALS = ['belly', 'glutes', 'back', 'posture'] as const;
+export type Goal = (typeof GOALS)[number];
+
+export const LEVELS = ['new', 'returning'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const SESSIONS_PER_WEEK_OPTIONS = [2, 3, 4, 5, 6] as const;
+export const SESSION_MINUTES_OPTIONS = [10, 15, 20] as const;
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+/** Both limits are inclusive. */
+export const HEIGHT_RANGE_CM = { min: 100, max: 230 } as const;
+export const WEIGHT_RANGE_KG = { min: 30, max: 250 } as const;
+
+/** The answers that a plan is generated from. */
+export interface PlanAnswers {
+  goal: Goal;
+  areas: Area[];
+  level: Level;
+  sessionsPerWeek: number;
+  sessionMinutes: number;
+}
+
+export interface Profile extends PlanAnswers {
+  id: string;
+  unitSystem: UnitSystem;
+  heightCm?: number;
+  weightKg?: number;
+  /** Absent when the user has turned the reminder off. */
+  reminderTime?: TimeOfDay;
+  safetyAcknowledgedAt: Timestamp;
+  createdAt: Timestamp;
+}
+
+/** The answers of an unfinished onboarding. */
+export type OnboardingDraft = Partial<Omit<Profile, 'id' | 'createdAt'>>;
+
+export const COACH_MODES = ['full', 'countsOnly'] as const;
+export type CoachMode = (typeof COACH_MODES)[number];
+
+export interface CoachSettings {
+  mode: CoachMode;
+  /** Android only: duck other audio instead of pausing it. */
+  keepsMusicPlaying: boolean;
+}
