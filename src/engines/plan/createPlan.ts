@@ -1,0 +1,22 @@
+import type { Plan } from '@/types/plan';
+
+import { generateRotation } from './generateRotation';
+import type { PlanContext } from './planContext';
+import { estimateGoalDate, spreadWeekDays } from './schedule';
+
+type PlanOptions = Pick<Plan, 'id' | 'profileId' | 'startDate'> & Partial<Pick<Plan, 'weekDays'>>;
+
+export function createPlan(
+  { id, profileId, startDate, weekDays }: PlanOptions,
+  context: PlanContext,
+): Plan {
+  return {
+    id,
+    profileId,
+    startDate,
+    estimatedGoalDate: estimateGoalDate(startDate, context.answers),
+    weekDays: weekDays ?? spreadWeekDays(startDate, context.answers.sessionsPerWeek),
+    rotation: generateRotation(context),
+    completedWorkoutCount: 0,
+  };
+}

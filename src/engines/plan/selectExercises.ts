@@ -1,0 +1,135 @@
+import type { Exercise } from '@/types/catalog';
+
+import { getTargetSeconds } from './distributeSets';
+import { createScorer } from './exerciseScore';
+import type { PlanContext } from './planContext';
+import { findBest } from './ranking';
+import { createSlot, getSetSeconds, getTotalSeconds } from './slots';
+import {
+  getMaxSeconds,
+  getMinSeconds,
+  isExtension,
+  isLoadedFlexion,
+  isMain,
+  listUncoveredAreas,
+  MAX_EXERCISE_COUNT,
+  MAX_FLEXION_RUN_LENGTH,
+  MAX_SET_COUNT,
+} from './workoutRules';
+
+/** The core exercises' share of a workout's main exercises, and of its duration. */
+const CORE_SHARE = 0.6;
+const MIN_CORE_COUNT = 3;
+/** Exceeds every other score term, so that the fewest exercises cover the chosen areas. */
+const COVERAGE_BONUS = 10;
+/** The share of a small pool that each workout leaves out, so that the next one can differ. */
+const RESERVE_SHARE = 0.25;
+
+/** Returns 7, 9 and 10 for sessions of 10, 15 and 20 minutes, or fewer for a small pool. */
+function getPreferredMainCount(pool: readonly Exercise[], { answers }: PlanContext): number {
+  return Math.min(
+    Math.floor(answers.sessionMinutes / 2) + 2,
+    MAX_EXERCISE_COUNT - 2,
+    pool.length - Math.floor(pool.length * RESERVE_SHARE),
+  );
+}
+
+function getSingleSetSeconds(exercises: readonly Exercise[], context: PlanContext): number {
+  return getTotalSeconds(exercises.map(createSlot), context);
+}
+
+/**
+ * Limits loaded flexion per workout, not per run, so that no later reordering or removal of
+ * exercises can put too many in a row.
+ */
+function listCandidates(
+  pool: readonly Exercise[],
+  selected: readonly Exercise[],
+  hasExtension: boolean,
+): Exercise[] {
+  const allowsFlexion =
+    hasExtension && selected.filter(isLoadedFlexion).length < MAX_FLEXION_RUN_LENGTH;
+  return pool.filter(
+    (exercise) => !selected.includes(exercise) && (allowsFlexion || !isLoadedFlexion(exercise)),
+  );
+}
+
+/** Returns true when `exercises` cannot reach the minimum duration at the maximum set count. */
+export function needsMoreExercises(exercises: readonly Exercise[], context: PlanContext): boolean {
+  const slots = exercises.map((exercise) => ({
+    exercise,
+    sets: isMain(exercise) ? MAX_SET_COUNT : 1,
+  }));
+  return (
+    exercises.length < MAX_EXERCISE_COUNT &&
+    getTotalSeconds(slots, context) < getMinSeconds(context.answers)
+  );
+}
+
+/**
+ * Returns the main exercises that every workout repeats, most valuable first. They cover the chosen
+ * areas by themselves. `frames` holds the warm-up and cool-down of each workout.
+ */
+export function selectCoreExercises(
+  pool: readonly Exercise[],
+  frames: readonly Exercise[][],
+  context: PlanContext,
+): Exercise[] {
+  const maxCount = Math.ceil(getPreferredMainCount(pool, context) * CORE_SHARE);
+  const frameSeconds = Math.max(...frames.map((frame) => getSingleSetSeconds(frame, context)));
+  const framesHaveExtension = frames.every((frame) => frame.some(isExtension));
+  let remainingSeconds = (getMaxSeconds(context.answers) - frameSeconds) * CORE_SHARE;
+  const core: Exercise[] = [];
+
+  for (;;) {
+    const uncoveredAreas = listUncoveredAreas(core, context.answers.areas);
+    const countNewAreas = (exercise: Exercise): number =>
+      uncoveredAreas.filter((area) => exercise.areas.includes(area)).length;
+    const getScore = createScorer(core, context);
+    const next = findBest(
+      listCandidates(pool, core, framesHaveExtension || core.some(isExtension)),
+      (exercise) => getScore(exercise) + countNewAreas(exercise) * COVERAGE_BONUS,
+    );
+    const isFull =
+      core.length >= MIN_CORE_COUNT && (core.length >= maxCount || remainingSeconds <= 0);
+    if (next === undefined || (isFull && countNewAreas(next) === 0)) {
+      return core;
+    }
+    core.push(next);
+    remainingSeconds -= getSetSeconds(next, context);
+  }
+}
+
+/** Returns `fixedExercises` followed by the main exercises that complete one workout. */
+export function addRotatingExercises(
+  fixedExercises: readonly Exercise[],
+  pool: readonly Exercise[],
+  getRepetitionPenalty: (exercise: Exercise) => number,
+  context: PlanContext,
+): Exercise[] {
+  const coreCount = fixedExercises.filter(isMain).length;
+  // The core stays the majority, so that consecutive workouts share half of their exercises.
+  const preferredCount = Math.min(getPreferredMainCount(pool, context), coreCount * 2 - 1);
+  const selected = [...fixedExercises];
+
+  for (;;) {
+    const mains = selected.filter(isMain);
+    const totalSeconds = getSingleSetSeconds(selected, context);
+    const isFull = mains.length >= preferredCount || totalSeconds >= getTargetSeconds(context);
+    if (isFull && mains.length > coreCount && !needsMoreExercises(selected, context)) {
+      return selected;
+    }
+    const freeSeconds = getMaxSeconds(context.answers) - totalSeconds;
+    const getScore = createScorer(mains, context);
+    const next = findBest(
+      listCandidates(pool, selected, selected.some(isExtension)).filter(
+        (exercise) => getSetSeconds(exercise, context) <= freeSeconds,
+      ),
+      (exercise) => getScore(exercise) - getRepetitionPenalty(exercise),
+    );
+    if (next === undefined) {
+      return selected;
+    }
+    selected.push(next);
+  }
+}

@@ -1,0 +1,109 @@
+import type { CalendarDate } from '@/types/calendar';
+import type { Area, Exercise } from '@/types/catalog';
+
+import { isAllowed, isWithinLevel, resolveExercise } from './exercisePool';
+import type { PlanContext } from './planContext';
+import { sortByScore } from './ranking';
+import { listExercises, type Slot } from './slots';
+import { hasAnyArea, isLoadedFlexion } from './workoutRules';
+
+/** Scores how well `candidate` stands in for `original`; a higher score is more similar. */
+export function getSimilarity(original: Exercise, candidate: Exercise): number {
+  return (
+    (candidate.areas[0] === original.areas[0] ? 3 : 0) +
+    candidate.areas.filter((area) => original.areas.includes(area)).length +
+    (candidate.position === original.position ? 2 : 0) +
+    (candidate.spine === original.spine ? 1 : 0) -
+    Math.abs(candidate.difficulty - original.difficulty)
+  );
+}
+
+/** Returns the areas for which `exercise` is in a workout that targets `workoutAreas`. */
+export function listServedAreas(exercise: Exercise, workoutAreas: readonly Area[]): Area[] {
+  const servedAreas = exercise.areas.filter((area) => workoutAreas.includes(area));
+  return servedAreas.length > 0 ? servedAreas : exercise.areas;
+}
+
+/** Returns the first of `candidates` that, after its replacements, can join `usedExercises`. */
+export function findUsableExercise(
+  candidates: readonly Exercise[],
+  usedExercises: readonly Exercise[],
+  context: PlanContext,
+): Exercise | undefined {
+  return candidates
+    .filter((candidate) => isWithinLevel(candidate, context) && !isLoadedFlexion(candidate))
+    .flatMap((candidate) => resolveExercise(candidate, context) ?? [])
+    .find((candidate) => !usedExercises.includes(candidate));
+}
+
+function findSubstitute(
+  original: Exercise,
+  usedExercises: readonly Exercise[],
+  workoutAreas: readonly Area[],
+  context: PlanContext,
+): Exercise | undefined {
+  const servedAreas = listServedAreas(original, workoutAreas);
+  // Any warm-up or cool-down is better than none; a main exercise has to work the same area.
+  const candidates = sortByScore(
+    context.catalog.exercises.filter((candidate) => candidate.role === original.role),
+    (candidate) => getSimilarity(original, candidate),
+  );
+  const sameArea = candidates.filter((candidate) => hasAnyArea(candidate, servedAreas));
+  const fallbacks = original.role === 'main' ? [] : candidates;
+  return findUsableExercise([...sameArea, ...fallbacks], usedExercises, context);
+}
+
+/**
+ * Applies the permanent replacements. A slot whose exercise is excluded, or would appear twice,
+ * gets the most similar unused exercise, and is dropped when there is none.
+ */
+export function applyPreferences<Item extends Slot>(
+  slots: readonly Item[],
+  workoutAreas: readonly Area[],
+  context: PlanContext,
+): Item[] {
+  const resolved = slots.map((slot) => resolveExercise(slot.exercise, context));
+  // Reserving these keeps an unchanged exercise in its own slot, and out of a substitute's.
+  const unchanged = listExercises(slots).filter((exercise, index) => resolved[index] === exercise);
+  const reserved = resolved.filter((exercise) => exercise !== undefined);
+  const used = [...unchanged];
+
+  return slots.flatMap((slot, index) => {
+    if (unchanged.includes(slot.exercise)) {
+      return [slot];
+    }
+    const replacement = resolved[index];
+    const exercise =
+      replacement !== undefined && !used.includes(replacement)
+        ? replacement
+        : findSubstitute(slot.exercise, [...used, ...reserved], workoutAreas, context);
+    if (exercise === undefined) {
+      return [];
+    }
+    used.push(exercise);
+    return [{ ...slot, exercise }];
+  });
+}
+
+/** Applies the swaps of `date`, except those whose target is excluded or would appear twice. */
+export function applyDaySwaps<Item extends Slot>(
+  slots: readonly Item[],
+  date: CalendarDate,
+  { preferences, catalog }: PlanContext,
+): Item[] {
+  const swaps = preferences.daySwaps?.date === date ? preferences.daySwaps.replacements : {};
+  // Swaps are replayed in insertion order, since a later one can refer to an earlier one's result.
+  return Object.entries(swaps).reduce(
+    (current, [originalId, targetId]) => {
+      const target = catalog.findExercise(targetId);
+      const isUsable =
+        target !== undefined &&
+        isAllowed(target, preferences) &&
+        !listExercises(current).includes(target);
+      return current.map((slot) =>
+        isUsable && slot.exercise.id === originalId ? { ...slot, exercise: target } : slot,
+      );
+    },
+    [...slots],
+  );
+}

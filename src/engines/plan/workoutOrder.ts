@@ -1,0 +1,52 @@
+import type { BodyPosition } from '@/types/catalog';
+
+import { findBest } from './ranking';
+import type { Slot } from './slots';
+
+/** Adjacent positions, the last and the first included, are one easy movement apart. */
+const POSITION_CYCLE: readonly BodyPosition[] = [
+  'supine',
+  'sideLying',
+  'prone',
+  'allFours',
+  'seated',
+];
+
+/** Every traversal of the cycle: each start position, in both directions. */
+const POSITION_SEQUENCES = [POSITION_CYCLE, [...POSITION_CYCLE].reverse()].flatMap((cycle) =>
+  cycle.map((_, startIndex) => [...cycle.slice(startIndex), ...cycle.slice(0, startIndex)]),
+);
+
+function countTransitions(positions: readonly BodyPosition[]): number {
+  const cycleIndexes = positions.map((position) => POSITION_CYCLE.indexOf(position));
+  return cycleIndexes.reduce((sum, cycleIndex, index) => {
+    const distance = Math.abs(cycleIndex - (cycleIndexes[index - 1] ?? cycleIndex));
+    return sum + Math.min(distance, POSITION_CYCLE.length - distance);
+  }, 0);
+}
+
+function listPositions(slots: readonly Slot[]): BodyPosition[] {
+  return slots.map((slot) => slot.exercise.position);
+}
+
+/**
+ * Returns warm-ups, main exercises and cool-downs, with the main exercises grouped by position in
+ * the sequence that needs the fewest transitions. The order within a group is preserved.
+ */
+export function orderSlots<Item extends Slot>(slots: readonly Item[]): Item[] {
+  const warmUps = slots.filter((slot) => slot.exercise.role === 'warmUp');
+  const mains = slots.filter((slot) => slot.exercise.role === 'main');
+  const coolDowns = slots.filter((slot) => slot.exercise.role === 'coolDown');
+  const warmUpPositions = listPositions(warmUps);
+  const mainPositions = listPositions(mains);
+  const coolDownPositions = listPositions(coolDowns);
+
+  const sequence = findBest(
+    POSITION_SEQUENCES.map((all) => all.filter((position) => mainPositions.includes(position))),
+    (positions) => -countTransitions([...warmUpPositions, ...positions, ...coolDownPositions]),
+  );
+  const groupedMains = (sequence ?? POSITION_CYCLE).flatMap((position) =>
+    mains.filter((slot) => slot.exercise.position === position),
+  );
+  return [...warmUps, ...groupedMains, ...coolDowns];
+}
