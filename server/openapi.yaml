@@ -184,6 +184,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ApiError' }
 
+  /assets/{name}:
+    get:
+      operationId: getPageAsset
+      summary: Stylesheet, icon or font of the pages
+      parameters:
+        - { name: name, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The file.
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        '404': { $ref: '#/components/responses/NotFound' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer }

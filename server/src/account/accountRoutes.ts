@@ -1,0 +1,10 @@
+import { Router } from 'express';
+import { getBearerToken } from '../http/request.js';
+import type { AccountService } from './accountService.js';
+
+export function createAccountRoutes(accountService: AccountService): Router {
+  return Router().delete('/account', async (request, response) => {
+    await accountService.eraseByAccessToken(getBearerToken(request));
+    response.sendStatus(204);
+  });
+}

@@ -1,0 +1,65 @@
+import express, { type Express } from 'express';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { createAccountRoutes } from './account/accountRoutes.js';
+import { createAccountService } from './account/accountService.js';
+import { ApiError } from './apiError.js';
+import { createAuthRoutes } from './auth/authRoutes.js';
+import { createCodeService } from './auth/codeService.js';
+import { createTokenService } from './auth/tokenService.js';
+import type { Clock } from './clock.js';
+import type { Config } from './config.js';
+import { createDatabase } from './database/database.js';
+import { createHealthRoutes } from './health/healthRoutes.js';
+import { createErrorHandler } from './http/errorHandler.js';
+import { createRequestLog } from './http/requestLog.js';
+import { createRequestValidation } from './http/requestValidation.js';
+import { createSecurityHeaders } from './http/securityHeaders.js';
+import type { Mailer } from './mail/mailer.js';
+import { createMediaRoutes } from './media/mediaRoutes.js';
+import { createMediaService } from './media/mediaService.js';
+import { createAssetRoutes } from './pages/assetRoutes.js';
+import { createDeletionRoutes } from './pages/deletionRoutes.js';
+import { createLegalRoutes } from './pages/legalRoutes.js';
+
+interface AppDependencies {
+  pool: Pool;
+  mailer: Mailer;
+  clock: Clock;
+  config: Config;
+  logger: Logger;
+}
+
+export async function createApp({
+  pool,
+  mailer,
+  clock,
+  config,
+  logger,
+}: AppDependencies): Promise<Express> {
+  const database = createDatabase(pool);
+  const codeService = createCodeService(database, mailer, clock, config);
+  const tokenService = createTokenService(database, clock, config);
+  const accountService = createAccountService(database, clock, config);
+  const mediaService = await createMediaService(config.mediaDirectory);
+
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.use(createRequestLog(logger));
+  app.use(createSecurityHeaders());
+  app.use(createRequestValidation());
+
+  app.use(createAuthRoutes(codeService, tokenService));
+  app.use(createMediaRoutes(mediaService, tokenService));
+  app.use(createAccountRoutes(accountService));
+  app.use(createHealthRoutes(database));
+  app.use(createLegalRoutes());
+  app.use(createDeletionRoutes(codeService, accountService, logger));
+  app.use(createAssetRoutes());
+
+  app.use(() => {
+    throw new ApiError('not_found', 'No such route');
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

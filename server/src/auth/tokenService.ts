@@ -1,0 +1,125 @@
+import { randomBytes } from 'node:crypto';
+import { upsertAccount } from '../account/accountRepository.js';
+import { ApiError } from '../apiError.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS, type Clock } from '../clock.js';
+import type { Config } from '../config.js';
+import type { Queryable } from '../database/database.js';
+import { computeHmac, hashToken } from './hashing.js';
+import {
+  deleteFamily,
+  findRotationSince,
+  hasAccessToken,
+  insertFamily,
+  rotateFamily,
+  type StoredTokenPair,
+} from './tokenRepository.js';
+
+const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
+const REFRESH_TOKEN_TTL_MS = 90 * DAY_MS;
+const RETRY_WINDOW_MS = 2 * MINUTE_MS;
+
+interface TokenPair {
+  accessToken: string;
+  /** `<family key>.<secret>`. The family key stays the same across rotations. */
+  refreshToken: string;
+}
+
+export interface TokenService {
+  /** Starts a token family, and creates the account of `email` if there is none. */
+  issueTokens(transaction: Queryable, email: string): Promise<TokenPair>;
+  refreshTokens(refreshToken: string): Promise<TokenPair>;
+  revokeFamily(refreshToken: string): Promise<void>;
+  assertAccessToken(accessToken: string): Promise<void>;
+}
+
+export function createTokenService(
+  database: Queryable,
+  clock: Clock,
+  config: Config,
+): TokenService {
+  /** Derivation lets a retry receive the same pair although only its hashes are stored. */
+  function deriveNextPair(refreshToken: string, salt: string): TokenPair {
+    function deriveSecret(label: string): string {
+      return computeHmac(config.authSecret, label, refreshToken, salt).toString('base64url');
+    }
+    return {
+      accessToken: deriveSecret('access'),
+      refreshToken: `${getFamilyKey(refreshToken)}.${deriveSecret('refresh')}`,
+    };
+  }
+
+  /** Returns the current pair if `refreshToken` produced it within the retry window. */
+  async function findRetriedPair(refreshToken: string, now: Date): Promise<TokenPair | undefined> {
+    const windowStart = addMilliseconds(now, -RETRY_WINDOW_MS);
+    const rotation = await findRotationSince(database, hashFamilyKey(refreshToken), windowStart);
+    if (!rotation) return undefined;
+
+    const pair = deriveNextPair(refreshToken, rotation.salt);
+    return hashToken(pair.refreshToken).equals(rotation.refreshTokenHash) ? pair : undefined;
+  }
+
+  async function revokeFamily(refreshToken: string): Promise<void> {
+    await deleteFamily(database, hashFamilyKey(refreshToken));
+  }
+
+  return {
+    revokeFamily,
+
+    async issueTokens(transaction, email) {
+      const now = clock.now();
+      const accountId = await upsertAccount(transaction, email, now);
+      const pair = {
+        accessToken: generateSecret(),
+        refreshToken: `${generateSecret()}.${generateSecret()}`,
+      };
+      await insertFamily(transaction, accountId, toStoredPair(pair, now));
+      return pair;
+    },
+
+    async refreshTokens(refreshToken) {
+      const now = clock.now();
+      const salt = generateSecret();
+      const nextPair = deriveNextPair(refreshToken, salt);
+      const rotation = { previousTokenHash: hashToken(refreshToken), salt, now };
+      if (await rotateFamily(database, toStoredPair(nextPair, now), rotation)) return nextPair;
+
+      const retriedPair = await findRetriedPair(refreshToken, now);
+      if (retriedPair) return retriedPair;
+
+      await revokeFamily(refreshToken);
+      throw new ApiError('unauthorized', 'refreshToken is unknown, expired or already used');
+    },
+
+    async assertAccessToken(accessToken) {
+      if (!(await hasAccessToken(database, hashToken(accessToken), clock.now()))) {
+        throw createAccessTokenError();
+      }
+    },
+  };
+}
+
+export function createAccessTokenError(): ApiError {
+  return new ApiError('unauthorized', 'The access token is missing, unknown or expired');
+}
+
+function generateSecret(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+function getFamilyKey(refreshToken: string): string {
+  return refreshToken.split('.')[0] ?? '';
+}
+
+function hashFamilyKey(refreshToken: string): Buffer {
+  return hashToken(getFamilyKey(refreshToken));
+}
+
+function toStoredPair(pair: TokenPair, now: Date): StoredTokenPair {
+  return {
+    familyKeyHash: hashFamilyKey(pair.refreshToken),
+    refreshTokenHash: hashToken(pair.refreshToken),
+    refreshExpiresAt: addMilliseconds(now, REFRESH_TOKEN_TTL_MS),
+    accessTokenHash: hashToken(pair.accessToken),
+    accessExpiresAt: addMilliseconds(now, ACCESS_TOKEN_TTL_MS),
+  };
+}

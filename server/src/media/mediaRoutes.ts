@@ -1,0 +1,29 @@
+import { Router } from 'express';
+import type { TokenService } from '../auth/tokenService.js';
+import { getBearerToken } from '../http/request.js';
+import type { MediaService } from './mediaService.js';
+
+// Shared caches must not answer without a token, and a key's content can change in a release.
+const CACHE_CONTROL = 'private, no-cache';
+
+export function createMediaRoutes(mediaService: MediaService, tokenService: TokenService): Router {
+  const router = Router();
+
+  router.get('/media/manifest', async (request, response) => {
+    await tokenService.assertAccessToken(getBearerToken(request));
+    response.set('Cache-Control', CACHE_CONTROL).json(mediaService.manifest);
+  });
+
+  router.get('/media/:key', async (request, response) => {
+    await tokenService.assertAccessToken(getBearerToken(request));
+    const { key, md5 } = mediaService.getFile(request.params.key);
+    response.sendFile(key, {
+      root: mediaService.directory,
+      // Modification times differ between instances; the content hash does not.
+      lastModified: false,
+      headers: { ETag: `"${md5}"`, 'Cache-Control': CACHE_CONTROL },
+    });
+  });
+
+  return router;
+}
