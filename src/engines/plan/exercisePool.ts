@@ -3,7 +3,7 @@ import type { ExercisePreferences } from '@/types/plan';
 import type { Level } from '@/types/profile';
 
 import type { PlanContext } from './planContext';
-import { hasAnyArea } from './workoutRules';
+import { hasAnyArea, isLoadedFlexion } from './workoutRules';
 
 export const MAX_DIFFICULTY: Record<Level, number> = { new: 2, returning: 3 };
 
@@ -61,11 +61,14 @@ export function isAvailable(exercise: Exercise, context: PlanContext): boolean {
   return isWithinLevel(exercise, context) && resolveExercise(exercise, context) === exercise;
 }
 
-/** Returns the available exercises of the chosen areas, or of all areas when those have none. */
+/**
+ * Returns the available exercises of the chosen areas, or of all areas when those have none that
+ * can be played by itself: loaded flexion depends on an extension exercise.
+ */
 export function listPool(role: ExerciseRole, context: PlanContext): Exercise[] {
   const available = context.catalog.exercises.filter(
     (exercise) => exercise.role === role && isAvailable(exercise, context),
   );
   const matching = available.filter((exercise) => hasAnyArea(exercise, context.answers.areas));
-  return matching.length > 0 ? matching : available;
+  return matching.every(isLoadedFlexion) ? available : matching;
 }

@@ -8,19 +8,19 @@ import { isExtension, isLoadedFlexion } from './workoutRules';
 // A score of 1 is the value of the first exercise for a chosen area; the other terms scale to that.
 const GOAL_AREA_WEIGHT = 2;
 const UNCHOSEN_GOAL_AREA_WEIGHT = 0.5;
-const SECONDARY_AREA_SHARE = 0.4;
+const SECONDARY_AREA_SHARE = 0.3;
 const REPLACEMENT_BONUS = 3;
 const FIRST_EXTENSION_BONUS = 0.3;
 const FIRST_FLEXION_BONUS = 0.25;
-const DIFFICULTY_PENALTY = 0.15;
+const DIFFICULTY_PENALTY = 0.2;
 const SIMILARITY_PENALTY = 0.12;
 const EXTRA_POSITION_PENALTY = 0.35;
 
-const PREFERRED_DIFFICULTY: Record<Level, number> = { new: 1, returning: 2.6 };
+const PREFERRED_DIFFICULTY: Record<Level, number> = { new: 1.2, returning: 3 };
 const PREFERRED_POSITION_COUNT = 3;
 
 /** An exercise lists the area that it works most first. */
-export function getAreaShare(exercise: Exercise, area: Area): number {
+function getAreaShare(exercise: Exercise, area: Area): number {
   const areaIndex = exercise.areas.indexOf(area);
   if (areaIndex === -1) {
     return 0;

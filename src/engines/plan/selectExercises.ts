@@ -20,6 +20,9 @@ import {
 /** The core exercises' share of a workout's main exercises, and of its duration. */
 const CORE_SHARE = 0.6;
 const MIN_CORE_COUNT = 3;
+/** A limit per workout, not per run, so that no later removal can put too many in a row. */
+const MAX_FLEXION_COUNT = MAX_FLEXION_RUN_LENGTH;
+const MAX_CORE_FLEXION_COUNT = 1;
 /** Exceeds every other score term, so that the fewest exercises cover the chosen areas. */
 const COVERAGE_BONUS = 10;
 /** The share of a small pool that each workout leaves out, so that the next one can differ. */
@@ -38,17 +41,12 @@ function getSingleSetSeconds(exercises: readonly Exercise[], context: PlanContex
   return getTotalSeconds(exercises.map(createSlot), context);
 }
 
-/**
- * Limits loaded flexion per workout, not per run, so that no later reordering or removal of
- * exercises can put too many in a row.
- */
 function listCandidates(
   pool: readonly Exercise[],
   selected: readonly Exercise[],
-  hasExtension: boolean,
+  maxFlexionCount: number,
 ): Exercise[] {
-  const allowsFlexion =
-    hasExtension && selected.filter(isLoadedFlexion).length < MAX_FLEXION_RUN_LENGTH;
+  const allowsFlexion = selected.filter(isLoadedFlexion).length < maxFlexionCount;
   return pool.filter(
     (exercise) => !selected.includes(exercise) && (allowsFlexion || !isLoadedFlexion(exercise)),
   );
@@ -86,8 +84,9 @@ export function selectCoreExercises(
     const countNewAreas = (exercise: Exercise): number =>
       uncoveredAreas.filter((area) => exercise.areas.includes(area)).length;
     const getScore = createScorer(core, context);
+    const hasExtension = framesHaveExtension || core.some(isExtension);
     const next = findBest(
-      listCandidates(pool, core, framesHaveExtension || core.some(isExtension)),
+      listCandidates(pool, core, hasExtension ? MAX_CORE_FLEXION_COUNT : 0),
       (exercise) => getScore(exercise) + countNewAreas(exercise) * COVERAGE_BONUS,
     );
     const isFull =
@@ -122,7 +121,7 @@ export function addRotatingExercises(
     const freeSeconds = getMaxSeconds(context.answers) - totalSeconds;
     const getScore = createScorer(mains, context);
     const next = findBest(
-      listCandidates(pool, selected, selected.some(isExtension)).filter(
+      listCandidates(pool, selected, selected.some(isExtension) ? MAX_FLEXION_COUNT : 0).filter(
         (exercise) => getSetSeconds(exercise, context) <= freeSeconds,
       ),
       (exercise) => getScore(exercise) - getRepetitionPenalty(exercise),

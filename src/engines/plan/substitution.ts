@@ -85,6 +85,21 @@ export function applyPreferences<Item extends Slot>(
   });
 }
 
+/** Reverts one swap at a time, since the exercise that returns can itself be a duplicate. */
+function revertDuplicateSwaps<Item extends Slot>(swapped: Item[], slots: readonly Item[]): Item[] {
+  const duplicateIndex = swapped.findIndex(
+    (slot, index) =>
+      slot !== slots[index] &&
+      swapped.some((other) => other !== slot && other.exercise === slot.exercise),
+  );
+  const original = slots[duplicateIndex];
+  if (original === undefined) {
+    return swapped;
+  }
+  const reverted = swapped.map((slot, index) => (index === duplicateIndex ? original : slot));
+  return revertDuplicateSwaps(reverted, slots);
+}
+
 /** Applies the swaps of `date`, except those whose target is excluded or would appear twice. */
 export function applyDaySwaps<Item extends Slot>(
   slots: readonly Item[],
@@ -92,18 +107,10 @@ export function applyDaySwaps<Item extends Slot>(
   { preferences, catalog }: PlanContext,
 ): Item[] {
   const swaps = preferences.daySwaps?.date === date ? preferences.daySwaps.replacements : {};
-  // Swaps are replayed in insertion order, since a later one can refer to an earlier one's result.
-  return Object.entries(swaps).reduce(
-    (current, [originalId, targetId]) => {
-      const target = catalog.findExercise(targetId);
-      const isUsable =
-        target !== undefined &&
-        isAllowed(target, preferences) &&
-        !listExercises(current).includes(target);
-      return current.map((slot) =>
-        isUsable && slot.exercise.id === originalId ? { ...slot, exercise: target } : slot,
-      );
-    },
-    [...slots],
-  );
+  const swapped = slots.map((slot) => {
+    const targetId = swaps[slot.exercise.id];
+    const target = targetId === undefined ? undefined : catalog.findExercise(targetId);
+    return target && isAllowed(target, preferences) ? { ...slot, exercise: target } : slot;
+  });
+  return revertDuplicateSwaps(swapped, slots);
 }

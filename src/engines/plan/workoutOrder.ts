@@ -12,16 +12,20 @@ const POSITION_CYCLE: readonly BodyPosition[] = [
   'seated',
 ];
 
+/** The cost of any change of position, in steps along the cycle. */
+const POSITION_CHANGE_COST = 2;
+
 /** Every traversal of the cycle: each start position, in both directions. */
 const POSITION_SEQUENCES = [POSITION_CYCLE, [...POSITION_CYCLE].reverse()].flatMap((cycle) =>
   cycle.map((_, startIndex) => [...cycle.slice(startIndex), ...cycle.slice(0, startIndex)]),
 );
 
-function countTransitions(positions: readonly BodyPosition[]): number {
+function getTransitionCost(positions: readonly BodyPosition[]): number {
   const cycleIndexes = positions.map((position) => POSITION_CYCLE.indexOf(position));
   return cycleIndexes.reduce((sum, cycleIndex, index) => {
     const distance = Math.abs(cycleIndex - (cycleIndexes[index - 1] ?? cycleIndex));
-    return sum + Math.min(distance, POSITION_CYCLE.length - distance);
+    const stepCount = Math.min(distance, POSITION_CYCLE.length - distance);
+    return stepCount === 0 ? sum : sum + POSITION_CHANGE_COST + stepCount;
   }, 0);
 }
 
@@ -31,7 +35,7 @@ function listPositions(slots: readonly Slot[]): BodyPosition[] {
 
 /**
  * Returns warm-ups, main exercises and cool-downs, with the main exercises grouped by position in
- * the sequence that needs the fewest transitions. The order within a group is preserved.
+ * the sequence that has the lowest transition cost. The order within a group is preserved.
  */
 export function orderSlots<Item extends Slot>(slots: readonly Item[]): Item[] {
   const warmUps = slots.filter((slot) => slot.exercise.role === 'warmUp');
@@ -43,7 +47,7 @@ export function orderSlots<Item extends Slot>(slots: readonly Item[]): Item[] {
 
   const sequence = findBest(
     POSITION_SEQUENCES.map((all) => all.filter((position) => mainPositions.includes(position))),
-    (positions) => -countTransitions([...warmUpPositions, ...positions, ...coolDownPositions]),
+    (positions) => -getTransitionCost([...warmUpPositions, ...positions, ...coolDownPositions]),
   );
   const groupedMains = (sequence ?? POSITION_CYCLE).flatMap((position) =>
     mains.filter((slot) => slot.exercise.position === position),
