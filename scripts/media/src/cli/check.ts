@@ -1,0 +1,15 @@
+/** Usage: npm run check -- [id ...] */
+import { buildCollisionSegments } from '../check/collisions';
+import { checkFrames } from '../check/poseCheck';
+import { buildTimeline, solveAllFrames } from '../motion/timeline';
+import { loadModel } from './loadModel';
+import { reportViolations } from './report';
+import { selectMotions } from './selectMotions';
+
+const motions = selectMotions(process.argv.slice(2));
+const { rig } = loadModel();
+const segments = buildCollisionSegments(rig.figure);
+for (const motion of motions) {
+  const frames = solveAllFrames(buildTimeline(rig, motion));
+  reportViolations(motion.id, checkFrames(rig, segments, frames));
+}

@@ -1,0 +1,14 @@
+import type { Motion } from '../motion/motion';
+import { ALL_FOURS_MOTIONS } from './all-fours';
+import { PRONE_MOTIONS } from './prone';
+import { SEATED_MOTIONS } from './seated';
+import { SIDE_LYING_MOTIONS } from './side-lying';
+import { SUPINE_MOTIONS } from './supine';
+
+export const MOTIONS: Motion[] = [
+  ...SUPINE_MOTIONS,
+  ...SIDE_LYING_MOTIONS,
+  ...PRONE_MOTIONS,
+  ...ALL_FOURS_MOTIONS,
+  ...SEATED_MOTIONS,
+];

@@ -1,0 +1,56 @@
+import type { Contacts, Pose } from '../../motion/motion';
+
+/** On the right side, head on the outstretched right arm, knees bent and stacked. */
+export const SIDE_LYING_POSE: Pose = {
+  pelvis: { pitch: -90, roll: -90, side: 4 },
+  lumbar: { side: 4 },
+  thoracic: { side: -2 },
+  neck: { side: -17 },
+  scapulaR: { elevate: 10, protract: 7 },
+  shoulderR: { flex: 172, abduct: 4 },
+  elbowR: { flex: 8, pronate: 0 },
+  shoulderL: { abduct: 36, flex: -30, rotate: -50 },
+  elbowL: { flex: 104, pronate: -8 },
+  wristL: { flex: -40 },
+  fingersL: { curl: 12 },
+  hip: { flex: 45 },
+  hipR: { abduct: 1, rotate: 4 },
+  hipL: { abduct: -13, rotate: -2 },
+  knee: { flex: 90 },
+  ankle: { point: 30 },
+};
+export const SIDE_LYING_CONTACTS: Contacts = {
+  pelvis: 'pin',
+  chest: 'rest',
+  elbowR: 'rest',
+  handR: 'rest',
+  kneeR: 'pin',
+  footR: 'rest',
+};
+
+/** On the right side, propped on the right forearm, knees bent and stacked. */
+export const PROPPED_POSE: Pose = {
+  pelvis: { pitch: -90, roll: -90, side: 23, yaw: -3 },
+  lumbar: { side: 10 },
+  thoracic: { side: 6 },
+  neck: { side: 18, flex: 2, twist: 4 },
+  shoulderR: { abduct: 55, flex: 5 },
+  elbowR: { flex: 88, pronate: 85 },
+  fingersR: { curl: 0 },
+  shoulderL: { abduct: 36, flex: -30, rotate: -50 },
+  elbowL: { flex: 104, pronate: -8 },
+  wristL: { flex: -40 },
+  fingersL: { curl: 12 },
+  hipR: { flex: 41, abduct: -13, rotate: 13 },
+  kneeR: { flex: 79 },
+  hipL: { flex: 43, abduct: 5, rotate: -8 },
+  kneeL: { flex: 87 },
+  ankle: { point: 35 },
+};
+export const PROPPED_CONTACTS: Contacts = {
+  pelvis: 'pin',
+  elbowR: 'pin',
+  handR: 'pin',
+  kneeR: 'pin',
+  footR: 'rest',
+};

@@ -1,0 +1,27 @@
+import type { Contacts, Pose } from '../../motion/motion';
+
+/** On the back, knees bent, feet flat, arms by the sides with the palms down. */
+export const SUPINE_POSE: Pose = {
+  pelvis: { pitch: -97 },
+  lumbar: { flex: 4 },
+  neck: { flex: 8 },
+  shoulder: { flex: -8, abduct: 12 },
+  elbow: { flex: 6, pronate: 85 },
+  hip: { flex: 52, abduct: 2 },
+  knee: { flex: 120 },
+  ankle: { point: 24 },
+};
+export const SUPINE_CONTACTS: Contacts = {
+  head: 'rest',
+  chest: 'rest',
+  pelvis: 'pin',
+  hand: 'pin',
+  foot: 'pin',
+};
+
+/** Arm angles from which the solver reaches `BEHIND_HEAD`. */
+export const ARMS_BEHIND_HEAD: Pose = {
+  shoulder: { flex: 150, abduct: 42, rotate: -50 },
+  elbow: { flex: 135, pronate: 0 },
+  fingers: { curl: 16 },
+};

@@ -1,0 +1,22 @@
+import type { Motion } from '../../motion/motion';
+import { ARM_WARM_UPS } from './armWarmUps';
+import { BRIDGES } from './bridges';
+import { CURLS } from './curls';
+import { HUNDREDS } from './hundreds';
+import { LEG_WORK } from './legWork';
+import { PELVIS_WARM_UPS } from './pelvisWarmUps';
+import { ROLL_UPS } from './rollUps';
+import { STRETCHES } from './stretches';
+import { TABLETOP } from './tabletop';
+
+export const SUPINE_MOTIONS: Motion[] = [
+  ...ARM_WARM_UPS,
+  ...PELVIS_WARM_UPS,
+  ...BRIDGES,
+  ...STRETCHES,
+  ...CURLS,
+  ...HUNDREDS,
+  ...LEG_WORK,
+  ...TABLETOP,
+  ...ROLL_UPS,
+];

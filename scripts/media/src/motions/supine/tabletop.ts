@@ -1,0 +1,3 @@
+import type { Motion } from '../../motion/motion';
+
+export const TABLETOP: Motion[] = [];

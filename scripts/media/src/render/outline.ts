@@ -1,0 +1,41 @@
+/** An inverted hull draws a thin contour in a darker shade of the local colour. */
+import { Color, MathUtils, Vector3 } from 'three';
+import { type Landmarks, PART } from '../figure/figure';
+import { smoothstep } from '../geometry/scalar';
+import { PALETTE } from './palette';
+import type { PosedSurface, Surface } from './surface';
+
+const SKIN_OUTLINE = new Color(0.48, 0.32, 0.27).multiply(PALETTE.SKIN);
+const TOP_OUTLINE = new Color(0.4, 0.32, 0.34).multiply(PALETTE.TOP);
+const LEGGINGS_OUTLINE = PALETTE.LEGGINGS.clone().multiplyScalar(0.4);
+const HAIR_OUTLINE = PALETTE.HAIR.clone().multiplyScalar(0.5);
+
+export function getOutlineColor(surface: Surface, vertex: number): Color {
+  if (surface.hairDistances[vertex] > 0 || Math.round(surface.parts[vertex]) > PART.eye)
+    return HAIR_OUTLINE;
+  if (surface.garmentDistances[vertex] <= 0) return SKIN_OUTLINE;
+  return surface.waistHeights[vertex] > 0 ? TOP_OUTLINE : LEGGINGS_OUTLINE;
+}
+
+/** The hull is thinner and further back on the face, where it would otherwise outline every crease. */
+export function computeHullPositions(
+  { bindPositions, parts }: Surface,
+  { positions, normals }: PosedSurface,
+  { eye }: Landmarks,
+  viewDirection: Vector3,
+): Float32Array {
+  const hull = positions.slice();
+  const [point, normal] = [new Vector3(), new Vector3()];
+  for (let vertex = 0; vertex < parts.length; vertex++) {
+    const part = Math.round(parts[vertex]);
+    if (part === PART.eye || part === PART.eyelash) continue;
+    const isHead = bindPositions[vertex * 3 + 1] - eye[1] > -0.1;
+    const face = isHead ? smoothstep(-0.04, 0, bindPositions[vertex * 3 + 2] - eye[2]) : 0;
+    point
+      .fromArray(positions, vertex * 3)
+      .addScaledVector(normal.fromArray(normals, vertex * 3), MathUtils.lerp(0.0015, 0.001, face))
+      .addScaledVector(viewDirection, -MathUtils.lerp(0.003, 0.012, face))
+      .toArray(hull, vertex * 3);
+  }
+  return hull;
+}
