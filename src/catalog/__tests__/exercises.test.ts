@@ -1,0 +1,158 @@
+import { z } from 'zod/v3';
+
+import { catalog } from '@/catalog/catalog';
+import { AREAS, CAUTIONS } from '@/types/catalog';
+
+const sentenceSchema = z.string().regex(/^[A-Z].+\.$/);
+const amountSchema = z.number().int().min(1).max(60);
+
+const exerciseSchema = z.strictObject({
+  id: z.string().regex(/^[a-z]+(-[a-z]+)*$/),
+  name: z.string().min(1).max(24),
+  areas: z.array(z.enum(AREAS)).nonempty(),
+  mode: z.enum(['reps', 'hold']),
+  baseAmount: amountSchema,
+  minAmount: amountSchema,
+  maxAmount: amountSchema,
+  difficulty: z.number().int().min(1).max(5),
+  position: z.enum(['supine', 'sideLying', 'prone', 'allFours', 'seated']),
+  sides: z.union([z.literal(1), z.literal(2)]),
+  spine: z.enum(['neutral', 'flexion', 'extension', 'flexionExtension', 'rotation', 'lateral']),
+  role: z.enum(['warmUp', 'main', 'coolDown']),
+  cautions: z.array(z.enum(CAUTIONS)),
+  steps: z.array(sentenceSchema).min(3).max(4),
+  breathing: sentenceSchema,
+  easierVersion: sentenceSchema,
+  harderExerciseId: z.string().optional(),
+  cueText: sentenceSchema,
+  formTip: z.string().min(1).max(34),
+  demoVideoKey: z.string(),
+  nameAudioKey: z.string(),
+  cueAudioKey: z.string(),
+});
+
+const { exercises } = catalog;
+
+const progressions = exercises
+  .filter((exercise) => exercise.harderExerciseId !== undefined)
+  .map((easier) => ({ easier, harder: catalog.getExercise(easier.harderExerciseId) }));
+
+function findExerciseIds(predicate) {
+  return exercises.filter(predicate).map(({ id }) => id);
+}
+
+describe('exercises', () => {
+  test('every entry matches the Exercise type and the text limits', () => {
+    expect(z.array(exerciseSchema).safeParse(exercises).error?.issues).toBeUndefined();
+  });
+
+  test.each(['id', 'name'])('there are 66, each with its own %s', (field) => {
+    expect(exercises).toHaveLength(66);
+    expect(new Set(exercises.map((exercise) => exercise[field])).size).toBe(66);
+  });
+
+  test('media keys derive from the id', () => {
+    for (const exercise of exercises) {
+      expect(exercise).toMatchObject({
+        demoVideoKey: `${exercise.id}.mp4`,
+        nameAudioKey: `${exercise.id}.name.wav`,
+        cueAudioKey: `${exercise.id}.cue.wav`,
+      });
+    }
+  });
+
+  test('baseAmount lies strictly between minAmount and maxAmount', () => {
+    expect(
+      findExerciseIds(
+        ({ minAmount, baseAmount, maxAmount }) =>
+          baseAmount <= minAmount || baseAmount >= maxAmount,
+      ),
+    ).toEqual([]);
+  });
+
+  test('repetitions stay at or below 20, the highest count with a single clip', () => {
+    expect(findExerciseIds(({ mode, maxAmount }) => mode === 'reps' && maxAmount > 20)).toEqual([]);
+  });
+
+  test('cueText has at most 25 words', () => {
+    expect(findExerciseIds(({ cueText }) => cueText.split(' ').length > 25)).toEqual([]);
+  });
+
+  test('no text names the left or right side, because the second side is mirrored', () => {
+    expect(
+      findExerciseIds(({ steps, breathing, easierVersion, cueText, formTip }) =>
+        /\b(left|right(?! angle))\b/i.test(
+          [...steps, breathing, easierVersion, cueText, formTip].join(' '),
+        ),
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([
+    'cat-cow',
+    'pelvic-curl',
+    'roll-up',
+    'book-opening',
+    'spine-stretch-forward',
+    'mermaid',
+  ])('%s is timed, and its cue says to keep flowing', (exerciseId) => {
+    expect(catalog.getExercise(exerciseId)).toMatchObject({
+      mode: 'hold',
+      cueText: expect.stringContaining('Keep flowing'),
+    });
+  });
+
+  test.each(AREAS)('%s has a warm-up, a main move and a cool-down for a beginner', (area) => {
+    const pool = exercises.filter(
+      ({ areas, difficulty }) => areas.includes(area) && difficulty <= 2,
+    );
+    expect(new Set(pool.map(({ role }) => role))).toEqual(new Set(['warmUp', 'main', 'coolDown']));
+  });
+});
+
+describe('cautions', () => {
+  test.each([
+    ['flexion', 'bones'],
+    ['flexionExtension', 'bones'],
+    ['rotation', 'bones'],
+    ['extension', 'lowerBack'],
+  ])('every move with spine %s has the %s caution', (spineAction, caution) => {
+    expect(
+      findExerciseIds(
+        ({ spine, cautions }) => spine === spineAction && !cautions.includes(caution),
+      ),
+    ).toEqual([]);
+  });
+
+  test('every move on all fours has the knees caution', () => {
+    expect(
+      findExerciseIds(
+        ({ position, cautions }) => position === 'allFours' && !cautions.includes('knees'),
+      ),
+    ).toEqual([]);
+  });
+});
+
+describe('progressions', () => {
+  test('a harder move has the same role and shares an area', () => {
+    const unrelated = progressions.filter(
+      ({ easier, harder }) =>
+        harder.role !== easier.role || !harder.areas.some((area) => easier.areas.includes(area)),
+    );
+    expect(unrelated.map(({ easier }) => easier.id)).toEqual([]);
+  });
+
+  test('a harder move has a higher difficulty, which rules out cycles', () => {
+    const notHarder = progressions.filter(
+      ({ easier, harder }) => harder.difficulty <= easier.difficulty,
+    );
+    expect(notHarder.map(({ easier }) => easier.id)).toEqual([]);
+  });
+
+  test('every move above difficulty 3 is the harder version of another', () => {
+    const harderIds = progressions.map(({ harder }) => harder.id);
+    expect(
+      findExerciseIds(({ id, difficulty }) => difficulty > 3 && !harderIds.includes(id)),
+    ).toEqual([]);
+  });
+});
