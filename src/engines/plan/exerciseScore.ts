@@ -14,6 +14,7 @@ const FIRST_EXTENSION_BONUS = 0.3;
 const FIRST_FLEXION_BONUS = 0.25;
 const DIFFICULTY_PENALTY = 0.2;
 const SIMILARITY_PENALTY = 0.12;
+const SAME_MOVEMENT_PENALTY = 0.4;
 const EXTRA_POSITION_PENALTY = 0.35;
 
 const PREFERRED_DIFFICULTY: Record<Level, number> = { new: 1.2, returning: 3 };
@@ -42,6 +43,14 @@ function countSimilarExercises(exercise: Exercise, selected: readonly Exercise[]
       other.spine === exercise.spine &&
       other.areas[0] === exercise.areas[0],
   ).length;
+}
+
+/** Returns true for two levels of one movement, such as a plank and a plank on the knees. */
+function isSameMovement(first: Exercise, second: Exercise): boolean {
+  return (
+    first.position === second.position &&
+    (first.harderExerciseId === second.id || second.harderExerciseId === first.id)
+  );
 }
 
 /**
@@ -75,6 +84,7 @@ export function createScorer(
       (needsExtension && isExtension(exercise) ? FIRST_EXTENSION_BONUS : 0) +
       (needsFlexion && isLoadedFlexion(exercise) ? FIRST_FLEXION_BONUS : 0) -
       (addsExtraPosition ? EXTRA_POSITION_PENALTY : 0) -
+      (selected.some((other) => isSameMovement(exercise, other)) ? SAME_MOVEMENT_PENALTY : 0) -
       Math.abs(exercise.difficulty - preferredDifficulty) * DIFFICULTY_PENALTY -
       countSimilarExercises(exercise, selected) * SIMILARITY_PENALTY
     );

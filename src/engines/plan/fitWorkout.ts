@@ -12,9 +12,18 @@ import {
   MAX_EXERCISE_COUNT,
 } from './workoutRules';
 
+const MIN_VARIED_MAIN_COUNT = 3;
+
 export interface RankedSlot extends Slot {
   /** Main exercises are dropped in ascending order of this value. */
   priority: number;
+}
+
+export function isWithinLimits(slots: readonly Slot[], context: PlanContext): boolean {
+  return (
+    slots.length <= MAX_EXERCISE_COUNT &&
+    getTotalSeconds(slots, context) <= getMaxSeconds(context.answers)
+  );
 }
 
 /** Returns `slots` without each main exercise in turn, lowest priority first. */
@@ -27,17 +36,25 @@ function listRemovals(slots: readonly RankedSlot[]): RankedSlot[][] {
     : [];
 }
 
-function dropRedundantExercise(
+/** Returns the removals that keep the spine rules, and coverage by the exercises that count. */
+function listSafeRemovals(
   slots: readonly RankedSlot[],
   areas: readonly Area[],
   countsForCoverage: (exercise: Exercise) => boolean,
-): RankedSlot[] | undefined {
+): RankedSlot[][] {
   const before = listExercises(slots).filter(countsForCoverage);
-  return listRemovals(slots).find(
+  return listRemovals(slots).filter(
     (remaining) =>
       isSpineBalanced(remaining) &&
       keepsCoverage(before, listExercises(remaining).filter(countsForCoverage), areas),
   );
+}
+
+/** Returns true when `slots` has half of the exercises of `adjacent`, and one of its own. */
+function isVariationOf(slots: readonly Slot[], adjacent: readonly Slot[]): boolean {
+  const exercises = listExercises(slots);
+  const sharedCount = adjacent.filter((slot) => exercises.includes(slot.exercise)).length;
+  return sharedCount * 2 >= adjacent.length && sharedCount < slots.length;
 }
 
 function dropExtraSet(
@@ -56,19 +73,30 @@ function dropExtraSet(
 
 /**
  * Shortens a workout to the session length without lowering an amount. It drops main exercises
- * while other main exercises cover every area, then extra sets, then main exercises whose areas the
- * warm-up or cool-down covers. The time limit outranks coverage when the two conflict.
+ * while other main exercises cover every area, then extra sets. An exercise outlasts the extra sets
+ * when the workout needs it for variety, or to share half of each of `adjacentWorkouts`. The time
+ * limit outranks coverage when the two conflict.
  */
-export function fitWorkout(slots: RankedSlot[], context: PlanContext): RankedSlot[] {
-  const isWithinTime = getTotalSeconds(slots, context) <= getMaxSeconds(context.answers);
-  if (isWithinTime && slots.length <= MAX_EXERCISE_COUNT) {
+export function fitWorkout(
+  slots: RankedSlot[],
+  adjacentWorkouts: readonly Slot[][],
+  context: PlanContext,
+): RankedSlot[] {
+  if (isWithinLimits(slots, context)) {
     return slots;
   }
   const { areas } = context.answers;
+  const [remaining] = listSafeRemovals(slots, areas, isMain);
+  const keepsVariety =
+    remaining !== undefined &&
+    listExercises(remaining).filter(isMain).length >= MIN_VARIED_MAIN_COUNT &&
+    adjacentWorkouts.every((adjacent) => isVariationOf(remaining, adjacent));
   const shortened =
-    dropRedundantExercise(slots, areas, isMain) ??
-    dropExtraSet(slots, context) ??
-    dropRedundantExercise(slots, areas, () => true) ??
+    (keepsVariety ? remaining : dropExtraSet(slots, context)) ??
+    remaining ??
+    listSafeRemovals(slots, areas, () => true)[0] ??
     listRemovals(slots)[0];
-  return shortened === undefined ? slots : fitWorkout(dropUnbalancedFlexion(shortened), context);
+  return shortened === undefined
+    ? slots
+    : fitWorkout(dropUnbalancedFlexion(shortened), adjacentWorkouts, context);
 }

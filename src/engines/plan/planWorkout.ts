@@ -2,9 +2,10 @@ import type { CalendarDate } from '@/types/calendar';
 import type { Plan, PlanExercise } from '@/types/plan';
 import type { WorkoutExercise } from '@/types/workout';
 
-import { fitWorkout, type RankedSlot } from './fitWorkout';
+import { fitWorkout, isWithinLimits, type RankedSlot } from './fitWorkout';
 import { generateRotation } from './generateRotation';
 import type { PlanContext } from './planContext';
+import { applyRating } from './rating';
 import { rankSlots } from './slotPriority';
 import { listExercises, toWorkoutExercises } from './slots';
 import { applyDaySwaps, applyPreferences, findUsableExercise } from './substitution';
@@ -36,21 +37,43 @@ function restoreCoverage(slots: readonly RankedSlot[], context: PlanContext): Ra
 
 function resolveWorkout(
   rotation: readonly PlanExercise[][],
-  completedWorkoutCount: number,
+  workoutNumber: number,
   context: PlanContext,
 ): RankedSlot[] {
-  const slots = rankSlots(rotation, completedWorkoutCount % rotation.length, context);
+  const slots = rankSlots(rotation, (workoutNumber + rotation.length) % rotation.length, context);
   const resolved = arrangeSlots(applyPreferences(slots, context.answers.areas, context));
   return arrangeSlots(restoreCoverage(resolved, context));
 }
 
-/** Returns the plan's next workout with the permanent preferences applied, not yet fitted. */
-export function getUnfittedSlots(plan: Plan, context: PlanContext): RankedSlot[] {
-  const slots = resolveWorkout(plan.rotation, plan.completedWorkoutCount, context);
+/**
+ * Returns the previous and the next workout at their largest. A rating lies between them and this
+ * one, so their amounts are at most one step lower than the current ones.
+ */
+function listAdjacentWorkouts(plan: Plan, context: PlanContext): RankedSlot[][] {
+  const exerciseIds = context.catalog.exercises.map((exercise) => exercise.id);
+  const progression = applyRating(context.progression, exerciseIds, 'tooHard', context.catalog);
+  return [plan.completedWorkoutCount - 1, plan.completedWorkoutCount + 1].map((workoutNumber) =>
+    fitWorkout(resolveWorkout(plan.rotation, workoutNumber, context), [], {
+      ...context,
+      progression,
+    }),
+  );
+}
+
+/** Returns the plan's next workout without day swaps, before and after it is fitted to the time. */
+export function getPlanSlots(
+  plan: Plan,
+  context: PlanContext,
+): { unfitted: RankedSlot[]; fitted: RankedSlot[] } {
+  const stored = resolveWorkout(plan.rotation, plan.completedWorkoutCount, context);
   // A stored rotation can predate exclusions that remove all of its main exercises.
-  return listExercises(slots).some(isMain)
-    ? slots
+  const unfitted = listExercises(stored).some(isMain)
+    ? stored
     : resolveWorkout(generateRotation(context), plan.completedWorkoutCount, context);
+  const fitted = isWithinLimits(unfitted, context)
+    ? unfitted
+    : fitWorkout(unfitted, listAdjacentWorkouts(plan, context), context);
+  return { unfitted, fitted };
 }
 
 /** Returns the plan's next workout as it is played on `date`, within the session length. */
@@ -60,7 +83,6 @@ export function getPlanWorkout(
   context: PlanContext,
 ): WorkoutExercise[] {
   // Day swaps refer to the fitted workout, which is the one that the user saw when swapping.
-  const fitted = fitWorkout(getUnfittedSlots(plan, context), context);
-  const swapped = arrangeSlots(applyDaySwaps(fitted, date, context));
-  return toWorkoutExercises(fitWorkout(swapped, context), context);
+  const swapped = arrangeSlots(applyDaySwaps(getPlanSlots(plan, context).fitted, date, context));
+  return toWorkoutExercises(fitWorkout(swapped, [], context), context);
 }

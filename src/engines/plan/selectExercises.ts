@@ -1,6 +1,6 @@
 import type { Exercise } from '@/types/catalog';
 
-import { getTargetSeconds } from './distributeSets';
+import { distributeSets, getTargetSeconds } from './distributeSets';
 import { createScorer } from './exerciseScore';
 import type { PlanContext } from './planContext';
 import { findBest } from './ranking';
@@ -14,12 +14,11 @@ import {
   listUncoveredAreas,
   MAX_EXERCISE_COUNT,
   MAX_FLEXION_RUN_LENGTH,
-  MAX_SET_COUNT,
 } from './workoutRules';
 
 /** The core exercises' share of a workout's main exercises, and of its duration. */
 const CORE_SHARE = 0.6;
-const MIN_CORE_COUNT = 3;
+const MIN_CORE_COUNT = 2;
 /** A limit per workout, not per run, so that no later removal can put too many in a row. */
 const MAX_FLEXION_COUNT = MAX_FLEXION_RUN_LENGTH;
 const MAX_CORE_FLEXION_COUNT = 1;
@@ -52,15 +51,11 @@ function listCandidates(
   );
 }
 
-/** Returns true when `exercises` cannot reach the minimum duration at the maximum set count. */
+/** Returns true when extra sets cannot bring `exercises` to the minimum duration. */
 export function needsMoreExercises(exercises: readonly Exercise[], context: PlanContext): boolean {
-  const slots = exercises.map((exercise) => ({
-    exercise,
-    sets: isMain(exercise) ? MAX_SET_COUNT : 1,
-  }));
   return (
     exercises.length < MAX_EXERCISE_COUNT &&
-    getTotalSeconds(slots, context) < getMinSeconds(context.answers)
+    getTotalSeconds(distributeSets(exercises, context), context) < getMinSeconds(context.answers)
   );
 }
 
@@ -89,13 +84,16 @@ export function selectCoreExercises(
       listCandidates(pool, core, hasExtension ? MAX_CORE_FLEXION_COUNT : 0),
       (exercise) => getScore(exercise) + countNewAreas(exercise) * COVERAGE_BONUS,
     );
-    const isFull =
-      core.length >= MIN_CORE_COUNT && (core.length >= maxCount || remainingSeconds <= 0);
-    if (next === undefined || (isFull && countNewAreas(next) === 0)) {
+    if (next === undefined) {
+      return core;
+    }
+    const setSeconds = getSetSeconds(next, context);
+    const isFull = core.length >= maxCount || setSeconds / 2 > remainingSeconds;
+    if (isFull && core.length >= MIN_CORE_COUNT && countNewAreas(next) === 0) {
       return core;
     }
     core.push(next);
-    remainingSeconds -= getSetSeconds(next, context);
+    remainingSeconds -= setSeconds;
   }
 }
 
@@ -107,8 +105,8 @@ export function addRotatingExercises(
   context: PlanContext,
 ): Exercise[] {
   const coreCount = fixedExercises.filter(isMain).length;
-  // The core stays the majority, so that consecutive workouts share half of their exercises.
-  const preferredCount = Math.min(getPreferredMainCount(pool, context), coreCount * 2 - 1);
+  // The core is at least half, so that consecutive workouts share half of their exercises.
+  const preferredCount = Math.min(getPreferredMainCount(pool, context), coreCount * 2);
   const selected = [...fixedExercises];
 
   for (;;) {

@@ -2,9 +2,8 @@ import type { Area } from '@/types/catalog';
 import type { Plan } from '@/types/plan';
 
 import { isCautioned, isHidden, isWithinLevel } from './exercisePool';
-import { fitWorkout } from './fitWorkout';
 import type { PlanContext } from './planContext';
-import { getUnfittedSlots } from './planWorkout';
+import { getPlanSlots } from './planWorkout';
 import { getTotalSeconds, listExercises, type Slot } from './slots';
 import {
   getMinSeconds,
@@ -57,8 +56,7 @@ function lacksExercises(slots: readonly Slot[], plan: Plan): boolean {
  * when it does neither. Day swaps are disregarded: their effect is the user's own choice.
  */
 export function getShortfall(plan: Plan, context: PlanContext): Shortfall | undefined {
-  const unfitted = getUnfittedSlots(plan, context);
-  const fitted = fitWorkout(unfitted, context);
+  const { unfitted, fitted } = getPlanSlots(plan, context);
   const isShorter = getTotalSeconds(fitted, context) < getMinSeconds(context.answers);
   const uncoveredAreas = listUncoveredAreas(listExercises(fitted), context.answers.areas);
   if (!isShorter && uncoveredAreas.length === 0) {

@@ -6,24 +6,25 @@ import type { RankedSlot } from './fitWorkout';
 import type { PlanContext } from './planContext';
 import { sortByScore } from './ranking';
 import { listExercises } from './slots';
-import { isMain, keepsCoverage } from './workoutRules';
+import { isExtension, isMain, keepsCoverage } from './workoutRules';
 
 /** The number of core exercises that outrank a workout's last rotating exercise. */
-const PROTECTED_CORE_COUNT = 3;
+const PROTECTED_CORE_COUNT = 2;
 
 function includesExercise(workout: readonly PlanExercise[], exercise: Exercise): boolean {
   return workout.some((item) => item.exerciseId === exercise.id);
 }
 
-/** Returns the core exercises, in drop order, that are not needed to cover the chosen areas. */
+/** Returns the core exercises, in drop order, that neither coverage nor the spine rules need. */
 function listSpareExercises(core: readonly Exercise[], context: PlanContext): Exercise[] {
   let remaining = [...core];
   for (const exercise of core) {
     const others = remaining.filter((other) => other !== exercise);
-    if (
+    const isSpare =
       others.length >= PROTECTED_CORE_COUNT &&
-      keepsCoverage(core, others, context.answers.areas)
-    ) {
+      keepsCoverage(core, others, context.answers.areas) &&
+      (!isExtension(exercise) || others.some(isExtension));
+    if (isSpare) {
       remaining = others;
     }
   }
