@@ -1,0 +1,133 @@
+import { describe, expect } from 'vitest';
+import { runStatement } from '../dev/temporaryDatabase.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/clock.js';
+import { OTHER_EMAIL } from './support/apiClient.js';
+import { advanceTime, test } from './support/fixtures.js';
+import { dumpTables } from './support/rows.js';
+
+describe('DELETE /account', () => {
+  test('leaves only the token hash and the per-IP counters', async ({ api, databaseUrl }) => {
+    const { accessToken } = await api.signIn();
+    advanceTime(30 * SECOND_MS);
+    await api.receiveCode();
+
+    await api.deleteAccount(accessToken).expect(204);
+
+    expect(await dumpTables(databaseUrl)).toEqual({
+      deletion_receipts: [expect.any(String)],
+      rate_limits: [expect.stringMatching(/^\(send:/), expect.stringMatching(/^\(verify:/)],
+    });
+  });
+
+  test('revokes the tokens of every device on every instance', async ({ api, startInstance }) => {
+    const otherInstance = await startInstance();
+    const phone = await api.signIn();
+    advanceTime(30 * SECOND_MS);
+    const tablet = await api.signIn();
+
+    await api.deleteAccount(phone.accessToken).expect(204);
+
+    for (const { accessToken, refreshToken } of [phone, tablet]) {
+      await otherInstance.getMedia(accessToken).expect(401);
+      await otherInstance.refreshTokens(refreshToken).expect(401);
+    }
+  });
+
+  test('leaves other accounts alone', async ({ api }) => {
+    const { accessToken } = await api.signIn();
+    const other = await api.signIn(OTHER_EMAIL);
+
+    await api.deleteAccount(accessToken).expect(204);
+
+    await api.getMedia(other.accessToken).expect(200);
+  });
+
+  test('case 21: a retry after a lost response succeeds until the token would have expired', async ({
+    api,
+  }) => {
+    const { accessToken } = await api.signIn();
+    advanceTime(5 * MINUTE_MS);
+    await api.deleteAccount(accessToken).expect(204);
+
+    advanceTime(10 * MINUTE_MS - 1);
+    await api.deleteAccount(accessToken).expect(204);
+    advanceTime(1);
+    await api.deleteAccount(accessToken).expect(401);
+  });
+
+  test('a retry does not delete a new account with the same e-mail', async ({ api }) => {
+    const deleted = await api.signIn();
+    await api.deleteAccount(deleted.accessToken).expect(204);
+    const created = await api.signIn();
+
+    await api.deleteAccount(deleted.accessToken).expect(204);
+
+    await api.getMedia(created.accessToken).expect(200);
+  });
+
+  test('succeeds for each of 10 parallel requests', async ({ api }) => {
+    const { accessToken } = await api.signIn();
+
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => api.deleteAccount(accessToken)),
+    );
+
+    expect(responses.map((response) => response.status)).toEqual(Array(10).fill(204));
+  });
+
+  test('leaves no token behind when a refresh runs in parallel', async ({ api, databaseUrl }) => {
+    const { accessToken, refreshToken } = await api.signIn();
+
+    await Promise.all([
+      api.deleteAccount(accessToken).expect(204),
+      api.refreshTokens(refreshToken),
+    ]);
+
+    expect(await dumpTables(databaseUrl)).not.toHaveProperty('access_tokens');
+  });
+
+  test('refuses an expired token and keeps the account', async ({ api }) => {
+    const { accessToken, refreshToken } = await api.signIn();
+    advanceTime(15 * MINUTE_MS);
+
+    await api.deleteAccount(accessToken).expect(401);
+
+    await api.refreshTokens(refreshToken).expect(200);
+  });
+});
+
+describe('the purge', () => {
+  test('removes every expired row', async ({ api, startInstance, databaseUrl }) => {
+    await api.signIn();
+    await api.deleteAccount((await api.signIn(OTHER_EMAIL)).accessToken).expect(204);
+    await api.receiveCode(OTHER_EMAIL);
+    advanceTime(90 * DAY_MS);
+
+    await startInstance();
+
+    await expect.poll(async () => Object.keys(await dumpTables(databaseUrl))).toEqual(['accounts']);
+  });
+
+  test('removes more rows than one batch holds', async ({ startInstance, databaseUrl }) => {
+    await runStatement(
+      databaseUrl,
+      'INSERT INTO rate_limits SELECT n, 1, 0 FROM generate_series(1, 2500) n',
+    );
+
+    await startInstance();
+
+    await expect.poll(() => dumpTables(databaseUrl)).toEqual({});
+  });
+
+  test('keeps unexpired rows', async ({ api, startInstance, databaseUrl }) => {
+    await api.signIn();
+    await api.deleteAccount((await api.signIn(OTHER_EMAIL)).accessToken).expect(204);
+    await api.verifyCode('123456').expect(400);
+    const expectedDump = await dumpTables(databaseUrl);
+
+    const { logLines } = await startInstance();
+    await expect.poll(() => logLines.join()).toContain('expired rows purged');
+
+    expect(await dumpTables(databaseUrl)).toEqual(expectedDump);
+  });
+});

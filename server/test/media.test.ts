@@ -1,0 +1,111 @@
+import { createHash } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect } from 'vitest';
+import { MEDIA_CONTENT, test as baseTest } from './support/fixtures.js';
+
+const VIDEO_KEY = 'glute-bridge.mp4';
+const VIDEO_ETAG = '"781e5e245d69b566979b86e28d23f2c7"';
+
+const test = baseTest.extend<{ accessToken: string }>({
+  accessToken: async ({ api }, provide) => provide((await api.signIn()).accessToken),
+});
+
+test('the manifest lists key, size and MD5', async ({ api, accessToken }) => {
+  const files = Object.entries(MEDIA_CONTENT).map(([key, content]) => ({
+    key,
+    size: content.length,
+    md5: createHash('md5').update(content).digest('hex'),
+  }));
+
+  await api.getMedia(accessToken).expect(200, { files });
+});
+
+test('the manifest is computed once', async ({ api, accessToken, mediaDirectory }) => {
+  const { body: expectedManifest } = await api.getMedia(accessToken);
+  await writeFile(join(mediaDirectory, 'clam.mp4'), 'added later');
+
+  await api.getMedia(accessToken).expect(200, expectedManifest);
+  await api.getMedia(accessToken, 'clam.mp4').expect(404);
+});
+
+test.for([
+  [VIDEO_KEY, 'video/mp4'],
+  ['glute-bridge.name.wav', 'audio/wav'],
+  ['glute-bridge.cue.wav', 'audio/wav'],
+] as const)('serves %s as %s', async ([key, contentType], { api, accessToken }) => {
+  const response = await api.getMedia(accessToken, key).responseType('blob').expect(200);
+
+  expect(response.type).toBe(contentType);
+  expect(response.body.toString()).toBe(MEDIA_CONTENT[key]);
+});
+
+test('serves a range', async ({ api, accessToken }) => {
+  const response = await api.getMedia(accessToken, VIDEO_KEY).set('Range', 'bytes=2-5').expect(206);
+
+  expect(response.get('Content-Range')).toBe('bytes 2-5/10');
+  expect(response.body.toString()).toBe('2345');
+});
+
+test('serves the whole file when If-Range is stale', async ({ api, accessToken }) => {
+  await api
+    .getMedia(accessToken, VIDEO_KEY)
+    .set({ Range: 'bytes=2-5', 'If-Range': '"stale"' })
+    .expect(200);
+});
+
+test('refuses a range past the end in the error format', async ({ api, accessToken }) => {
+  const response = await api.getMedia(accessToken, VIDEO_KEY).set('Range', 'bytes=50-').expect(416);
+
+  expect(response.get('Content-Range')).toBe('bytes */10');
+  expect(response.body.code).toBe('invalid_request');
+});
+
+test('uses the MD5 as ETag', async ({ api, accessToken }) => {
+  await api.getMedia(accessToken, VIDEO_KEY).expect('ETag', VIDEO_ETAG);
+  await api.getMedia(accessToken, VIDEO_KEY).set('If-None-Match', VIDEO_ETAG).expect(304);
+});
+
+test('keeps files out of shared caches', async ({ api, accessToken }) => {
+  await api.getMedia(accessToken, VIDEO_KEY).expect('Cache-Control', 'private, no-cache');
+});
+
+test.for(['manifest', VIDEO_KEY, 'unknown.mp4'])(
+  '/media/%s needs an access token',
+  async (key, { api }) => {
+    await api.http.get(`/media/${key}`).expect(401);
+    await api.getMedia('unknown-token', key).expect(401);
+  },
+);
+
+test.for(['unknown.mp4', `..%2F${VIDEO_KEY}`, `${VIDEO_KEY}%00`, 'GLUTE-BRIDGE.MP4', '__proto__'])(
+  'refuses the key %s',
+  async (key, { api, accessToken }) => {
+    const response = await api.getMedia(accessToken, key).expect(404);
+
+    expect(response.body.code).toBe('not_found');
+  },
+);
+
+test('does not serve other files in the directory', async ({ startInstance, mediaDirectory }) => {
+  await writeFile(join(mediaDirectory, 'notes.txt'), 'not media');
+  const api = await startInstance();
+  const { accessToken } = await api.signIn();
+
+  await api.getMedia(accessToken, 'notes.txt').expect(404);
+});
+
+test('does not reveal the path of a file that has disappeared', async ({
+  startInstance,
+  accessToken,
+  mediaDirectory,
+}) => {
+  const filePath = join(mediaDirectory, 'removed.mp4');
+  await writeFile(filePath, 'video');
+  const api = await startInstance();
+  await rm(filePath);
+
+  await api
+    .getMedia(accessToken, 'removed.mp4')
+    .expect(404, { code: 'not_found', message: 'Not Found' });
+});

@@ -1,0 +1,167 @@
+import { describe, expect } from 'vitest';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/clock.js';
+import { advanceTime, test } from './support/fixtures.js';
+import { dumpTables } from './support/rows.js';
+
+test('no part of a token is stored', async ({ api, databaseUrl }) => {
+  const first = await api.signIn();
+  const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+
+  const dump = JSON.stringify(await dumpTables(databaseUrl));
+
+  for (const part of [first, second].flatMap((pair) => [
+    pair.accessToken,
+    ...pair.refreshToken.split('.'),
+  ])) {
+    expect(dump).not.toContain(part);
+    expect(dump).not.toContain(Buffer.from(part).toString('hex'));
+    expect(dump).not.toContain(Buffer.from(part, 'base64url').toString('hex'));
+  }
+});
+
+test('the two kinds of token are not interchangeable', async ({ api }) => {
+  const { accessToken, refreshToken } = await api.signIn();
+
+  await api.getMedia(refreshToken).expect(401);
+  await api.refreshTokens(accessToken).expect(401);
+});
+
+describe('an access token', () => {
+  test('lasts 15 minutes', async ({ api }) => {
+    const { accessToken } = await api.signIn();
+
+    advanceTime(15 * MINUTE_MS - 1);
+    await api.getMedia(accessToken).expect(200);
+    advanceTime(1);
+    await api.getMedia(accessToken).expect(401).expect('WWW-Authenticate', 'Bearer');
+  });
+
+  test('survives a refresh, so that parallel downloads go on', async ({ api }) => {
+    const { accessToken, refreshToken } = await api.signIn();
+    await api.refreshTokens(refreshToken).expect(200);
+
+    await api.getMedia(accessToken).expect(200);
+  });
+});
+
+describe('a refresh', () => {
+  test('returns a new working pair that no cache may store', async ({ api }) => {
+    const first = await api.signIn();
+
+    const { body: second } = await api
+      .refreshTokens(first.refreshToken)
+      .expect(200)
+      .expect('Cache-Control', 'no-store');
+
+    expect(second.refreshToken).not.toBe(first.refreshToken);
+    expect(second.accessToken).not.toBe(first.accessToken);
+    await api.getMedia(second.accessToken).expect(200);
+  });
+
+  test('fails after 90 idle days', async ({ api }) => {
+    const { refreshToken } = await api.signIn();
+    advanceTime(90 * DAY_MS);
+
+    await api.refreshTokens(refreshToken).expect(401);
+  });
+
+  test('restarts the 90 days', async ({ api }) => {
+    const first = await api.signIn();
+    advanceTime(90 * DAY_MS - 1);
+    const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+    advanceTime(90 * DAY_MS - 1);
+
+    await api.refreshTokens(second.refreshToken).expect(200);
+  });
+
+  test('case 21: a prompt retry after a lost response returns the same pair', async ({
+    api,
+    startInstance,
+  }) => {
+    const otherInstance = await startInstance();
+    const { refreshToken } = await api.signIn();
+    const { body: lostPair } = await api.refreshTokens(refreshToken).expect(200);
+    advanceTime(2 * MINUTE_MS - 1);
+
+    await otherInstance.refreshTokens(refreshToken).expect(200, lostPair);
+    await api.refreshTokens(lostPair.refreshToken).expect(200);
+  });
+
+  test('returns one pair to 20 parallel requests on two instances', async ({
+    api,
+    startInstance,
+  }) => {
+    const instances = [api, await startInstance()];
+    const { refreshToken } = await api.signIn();
+
+    const responses = await Promise.all(
+      Array.from({ length: 20 }, (_, index) =>
+        instances[index % 2].refreshTokens(refreshToken).expect(200),
+      ),
+    );
+
+    expect(new Set(responses.map((response) => response.text)).size).toBe(1);
+  });
+});
+
+describe('reuse of a refresh token', () => {
+  test('revokes the family after the retry window', async ({ api }) => {
+    const first = await api.signIn();
+    const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+    advanceTime(2 * MINUTE_MS);
+
+    await api.refreshTokens(first.refreshToken).expect(401);
+
+    await api.refreshTokens(second.refreshToken).expect(401);
+    await api.getMedia(second.accessToken).expect(401);
+  });
+
+  test('revokes the family at once when its successor was used', async ({ api }) => {
+    const first = await api.signIn();
+    const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+    const { body: third } = await api.refreshTokens(second.refreshToken).expect(200);
+
+    await api.refreshTokens(first.refreshToken).expect(401);
+
+    await api.refreshTokens(third.refreshToken).expect(401);
+  });
+
+  test('leaves the other devices of the account signed in', async ({ api }) => {
+    const phone = await api.signIn();
+    await api.refreshTokens(phone.refreshToken).expect(200);
+    advanceTime(2 * MINUTE_MS);
+    const tablet = await api.signIn();
+
+    await api.refreshTokens(phone.refreshToken).expect(401);
+
+    await api.refreshTokens(tablet.refreshToken).expect(200);
+  });
+});
+
+describe('logout', () => {
+  test('revokes both tokens', async ({ api }) => {
+    const { accessToken, refreshToken } = await api.signIn();
+
+    await api.logOut(refreshToken).expect(204);
+
+    await api.getMedia(accessToken).expect(401);
+    await api.refreshTokens(refreshToken).expect(401);
+  });
+
+  test('can be repeated', async ({ api }) => {
+    const { refreshToken } = await api.signIn();
+    await api.logOut(refreshToken).expect(204);
+
+    await api.logOut(refreshToken).expect(204);
+  });
+
+  test('leaves the other devices of the account signed in', async ({ api }) => {
+    const phone = await api.signIn();
+    advanceTime(30 * SECOND_MS);
+    const tablet = await api.signIn();
+
+    await api.logOut(phone.refreshToken).expect(204);
+
+    await api.getMedia(tablet.accessToken).expect(200);
+  });
+});
