@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar';
-import type { ChallengeTick } from './challenge';
+import type { ChallengeEnrollment, ChallengeTick } from './challenge';
 import type { Workout } from './workout';
 
 export interface HistoryTick extends ChallengeTick {
@@ -14,12 +14,14 @@ export interface HistoryWeek {
   ticks: HistoryTick[];
 }
 
-/** Read access to history. Each week is loaded when it is first requested. */
+/** Read access to history. Each part is loaded when it is first requested. */
 export interface History {
   /** Returns the week that contains `date`; it is empty when nothing is stored for it. */
   getWeek(date: CalendarDate): HistoryWeek;
   /** Returns the Monday of every stored week, oldest first, without loading the weeks. */
   listWeekStarts(): CalendarDate[];
+  /** Returns the completed and left enrollments, in the order in which they ended. */
+  listPastEnrollments(): ChallengeEnrollment[];
 }
 
 /** Totals over all weeks, updated with every save so that launch and Home load one week only. */

@@ -1,0 +1,45 @@
+const path = require('node:path');
+
+const PAGE_COLOR = '#F7F3ED';
+const PRIMARY_COLOR = '#4A3048';
+
+/** Returns the app's configuration with file paths relative to `projectRoot` (this one or dev/). */
+module.exports = function createConfig({ projectRoot }) {
+  const resolvePath = (filePath) =>
+    `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
+
+  return {
+    name: 'Matwell',
+    slug: 'matwell',
+    scheme: 'matwell',
+    version: require('./package.json').version,
+    platforms: ['ios', 'android'],
+    // The stack navigators keep every screen but the player in portrait.
+    orientation: 'default',
+    userInterfaceStyle: 'light',
+    backgroundColor: PAGE_COLOR,
+    icon: resolvePath('assets/icon.png'),
+    ios: { bundleIdentifier: 'app.matwell', supportsTablet: true },
+    android: {
+      package: 'app.matwell',
+      adaptiveIcon: {
+        foregroundImage: resolvePath('assets/icon-foreground.png'),
+        monochromeImage: resolvePath('assets/icon-foreground.png'),
+        backgroundColor: PRIMARY_COLOR,
+      },
+    },
+    plugins: [
+      'expo-router',
+      [
+        'expo-splash-screen',
+        { image: resolvePath('assets/splash.png'), imageWidth: 120, backgroundColor: PAGE_COLOR },
+      ],
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+      ],
+      // No options: `supportsBackgroundPlayback: false` would remove iOS background audio.
+      'expo-video',
+    ],
+  };
+};

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useStackOptions } from '@/components/app/useStackOptions';
+
+// A deep link opens on top of the tabs, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen
+        name="player/[workoutId]"
+        options={{ animation: 'fade', gestureEnabled: false, orientation: 'default' }}
+      />
+      <Stack.Screen name="rate" options={{ animation: 'fade', gestureEnabled: false }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,6 @@
+/** Returns the URL's query and removes it, so that a reload does not apply a scenario again. */
+export function takeLaunchParameters(): Record<string, string> {
+  const parameters = Object.fromEntries(new URLSearchParams(window.location.search));
+  if ('scenario' in parameters) window.history.replaceState(null, '', window.location.pathname);
+  return parameters;
+}

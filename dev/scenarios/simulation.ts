@@ -1,0 +1,108 @@
+import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
+import { createEnrollment, getUnlockDate } from '@/engines/challenges/enrollment';
+import { getTickChanges } from '@/engines/challenges/tickChanges';
+import { createPlan } from '@/engines/plan/createPlan';
+import { isWorkoutDay } from '@/engines/plan/schedule';
+import { catalog } from '@/catalog/catalog';
+import type { Clock } from '@/services/clock/clock';
+import type { Services } from '@/services/services';
+import { requirePlan } from '@/stores/plan/planSelectors';
+import { DEFAULT_RECORDS } from '@/stores/records/recordsStore';
+import { createRuntime, type Runtime } from '@/stores/runtime';
+import {
+  endWorkout,
+  finishExercises,
+  rateWorkout,
+  startWorkout,
+} from '@/stores/workout/workoutActions';
+import { getPlanDraft } from '@/stores/workout/workoutDrafts';
+import type { CalendarDate } from '@/types/calendar';
+import type { PlanAnswers } from '@/types/profile';
+import type { Rating } from '@/types/workout';
+
+import { createMemoryRecordStore } from '../fakeRecordStores';
+
+/** A runtime on its own records and clock, in which the app's actions can be run on past dates. */
+export interface Simulation {
+  runtime: Runtime;
+  setDate(date: CalendarDate): void;
+}
+
+export function createSimulation(services: Services): Simulation {
+  let today = services.clock.getToday();
+  const clock: Clock = {
+    getNow: () => toLocalDate(today),
+    getToday: () => today,
+    subscribe: () => () => undefined,
+  };
+  return {
+    runtime: createRuntime({ ...services, clock, recordStore: createMemoryRecordStore() }),
+    setDate: (date) => (today = date),
+  };
+}
+
+export function startPlan(
+  { runtime }: Simulation,
+  answers: PlanAnswers,
+  startDate: CalendarDate,
+): void {
+  const createdAt = toLocalDate(startDate).toISOString();
+  const profile = {
+    ...answers,
+    id: 'scenario-profile',
+    unitSystem: 'metric' as const,
+    reminderTime: '18:00',
+    safetyAcknowledgedAt: createdAt,
+    createdAt,
+  };
+  const plan = createPlan(
+    { id: 'scenario-plan', profileId: profile.id, startDate },
+    { ...DEFAULT_RECORDS, answers, catalog },
+  );
+  runtime.records.save({ profile, plan });
+}
+
+/** Completes the last `workoutCount` scheduled workouts before `endDate`, cycling `ratings`. */
+export function completeWorkouts(
+  { runtime, setDate }: Simulation,
+  options: { endDate: CalendarDate; workoutCount: number; ratings: readonly Rating[] },
+): void {
+  const { plan } = requirePlan(runtime.records.getState());
+  const dates = listDates(plan.startDate, countDaysBetween(plan.startDate, options.endDate))
+    .filter((date) => isWorkoutDay(plan, date))
+    .slice(-options.workoutCount);
+
+  dates.forEach((date, workoutIndex) => {
+    setDate(date);
+    const draft = getPlanDraft(requirePlan(runtime.records.getState()), date);
+    const { id, exercises } = startWorkout(runtime, draft);
+    finishExercises(
+      runtime,
+      id,
+      exercises.map((item) => item.exerciseId),
+    );
+    endWorkout(runtime, id, 'trackEnded');
+    rateWorkout(runtime, id, options.ratings[workoutIndex % options.ratings.length]);
+  });
+}
+
+/** Joins a challenge on `startDate` and ticks each of `dayNumbers` on its own date. */
+export function joinAndTick(
+  { runtime: { records } }: Simulation,
+  challengeId: string,
+  startDate: CalendarDate,
+  dayNumbers: readonly number[],
+): void {
+  const enrollment = createEnrollment(`${challengeId}-${startDate}`, challengeId, startDate);
+  records.save({ activeEnrollments: [...records.getState().activeEnrollments, enrollment] });
+  for (const dayNumber of dayNumbers) {
+    const { activeEnrollments, history } = records.getState();
+    const date = getUnlockDate(enrollment, dayNumber);
+    const request = {
+      enrollmentId: enrollment.id,
+      tick: { dayNumber, date },
+      week: history.getWeek(date),
+    };
+    records.save(getTickChanges(request, activeEnrollments, history));
+  }
+}

@@ -1,0 +1,24 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { Clock } from '@/services/clock/clock';
+import { createDeviceClock, getLocalDate } from '@/services/clock/deviceClock';
+
+import type { SwitchesStore } from './switches';
+
+/** The device clock moved by `dayOffset`. It also ticks when a switch changes. */
+export function createShiftedClock(switches: SwitchesStore): Clock {
+  const deviceClock = createDeviceClock();
+  const getNow = (): Date => addDays(deviceClock.getNow(), switches.getState().dayOffset);
+  return {
+    getNow,
+    getToday: () => getLocalDate(getNow()),
+    subscribe(listener) {
+      const unsubscribeFromClock = deviceClock.subscribe(listener);
+      const unsubscribeFromSwitches = switches.subscribe(listener);
+      return () => {
+        unsubscribeFromClock();
+        unsubscribeFromSwitches();
+      };
+    },
+  };
+}

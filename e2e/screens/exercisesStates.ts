@@ -1,0 +1,3 @@
+import type { ScreenState } from './screenState';
+
+export const exercisesStates: ScreenState[] = [];

@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { ScenarioName } from '../../dev/scenarios/scenarios';
+import type { Switches } from '../../dev/switches';
+import { API_PORT } from './addresses';
+
+interface OpenOptions {
+  path?: string;
+  switches?: Partial<Switches>;
+}
+
+/** Opens the preview on a scenario. Every scenario but `first-launch` is signed in. */
+export async function openScenario(
+  page: Page,
+  scenario: ScenarioName,
+  { path = '/', switches }: OpenOptions = {},
+) {
+  const parameters = Object.entries({ scenario, apiPort: API_PORT, ...switches });
+  const query = new URLSearchParams(parameters.map(([name, value]) => [name, String(value)]));
+  await page.goto(`${path}?${query}`);
+  await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
+}
+
+export async function press(
+  page: Page,
+  name: string | RegExp,
+  role: Parameters<Page['getByRole']>[0] = 'button',
+) {
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+/** Sets a switch in the dev panel while the app runs. */
+export async function setSwitch(page: Page, groupName: string | RegExp, option: string) {
+  await press(page, 'Open dev panel');
+  const group = page.getByRole('radiogroup', { name: groupName });
+  await group.getByRole('radio', { name: option, exact: true }).click();
+  await press(page, 'Done');
+}
+
+/** Returns the code in the latest mail that the server's SMTP receiver got for `email`. */
+export async function readMailedCode(page: Page, email: string): Promise<string> {
+  const response = await page.request.get(`http://localhost:${API_PORT}/dev/latest-mail`, {
+    params: { to: email },
+  });
+  const { text } = await response.json();
+  return text.match(/\d{6}/)[0];
+}

@@ -1,0 +1,45 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { API_PORT, PREVIEW_PORT, USES_DEV_SERVERS } from './e2e/support/addresses';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: '100%',
+  forbidOnly: !!process.env.CI,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.capture.ts' },
+  ],
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    launchOptions: {
+      // Playwright's own Chromium build cannot decode H.264.
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu'],
+    },
+  },
+  webServer: USES_DEV_SERVERS
+    ? []
+    : [
+        {
+          command: 'npm run dev:temporary',
+          cwd: 'server',
+          env: { PORT: String(API_PORT) },
+          url: `http://localhost:${API_PORT}/health/ready`,
+          gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+        },
+        {
+          command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://localhost:${PREVIEW_PORT}`,
+          env: { NO_UPDATE_CHECK: '1' },
+          port: PREVIEW_PORT,
+        },
+      ],
+});

@@ -1,0 +1,1 @@
+export { ErrorBoundary as ErrorScreen } from 'expo-router'; // TO BE WRITTEN

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface BannerProps {
+  title: string;
+  text?: string;
+  tone?: 'info' | 'error';
+  icon?: IconName;
+  /** Link buttons, shown in a row under the text. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  title,
+  text,
+  tone = 'info',
+  icon = tone === 'error' ? 'alert-circle' : 'information-circle-outline',
+  children,
+}: BannerProps): ReactElement {
+  const isError = tone === 'error';
+  useAnnouncement(text ? `${title}. ${text}` : title);
+  return (
+    <View role="alert" style={[styles.banner, isError && styles.error]}>
+      <View style={styles.message}>
+        <Icon name={icon} size={24} color={isError ? 'error' : 'accent'} />
+        <View style={styles.texts}>
+          <Text variant="labelSmall">{title}</Text>
+          {text && (
+            <Text variant="caption" color="textMuted">
+              {text}
+            </Text>
+          )}
+        </View>
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.cell,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  error: { borderColor: colors.error },
+  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginBottom: -spacing.xs,
+    marginRight: -spacing.xs,
+  },
+});

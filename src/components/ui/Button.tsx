@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, shadows, sizes, spacing, type ColorName } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'link' | 'destructive';
+
+interface ButtonProps {
+  title: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Replaces `title` for screen readers, where the title alone is ambiguous. */
+  label?: string;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  tonal: 'primary',
+  link: 'primary',
+  destructive: 'onPrimary',
+};
+
+export function Button({
+  title,
+  onPress,
+  variant = 'primary',
+  icon,
+  label = title,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactElement {
+  const color = isDisabled ? 'textMuted' : CONTENT_COLORS[variant];
+  const isCompact = variant === 'link' || variant === 'tonal';
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      haptic={variant === 'primary' ? 'light' : undefined}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[
+        styles.base,
+        styles[variant],
+        isDisabled && variant !== 'link' && styles.disabled,
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      <Text
+        variant={isCompact ? 'label' : 'button'}
+        color={color}
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  title: { flexShrink: 1 },
+  primary: { backgroundColor: colors.primary, boxShadow: shadows.button },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.primary },
+  tonal: { minHeight: sizes.target, backgroundColor: colors.selected },
+  link: { minHeight: sizes.target, minWidth: sizes.target, paddingHorizontal: spacing.sm },
+  destructive: { backgroundColor: colors.error },
+  disabled: { backgroundColor: colors.track, borderWidth: 0, boxShadow: [] },
+});

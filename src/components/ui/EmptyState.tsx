@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/theme';
+
+import { ExerciseStill } from './ExerciseStill';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  text: string;
+  pictureExerciseId?: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  text,
+  pictureExerciseId = 'childs-pose',
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <ExerciseStill exerciseId={pictureExerciseId} style={styles.picture} />
+      <Text variant="headline" role="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textMuted" align="center" style={styles.text}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  picture: { marginBottom: spacing.md, borderRadius: radii.card },
+  text: { marginBottom: spacing.sm },
+});

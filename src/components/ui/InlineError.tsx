@@ -1,0 +1,27 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { durationsMs, playHaptic, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export function InlineError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  useEffect(() => playHaptic('error'), [message]);
+  return (
+    <Animated.View role="alert" entering={FadeIn.duration(durationsMs.select)} style={styles.row}>
+      <Icon name="alert-circle" size={20} color="error" />
+      <Text variant="labelSmall" color="error" style={styles.message}>
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+  message: { flexShrink: 1 },
+});

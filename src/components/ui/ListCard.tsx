@@ -1,0 +1,44 @@
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/theme';
+
+import { cardSurface } from './Card';
+import { Text } from './Text';
+
+interface ListCardProps {
+  title?: string;
+  children: ReactNode;
+}
+
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
+}
+
+/** A card of rows with a divider between each two, under an optional overline. */
+export function ListCard({ title, children }: ListCardProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      {title && (
+        <Text variant="overline" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={[cardSurface, styles.card]}>
+        {Children.map(Children.toArray(children), (row, rowIndex) => (
+          <Fragment>
+            {rowIndex > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+  title: { paddingTop: spacing.xs, paddingHorizontal: spacing.xxs },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
+  divider: { height: 1, backgroundColor: colors.border },
+});

@@ -1,0 +1,65 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing, type ColorName } from '@/theme';
+
+import { Column } from './Column';
+import { TabBarPresenceContext } from './TabBarPresenceContext';
+
+interface ScreenProps {
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Full-width content on a rounded panel at the top. It scrolls with `children`. */
+  hero?: ReactNode;
+  heroColor?: ColorName;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Replaces the scroll view with a virtualized list, which applies `columnLayout` itself. */
+  list?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of a screen: safe areas, scrolling, keyboard avoidance and the content column. */
+export function Screen({
+  header,
+  hero,
+  heroColor = 'stage',
+  footer,
+  list,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(TabBarPresenceContext);
+  const topBackground = { backgroundColor: colors[hero ? heroColor : 'page'] };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[topBackground, { paddingTop: insets.top + spacing.xs }]}>
+        {header && <Column style={styles.header}>{header}</Column>}
+      </View>
+      {list ?? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+          {hero && <View style={[styles.hero, topBackground]}>{hero}</View>}
+          <Column style={[styles.content, !!hero && styles.contentAfterHero]}>{children}</Column>
+        </ScrollView>
+      )}
+      {footer && <Column style={styles.footer}>{footer}</Column>}
+      {!hasTabBar && <View style={{ height: insets.bottom }} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { paddingBottom: spacing.xs },
+  scroll: { flexGrow: 1 },
+  hero: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.stage,
+    borderBottomRightRadius: radii.stage,
+  },
+  content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  contentAfterHero: { paddingTop: spacing.md },
+  footer: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

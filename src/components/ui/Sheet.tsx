@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  text?: string;
+  onClose: () => void;
+  /** Buttons that stay visible under the scrolling `children`. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is rendered. The scrim and Android Back close it. */
+export function Sheet({ title, text, onClose, actions, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}
+        >
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            {text && <Text color="textMuted">{text}</Text>}
+            {children}
+          </ScrollView>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingTop: spacing.xl,
+    borderTopLeftRadius: radii.stage,
+    borderTopRightRadius: radii.stage,
+    backgroundColor: colors.page,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  actions: { gap: spacing.xs, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+/** Larger styles scale less, as the system's own titles do, so that a word still fits the width. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  counter: 1,
+  countdown: 1,
+  figureLarge: 1.3,
+  display: 1.3,
+  headline: 1.4,
+  playerLabel: 1.4,
+};
+
+export function Text({
+  variant = 'body',
+  color = variant === 'overline' ? 'accent' : 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, shadows, spacing } from '@/theme';
+
+import { Banner } from './Banner';
+import { Column } from './Column';
+
+const TOAST_DURATION_MS = 4000;
+
+/** Shows a short message over the current screen. A tap or the timeout hides it. */
+export function showToast(title: string, text?: string): void {
+  showMessage({ message: title, description: text });
+}
+
+function Toast({ message }: MessageComponentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Column style={{ paddingTop: insets.top + spacing.xs }}>
+      <Column style={styles.toast}>
+        <Banner title={message.message} text={message.description} />
+      </Column>
+    </Column>
+  );
+}
+
+export function ToastHost(): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <FlashMessage
+      position="top"
+      duration={TOAST_DURATION_MS}
+      animated={!isMotionReduced}
+      MessageComponent={Toast}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { paddingHorizontal: 0, borderRadius: radii.cell, boxShadow: shadows.button },
+});

@@ -1,0 +1,34 @@
+import { DAYS_PER_WEEK, listDates } from '@/engines/calendar/dates';
+import { isWorkoutDay } from '@/engines/plan/schedule';
+import type { CalendarDate } from '@/types/calendar';
+import type { HistoryWeek } from '@/types/history';
+import type { Plan } from '@/types/plan';
+
+import { getActiveDates } from './historyWeek';
+
+export type WeekStripStatus = 'active' | 'planned' | 'missed' | 'rest';
+
+export interface WeekStripDay {
+  date: CalendarDate;
+  status: WeekStripStatus;
+}
+
+/** Returns Monday to Sunday of `week`, each with its status as of `today`. */
+export function listWeekStripDays(
+  week: HistoryWeek,
+  plan: Plan,
+  today: CalendarDate,
+): WeekStripDay[] {
+  const activeDates = getActiveDates(week);
+
+  function getStatus(date: CalendarDate): WeekStripStatus {
+    if (activeDates.has(date)) return 'active';
+    if (!isWorkoutDay(plan, date)) return 'rest';
+    return date < today ? 'missed' : 'planned';
+  }
+
+  return listDates(week.weekStart, DAYS_PER_WEEK).map((date) => ({
+    date,
+    status: getStatus(date),
+  }));
+}

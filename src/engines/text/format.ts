@@ -1,0 +1,44 @@
+import { AREAS, type Area, type Exercise } from '@/types/catalog';
+import type { WorkoutExercise } from '@/types/workout';
+
+import { AREA_LABELS } from './labels';
+
+const MAX_NAMED_AREA_COUNT = 3;
+
+/** Returns "1 day" or "1,200 days". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns "Neck, wrists and knees". */
+export function formatList(labels: readonly string[]): string {
+  const words = labels.map((label, index) => (index === 0 ? label : label.toLowerCase()));
+  const lastWord = words.pop() ?? '';
+  return words.length > 0 ? `${words.join(', ')} and ${lastWord}` : lastWord;
+}
+
+/** Returns "Glutes and thighs", or "Full body" for more areas than fit a title. */
+export function formatAreas(areas: readonly Area[]): string {
+  if (areas.length > MAX_NAMED_AREA_COUNT) return 'Full body';
+  return formatList(AREAS.filter((area) => areas.includes(area)).map((area) => AREA_LABELS[area]));
+}
+
+/** Returns "13 min", and at least "1 min". */
+export function formatMinutes(seconds: number): string {
+  return `${Math.max(1, Math.round(seconds / 60))} min`;
+}
+
+/** Returns "8 reps" or "20 sec each side". */
+export function formatAmount(exercise: Exercise, amount: number): string {
+  const quantity = exercise.mode === 'reps' ? formatCount(amount, 'rep') : `${amount} sec`;
+  return exercise.sides === 2 ? `${quantity} each side` : quantity;
+}
+
+/** Returns "8 reps" for one set, and "3 sets of 8 reps" for more. */
+export function formatSets(
+  exercise: Exercise,
+  { amount, sets }: Pick<WorkoutExercise, 'amount' | 'sets'>,
+): string {
+  const amountText = formatAmount(exercise, amount);
+  return sets === 1 ? amountText : `${sets} sets of ${amountText}`;
+}

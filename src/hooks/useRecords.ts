@@ -1,0 +1,24 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { requirePlan, type PlanRecords } from '@/stores/plan/planSelectors';
+import type { RecordsState } from '@/stores/records/recordsStore';
+
+import { useRuntime } from './useRuntime';
+
+export function useRecords<Selection>(selector: (state: RecordsState) => Selection): Selection {
+  return useStore(useRuntime().records, selector);
+}
+
+/** For screens that open after onboarding only. The object changes only when a record does. */
+export function usePlanRecords(): PlanRecords {
+  const records = useRecords(
+    useShallow(({ profile, plan, progression, preferences }) => ({
+      profile,
+      plan,
+      progression,
+      preferences,
+    })),
+  );
+  return requirePlan(records);
+}

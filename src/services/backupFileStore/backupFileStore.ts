@@ -1,0 +1,1 @@
+export interface BackupFileStore {} // TO BE WRITTEN

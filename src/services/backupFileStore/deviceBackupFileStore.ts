@@ -1,0 +1,5 @@
+import type { BackupFileStore } from './backupFileStore';
+
+export function createDeviceBackupFileStore(): BackupFileStore {
+  return {} as BackupFileStore; // TO BE WRITTEN
+}

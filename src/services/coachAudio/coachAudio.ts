@@ -1,0 +1,1 @@
+export interface CoachAudio {} // TO BE WRITTEN

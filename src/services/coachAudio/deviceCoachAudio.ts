@@ -1,0 +1,5 @@
+import type { CoachAudio } from './coachAudio';
+
+export function createDeviceCoachAudio(): CoachAudio {
+  return {} as CoachAudio; // TO BE WRITTEN
+}

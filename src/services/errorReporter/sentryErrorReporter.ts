@@ -1,0 +1,5 @@
+import type { ErrorReporter } from './errorReporter';
+
+export function createSentryErrorReporter(dsn: string | undefined): ErrorReporter {
+  return { reportError() {} }; // TO BE WRITTEN
+}

@@ -1,0 +1,5 @@
+import type { MediaCache } from './mediaCache';
+
+export function createDeviceMediaCache(): MediaCache {
+  return {} as MediaCache; // TO BE WRITTEN
+}

@@ -1,0 +1,15 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import type { RecordStore } from './recordStore';
+
+export function createDeviceRecordStore(id = 'records'): RecordStore {
+  // MMKV's default strategy discards the whole file after one checksum error.
+  const mmkv = createMMKV({ id, recoveryStrategy: 'recover-on-error' });
+  return {
+    get: (key) => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove: (key) => void mmkv.remove(key),
+    listKeys: () => mmkv.getAllKeys(),
+    clear: () => mmkv.clearAll(),
+  };
+}

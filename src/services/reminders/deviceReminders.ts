@@ -1,0 +1,5 @@
+import type { Reminders } from './reminders';
+
+export function createDeviceReminders(): Reminders {
+  return {} as Reminders; // TO BE WRITTEN
+}

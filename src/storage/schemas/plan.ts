@@ -1,0 +1,41 @@
+import { z } from 'zod/v3';
+
+import { CAUTIONS } from '@/types/catalog';
+import type { ExercisePreferences, Plan, Progression } from '@/types/plan';
+
+import {
+  amountSchema,
+  calendarDateSchema,
+  countSchema,
+  exerciseIdSchema,
+  idSchema,
+  setCountSchema,
+  weekDaySchema,
+} from './primitives';
+
+const planExerciseSchema = z.object({ exerciseId: exerciseIdSchema, sets: setCountSchema });
+
+export const planSchema: z.ZodType<Plan> = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  startDate: calendarDateSchema,
+  estimatedGoalDate: calendarDateSchema,
+  weekDays: z.array(weekDaySchema).min(1).max(7),
+  rotation: z.array(z.array(planExerciseSchema).min(1)).min(1),
+  completedWorkoutCount: countSchema,
+});
+
+export const progressionSchema: z.ZodType<Progression> = z.object({
+  amounts: z.record(exerciseIdSchema, amountSchema),
+  justRightStreak: countSchema,
+  limitStreaks: z.record(exerciseIdSchema, z.number().int()),
+});
+
+const replacementsSchema = z.record(exerciseIdSchema, exerciseIdSchema);
+
+export const exercisePreferencesSchema: z.ZodType<ExercisePreferences> = z.object({
+  cautions: z.array(z.enum(CAUTIONS)),
+  hiddenExerciseIds: z.array(exerciseIdSchema),
+  replacements: replacementsSchema,
+  daySwaps: z.object({ date: calendarDateSchema, replacements: replacementsSchema }).optional(),
+});

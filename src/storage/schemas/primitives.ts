@@ -1,0 +1,23 @@
+// The v3 API adds 110 KB of bytecode; the v4 API adds 600 KB.
+import { z } from 'zod/v3';
+
+import { catalog } from '@/catalog/catalog';
+import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
+
+export const idSchema = z.string().min(1).max(64);
+export const countSchema = z.number().int().nonnegative();
+export const calendarDateSchema = z.string().date();
+export const timestampSchema = z.string().datetime();
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const weekDaySchema = z.number().int().min(0).max(6);
+export const dayNumberSchema = z.number().int().min(1).max(CHALLENGE_DAY_COUNT);
+export const setCountSchema = z.number().int().min(1).max(3);
+export const amountSchema = z.number().int().min(1).max(60);
+
+function createCatalogIdSchema(entries: readonly { id: string }[]): z.ZodType<string> {
+  return z.enum(entries.map((entry) => entry.id) as [string, ...string[]]);
+}
+
+// Removing an id from the catalog makes the records that hold it invalid, so it needs a migration.
+export const exerciseIdSchema = createCatalogIdSchema(catalog.exercises);
+export const challengeIdSchema = createCatalogIdSchema(catalog.challenges);

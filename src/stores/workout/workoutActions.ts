@@ -1,0 +1,117 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import { catalog } from '@/catalog/catalog';
+import { getTickChanges } from '@/engines/challenges/tickChanges';
+import { applyRating, listAmountChanges, type AmountChange } from '@/engines/plan/rating';
+import { putWorkout } from '@/engines/progress/historyWeek';
+import {
+  addFinishedExercises,
+  applyWorkoutEnd,
+  createWorkout,
+  type WorkoutEndReason,
+} from '@/engines/workout/workout';
+import type { Runtime } from '@/stores/runtime';
+import type { HistoryWeek } from '@/types/history';
+import type { RecordChanges } from '@/types/records';
+import type { Rating, Workout, WorkoutDraft } from '@/types/workout';
+
+import { findOpenWorkout, findResumableWorkout, listOpenWorkouts } from './workoutSelectors';
+
+export interface RatingResult {
+  workout: Workout;
+  changes: AmountChange[];
+}
+
+export interface WorkoutSessionState {
+  /** The workout in the player. It does not expire at midnight. */
+  playingWorkoutId?: string;
+  /** The outcome of the latest rating, which Home presents. */
+  ratingResult?: RatingResult;
+}
+
+function getWeekWith(runtime: Runtime, workout: Workout): HistoryWeek {
+  return putWorkout(runtime.records.getState().history.getWeek(workout.date), workout);
+}
+
+/** Returns what a completed workout earns: the plan's next workout, or its challenge tick. */
+function getCompletionChanges(runtime: Runtime, workout: Workout): RecordChanges {
+  const { plan, activeEnrollments, history } = runtime.records.getState();
+  const { source, date } = workout;
+  if (source.kind === 'challenge') {
+    const tick = { dayNumber: source.dayNumber, date };
+    const request = {
+      enrollmentId: source.enrollmentId,
+      tick,
+      week: getWeekWith(runtime, workout),
+    };
+    return getTickChanges(request, activeEnrollments, history);
+  }
+  if (plan?.id !== source.planId) return {};
+  return { plan: { ...plan, completedWorkoutCount: plan.completedWorkoutCount + 1 } };
+}
+
+/** Returns today's workout in progress for the draft's source, or saves and returns a new one. */
+export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
+  const { clock } = runtime.services;
+  const date = clock.getToday();
+  const resumableWorkout = findResumableWorkout(runtime.records.getState(), draft.source, date);
+  if (resumableWorkout) return resumableWorkout;
+
+  const startedAt = clock.getNow().toISOString();
+  const workout = createWorkout(draft, { id: nanoid(), date, startedAt });
+  runtime.records.save({ weeks: [getWeekWith(runtime, workout)] });
+  runtime.workoutSession.setState({ ratingResult: undefined });
+  return workout;
+}
+
+/** Saves a checkpoint. Exercises that are already finished count once. */
+export function finishExercises(
+  runtime: Runtime,
+  workoutId: string,
+  exerciseIds: readonly string[],
+): void {
+  const workout = findOpenWorkout(runtime.records.getState(), workoutId);
+  if (workout?.status !== 'inProgress') return;
+  const week = getWeekWith(runtime, addFinishedExercises(workout, exerciseIds));
+  runtime.records.save({ weeks: [week] });
+}
+
+/** Applies the 80% rule. Afterwards `findWorkoutToRate` says whether to offer the rating. */
+export function endWorkout(runtime: Runtime, workoutId: string, reason: WorkoutEndReason): void {
+  const workout = findOpenWorkout(runtime.records.getState(), workoutId);
+  if (workout?.status !== 'inProgress') return;
+  const ended = applyWorkoutEnd(workout, reason, runtime.services.clock.getNow().toISOString());
+  if (ended === workout) return;
+  runtime.records.save({
+    weeks: [getWeekWith(runtime, ended)],
+    ...(ended.status === 'completed' && getCompletionChanges(runtime, ended)),
+  });
+}
+
+/** Ends each workout that was left in progress on an earlier day and is not playing. */
+export function expireWorkouts(runtime: Runtime): void {
+  const today = runtime.services.clock.getToday();
+  const { playingWorkoutId } = runtime.workoutSession.getState();
+  for (const workout of listOpenWorkouts(runtime.records.getState())) {
+    if (workout.date < today && workout.id !== playingWorkoutId) {
+      endWorkout(runtime, workout.id, 'dayEnded');
+    }
+  }
+}
+
+/** Answers a pending rating, at most once. An undefined `rating` declines it. */
+export function rateWorkout(runtime: Runtime, workoutId: string, rating: Rating | undefined): void {
+  const records = runtime.records.getState();
+  const pendingWorkout = findOpenWorkout(records, workoutId);
+  if (!pendingWorkout?.isRatingPending) return;
+
+  const workout = { ...pendingWorkout, rating, isRatingPending: false };
+  const exerciseIds = workout.exercises.map((item) => item.exerciseId);
+  const progression = rating
+    ? applyRating(records.progression, exerciseIds, rating, catalog)
+    : records.progression;
+  runtime.records.save({ weeks: [getWeekWith(runtime, workout)], progression });
+
+  const changes = listAmountChanges(records.progression, progression, exerciseIds, catalog);
+  runtime.workoutSession.setState({ ratingResult: { workout, changes } });
+}

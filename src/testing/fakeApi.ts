@@ -1,0 +1,4 @@
+// TO BE WRITTEN
+export function createFakeApi(tokenStore) {
+  return { getMediaManifest: jest.fn(async () => []), getMediaRequest: jest.fn() };
+}

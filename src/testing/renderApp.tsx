@@ -1,0 +1,64 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState, BackHandler } from 'react-native';
+
+import { RuntimeProvider } from '@/components/app/RuntimeProvider';
+
+import { createTestEnvironment, type TestEnvironment, type TestOptions } from './testEnvironment';
+
+interface RenderOptions extends TestOptions {
+  url?: string;
+  /** Renders on existing services, which is how a test prepares records or relaunches the app. */
+  environment?: TestEnvironment;
+}
+
+/** Advances the fake timers and lets promises and effects settle. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Records the listeners that the app adds to `emitter`, for as long as they stay subscribed. */
+function trackListeners(emitter) {
+  const listeners = new Set();
+  jest.spyOn(emitter, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return listeners;
+}
+
+const appStateListeners = trackListeners(AppState);
+const backListeners = trackListeners(BackHandler);
+
+/** Renders the real routes on fake services. */
+export async function renderApp({ url = '/', environment, ...options }: RenderOptions = {}) {
+  const testEnvironment = environment ?? createTestEnvironment(options);
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <RuntimeProvider services={testEnvironment.services}>{children}</RuntimeProvider>
+    ),
+  });
+  await advanceTime();
+  return testEnvironment;
+}
+
+export async function relaunchApp(environment: TestEnvironment) {
+  screen.unmount();
+  await renderApp({ environment });
+}
+
+/** Presses the control that a user would find by this name. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function setAppState(state: 'active' | 'background') {
+  await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+  await advanceTime();
+}
+
+export async function pressSystemBack() {
+  await act(async () => [...backListeners].reverse().some((listener) => listener()));
+  await advanceTime();
+}

@@ -1,0 +1,64 @@
+import { createTokenStore } from '@/services/tokenStore/tokenStore';
+import { createRuntime } from '@/stores/runtime';
+
+import { createFakeBilling } from '../../dev/fakeBilling';
+import { createFakeNetwork } from '../../dev/fakeNetwork';
+import {
+  addStorageFault,
+  createFakeSecureStore,
+  createMemoryRecordStore,
+} from '../../dev/fakeRecordStores';
+import { createFakeReminders } from '../../dev/fakeReminders';
+import { SCENARIOS, writeScenarioRecords, type ScenarioName } from '../../dev/scenarios/scenarios';
+import { createShiftedClock } from '../../dev/shiftedClock';
+import { createSwitchesStore, type Switches } from '../../dev/switches';
+import { createFakeApi } from './fakeApi';
+import { createFakeBackupFileStore } from './fakeBackupFileStore';
+import { createFakeMediaServices } from './fakeMediaServices';
+
+export interface TestOptions {
+  scenario?: ScenarioName;
+  /** A local time. The default is Wednesday 13 January 2027, 09:00. */
+  now?: string;
+  switches?: Partial<Switches>;
+}
+
+/** Starts fake timers at `now`, and returns fake services that hold the scenario's records. */
+export function createTestEnvironment({
+  scenario = 'subscribed',
+  now = '2027-01-13T09:00',
+  switches: switchValues,
+}: TestOptions = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
+  const switches = createSwitchesStore({
+    entitlement: SCENARIOS[scenario].entitlement,
+    purchasedAt: new Date().toISOString(),
+  });
+  const clock = createShiftedClock(switches);
+  const secureStore = createFakeSecureStore(createMemoryRecordStore());
+  const tokenStore = createTokenStore(secureStore);
+  const services = {
+    ...createFakeMediaServices(),
+    api: createFakeApi(tokenStore),
+    backupFileStore: createFakeBackupFileStore(),
+    billing: createFakeBilling(switches, clock),
+    clock,
+    errorReporter: { reportError: jest.fn() },
+    network: createFakeNetwork(switches),
+    recordStore: addStorageFault(createMemoryRecordStore(), switches),
+    reminders: createFakeReminders(switches),
+    secureStore,
+    tokenStore,
+  };
+  writeScenarioRecords(scenario, services);
+  switches.setState(switchValues ?? {});
+  return { services, switches };
+}
+
+export type TestEnvironment = ReturnType<typeof createTestEnvironment>;
+
+/** Returns a runtime that is not started. `createRuntime(services)` again is a relaunch. */
+export function createTestRuntime(options?: TestOptions) {
+  const environment = createTestEnvironment(options);
+  return { ...environment, runtime: createRuntime(environment.services) };
+}

@@ -1,0 +1,51 @@
+// Each weight is imported by its own path: the package roots would bundle every weight.
+import { PlayfairDisplay_600SemiBold } from '@expo-google-fonts/playfair-display/600SemiBold';
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import type { TextStyle } from 'react-native';
+
+export const fontAssets = {
+  PlayfairDisplay_600SemiBold,
+  PlusJakartaSans_400Regular,
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_600SemiBold,
+};
+
+type FontFamily = keyof typeof fontAssets;
+
+const SERIF: FontFamily = 'PlayfairDisplay_600SemiBold';
+const REGULAR: FontFamily = 'PlusJakartaSans_400Regular';
+const MEDIUM: FontFamily = 'PlusJakartaSans_500Medium';
+const SEMIBOLD: FontFamily = 'PlusJakartaSans_600SemiBold';
+
+function createTextStyle(
+  fontFamily: FontFamily,
+  fontSize: number,
+  lineHeight: number,
+  letterSpacing: number,
+): TextStyle {
+  return { fontFamily, fontSize, lineHeight, letterSpacing };
+}
+
+export const textStyles = {
+  display: { ...createTextStyle(SERIF, 36, 42, -0.4), fontVariant: ['lining-nums'] },
+  headline: { ...createTextStyle(SERIF, 30, 36, -0.3), fontVariant: ['lining-nums'] },
+  counter: createTextStyle(SEMIBOLD, 168, 168, 0),
+  countdown: createTextStyle(SEMIBOLD, 112, 112, 2),
+  figureLarge: createTextStyle(SEMIBOLD, 44, 52, 0),
+  playerLabel: createTextStyle(SEMIBOLD, 28, 34, 0.1),
+  figure: createTextStyle(SEMIBOLD, 22, 28, 0.1),
+  cue: createTextStyle(MEDIUM, 22, 28, 0.1),
+  title: createTextStyle(SEMIBOLD, 18, 24, 0.1),
+  button: createTextStyle(SEMIBOLD, 17, 22, 0.1),
+  body: createTextStyle(REGULAR, 16, 24, 0.1),
+  label: createTextStyle(SEMIBOLD, 16, 22, 0.1),
+  bodySmall: createTextStyle(REGULAR, 14, 20, 0.15),
+  labelSmall: createTextStyle(SEMIBOLD, 14, 20, 0.15),
+  caption: createTextStyle(MEDIUM, 13, 18, 0.15),
+  micro: createTextStyle(MEDIUM, 12, 16, 0.15),
+  overline: { ...createTextStyle(SEMIBOLD, 12, 16, 1.2), textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textStyles;
