@@ -39,7 +39,7 @@ export function createRuntime(services: Services): Runtime {
     workoutSession: createStore<WorkoutSessionState>(() => ({})),
     account: createAccountStore(services),
     subscription: createSubscriptionStore(services),
-    reminder: createReminderStore(services),
+    reminder: createReminderStore(),
     media: createMediaStore(services),
   };
 }

@@ -1,9 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '@/services/services';
+import type { ReminderPermission } from '@/services/reminders/reminders';
 
-export interface ReminderState {} // TO BE WRITTEN
+export interface ReminderState {
+  /** Undefined until it has been read. */
+  permission?: ReminderPermission;
+}
 
-export function createReminderStore(services: Services): StoreApi<ReminderState> {
+export function createReminderStore(): StoreApi<ReminderState> {
   return createStore<ReminderState>(() => ({}));
 }
