@@ -1,0 +1,19 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+
+import { RuntimeProvider } from '@/components/app/RuntimeProvider';
+import type { Services } from '@/services/services';
+
+const routeContext = require.context('../app', true, /\.tsx$/);
+
+// The root layout hides the splash screen once the fonts are loaded.
+void preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <RuntimeProvider services={services}>
+      <ExpoRoot context={routeContext} />
+    </RuntimeProvider>
+  );
+}
