@@ -12,16 +12,19 @@ import { dropUnbalancedFlexion, isLoadedFlexion, isMain, isSpineBalanced } from 
 const FALLBACK_EXERCISE_COUNT = 3;
 
 /** An unchanged day keeps the order in which the catalog lists it. */
-function arrangeSlots(slots: Slot[], listedSlots: readonly Slot[]): Slot[] {
+function arrangeSlots(
+  slots: Slot[],
+  listedSlots: readonly Slot[],
+  { catalog }: PlanContext,
+): Slot[] {
   const isUnchanged =
     slots.length === listedSlots.length &&
     slots.every((slot, index) => slot.exercise === listedSlots[index]?.exercise);
   if (isUnchanged) {
     return slots;
   }
-  return isSpineBalanced(listedSlots)
-    ? dropUnbalancedFlexion(orderSlots(slots))
-    : orderSlots(slots);
+  const ordered = orderSlots(slots, catalog);
+  return isSpineBalanced(listedSlots) ? dropUnbalancedFlexion(ordered) : ordered;
 }
 
 /** Returns main exercises for a day whose own are all excluded, of its area where possible. */
@@ -51,12 +54,19 @@ export function getChallengeWorkout(
   context: PlanContext,
 ): WorkoutExercise[] {
   const listed = listDaySlots(challenge, dayNumber, context);
-  const resolved = arrangeSlots(applyPreferences(listed, [challenge.area], context), listed);
+  const resolved = arrangeSlots(
+    applyPreferences(listed, [challenge.area], context),
+    listed,
+    context,
+  );
   const needsFallback =
     resolved.length === 0 ||
     (listExercises(listed).some(isMain) && !listExercises(resolved).some(isMain));
   const slots = needsFallback
-    ? orderSlots([...resolved, ...listFallbackSlots(challenge, context)])
+    ? orderSlots([...resolved, ...listFallbackSlots(challenge, context)], context.catalog)
     : resolved;
-  return toWorkoutExercises(arrangeSlots(applyDaySwaps(slots, date, context), slots), context);
+  return toWorkoutExercises(
+    arrangeSlots(applyDaySwaps(slots, date, context), slots, context),
+    context,
+  );
 }

@@ -19,11 +19,6 @@ export function isAllowed(exercise: Exercise, preferences: ExercisePreferences):
   return !isCautioned(exercise, preferences) && !isHidden(exercise, preferences);
 }
 
-/** Returns true when the user chose `exercise` as the permanent replacement of another. */
-export function isReplacement(exercise: Exercise, preferences: ExercisePreferences): boolean {
-  return Object.values(preferences.replacements).includes(exercise.id);
-}
-
 /**
  * Follows the chain of permanent replacements from `exercise` and returns its last allowed member,
  * which can be `exercise` itself, or undefined when no member is allowed.

@@ -1,7 +1,6 @@
-import type { Area, Exercise } from '@/types/catalog';
+import type { Area, BodyPosition, Exercise } from '@/types/catalog';
 import type { Level } from '@/types/profile';
 
-import { isReplacement } from './exercisePool';
 import type { PlanContext } from './planContext';
 import { isExtension, isLoadedFlexion } from './workoutRules';
 
@@ -36,21 +35,13 @@ function getAreaWeight(area: Area, { answers }: PlanContext): number {
   return area === answers.goal ? UNCHOSEN_GOAL_AREA_WEIGHT : 0;
 }
 
-function countSimilarExercises(exercise: Exercise, selected: readonly Exercise[]): number {
-  return selected.filter(
-    (other) =>
-      other.position === exercise.position &&
-      other.spine === exercise.spine &&
-      other.areas[0] === exercise.areas[0],
-  ).length;
-}
-
-/** Returns true for two levels of one movement, such as a plank and a plank on the knees. */
-function isSameMovement(first: Exercise, second: Exercise): boolean {
-  return (
-    first.position === second.position &&
-    (first.harderExerciseId === second.id || second.harderExerciseId === first.id)
-  );
+/** `other` is an exercise in the same position as `exercise`. */
+function getOverlapPenalty(exercise: Exercise, other: Exercise): number {
+  const isSimilar = other.spine === exercise.spine && other.areas[0] === exercise.areas[0];
+  // Two levels of one movement, such as a plank and a plank on the knees.
+  const isSameMovement =
+    exercise.harderExerciseId === other.id || other.harderExerciseId === exercise.id;
+  return (isSimilar ? SIMILARITY_PENALTY : 0) + (isSameMovement ? SAME_MOVEMENT_PENALTY : 0);
 }
 
 /**
@@ -66,27 +57,34 @@ export function createScorer(
     const load = selected.reduce((sum, exercise) => sum + getAreaShare(exercise, area), 0);
     areaValues.set(area, getAreaWeight(area, context) / (1 + load));
   }
-  const positions = new Set(selected.map((exercise) => exercise.position));
+  const selectedByPosition = new Map<BodyPosition, Exercise[]>();
+  for (const exercise of selected) {
+    selectedByPosition.set(exercise.position, [
+      ...(selectedByPosition.get(exercise.position) ?? []),
+      exercise,
+    ]);
+  }
+  const replacementIds = new Set(Object.values(context.preferences.replacements));
   const needsExtension = !selected.some(isExtension);
   const needsFlexion = context.answers.goal === 'belly' && !selected.some(isLoadedFlexion);
   const preferredDifficulty = PREFERRED_DIFFICULTY[context.answers.level];
 
   return (exercise) => {
+    const samePosition = selectedByPosition.get(exercise.position) ?? [];
     const addsExtraPosition =
-      positions.size >= PREFERRED_POSITION_COUNT && !positions.has(exercise.position);
+      selectedByPosition.size >= PREFERRED_POSITION_COUNT && samePosition.length === 0;
     const areaValue = exercise.areas.reduce(
       (sum, area) => sum + getAreaShare(exercise, area) * (areaValues.get(area) ?? 0),
       0,
     );
     return (
       areaValue +
-      (isReplacement(exercise, context.preferences) ? REPLACEMENT_BONUS : 0) +
+      (replacementIds.has(exercise.id) ? REPLACEMENT_BONUS : 0) +
       (needsExtension && isExtension(exercise) ? FIRST_EXTENSION_BONUS : 0) +
       (needsFlexion && isLoadedFlexion(exercise) ? FIRST_FLEXION_BONUS : 0) -
       (addsExtraPosition ? EXTRA_POSITION_PENALTY : 0) -
-      (selected.some((other) => isSameMovement(exercise, other)) ? SAME_MOVEMENT_PENALTY : 0) -
       Math.abs(exercise.difficulty - preferredDifficulty) * DIFFICULTY_PENALTY -
-      countSimilarExercises(exercise, selected) * SIMILARITY_PENALTY
+      samePosition.reduce((sum, other) => sum + getOverlapPenalty(exercise, other), 0)
     );
   };
 }

@@ -50,11 +50,21 @@ function listSafeRemovals(
   );
 }
 
-/** Returns true when `slots` has half of the exercises of `adjacent`, and one of its own. */
-function isVariationOf(slots: readonly Slot[], adjacent: readonly Slot[]): boolean {
+function countSharedExercises(slots: readonly Slot[], other: readonly Slot[]): number {
   const exercises = listExercises(slots);
-  const sharedCount = adjacent.filter((slot) => exercises.includes(slot.exercise)).length;
-  return sharedCount * 2 >= adjacent.length && sharedCount < slots.length;
+  return other.filter((slot) => exercises.includes(slot.exercise)).length;
+}
+
+/** Requires over half: the adjacent workouts are estimates, and exactly half leaves no margin. */
+function sharesMajority(slots: readonly Slot[], adjacentWorkouts: readonly Slot[][]): boolean {
+  return adjacentWorkouts.every((other) => countSharedExercises(slots, other) * 2 > other.length);
+}
+
+function hasVariety(slots: readonly Slot[], adjacentWorkouts: readonly Slot[][]): boolean {
+  return (
+    listExercises(slots).filter(isMain).length >= MIN_VARIED_MAIN_COUNT &&
+    adjacentWorkouts.every((other) => countSharedExercises(slots, other) < slots.length)
+  );
 }
 
 function dropExtraSet(
@@ -86,14 +96,16 @@ export function fitWorkout(
     return slots;
   }
   const { areas } = context.answers;
-  const [remaining] = listSafeRemovals(slots, areas, isMain);
-  const keepsVariety =
-    remaining !== undefined &&
-    listExercises(remaining).filter(isMain).length >= MIN_VARIED_MAIN_COUNT &&
-    adjacentWorkouts.every((adjacent) => isVariationOf(remaining, adjacent));
+  const removals = listSafeRemovals(slots, areas, isMain);
+  const [firstRemoval] = removals;
+  const prefersRemoval =
+    firstRemoval !== undefined &&
+    sharesMajority(firstRemoval, adjacentWorkouts) &&
+    hasVariety(firstRemoval, adjacentWorkouts);
   const shortened =
-    (keepsVariety ? remaining : dropExtraSet(slots, context)) ??
-    remaining ??
+    (prefersRemoval ? firstRemoval : dropExtraSet(slots, context)) ??
+    removals.find((remaining) => sharesMajority(remaining, adjacentWorkouts)) ??
+    firstRemoval ??
     listSafeRemovals(slots, areas, () => true)[0] ??
     listRemovals(slots)[0];
   return shortened === undefined

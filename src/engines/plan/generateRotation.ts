@@ -56,12 +56,8 @@ function addSecondWarmUp(
 }
 
 function toPlanExercises(exercises: readonly Exercise[], context: PlanContext): PlanExercise[] {
-  // Within a position the catalog lists exercises in teaching order.
-  const slots = sortByScore(
-    distributeSets(exercises, context),
-    (slot) => -context.catalog.exercises.indexOf(slot.exercise),
-  );
-  return orderSlots(slots).map(({ exercise, sets }) => ({ exerciseId: exercise.id, sets }));
+  const slots = orderSlots(distributeSets(exercises, context), context.catalog);
+  return slots.map(({ exercise, sets }) => ({ exerciseId: exercise.id, sets }));
 }
 
 /**

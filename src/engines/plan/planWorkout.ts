@@ -5,15 +5,26 @@ import type { WorkoutExercise } from '@/types/workout';
 import { fitWorkout, isWithinLimits, type RankedSlot } from './fitWorkout';
 import { generateRotation } from './generateRotation';
 import type { PlanContext } from './planContext';
+import { findBest, sortByScore } from './ranking';
 import { applyRating } from './rating';
 import { rankSlots } from './slotPriority';
 import { listExercises, toWorkoutExercises } from './slots';
 import { applyDaySwaps, applyPreferences, findUsableExercise } from './substitution';
 import { orderSlots } from './workoutOrder';
-import { dropUnbalancedFlexion, isMain, MAX_EXERCISE_COUNT } from './workoutRules';
+import { isLoadedFlexion, isMain, isSpineBalanced, MAX_EXERCISE_COUNT } from './workoutRules';
 
-function arrangeSlots(slots: readonly RankedSlot[]): RankedSlot[] {
-  return dropUnbalancedFlexion(orderSlots(slots));
+/** Orders the slots, and drops loaded flexion by ascending priority until the spine rules hold. */
+function arrangeSlots(slots: readonly RankedSlot[], context: PlanContext): RankedSlot[] {
+  const ordered = orderSlots(slots, context.catalog);
+  if (isSpineBalanced(ordered)) {
+    return ordered;
+  }
+  const flexionSlots = slots.filter((slot) => isLoadedFlexion(slot.exercise));
+  const dropped = findBest(flexionSlots, (slot) => -slot.priority);
+  return arrangeSlots(
+    slots.filter((slot) => slot !== dropped),
+    context,
+  );
 }
 
 /** Adds a main exercise for each chosen area that a replacement left uncovered. */
@@ -41,8 +52,13 @@ function resolveWorkout(
   context: PlanContext,
 ): RankedSlot[] {
   const slots = rankSlots(rotation, (workoutNumber + rotation.length) % rotation.length, context);
-  const resolved = arrangeSlots(applyPreferences(slots, context.answers.areas, context));
-  return arrangeSlots(restoreCoverage(resolved, context));
+  // An exercise that two slots resolve to stays in the one that is dropped later.
+  const byPriority = sortByScore(slots, (slot) => slot.priority);
+  const resolved = arrangeSlots(
+    applyPreferences(byPriority, context.answers.areas, context),
+    context,
+  );
+  return arrangeSlots(restoreCoverage(resolved, context), context);
 }
 
 /**
@@ -83,6 +99,9 @@ export function getPlanWorkout(
   context: PlanContext,
 ): WorkoutExercise[] {
   // Day swaps refer to the fitted workout, which is the one that the user saw when swapping.
-  const swapped = arrangeSlots(applyDaySwaps(getPlanSlots(plan, context).fitted, date, context));
+  const swapped = arrangeSlots(
+    applyDaySwaps(getPlanSlots(plan, context).fitted, date, context),
+    context,
+  );
   return toWorkoutExercises(fitWorkout(swapped, [], context), context);
 }

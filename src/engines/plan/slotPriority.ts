@@ -6,7 +6,7 @@ import type { RankedSlot } from './fitWorkout';
 import type { PlanContext } from './planContext';
 import { sortByScore } from './ranking';
 import { listExercises } from './slots';
-import { isExtension, isMain, keepsCoverage } from './workoutRules';
+import { isExtension, isLoadedFlexion, isMain, keepsCoverage } from './workoutRules';
 
 /** The number of core exercises that outrank a workout's last rotating exercise. */
 const PROTECTED_CORE_COUNT = 2;
@@ -59,9 +59,10 @@ export function rankSlots(
   );
   const core = mains.filter((main) => rotation.every((other) => includesExercise(other, main)));
   const previousWorkout = rotation.at(workoutIndex - 1) ?? [];
+  // The exercise that is kept longer is new today, and needs no extension exercise beside it.
   const rotating = sortByScore(
     mains.filter((main) => !core.includes(main)),
-    (main) => (includesExercise(previousWorkout, main) ? 1 : 0),
+    (main) => (includesExercise(previousWorkout, main) || isLoadedFlexion(main) ? 1 : 0),
   );
   const spareCore = listSpareExercises(core, context);
   const dropOrder = [

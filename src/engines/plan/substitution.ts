@@ -4,7 +4,7 @@ import type { Area, Exercise } from '@/types/catalog';
 import { isAllowed, isWithinLevel, resolveExercise } from './exercisePool';
 import type { PlanContext } from './planContext';
 import { sortByScore } from './ranking';
-import { listExercises, type Slot } from './slots';
+import type { Slot } from './slots';
 import { hasAnyArea, isLoadedFlexion } from './workoutRules';
 
 /** Scores how well `candidate` stands in for `original`; a higher score is more similar. */
@@ -54,8 +54,8 @@ function findSubstitute(
 }
 
 /**
- * Applies the permanent replacements. A slot whose exercise is excluded, or would appear twice,
- * gets the most similar unused exercise, and is dropped when there is none.
+ * Applies the permanent replacements. A slot whose exercise is excluded, or is already in an
+ * earlier slot, gets the most similar unused exercise, and is dropped when there is none.
  */
 export function applyPreferences<Item extends Slot>(
   slots: readonly Item[],
@@ -63,25 +63,19 @@ export function applyPreferences<Item extends Slot>(
   context: PlanContext,
 ): Item[] {
   const resolved = slots.map((slot) => resolveExercise(slot.exercise, context));
-  // Reserving these keeps an unchanged exercise in its own slot, and out of a substitute's.
-  const unchanged = listExercises(slots).filter((exercise, index) => resolved[index] === exercise);
-  const reserved = resolved.filter((exercise) => exercise !== undefined);
-  const used = [...unchanged];
+  const used = resolved.filter((exercise) => exercise !== undefined);
 
   return slots.flatMap((slot, index) => {
-    if (unchanged.includes(slot.exercise)) {
-      return [slot];
-    }
     const replacement = resolved[index];
-    const exercise =
-      replacement !== undefined && !used.includes(replacement)
-        ? replacement
-        : findSubstitute(slot.exercise, [...used, ...reserved], workoutAreas, context);
-    if (exercise === undefined) {
+    if (replacement !== undefined && resolved.indexOf(replacement) === index) {
+      return [{ ...slot, exercise: replacement }];
+    }
+    const substitute = findSubstitute(slot.exercise, used, workoutAreas, context);
+    if (substitute === undefined) {
       return [];
     }
-    used.push(exercise);
-    return [{ ...slot, exercise }];
+    used.push(substitute);
+    return [{ ...slot, exercise: substitute }];
   });
 }
 

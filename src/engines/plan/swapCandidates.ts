@@ -7,28 +7,23 @@ import { sortByScore } from './ranking';
 import { getTotalSeconds, listExercises, type Slot, toSlots, toWorkoutExercise } from './slots';
 import { getSimilarity, listServedAreas } from './substitution';
 import { orderSlots } from './workoutOrder';
-import { getMaxSeconds, hasAnyArea, isSpineBalanced, keepsCoverage } from './workoutRules';
+import {
+  getMaxSeconds,
+  hasAnyArea,
+  isLoadedFlexion,
+  isSpineBalanced,
+  keepsCoverage,
+} from './workoutRules';
 
 function getWorkoutAreas(source: WorkoutSource, { answers, catalog }: PlanContext): Area[] {
   return source.kind === 'plan' ? answers.areas : [catalog.getChallenge(source.challengeId).area];
 }
 
-function keepsWorkoutRules(
-  before: readonly Slot[],
-  after: readonly Slot[],
-  areas: readonly Area[],
-): boolean {
-  return (
-    (isSpineBalanced(orderSlots(after)) || !isSpineBalanced(before)) &&
-    keepsCoverage(listExercises(before), listExercises(after), areas)
-  );
-}
-
 /**
  * Returns the exercises that can replace `exerciseId` in `workout`, most similar first, with the
  * amount and sets that they would have. They have the same role and area, suit the level and keep
- * the workout within its time. Those that break a spine or coverage rule are returned only when
- * there is no other; the workout is then repaired when it is next built.
+ * the workout within its time. Those that leave an area uncovered, or loaded flexion without
+ * extension, are returned only when there is no other; the workout is repaired when it is built.
  */
 export function listSwapCandidates(
   workout: Pick<WorkoutDraft, 'source' | 'exercises'>,
@@ -46,6 +41,9 @@ export function listSwapCandidates(
   const maxSeconds = Math.max(getMaxSeconds(context.answers), getTotalSeconds(slots, context));
   const replaceOriginal = (exercise: Exercise): Slot[] =>
     slots.map((slot) => (slot === original ? { ...slot, exercise } : slot));
+  const keepsSpineRules = (exercise: Exercise): boolean =>
+    isSpineBalanced(orderSlots(replaceOriginal(exercise), context.catalog)) ||
+    !isSpineBalanced(slots);
 
   const candidates = context.catalog.exercises.filter(
     (exercise) =>
@@ -53,10 +51,13 @@ export function listSwapCandidates(
       hasAnyArea(exercise, servedAreas) &&
       isAvailable(exercise, context) &&
       !listExercises(slots).includes(exercise) &&
+      (!isLoadedFlexion(exercise) || keepsSpineRules(exercise)) &&
       getTotalSeconds(replaceOriginal(exercise), context) <= maxSeconds,
   );
-  const compliant = candidates.filter((exercise) =>
-    keepsWorkoutRules(slots, replaceOriginal(exercise), areas),
+  const compliant = candidates.filter(
+    (exercise) =>
+      keepsSpineRules(exercise) &&
+      keepsCoverage(listExercises(slots), listExercises(replaceOriginal(exercise)), areas),
   );
   return sortByScore(compliant.length > 0 ? compliant : candidates, (exercise) =>
     getSimilarity(original.exercise, exercise),

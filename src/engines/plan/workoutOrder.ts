@@ -1,6 +1,6 @@
-import type { BodyPosition } from '@/types/catalog';
+import type { BodyPosition, Catalog } from '@/types/catalog';
 
-import { findBest } from './ranking';
+import { findBest, sortByScore } from './ranking';
 import type { Slot } from './slots';
 
 /** Adjacent positions, the last and the first included, are one easy movement apart. */
@@ -35,9 +35,11 @@ function listPositions(slots: readonly Slot[]): BodyPosition[] {
 
 /**
  * Returns warm-ups, main exercises and cool-downs, with the main exercises grouped by position in
- * the sequence that has the lowest transition cost. The order within a group is preserved.
+ * the sequence that has the lowest transition cost. Each group is in catalog order,
+ * which is the teaching order.
  */
-export function orderSlots<Item extends Slot>(slots: readonly Item[]): Item[] {
+export function orderSlots<Item extends Slot>(items: readonly Item[], catalog: Catalog): Item[] {
+  const slots = sortByScore(items, (slot) => -catalog.exercises.indexOf(slot.exercise));
   const warmUps = slots.filter((slot) => slot.exercise.role === 'warmUp');
   const mains = slots.filter((slot) => slot.exercise.role === 'main');
   const coolDowns = slots.filter((slot) => slot.exercise.role === 'coolDown');

@@ -15,6 +15,7 @@ import { listSwapCandidates } from '../swapCandidates';
 import {
   createContext,
   createPreferences,
+  createProgressionAtLimit,
   createTestPlan,
   listIds,
   listWorkouts,
@@ -93,6 +94,17 @@ describe('swapPermanently', () => {
 
   it("changes only that exercise of today's workout", () => {
     expect(listSortedIds(swapped)).toEqual(listExpectedIds(firstId));
+  });
+
+  it('keeps a replacement whose own slot was dropped to fit the time', () => {
+    const grown = { ...context, progression: createProgressionAtLimit('maxAmount') };
+    const fittedIds = listIds(getPlanWorkout(plan, TODAY, grown));
+    const droppedId = listIds(exercises).find((id) => !fittedIds.includes(id)) ?? '';
+    const preferences = getPreferences(
+      swapPermanently(createPreferences(), fittedIds[1], droppedId, catalog),
+    );
+
+    expect(listIds(getPlanWorkout(plan, TODAY, { ...grown, preferences }))).toContain(droppedId);
   });
 
   it('hides the exercise', () => {

@@ -75,6 +75,14 @@ describe('listSwapCandidates', () => {
     expect(listIds(candidates)).toEqual(['slow-swimming']);
   });
 
+  it('never offers loaded flexion without an extension, even as the last candidate', () => {
+    const hiddenExerciseIds = listAreaExerciseIds('glutes').filter((id) => id !== 'pelvic-curl');
+
+    expect(listSwapCandidates(workout, 'clam', createContext({}, { hiddenExerciseIds }))).toEqual(
+      [],
+    );
+  });
+
   it("uses a challenge's area instead of the plan's", () => {
     const challengeId = catalog.challenges.find(({ area }) => area === 'back')?.id ?? '';
     const source = { kind: 'challenge', enrollmentId: 'e', challengeId, dayNumber: 1 } as const;
