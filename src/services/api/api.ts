@@ -15,6 +15,10 @@ export class ApiError extends Error {
   }
 }
 
+export function isApiError(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export interface MediaRequest {
   url: string;
   headers: Record<string, string>;
@@ -30,6 +34,7 @@ export interface Api {
   verifyCode(email: string, code: string): Promise<void>;
   /** Clears the tokens, whether or not the server can be told. */
   signOut(): Promise<void>;
+  /** Clears the tokens once the server has confirmed. */
   deleteAccount(): Promise<void>;
   getMediaManifest(): Promise<MediaFile[]>;
   /** Returns a download request with the current access token; `getMediaManifest` renews that. */

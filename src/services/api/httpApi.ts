@@ -1,7 +1,110 @@
-import type { TokenStore } from '@/services/tokenStore/tokenStore';
+import { z } from 'zod/v3';
 
-import type { Api } from './api';
+import { tokenPairSchema, type TokenPair, type TokenStore } from '@/services/tokenStore/tokenStore';
 
-export function createHttpApi(baseUrl: string | undefined, tokenStore: TokenStore): Api {
-  return { baseUrl, tokenStore } as unknown as Api; // TO BE WRITTEN
+import { ApiError, isApiError, type Api } from './api';
+import { createHttpClient } from './httpClient';
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+type Headers = Record<string, string>;
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+const manifestSchema: z.ZodType<Schemas['MediaManifest']> = z.object({
+  files: z.array(z.object({ key: z.string(), size: z.number(), md5: z.string() })),
+});
+
+function createAuthorizationHeaders({ accessToken }: TokenPair): Headers {
+  return { Authorization: `Bearer ${accessToken}` };
+}
+
+export function createHttpApi(
+  baseUrl: string | undefined,
+  tokenStore: TokenStore,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Api {
+  const client = createHttpClient(baseUrl, timeoutMs);
+  let pendingRefresh: Promise<void> | undefined;
+
+  function requireTokens(): TokenPair {
+    const tokens = tokenStore.get();
+    if (!tokens) throw new ApiError('unauthorized');
+    return tokens;
+  }
+
+  /** The server accepts a rotated token only briefly, so a lost response is retried at once. */
+  async function fetchRotatedTokens({ refreshToken }: TokenPair): Promise<TokenPair> {
+    const data: Schemas['RefreshTokenRequest'] = { refreshToken };
+    const request = { method: 'POST', url: '/auth/refresh', data };
+    try {
+      return await client.fetchJson(request, tokenPairSchema);
+    } catch (error) {
+      if (!isApiError(error, 'unreachable')) throw error;
+      return client.fetchJson(request, tokenPairSchema);
+    }
+  }
+
+  /** Leaves the store alone when a sign-out or sign-in has replaced `tokens` in the meantime. */
+  async function refreshTokens(tokens: TokenPair): Promise<void> {
+    try {
+      const rotatedTokens = await fetchRotatedTokens(tokens);
+      if (tokenStore.get() === tokens) tokenStore.set(rotatedTokens);
+    } catch (error) {
+      if (!isApiError(error, 'unauthorized')) throw error;
+      if (tokenStore.get() === tokens) await tokenStore.clear();
+    }
+  }
+
+  async function sendAuthorized<Body>(send: (headers: Headers) => Promise<Body>): Promise<Body> {
+    const tokens = requireTokens();
+    try {
+      return await send(createAuthorizationHeaders(tokens));
+    } catch (error) {
+      if (!isApiError(error, 'unauthorized')) throw error;
+    }
+    if (tokenStore.get() === tokens) {
+      pendingRefresh ??= refreshTokens(tokens).finally(() => {
+        pendingRefresh = undefined;
+      });
+      await pendingRefresh;
+    }
+    return send(createAuthorizationHeaders(requireTokens()));
+  }
+
+  return {
+    requestCode(email) {
+      const data: Schemas['CodeRequest'] = { email };
+      return client.send({ method: 'POST', url: '/auth/code', data });
+    },
+    async verifyCode(email, code) {
+      const data: Schemas['VerifyRequest'] = { email, code };
+      const request = { method: 'POST', url: '/auth/verify', data };
+      tokenStore.set(await client.fetchJson(request, tokenPairSchema));
+    },
+    async signOut() {
+      const tokens = tokenStore.get();
+      await tokenStore.clear();
+      if (!tokens) return;
+      const data: Schemas['RefreshTokenRequest'] = { refreshToken: tokens.refreshToken };
+      // A token that the server is not told about expires on its own.
+      await client.send({ method: 'POST', url: '/auth/logout', data }).catch(() => undefined);
+    },
+    async deleteAccount() {
+      await sendAuthorized((headers) =>
+        client.send({ method: 'DELETE', url: '/account', headers }),
+      );
+      await tokenStore.clear();
+    },
+    async getMediaManifest() {
+      const manifest = await sendAuthorized((headers) =>
+        client.fetchJson({ url: '/media/manifest', headers }, manifestSchema),
+      );
+      return manifest.files;
+    },
+    getMediaRequest: (key) => ({
+      url: client.getUrl(`/media/${encodeURIComponent(key)}`),
+      headers: createAuthorizationHeaders(requireTokens()),
+    }),
+  };
 }

@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 
-export interface AccountState {} // TO BE WRITTEN
+export interface AccountState {
+  hasTokens: boolean;
+}
 
-export function createAccountStore(services: Services): StoreApi<AccountState> {
-  return createStore<AccountState>(() => ({}));
+export function createAccountStore({ tokenStore }: Services): StoreApi<AccountState> {
+  return createStore<AccountState>(() => ({ hasTokens: tokenStore.get() !== undefined }));
 }

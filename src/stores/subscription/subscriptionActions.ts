@@ -1,0 +1,80 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { applyOfflineExpiry } from '@/engines/subscription/entitlement';
+import type { Runtime } from '@/stores/runtime';
+import type { Entitlement } from '@/types/subscription';
+
+import { readCachedEntitlement, writeCachedEntitlement } from './entitlementCache';
+import type { SubscriptionState } from './subscriptionStore';
+
+/** `inactive`: the purchase was cancelled, or there was nothing to restore. */
+export type TransactionOutcome = 'entitled' | 'inactive' | 'failed';
+
+function setEntitlement(
+  { subscription }: Runtime,
+  entitlement: Entitlement,
+  source: SubscriptionState['source'],
+): void {
+  const isUnchanged = shallow(entitlement, subscription.getState().entitlement);
+  subscription.setState(isUnchanged ? { source } : { entitlement, source });
+}
+
+function applyStoreAnswer(runtime: Runtime, entitlement: Entitlement): void {
+  const { source, entitlement: currentEntitlement } = runtime.subscription.getState();
+  if (source !== 'store' || !shallow(entitlement, currentEntitlement)) {
+    writeCachedEntitlement(runtime.services, entitlement);
+  }
+  setEntitlement(runtime, entitlement, 'store');
+}
+
+function applyCachedAnswer(runtime: Runtime): void {
+  const { services, subscription } = runtime;
+  const lastAnswer = readCachedEntitlement(services) ?? subscription.getState().entitlement;
+  const entitlement = applyOfflineExpiry(lastAnswer, services.clock.getNow());
+  setEntitlement(runtime, entitlement, 'storeUnreachable');
+}
+
+function incrementRequestCount({ subscription }: Runtime): number {
+  const requestCount = subscription.getState().requestCount + 1;
+  subscription.setState({ requestCount });
+  return requestCount;
+}
+
+/** Asks the store, and falls back on its last answer. Never rejects. */
+export async function refreshEntitlement(runtime: Runtime): Promise<void> {
+  const requestNumber = incrementRequestCount(runtime);
+  const entitlement = await runtime.services.billing.getEntitlement().catch(() => undefined);
+  if (requestNumber !== runtime.subscription.getState().requestCount) return;
+  if (entitlement) applyStoreAnswer(runtime, entitlement);
+  else applyCachedAnswer(runtime);
+}
+
+/** Resolves to undefined, without calling `request`, while another transaction is in flight. */
+async function runTransaction(
+  runtime: Runtime,
+  transaction: NonNullable<SubscriptionState['transaction']>,
+  request: () => Promise<Entitlement>,
+): Promise<TransactionOutcome | undefined> {
+  const { subscription } = runtime;
+  if (subscription.getState().transaction) return undefined;
+  subscription.setState({ transaction });
+  const entitlement = await request().catch(() => undefined);
+  subscription.setState({ transaction: undefined });
+
+  if (!entitlement) return 'failed';
+  if (!entitlement.active) return 'inactive';
+  incrementRequestCount(runtime);
+  applyStoreAnswer(runtime, entitlement);
+  return 'entitled';
+}
+
+export function purchaseProduct(
+  runtime: Runtime,
+  productId: string,
+): Promise<TransactionOutcome | undefined> {
+  return runTransaction(runtime, 'purchase', () => runtime.services.billing.purchase(productId));
+}
+
+export function restorePurchases(runtime: Runtime): Promise<TransactionOutcome | undefined> {
+  return runTransaction(runtime, 'restore', () => runtime.services.billing.restore());
+}
