@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { AREA_LABELS } from '@/engines/text/labels';
+import { spacing } from '@/theme';
+import { AREAS, type Area } from '@/types/catalog';
+
+import type { AnswerValues } from './answerValues';
+import { FieldGroup } from './FieldGroup';
+
+const AREA_EXERCISE_IDS: Record<Area, string> = {
+  belly: 'teaser',
+  glutes: 'bridge',
+  thighs: 'clam',
+  arms: 'knee-push-up',
+  back: 'swan-press',
+  posture: 'spine-twist',
+};
+
+interface AreaTileProps {
+  area: Area;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function AreaTile({ area, isSelected, onPress }: AreaTileProps): ReactElement {
+  const exercise = catalog.getExercise(AREA_EXERCISE_IDS[area]);
+  return (
+    <Touchable
+      label={AREA_LABELS[area]}
+      role="checkbox"
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onPress}
+      style={[getChoiceSurface(isSelected), styles.tile]}
+    >
+      <ExerciseStill exerciseId={exercise.id} />
+      <View style={styles.caption}>
+        <View style={styles.texts}>
+          <Text variant="label">{AREA_LABELS[area]}</Text>
+          <Text variant="micro" color="textMuted">
+            {exercise.name}
+          </Text>
+        </View>
+        <SelectionMark shape="checkbox" isSelected={isSelected} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function AreasField(): ReactElement {
+  const { field, fieldState } = useController<AnswerValues, 'areas'>({
+    name: 'areas',
+    rules: { validate: (areas) => areas.length > 0 || 'Choose at least one area' },
+  });
+
+  function toggleArea(toggledArea: Area): void {
+    field.onChange(AREAS.filter((area) => field.value.includes(area) !== (area === toggledArea)));
+  }
+
+  return (
+    <FieldGroup label="Areas" role="group" error={fieldState.error?.message} style={styles.grid}>
+      {AREAS.map((area) => (
+        <AreaTile
+          key={area}
+          area={area}
+          isSelected={field.value.includes(area)}
+          onPress={() => toggleArea(area)}
+        />
+      ))}
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: { flexGrow: 1, flexBasis: '40%', overflow: 'hidden' },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+  },
+  texts: { flex: 1 },
+});

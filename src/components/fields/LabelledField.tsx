@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { InlineError } from '@/components/ui/InlineError';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme';
+
+interface LabelledFieldProps {
+  label: string;
+  isOptional?: boolean;
+  error?: string;
+  children: ReactNode;
+}
+
+/** Text inputs with their visible label above and their error below. */
+export function LabelledField({
+  label,
+  isOptional = false,
+  error,
+  children,
+}: LabelledFieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <View style={styles.labels}>
+        <Text variant="label">{label}</Text>
+        {isOptional && (
+          <Text variant="caption" color="textMuted">
+            Optional
+          </Text>
+        )}
+      </View>
+      {children}
+      {error && <InlineError message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs, paddingTop: spacing.xs },
+  labels: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xxs,
+  },
+});

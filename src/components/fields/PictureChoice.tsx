@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/theme';
+
+interface PictureChoiceProps {
+  title: string;
+  description: string;
+  exerciseId: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** A radio row with a large picture. */
+export function PictureChoice({
+  title,
+  description,
+  exerciseId,
+  isSelected,
+  onPress,
+}: PictureChoiceProps): ReactElement {
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={description}
+      role="radio"
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onPress}
+      style={[getChoiceSurface(isSelected), styles.row]}
+    >
+      <ExerciseStill exerciseId={exerciseId} style={styles.picture} />
+      <View style={styles.texts}>
+        <View style={styles.mark}>
+          <SelectionMark shape="radio" isSelected={isSelected} />
+        </View>
+        <Text variant="title">{title}</Text>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.xxs },
+  picture: { width: '47%', maxWidth: 180, borderRadius: radii.cell },
+  texts: { flex: 1, alignSelf: 'stretch', padding: spacing.xxs, paddingLeft: 0 },
+  mark: { alignSelf: 'flex-end', margin: spacing.xxs, marginBottom: 0 },
+});

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { ChoiceRow, getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
+import { spacing } from '@/theme';
+import type { TimeOfDay } from '@/types/calendar';
+
+import type { AnswerValues } from './answerValues';
+import { FieldGroup } from './FieldGroup';
+import { TimeStepper } from './TimeStepper';
+
+const PRESETS: { title: string; time: TimeOfDay; icon: IconName }[] = [
+  { title: 'Morning', time: '07:30', icon: 'partly-sunny-outline' },
+  { title: 'Midday', time: '12:30', icon: 'sunny-outline' },
+  { title: 'Evening', time: DEFAULT_REMINDER_TIME, icon: 'moon-outline' },
+];
+
+export function ReminderTimeField(): ReactElement {
+  const { field } = useController<AnswerValues, 'reminderTime'>({ name: 'reminderTime' });
+  const [timeBeforeOff, setTimeBeforeOff] = useState(DEFAULT_REMINDER_TIME);
+
+  function toggleReminder(): void {
+    if (field.value) setTimeBeforeOff(field.value);
+    field.onChange(field.value ? null : timeBeforeOff);
+  }
+
+  return (
+    <>
+      <FieldGroup label="Time of day" style={styles.presets}>
+        {PRESETS.map(({ title, time, icon }) => {
+          const isSelected = time === field.value;
+          return (
+            <Touchable
+              key={time}
+              label={`${title}, ${time}`}
+              role="radio"
+              aria-checked={isSelected}
+              haptic="selection"
+              onPress={() => field.onChange(time)}
+              style={[getChoiceSurface(isSelected), styles.preset]}
+            >
+              <Icon name={isSelected ? 'checkmark-circle' : icon} size={26} />
+              <Text variant="labelSmall">{title}</Text>
+              <Text variant="caption" color="textMuted">
+                {time}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </FieldGroup>
+      {field.value && <TimeStepper time={field.value} onChange={field.onChange} />}
+      <ChoiceRow
+        title="No reminder"
+        role="checkbox"
+        leading={<Icon name="notifications-off-outline" />}
+        isSelected={!field.value}
+        onPress={toggleReminder}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  preset: { flexGrow: 1, alignItems: 'center', gap: 2, padding: spacing.sm },
+});

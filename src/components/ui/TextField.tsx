@@ -1,0 +1,80 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { colors, radii, sizes, spacing, textStyles } from '@/theme';
+
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
+  /** The accessibility label. The caller shows the visible label and the error message. */
+  label: string;
+  variant?: 'text' | 'figure';
+  /** Shown at the end of the field. */
+  unit?: string;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** Returns the border and fill of an input of any shape. */
+export function getFieldSurface(isFocused: boolean, isInvalid: boolean): ViewStyle {
+  const focusColor = isFocused ? colors.primary : colors.controlBorder;
+  const borderWidth = isFocused || isInvalid ? 2 : 1;
+  return {
+    borderWidth,
+    // Keeps the content still when the border grows.
+    padding: 2 - borderWidth,
+    borderColor: isInvalid ? colors.error : focusColor,
+    backgroundColor: colors.card,
+  };
+}
+
+export function TextField({
+  label,
+  variant = 'text',
+  unit,
+  isInvalid = false,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, getFieldSurface(isFocused, isInvalid)]}>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={variant === 'figure' ? 1.3 : 2}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, styles[variant], !!unit && styles.inputBeforeUnit]}
+        {...props}
+      />
+      {unit && (
+        <Text variant="title" color="textMuted" style={styles.unit}>
+          {unit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.option },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: spacing.lg,
+    color: colors.text,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  inputBeforeUnit: { paddingRight: spacing.xxs },
+  // No line height: iOS misplaces the text of an input that has one.
+  text: { ...textStyles.body, lineHeight: undefined, minHeight: sizes.button },
+  figure: { ...textStyles.figureLarge, lineHeight: undefined, minHeight: 84 },
+  unit: { paddingRight: spacing.lg },
+});
