@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import onHeaders from 'on-headers';
+
 import type { MailReceiver } from './mailReceiver.js';
 
 /** Adds what the browser preview needs around the production app. */

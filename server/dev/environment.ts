@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+
 import { parseDatabaseUrl } from '../src/config.js';
 import { resolvePackagePath } from '../src/paths.js';
 

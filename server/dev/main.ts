@@ -1,11 +1,11 @@
+import { createDevApp } from './devApp.js';
+import { DEV_SETTINGS, loadDatabaseUrl } from './environment.js';
+import { startMailReceiver } from './mailReceiver.js';
 import { parseConfig } from '../src/config.js';
 import { applyMigrations } from '../src/database/migrations.js';
 import { createLogger } from '../src/logger.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
 import { exitOnStartupError } from '../src/startupError.js';
-import { createDevApp } from './devApp.js';
-import { DEV_SETTINGS, loadDatabaseUrl } from './environment.js';
-import { startMailReceiver } from './mailReceiver.js';
 
 try {
   await applyMigrations(loadDatabaseUrl());
@@ -19,9 +19,9 @@ try {
     // End-to-end tests sign in many addresses from loopback.
     CODES_PER_IP_PER_HOUR: '1000000',
   });
-  const server = await startServer(config, createLogger('warn'), (app) =>
-    createDevApp(app, mailReceiver),
-  );
+  const server = await startServer(config, createLogger('warn'), {
+    wrapApp: (app) => createDevApp(app, mailReceiver),
+  });
   console.log(`Matwell server: http://localhost:${server.port} (sign-in codes appear here)`);
 
   await waitForShutdownSignal();

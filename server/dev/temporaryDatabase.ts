@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+
 import pg from 'pg';
+
+import { loadDatabaseUrl } from './environment.js';
 import { applyMigrations } from '../src/database/migrations.js';
 import { assertDatabaseReachable } from '../src/database/pool.js';
-import { loadDatabaseUrl } from './environment.js';
 
 export interface TemporaryDatabase {
   url: string;

@@ -1,6 +1,7 @@
 import express, { type Express } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+
 import { createAccountRoutes } from './account/accountRoutes.js';
 import { createAccountService } from './account/accountService.js';
 import { ApiError } from './apiError.js';
@@ -13,8 +14,8 @@ import { createDatabase } from './database/database.js';
 import { createHealthRoutes } from './health/healthRoutes.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { createRequestLog } from './http/requestLog.js';
-import { createRequestValidation } from './http/requestValidation.js';
 import { createSecurityHeaders } from './http/securityHeaders.js';
+import { createValidation } from './http/validation.js';
 import type { Mailer } from './mail/mailer.js';
 import { createMediaRoutes } from './media/mediaRoutes.js';
 import { createMediaService } from './media/mediaService.js';
@@ -28,6 +29,8 @@ interface AppDependencies {
   clock: Clock;
   config: Config;
   logger: Logger;
+  /** Turns a JSON response that differs from openapi.yaml into a 500. */
+  validateResponses?: boolean;
 }
 
 export async function createApp({
@@ -36,6 +39,7 @@ export async function createApp({
   clock,
   config,
   logger,
+  validateResponses = false,
 }: AppDependencies): Promise<Express> {
   const database = createDatabase(pool);
   const codeService = createCodeService(database, mailer, clock, config);
@@ -47,7 +51,7 @@ export async function createApp({
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createRequestLog(logger));
   app.use(createSecurityHeaders());
-  app.use(createRequestValidation());
+  app.use(createValidation(validateResponses));
 
   app.use(createAuthRoutes(codeService, tokenService));
   app.use(createMediaRoutes(mediaService, tokenService));

@@ -1,33 +1,44 @@
 import { resolve } from 'node:path';
-import { z } from 'zod';
+
+import { z } from 'zod/v3';
+
 import { resolvePackagePath } from './paths.js';
 import { StartupError } from './startupError.js';
 
 type Environment = Record<string, string | undefined>;
 
-const databaseSchema = z.object({
-  DATABASE_URL: z.url({
-    protocol: /^postgres(ql)?$/,
-    error:
-      'must be set to a PostgreSQL address, such as postgres://user:password@localhost/matwell',
-  }),
-});
-
-const environmentSchema = databaseSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be set to an smtp:// or smtps:// address' }),
+// Each description completes the sentence "<NAME> must be ...".
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe('set to a PostgreSQL address, such as postgres://user:password@localhost/matwell'),
+  SMTP_URL: z
+    .string()
+    .url()
+    .regex(/^smtps?:\/\/./)
+    .describe('set to an smtp:// or smtps:// address'),
   MAIL_FROM: z
-    .string('must be set to "address" or "Name <address>"')
-    .regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/),
-  AUTH_SECRET: z.string('must be set to at least 32 characters').min(32),
+    .string()
+    .regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/)
+    .describe('set to "address" or "Name <address>"'),
+  AUTH_SECRET: z.string().min(32).describe('set to at least 32 characters'),
   HOST: z.string().optional(),
-  PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(4000),
-  MEDIA_DIRECTORY: z.string().default(resolvePackagePath('media')),
-  TRUST_PROXY: z.coerce
-    .number('must be the number of proxies in front of the server')
+  PORT: z.coerce
+    .number()
     .int()
     .min(0)
-    .default(0),
-  CODES_PER_IP_PER_HOUR: z.coerce.number('must be a positive integer').int().min(1).default(300),
+    .max(65535)
+    .default(4000)
+    .describe('an integer from 0 to 65535'),
+  MEDIA_DIRECTORY: z.string().default(resolvePackagePath('media')),
+  TRUST_PROXY: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(0)
+    .describe('the number of proxies in front of the server'),
+  CODES_PER_IP_PER_HOUR: z.coerce.number().int().min(1).default(300).describe('a positive integer'),
 });
 
 export interface Config {
@@ -58,11 +69,11 @@ export function parseConfig(environment: Environment): Config {
 }
 
 export function parseDatabaseUrl(environment: Environment): string {
-  return parseEnvironment(databaseSchema, environment).DATABASE_URL;
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
 function parseEnvironment<Settings>(
-  schema: z.ZodType<Settings>,
+  schema: z.ZodType<Settings, z.ZodTypeDef, unknown>,
   environment: Environment,
 ): Settings {
   // An empty variable counts as unset: `PORT=` must not be coerced to port 0.
@@ -70,6 +81,9 @@ function parseEnvironment<Settings>(
   const result = schema.safeParse(Object.fromEntries(definedEntries));
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  const invalidNames = new Set(result.error.issues.map((issue) => issue.path[0]));
+  const problems = Object.entries(environmentSchema.shape)
+    .filter(([name]) => invalidNames.has(name))
+    .map(([name, { description }]) => `${name} must be ${description}`);
   throw new StartupError(problems.join('; '));
 }

@@ -1,5 +1,6 @@
 import type { Express } from 'express';
 import type { Logger } from 'pino';
+
 import { createApp } from './app.js';
 import { systemClock } from './clock.js';
 import type { Config } from './config.js';
@@ -9,16 +10,28 @@ import { schedulePurge } from './database/purge.js';
 import { startHttpServer, type RunningServer } from './http/httpServer.js';
 import { createSmtpMailer } from './mail/mailer.js';
 
-/** Starts one instance. `wrapApp` can mount the app inside another one. */
+interface ServerOptions {
+  /** Mounts the app inside another one. */
+  wrapApp?: (app: Express) => Express;
+  validateResponses?: boolean;
+}
+
 export async function startServer(
   config: Config,
   logger: Logger,
-  wrapApp: (app: Express) => Express = (app) => app,
+  { wrapApp = (app): Express => app, validateResponses }: ServerOptions = {},
 ): Promise<RunningServer> {
   await assertDatabaseReachable(config.databaseUrl);
   const pool = createPool(config.databaseUrl, logger);
   const mailer = createSmtpMailer(config);
-  const app = await createApp({ pool, mailer, clock: systemClock, config, logger });
+  const app = await createApp({
+    pool,
+    mailer,
+    clock: systemClock,
+    config,
+    logger,
+    validateResponses,
+  });
   const httpServer = await startHttpServer(wrapApp(app), config.port, config.host);
   const stopPurge = schedulePurge(createDatabase(pool), systemClock, logger);
   logger.info({ port: httpServer.port }, 'server started');

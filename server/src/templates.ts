@@ -1,4 +1,5 @@
 import { Eta } from 'eta';
+
 import { resolvePackagePath } from './paths.js';
 
 const eta = new Eta({ views: resolvePackagePath('templates'), cache: true });

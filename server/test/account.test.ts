@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+
 import { runStatement } from '../dev/temporaryDatabase.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/clock.js';
 import { OTHER_EMAIL } from './support/apiClient.js';

@@ -1,6 +1,8 @@
-import { request as createRequest } from 'node:http';
 import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
+
 import { expect } from 'vitest';
+
 import { EMAIL } from './support/apiClient.js';
 import { test } from './support/fixtures.js';
 

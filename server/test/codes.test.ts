@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
+
 import { describe, expect } from 'vitest';
+
 import { generateCode } from '../src/auth/codeRules.js';
 import { MINUTE_MS, SECOND_MS } from '../src/clock.js';
 import { EMAIL, getWrongCode, OTHER_EMAIL, submitWrongCodes } from './support/apiClient.js';

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+
 import { parseCode, parseEmail } from '../src/auth/input.js';
 
 test.for([

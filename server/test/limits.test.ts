@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+
 import { DAY_MS, SECOND_MS } from '../src/clock.js';
 import { EMAIL, OTHER_EMAIL, type ApiClient } from './support/apiClient.js';
 import { advanceTime, test } from './support/fixtures.js';

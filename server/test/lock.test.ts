@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+
 import { runStatement } from '../dev/temporaryDatabase.js';
 import { MINUTE_MS, SECOND_MS } from '../src/clock.js';
 import { getWrongCode, OTHER_EMAIL, submitWrongCodes } from './support/apiClient.js';

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+
 import { startMailReceiver } from '../dev/mailReceiver.js';
 import { SECOND_MS } from '../src/clock.js';
 import { EMAIL, submitWrongCodes } from './support/apiClient.js';

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
 import { expect } from 'vitest';
+
 import { MEDIA_CONTENT, test as baseTest } from './support/fixtures.js';
 
 const VIDEO_KEY = 'glute-bridge.mp4';

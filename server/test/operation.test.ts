@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+
 import { parseConfig } from '../src/config.js';
 import { createApiClient, EMAIL, OTHER_EMAIL } from './support/apiClient.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
+
 import { runStatement } from '../dev/temporaryDatabase.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
 import { test as baseTest } from './support/fixtures.js';

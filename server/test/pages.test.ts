@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+
 import privacy from '../legal/privacy.json' with { type: 'json' };
 import terms from '../legal/terms.json' with { type: 'json' };
 import { SECOND_MS } from '../src/clock.js';

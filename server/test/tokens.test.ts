@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/clock.js';
 import { advanceTime, test } from './support/fixtures.js';
 import { dumpTables } from './support/rows.js';

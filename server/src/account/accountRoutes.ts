@@ -1,6 +1,7 @@
 import { Router } from 'express';
-import { getBearerToken } from '../http/request.js';
+
 import type { AccountService } from './accountService.js';
+import { getBearerToken } from '../http/request.js';
 
 export function createAccountRoutes(accountService: AccountService): Router {
   return Router().delete('/account', async (request, response) => {

@@ -1,3 +1,9 @@
+import {
+  deleteAccount,
+  findTokenOwner,
+  hasDeletionReceipt,
+  insertDeletionReceipt,
+} from './accountRepository.js';
 import { deleteCodeState } from '../auth/codeRepository.js';
 import { hashEmail, hashToken } from '../auth/hashing.js';
 import { deleteLimitsByPrefix } from '../auth/rateLimitRepository.js';
@@ -5,12 +11,6 @@ import { createAccessTokenError } from '../auth/tokenService.js';
 import type { Clock } from '../clock.js';
 import type { Config } from '../config.js';
 import type { Database, Queryable } from '../database/database.js';
-import {
-  deleteAccount,
-  findTokenOwner,
-  hasDeletionReceipt,
-  insertDeletionReceipt,
-} from './accountRepository.js';
 
 export interface AccountService {
   /** Removes every row that holds `email` or its hash. Succeeds without an account too. */

@@ -1,8 +1,9 @@
 import { Router } from 'express';
-import { getClientIp, type BodyRequest } from '../http/request.js';
+
 import type { CodeService } from './codeService.js';
 import { parseCode, parseEmail } from './input.js';
 import type { TokenService } from './tokenService.js';
+import { getClientIp, type BodyRequest } from '../http/request.js';
 
 export function createAuthRoutes(codeService: CodeService, tokenService: TokenService): Router {
   const router = Router();

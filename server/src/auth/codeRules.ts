@@ -1,4 +1,5 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
+
 import { ApiError } from '../apiError.js';
 import { addMilliseconds, MINUTE_MS } from '../clock.js';
 import type { CodeState } from './codeRepository.js';

@@ -1,9 +1,6 @@
 import { ApiError } from '../apiError.js';
 import type { Clock } from '../clock.js';
 import type { Config } from '../config.js';
-import type { Database, Queryable } from '../database/database.js';
-import { renderCodeMail } from '../mail/codeMail.js';
-import type { Mailer } from '../mail/mailer.js';
 import {
   deleteCodeState,
   findCodeState,
@@ -21,6 +18,9 @@ import {
 import { computeHmac, hashEmail } from './hashing.js';
 import { createLimitPolicy } from './limitPolicy.js';
 import { consumeLimits, refundLimits } from './rateLimitRepository.js';
+import type { Database, Queryable } from '../database/database.js';
+import { renderCodeMail } from '../mail/codeMail.js';
+import type { Mailer } from '../mail/mailer.js';
 
 interface CodeRequest {
   email: string;

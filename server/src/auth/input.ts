@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
 import { ApiError } from '../apiError.js';
 
 export const CODE_LENGTH = 6;
 
-const emailSchema = z.email().max(254);
+const emailSchema = z.string().email().max(254);
 const codeSchema = z.string().length(CODE_LENGTH).regex(/^\d+$/);
 
 /** Returns the canonical form of one ASCII address. */

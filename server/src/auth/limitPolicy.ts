@@ -1,4 +1,5 @@
 import ipaddr from 'ipaddr.js';
+
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../clock.js';
 import type { Config } from '../config.js';
 import { MAX_FAILURE_COUNT } from './codeRules.js';

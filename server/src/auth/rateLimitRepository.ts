@@ -1,4 +1,5 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
 import { ApiError } from '../apiError.js';
 import { SECOND_MS } from '../clock.js';
 import type { Database, Queryable } from '../database/database.js';

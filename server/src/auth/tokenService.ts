@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
+
 import { upsertAccount } from '../account/accountRepository.js';
 import { ApiError } from '../apiError.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS, type Clock } from '../clock.js';
 import type { Config } from '../config.js';
-import type { Queryable } from '../database/database.js';
 import { computeHmac, hashToken } from './hashing.js';
 import {
   deleteFamily,
@@ -13,6 +13,7 @@ import {
   rotateFamily,
   type StoredTokenPair,
 } from './tokenRepository.js';
+import type { Queryable } from '../database/database.js';
 
 const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_TTL_MS = 90 * DAY_MS;

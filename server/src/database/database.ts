@@ -1,4 +1,5 @@
 import pg from 'pg';
+
 import { ApiError } from '../apiError.js';
 
 /** The pool or one transaction. */

@@ -1,4 +1,5 @@
 import { runner } from 'node-pg-migrate';
+
 import { resolvePackagePath } from '../paths.js';
 import { assertDatabaseReachable } from './pool.js';
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+
 import { StartupError } from '../startupError.js';
 
 const CONNECTION_TIMEOUT_MS = 3000;

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+
 import { MINUTE_MS, type Clock } from '../clock.js';
 import type { Queryable } from './database.js';
 

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+
 import { ApiError } from '../apiError.js';
 import type { Queryable } from '../database/database.js';
 

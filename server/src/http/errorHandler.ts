@@ -1,7 +1,9 @@
 import { STATUS_CODES } from 'node:http';
+
 import type { ErrorRequestHandler, Response } from 'express';
 import { error as validatorErrors } from 'express-openapi-validator';
 import type { Logger } from 'pino';
+
 import { ApiError } from '../apiError.js';
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {

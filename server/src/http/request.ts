@@ -1,4 +1,5 @@
 import type { Request } from 'express';
+
 import { createAccessTokenError } from '../auth/tokenService.js';
 
 /** A request whose body has passed validation against openapi.yaml. */

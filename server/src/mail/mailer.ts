@@ -1,5 +1,6 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import pTimeout from 'p-timeout';
+
 import type { Config } from '../config.js';
 
 /** Below the app's 10 s timeout, so that the app receives the 503. */

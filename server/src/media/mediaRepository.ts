@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
 import { StartupError } from '../startupError.js';
 
 const KEY_PATTERN = /^[a-z0-9-]+\.(mp4|name\.wav|cue\.wav)$/;

@@ -1,7 +1,8 @@
 import { Router } from 'express';
+
+import type { MediaService } from './mediaService.js';
 import type { TokenService } from '../auth/tokenService.js';
 import { getBearerToken } from '../http/request.js';
-import type { MediaService } from './mediaService.js';
 
 // Shared caches must not answer without a token, and a key's content can change in a release.
 const CACHE_CONTROL = 'private, no-cache';

@@ -1,6 +1,8 @@
 import { createRequire } from 'node:module';
 import { basename, dirname } from 'node:path';
+
 import { Router } from 'express';
+
 import { ApiError } from '../apiError.js';
 import { resolvePackagePath } from '../paths.js';
 

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import type { Logger } from 'pino';
+
 import type { AccountService } from '../account/accountService.js';
 import type { ApiError } from '../apiError.js';
 import { CODE_TTL_MINUTES } from '../auth/codeRules.js';

@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
+
 import { Router } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
 import { resolvePackagePath } from '../paths.js';
 import { renderTemplate } from '../templates.js';
 
 const legalDocumentSchema = z.object({
   title: z.string(),
-  updatedOn: z.iso.date(),
+  updatedOn: z.string().date(),
   sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
 });
 

@@ -1,4 +1,5 @@
 import supertest from 'supertest';
+
 import type { MailReceiver } from '../../dev/mailReceiver.js';
 
 export const EMAIL = 'ana@example.com';

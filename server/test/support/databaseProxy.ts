@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+
 import pg from 'pg';
 
 /** A TCP proxy that simulates outages without control over the PostgreSQL process. */

@@ -2,17 +2,16 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import express from 'express';
-import { middleware as createOpenApiValidator } from 'express-openapi-validator';
+
 import { test as baseTest, vi, type Mock } from 'vitest';
+
+import { createApiClient } from './apiClient.js';
 import { DEV_SETTINGS } from '../../dev/environment.js';
 import { startMailReceiver, type MailReceiver, type ReceivedMail } from '../../dev/mailReceiver.js';
 import { createTemporaryDatabase, runStatement } from '../../dev/temporaryDatabase.js';
 import { parseConfig } from '../../src/config.js';
 import { createLogger } from '../../src/logger.js';
-import { resolvePackagePath } from '../../src/paths.js';
 import { startServer } from '../../src/server.js';
-import { createApiClient } from './apiClient.js';
 
 export const MEDIA_CONTENT = {
   'glute-bridge.cue.wav': 'cue audio',
@@ -37,16 +36,6 @@ interface Fixtures {
   /** Empties the tables, and freezes `Date` so that only `advanceTime` moves it. */
   cleanState: void;
 }
-
-/** Turns a JSON response that differs from openapi.yaml into a 500. */
-const responseValidator = createOpenApiValidator({
-  apiSpec: resolvePackagePath('openapi.yaml'),
-  validateRequests: false,
-  validateSecurity: false,
-  validateResponses: true,
-  ignoreUndocumented: true,
-  fileUploader: false,
-});
 
 const FILE_SCOPE = { scope: 'file' } as const;
 
@@ -123,7 +112,7 @@ export const test = baseTest.extend<Fixtures>({
         'DELETE FROM accounts; DELETE FROM code_states; DELETE FROM deletion_receipts; DELETE FROM rate_limits',
       );
       onMail.mockReset();
-      vi.setSystemTime(new Date('2027-01-12T10:00:00Z'));
+      vi.setSystemTime(Date.now());
       await provide();
       vi.useRealTimers();
     },
@@ -138,8 +127,6 @@ export function advanceTime(milliseconds: number) {
 async function startTestInstance(settings: Settings, inbox: MailReceiver) {
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const server = await startServer(parseConfig(settings), logger, (app) =>
-    express().use(responseValidator).use(app),
-  );
+  const server = await startServer(parseConfig(settings), logger, { validateResponses: true });
   return { ...createApiClient(server.port, inbox), logLines, close: server.close };
 }

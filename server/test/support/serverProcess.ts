@@ -1,13 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+
 import { expect, onTestFinished } from 'vitest';
+
 import { resolvePackagePath } from '../../src/paths.js';
 
-/** Runs an entry point as a process of its own, with only `settings` in its environment. */
+/** Runs an entry point as a process of its own. */
 export function spawnEntry(entryPath: string, settings: Record<string, string>) {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     cwd: resolvePackagePath('.'),
-    env: settings,
+    env: { ...process.env, ...settings },
   });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (output.stdout += chunk));

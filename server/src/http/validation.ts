@@ -5,12 +5,13 @@ import express, {
   type Response,
 } from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
+
 import { ApiError } from '../apiError.js';
 import { resolvePackagePath } from '../paths.js';
 
 const MAX_BODY_BYTES = 16 * 1024;
 
-export function createRequestValidation(): RequestHandler[] {
+export function createValidation(validateResponses: boolean): RequestHandler[] {
   const parserOptions = { limit: MAX_BODY_BYTES, inflate: false };
   return [
     rejectOversizedBody,
@@ -22,6 +23,7 @@ export function createRequestValidation(): RequestHandler[] {
       validateRequests: { allowUnknownQueryParameters: true },
       // Lets Express answer HEAD, which link checkers send, and unknown routes.
       ignoreUndocumented: true,
+      validateResponses,
       validateSecurity: false,
       fileUploader: false,
     }) as RequestHandler[]),
