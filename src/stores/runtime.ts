@@ -40,7 +40,7 @@ export function createRuntime(services: Services): Runtime {
     account: createAccountStore(services),
     subscription: createSubscriptionStore(services),
     reminder: createReminderStore(),
-    media: createMediaStore(services),
+    media: createMediaStore(),
   };
 }
 

@@ -7,7 +7,9 @@ import { PICTURE_ASPECT_RATIO, colors, radii, sizes } from '@/theme';
 
 interface ExerciseStillProps {
   exerciseId: string;
-  variant?: 'full' | 'thumbnail';
+  variant?: 'full' | 'thumbnail' | 'fill';
+  /** Shrinks the whole picture to this height; it is never cropped. */
+  maxHeight?: number;
   style?: StyleProp<ImageStyle>;
 }
 
@@ -15,21 +17,31 @@ interface ExerciseStillProps {
 export function ExerciseStill({
   exerciseId,
   variant = 'full',
+  maxHeight,
   style,
 }: ExerciseStillProps): ReactElement {
+  const heightLimit = maxHeight !== undefined && {
+    maxWidth: Math.min(maxHeight * PICTURE_ASPECT_RATIO, sizes.maxContentWidth),
+  };
   return (
     <Image
       source={stillAssets[exerciseId]}
       contentFit="contain"
       accessibilityLabel=""
       aria-hidden
-      style={[styles.still, styles[variant], style]}
+      style={[styles.still, styles[variant], heightLimit, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  still: { aspectRatio: PICTURE_ASPECT_RATIO, backgroundColor: colors.stage },
-  full: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxContentWidth },
-  thumbnail: { width: 72, borderRadius: radii.thumbnail },
+  still: { backgroundColor: colors.stage },
+  full: {
+    aspectRatio: PICTURE_ASPECT_RATIO,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+  },
+  thumbnail: { aspectRatio: PICTURE_ASPECT_RATIO, width: 72, borderRadius: radii.thumbnail },
+  fill: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -1,5 +1,29 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { createDirectoryMediaCache } from './directoryMediaCache';
 import type { MediaCache } from './mediaCache';
 
 export function createDeviceMediaCache(): MediaCache {
-  return {} as MediaCache; // TO BE WRITTEN
+  const directory = new Directory(Paths.document, 'media');
+  const getFile = (name: string): File => new File(directory, name);
+
+  return createDirectoryMediaCache({
+    listNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
+    async describe(name) {
+      const { size, uri } = getFile(name);
+      return { size, uri };
+    },
+    computeMd5: async (name) => getFile(name).md5,
+    readBytes: (name) => getFile(name).bytes(),
+    async download({ url, headers }, name, signal) {
+      directory.create({ idempotent: true });
+      await File.downloadFileAsync(url, getFile(name), { headers, signal, idempotent: true });
+    },
+    rename: (name, newName) => getFile(name).move(getFile(newName)),
+    async remove(name) {
+      const file = getFile(name);
+      if (file.exists) file.delete();
+    },
+    getAvailableBytes: () => Paths.availableDiskSpace,
+  });
 }

@@ -1,0 +1,72 @@
+import type { Catalog, Exercise } from '@/types/catalog';
+import type { WorkoutExercise } from '@/types/workout';
+
+import { CLOSING_SECONDS, getWorkSeconds, REST_SECONDS, SIDE_SWITCH_SECONDS } from './durations';
+
+/** A span of the track. It includes its start and excludes its end. */
+export interface Interval {
+  startSeconds: number;
+  endSeconds: number;
+}
+
+/** An exercise from the start of its introduction to the end of its last set. */
+export interface TimelineExercise extends Interval {
+  exercise: Exercise;
+  amount: number;
+  sets: number;
+}
+
+/** An introduction is the rest before an exercise's first set; `rest` precedes each later set. */
+export interface ExerciseSegment extends Interval {
+  kind: 'introduction' | 'rest' | 'work' | 'sideSwitch';
+  item: TimelineExercise;
+  /** The set and side that are being played, or that come next. Both start at 1. */
+  setNumber: number;
+  sideNumber: number;
+}
+
+interface ClosingSegment extends Interval {
+  kind: 'closing';
+  item?: undefined;
+}
+
+export type Segment = ExerciseSegment | ClosingSegment;
+
+/** Appends the exercise's segments to `segments`, and extends `item` to their end. */
+function appendSegments(segments: Segment[], item: TimelineExercise): void {
+  const workSeconds = getWorkSeconds(item.exercise, item.amount);
+  for (let setNumber = 1; setNumber <= item.sets; setNumber++) {
+    const append = (kind: ExerciseSegment['kind'], seconds: number, sideNumber: number): void => {
+      const startSeconds = item.endSeconds;
+      item.endSeconds += seconds;
+      segments.push({
+        kind,
+        item,
+        setNumber,
+        sideNumber,
+        startSeconds,
+        endSeconds: item.endSeconds,
+      });
+    };
+    append(setNumber === 1 ? 'introduction' : 'rest', REST_SECONDS, 1);
+    append('work', workSeconds, 1);
+    if (item.exercise.sides === 2) {
+      append('sideSwitch', SIDE_SWITCH_SECONDS, 2);
+      append('work', workSeconds, 2);
+    }
+  }
+}
+
+/** Returns contiguous segments from 0 s. The last one is always the closing segment. */
+export function listSegments(exercises: readonly WorkoutExercise[], catalog: Catalog): Segment[] {
+  const segments: Segment[] = [];
+  let startSeconds = 0;
+  for (const { exerciseId, amount, sets } of exercises) {
+    const exercise = catalog.getExercise(exerciseId);
+    const item = { exercise, amount, sets, startSeconds, endSeconds: startSeconds };
+    appendSegments(segments, item);
+    startSeconds = item.endSeconds;
+  }
+  segments.push({ kind: 'closing', startSeconds, endSeconds: startSeconds + CLOSING_SECONDS });
+  return segments;
+}
