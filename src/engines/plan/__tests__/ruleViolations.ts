@@ -14,7 +14,7 @@ function isLoadedFlexion(exercise?: Exercise) {
   return exercise?.role === 'main' && exercise.spine === 'flexion';
 }
 
-export function isExcluded(exercise: Exercise, { preferences }: PlanContext) {
+function isExcluded(exercise: Exercise, { preferences }: PlanContext) {
   return (
     preferences.hiddenExerciseIds.includes(exercise.id) ||
     exercise.cautions.some((caution) => preferences.cautions.includes(caution))
