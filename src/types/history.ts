@@ -12,6 +12,8 @@ export interface HistoryWeek {
   weekStart: CalendarDate;
   workouts: Workout[];
   ticks: HistoryTick[];
+  /** The weekly target under the plan of that time, so that a later plan does not judge it anew. */
+  targetDayCount?: number;
 }
 
 /** Read access to history. Each part is loaded when it is first requested. */

@@ -3,6 +3,14 @@ import type { CalendarDate } from '@/types/calendar';
 import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
 import type { ChallengeEnrollment, ChallengeTick } from '@/types/challenge';
 
+export const MAX_ACTIVE_CHALLENGE_COUNT = 5;
+
+/** `open` is an earlier day that was missed and can still be ticked. */
+export type ChallengeDayStatus = 'ticked' | 'today' | 'open' | 'locked';
+
+/** Why a challenge cannot become active, by joining it or by undoing its last tick. */
+export type ActivationRefusal = 'alreadyActive' | 'limitReached';
+
 export const DAY_NUMBERS: readonly number[] = Array.from(
   { length: CHALLENGE_DAY_COUNT },
   (_, dayIndex) => dayIndex + 1,
@@ -20,8 +28,34 @@ export function getUnlockDate(enrollment: ChallengeEnrollment, dayNumber: number
   return addCalendarDays(enrollment.startDate, dayNumber - 1);
 }
 
+export function getActivationRefusal(
+  activeEnrollments: readonly ChallengeEnrollment[],
+  challengeId: string,
+): ActivationRefusal | undefined {
+  if (activeEnrollments.some((other) => other.challengeId === challengeId)) return 'alreadyActive';
+  return activeEnrollments.length >= MAX_ACTIVE_CHALLENGE_COUNT ? 'limitReached' : undefined;
+}
+
+export function findTick(
+  enrollment: ChallengeEnrollment,
+  dayNumber: number,
+): ChallengeTick | undefined {
+  return enrollment.ticks.find((tick) => tick.dayNumber === dayNumber);
+}
+
 export function isDayTicked(enrollment: ChallengeEnrollment, dayNumber: number): boolean {
-  return enrollment.ticks.some((tick) => tick.dayNumber === dayNumber);
+  return findTick(enrollment, dayNumber) !== undefined;
+}
+
+export function getDayStatus(
+  enrollment: ChallengeEnrollment,
+  dayNumber: number,
+  today: CalendarDate,
+): ChallengeDayStatus {
+  if (isDayTicked(enrollment, dayNumber)) return 'ticked';
+  const unlockDate = getUnlockDate(enrollment, dayNumber);
+  if (unlockDate === today) return 'today';
+  return unlockDate < today ? 'open' : 'locked';
 }
 
 /**
@@ -42,4 +76,13 @@ export function addTick(enrollment: ChallengeEnrollment, tick: ChallengeTick): C
   const ticks = [...enrollment.ticks, tick];
   const status = ticks.length === CHALLENGE_DAY_COUNT ? 'completed' : enrollment.status;
   return { ...enrollment, ticks, status };
+}
+
+/** Returns `enrollment` without the tick of `dayNumber`, and therefore active. */
+export function removeTick(
+  enrollment: ChallengeEnrollment,
+  dayNumber: number,
+): ChallengeEnrollment {
+  const ticks = enrollment.ticks.filter((tick) => tick.dayNumber !== dayNumber);
+  return { ...enrollment, ticks, status: 'active' };
 }

@@ -2,7 +2,7 @@ import type { ChallengeEnrollment, ChallengeTick } from '@/types/challenge';
 import type { History, HistoryWeek } from '@/types/history';
 import type { RecordChanges } from '@/types/records';
 
-import { addTick, isDayTicked } from './enrollment';
+import { addTick, findTick, isDayTicked, removeTick } from './enrollment';
 
 interface TickRequest {
   enrollmentId: string;
@@ -33,5 +33,39 @@ export function getTickChanges(
   return {
     weeks,
     activeEnrollments: activeEnrollments.map((other) => (other === enrollment ? ticked : other)),
+  };
+}
+
+/**
+ * Returns the records that undoing a tick changes: none when the day is not ticked. A completed
+ * `enrollment` becomes active again, so the caller checks `getActivationRefusal` first.
+ */
+export function getUndoChanges(
+  enrollment: ChallengeEnrollment,
+  dayNumber: number,
+  activeEnrollments: readonly ChallengeEnrollment[],
+  history: History,
+): RecordChanges {
+  const tick = findTick(enrollment, dayNumber);
+  if (!tick) return {};
+
+  const unticked = removeTick(enrollment, dayNumber);
+  const week = history.getWeek(tick.date);
+  const ticks = week.ticks.filter(
+    (other) => other.enrollmentId !== enrollment.id || other.dayNumber !== dayNumber,
+  );
+  const weeks = [{ ...week, ticks }];
+  if (enrollment.status === 'completed') {
+    return {
+      weeks,
+      activeEnrollments: [...activeEnrollments, unticked],
+      pastEnrollments: history.listPastEnrollments().filter(({ id }) => id !== enrollment.id),
+    };
+  }
+  return {
+    weeks,
+    activeEnrollments: activeEnrollments.map((other) =>
+      other.id === enrollment.id ? unticked : other,
+    ),
   };
 }

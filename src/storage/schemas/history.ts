@@ -45,6 +45,7 @@ export const historyWeekSchema: z.ZodType<HistoryWeek> = z.object({
   weekStart: calendarDateSchema,
   workouts: z.array(workoutSchema),
   ticks: z.array(challengeDaySchema.extend({ date: calendarDateSchema })),
+  targetDayCount: z.number().int().min(1).max(7).optional(),
 });
 
 export const historySummarySchema: z.ZodType<HistorySummary> = z.object({

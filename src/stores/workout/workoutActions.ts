@@ -4,6 +4,7 @@ import { catalog } from '@/catalog/catalog';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
 import { applyRating, listAmountChanges, type AmountChange } from '@/engines/plan/rating';
 import { putWorkout } from '@/engines/progress/historyWeek';
+import { putWeeklyTarget } from '@/engines/progress/weekStreak';
 import {
   addFinishedExercises,
   applyWorkoutEnd,
@@ -29,12 +30,18 @@ export interface WorkoutSessionState {
   ratingResult?: RatingResult;
 }
 
-function getWeekWith(runtime: Runtime, workout: Workout): HistoryWeek {
-  return putWorkout(runtime.records.getState().history.getWeek(workout.date), workout);
+/** The part of the runtime that these actions use, which is all that a scenario has to build. */
+export interface WorkoutRuntime extends Pick<Runtime, 'records' | 'workoutSession'> {
+  services: Pick<Runtime['services'], 'clock'>;
+}
+
+function getWeekWith(runtime: WorkoutRuntime, workout: Workout): HistoryWeek {
+  const { history, plan } = runtime.records.getState();
+  return putWeeklyTarget(putWorkout(history.getWeek(workout.date), workout), plan);
 }
 
 /** Returns what a completed workout earns: the plan's next workout, or its challenge tick. */
-function getCompletionChanges(runtime: Runtime, workout: Workout): RecordChanges {
+function getCompletionChanges(runtime: WorkoutRuntime, workout: Workout): RecordChanges {
   const { plan, activeEnrollments, history } = runtime.records.getState();
   const { source, date } = workout;
   if (source.kind === 'challenge') {
@@ -51,7 +58,7 @@ function getCompletionChanges(runtime: Runtime, workout: Workout): RecordChanges
 }
 
 /** Returns today's workout in progress for the draft's source, or saves and returns a new one. */
-export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
+export function startWorkout(runtime: WorkoutRuntime, draft: WorkoutDraft): Workout {
   const { clock } = runtime.services;
   const date = clock.getToday();
   const resumableWorkout = findResumableWorkout(runtime.records.getState(), draft.source, date);
@@ -66,7 +73,7 @@ export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
 
 /** Saves a checkpoint. Exercises that are already finished count once. */
 export function finishExercises(
-  runtime: Runtime,
+  runtime: WorkoutRuntime,
   workoutId: string,
   exerciseIds: readonly string[],
 ): void {
@@ -77,7 +84,11 @@ export function finishExercises(
 }
 
 /** Applies the 80% rule. Afterwards `findWorkoutToRate` says whether to offer the rating. */
-export function endWorkout(runtime: Runtime, workoutId: string, reason: WorkoutEndReason): void {
+export function endWorkout(
+  runtime: WorkoutRuntime,
+  workoutId: string,
+  reason: WorkoutEndReason,
+): void {
   const workout = findOpenWorkout(runtime.records.getState(), workoutId);
   if (workout?.status !== 'inProgress') return;
   const ended = applyWorkoutEnd(workout, reason, runtime.services.clock.getNow().toISOString());
@@ -89,7 +100,7 @@ export function endWorkout(runtime: Runtime, workoutId: string, reason: WorkoutE
 }
 
 /** Ends each workout that was left in progress on an earlier day and is not playing. */
-export function expireWorkouts(runtime: Runtime): void {
+export function expireWorkouts(runtime: WorkoutRuntime): void {
   const today = runtime.services.clock.getToday();
   const { playingWorkoutId } = runtime.workoutSession.getState();
   for (const workout of listOpenWorkouts(runtime.records.getState())) {
@@ -100,7 +111,11 @@ export function expireWorkouts(runtime: Runtime): void {
 }
 
 /** Answers a pending rating, at most once. An undefined `rating` declines it. */
-export function rateWorkout(runtime: Runtime, workoutId: string, rating: Rating | undefined): void {
+export function rateWorkout(
+  runtime: WorkoutRuntime,
+  workoutId: string,
+  rating: Rating | undefined,
+): void {
   const records = runtime.records.getState();
   const pendingWorkout = findOpenWorkout(records, workoutId);
   if (!pendingWorkout?.isRatingPending) return;

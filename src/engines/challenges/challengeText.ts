@@ -1,0 +1,44 @@
+import { formatPastDate, formatUpcomingDate } from '@/engines/text/formatDate';
+import type { CalendarDate } from '@/types/calendar';
+import type { Challenge } from '@/types/catalog';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { DAY_NUMBERS, findNextDayNumber, getDayStatus, getUnlockDate } from './enrollment';
+import { getFinishDate } from './finishedChallenges';
+
+export const INTENSITY_LABELS: Record<Challenge['intensity'], string> = {
+  gentle: 'Gentle',
+  stronger: 'Stronger',
+};
+
+/** Returns "Day 12 opens tomorrow". */
+export function formatUnlockDate(
+  enrollment: ChallengeEnrollment,
+  dayNumber: number,
+  today: CalendarDate,
+): string {
+  return `Day ${dayNumber} opens ${formatUpcomingDate(getUnlockDate(enrollment, dayNumber), today)}`;
+}
+
+/** Returns "Day 11 is ready", "Day 5 is still open", "Day 12 opens tomorrow" or the finish date. */
+export function formatNextStep(enrollment: ChallengeEnrollment, today: CalendarDate): string {
+  const dayNumber = findNextDayNumber(enrollment, today);
+  if (dayNumber === undefined) {
+    return `Finished ${formatPastDate(getFinishDate(enrollment), today, 'dayMonth')}`;
+  }
+  const status = getDayStatus(enrollment, dayNumber, today);
+  if (status === 'locked') return formatUnlockDate(enrollment, dayNumber, today);
+  return `Day ${dayNumber} is ${status === 'today' ? 'ready' : 'still open'}`;
+}
+
+/** Returns "Started 3 January. Day 5 is still open." */
+export function formatEnrollmentSummary(
+  enrollment: ChallengeEnrollment,
+  today: CalendarDate,
+): string {
+  const start = `Started ${formatPastDate(enrollment.startDate, today, 'dayMonth')}.`;
+  const openDays = DAY_NUMBERS.filter((day) => getDayStatus(enrollment, day, today) === 'open');
+  if (openDays.length === 0) return start;
+  if (openDays.length === 1) return `${start} Day ${openDays[0]} is still open.`;
+  return `${start} ${openDays.length} earlier days are still open.`;
+}

@@ -1,0 +1,50 @@
+import { formatAmount, formatCount } from '@/engines/text/format';
+import { formatDate } from '@/engines/text/formatDate';
+import type { Exercise } from '@/types/catalog';
+
+import { getAmountRange } from './chartLayout';
+import type { ExerciseTrend } from './progressData';
+import { summarizeSeries, type Series, type SeriesPoint } from './series';
+
+/** Returns "Up 3", "Down 2" or "Steady". */
+export function formatChange(change: number): string {
+  if (change === 0) return 'Steady';
+  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)}`;
+}
+
+/** Returns "8 reps · up 3". A single workout has no change to name. */
+export function formatTrend(exercise: Exercise, trend: ExerciseTrend): string {
+  const amount = formatAmount(exercise, trend.last.amountDone);
+  if (trend.workoutCount === 1) return amount;
+  return `${amount} · ${formatChange(trend.change).toLowerCase()}`;
+}
+
+/** Returns the words after a large `amount`: "reps a set" or "seconds each side". */
+export function formatAmountUnit(exercise: Exercise, amount: number): string {
+  const unit = exercise.mode === 'reps' ? 'rep' : 'second';
+  return `${unit}${amount === 1 ? '' : 's'} ${exercise.sides === 2 ? 'each side' : 'a set'}`;
+}
+
+/** Returns the text equivalent of a chart of `series`. */
+export function formatChartDescription(exercise: Exercise, series: Series): string {
+  const formatPoint = ({ amountDone, date }: SeriesPoint): string =>
+    `${formatAmount(exercise, amountDone)} on ${formatDate(date, 'dayMonthYear')}`;
+
+  const title = `Chart of ${formatCount(series.length, 'workout')}`;
+  const summary = summarizeSeries(series);
+  if (!summary) return title;
+  if (series.length === 1) return `${title}: ${formatPoint(summary.last)}.`;
+  const { min, max } = getAmountRange(series);
+  const span = `from ${formatPoint(summary.first)} to ${formatPoint(summary.last)}`;
+  return `${title}: ${span}. Lowest ${min}, highest ${max}.`;
+}
+
+/** Returns what the weekly target still asks for. */
+export function formatTargetHint(remainingDayCount: number, targetDayCount: number): string {
+  if (remainingDayCount === 0) {
+    return `You've met this week's target of ${formatCount(targetDayCount, 'active day')}.`;
+  }
+  const doneDayCount = targetDayCount - remainingDayCount;
+  const count = `${doneDayCount} of ${formatCount(targetDayCount, 'active day')}`;
+  return `${count} this week. Rest days never break your run.`;
+}
