@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { RateScreen } from '@/components/rating/RateScreen';
+import { useRuntime } from '@/hooks/useRuntime';
+import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
-// TO BE WRITTEN
-export default function Route(): ReactElement {
-  return (
-    <Screen>
-      <Text variant="display">rate</Text>
-    </Screen>
-  );
+export default function RateRoute(): ReactElement {
+  const { records } = useRuntime();
+  // Read once, so that the screen stays as it is while it closes after the answer.
+  const [workout] = useState(() => findWorkoutToRate(records.getState()));
+  return workout ? <RateScreen workout={workout} /> : <Redirect href="/" />;
 }

@@ -26,7 +26,7 @@ export async function loadScenario(
     purchasedAt: services.clock.getNow().toISOString(),
     storageFault: 'none',
   });
-  writeScenarioRecords(name, services);
+  writeScenarioRecords(name, services.recordStore, services.clock.getToday());
   if (name === 'first-launch') return;
   try {
     await signInTestAccount(environment);

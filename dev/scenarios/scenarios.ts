@@ -1,17 +1,20 @@
 import { catalog } from '@/catalog/catalog';
 import { addCalendarDays } from '@/engines/calendar/dates';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
-import type { Services } from '@/services/services';
+import type { RecordStore } from '@/services/recordStore/recordStore';
+import { endWorkout } from '@/stores/workout/workoutActions';
 import type { CalendarDate } from '@/types/calendar';
 import { AREAS, type Area } from '@/types/catalog';
 import type { PlanAnswers } from '@/types/profile';
 import type { Rating } from '@/types/workout';
 
+import { createMemoryRecordStore } from '../fakeRecordStores';
 import type { Switches } from '../switches';
 import {
   completeWorkouts,
   createSimulation,
   joinAndTick,
+  playExercises,
   startPlan,
   type Simulation,
 } from './simulation';
@@ -52,6 +55,16 @@ function simulateSixWeeks(simulation: Simulation, today: CalendarDate): void {
   joinTwoChallenges(simulation, today);
 }
 
+function simulateStartedWorkout(simulation: Simulation, today: CalendarDate): void {
+  simulateSixWeeks(simulation, today);
+  playExercises(simulation, today, 3);
+}
+
+function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void {
+  simulateSixWeeks(simulation, today);
+  endWorkout(simulation.runtime, playExercises(simulation, today), 'trackEnded');
+}
+
 function simulateTenYears(simulation: Simulation, today: CalendarDate): void {
   const startDate = addCalendarDays(today, -522 * 7);
   startPlan(simulation, { ...ANSWERS, sessionsPerWeek: 6 }, startDate);
@@ -81,6 +94,8 @@ export const SCENARIOS = {
   },
   'history-six-weeks': { entitlement: 'active', simulate: simulateSixWeeks },
   'history-ten-years': { entitlement: 'active', simulate: simulateTenYears },
+  'workout-in-progress': { entitlement: 'active', simulate: simulateStartedWorkout },
+  'rating-pending': { entitlement: 'active', simulate: simulateEndedWorkout },
   lapsed: { entitlement: 'lapsed', simulate: simulateSixWeeks },
 } satisfies Record<string, Scenario>;
 
@@ -91,14 +106,16 @@ export function isScenarioName(name: string): name is ScenarioName {
 }
 
 /** Replaces the stored records with those that the app's own actions produce for the scenario. */
-export function writeScenarioRecords(name: ScenarioName, services: Services): void {
+export function writeScenarioRecords(
+  name: ScenarioName,
+  recordStore: RecordStore,
+  today: CalendarDate,
+): void {
   const scenario: Scenario = SCENARIOS[name];
-  const simulation = createSimulation(services);
-  scenario.simulate?.(simulation, services.clock.getToday());
+  // Thousands of saves are far quicker in memory; only their result is copied.
+  const memoryStore = createMemoryRecordStore();
+  scenario.simulate?.(createSimulation(memoryStore, today), today);
 
-  const simulatedStore = simulation.runtime.services.recordStore;
-  services.recordStore.clear();
-  for (const key of simulatedStore.listKeys()) {
-    services.recordStore.set(key, simulatedStore.get(key) ?? '');
-  }
+  recordStore.clear();
+  for (const key of memoryStore.listKeys()) recordStore.set(key, memoryStore.get(key) ?? '');
 }

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
 import { createEnrollment, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
@@ -5,38 +7,40 @@ import { createPlan } from '@/engines/plan/createPlan';
 import { isWorkoutDay } from '@/engines/plan/schedule';
 import { catalog } from '@/catalog/catalog';
 import type { Clock } from '@/services/clock/clock';
-import type { Services } from '@/services/services';
+import type { RecordStore } from '@/services/recordStore/recordStore';
 import { requirePlan } from '@/stores/plan/planSelectors';
-import { DEFAULT_RECORDS } from '@/stores/records/recordsStore';
-import { createRuntime, type Runtime } from '@/stores/runtime';
+import { createRecordsStore, DEFAULT_RECORDS } from '@/stores/records/recordsStore';
 import {
   endWorkout,
   finishExercises,
   rateWorkout,
   startWorkout,
+  type WorkoutRuntime,
 } from '@/stores/workout/workoutActions';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import type { CalendarDate } from '@/types/calendar';
 import type { PlanAnswers } from '@/types/profile';
 import type { Rating } from '@/types/workout';
 
-import { createMemoryRecordStore } from '../fakeRecordStores';
-
-/** A runtime on its own records and clock, in which the app's actions can be run on past dates. */
+/** A runtime on its own clock, in which the app's actions can be run on past dates. */
 export interface Simulation {
-  runtime: Runtime;
+  runtime: WorkoutRuntime;
   setDate(date: CalendarDate): void;
 }
 
-export function createSimulation(services: Services): Simulation {
-  let today = services.clock.getToday();
+export function createSimulation(recordStore: RecordStore, startDate: CalendarDate): Simulation {
+  let today = startDate;
   const clock: Clock = {
     getNow: () => toLocalDate(today),
     getToday: () => today,
     subscribe: () => () => undefined,
   };
   return {
-    runtime: createRuntime({ ...services, clock, recordStore: createMemoryRecordStore() }),
+    runtime: {
+      services: { clock },
+      records: createRecordsStore(recordStore),
+      workoutSession: createStore(() => ({})),
+    },
     setDate: (date) => (today = date),
   };
 }
@@ -62,25 +66,33 @@ export function startPlan(
   runtime.records.save({ profile, plan });
 }
 
+/** Starts the plan workout on `date`, finishes all or the first exercises, and returns its id. */
+export function playExercises(
+  { runtime, setDate }: Simulation,
+  date: CalendarDate,
+  exerciseCount?: number,
+): string {
+  setDate(date);
+  const draft = getPlanDraft(requirePlan(runtime.records.getState()), date);
+  const { id, exercises } = startWorkout(runtime, draft);
+  const exerciseIds = exercises.slice(0, exerciseCount).map((item) => item.exerciseId);
+  finishExercises(runtime, id, exerciseIds);
+  return id;
+}
+
 /** Completes the last `workoutCount` scheduled workouts before `endDate`, cycling `ratings`. */
 export function completeWorkouts(
-  { runtime, setDate }: Simulation,
+  simulation: Simulation,
   options: { endDate: CalendarDate; workoutCount: number; ratings: readonly Rating[] },
 ): void {
+  const { runtime } = simulation;
   const { plan } = requirePlan(runtime.records.getState());
   const dates = listDates(plan.startDate, countDaysBetween(plan.startDate, options.endDate))
     .filter((date) => isWorkoutDay(plan, date))
     .slice(-options.workoutCount);
 
   dates.forEach((date, workoutIndex) => {
-    setDate(date);
-    const draft = getPlanDraft(requirePlan(runtime.records.getState()), date);
-    const { id, exercises } = startWorkout(runtime, draft);
-    finishExercises(
-      runtime,
-      id,
-      exercises.map((item) => item.exerciseId),
-    );
+    const id = playExercises(simulation, date);
     endWorkout(runtime, id, 'trackEnded');
     rateWorkout(runtime, id, options.ratings[workoutIndex % options.ratings.length]);
   });

@@ -1,7 +1,42 @@
-import { openScenario } from '../support/fixtures';
+import { expect, type Page } from '@playwright/test';
+
+import { openScenario, press, setSwitch } from '../support/fixtures';
 import type { ScreenState } from './screenState';
 
+async function openRating(page: Page) {
+  await openScenario(page, 'rating-pending');
+  await expect(page.getByRole('heading', { name: 'How did that feel?' })).toBeVisible();
+}
+
+async function openCompletion(page: Page, answer: string) {
+  await openRating(page);
+  await press(page, answer);
+  await expect(page.getByRole('heading', { name: /, done$/ })).toBeVisible();
+}
+
+async function openDaysLater(page: Page, step: string, repeatCount: number) {
+  await openScenario(page, 'history-six-weeks');
+  for (let index = 0; index < repeatCount; index++) await setSwitch(page, /^Add days/, step);
+}
+
 export const homeStates: ScreenState[] = [
+  { name: 'home-first-day', open: (page) => openScenario(page, 'subscribed') },
+  { name: 'home-workout-day', open: (page) => openScenario(page, 'history-six-weeks') },
+  { name: 'home-rest-day', open: (page) => openDaysLater(page, '1', 1) },
+  { name: 'home-in-progress', open: (page) => openScenario(page, 'workout-in-progress') },
+  { name: 'home-goal-reached', open: (page) => openScenario(page, 'history-ten-years') },
+  { name: 'home-rate', open: openRating },
+  { name: 'home-completion', open: (page) => openCompletion(page, 'Too easy') },
+  { name: 'home-done', open: (page) => openCompletion(page, 'Skip') },
+  {
+    name: 'home-save-failed',
+    async open(page) {
+      await openScenario(page, 'subscribed');
+      await setSwitch(page, 'Storage fault', 'diskFull');
+      await press(page, 'Start');
+      await expect(page.getByText("Couldn't save")).toBeVisible();
+    },
+  },
   {
     name: 'not-found',
     open: (page) => openScenario(page, 'subscribed', { path: '/no-such-page' }),

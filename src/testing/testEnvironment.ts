@@ -50,7 +50,7 @@ export function createTestEnvironment({
     secureStore,
     tokenStore,
   };
-  writeScenarioRecords(scenario, services);
+  writeScenarioRecords(scenario, services.recordStore, clock.getToday());
   switches.setState(switchValues ?? {});
   return { services, switches };
 }

@@ -1,13 +1,18 @@
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { EntitlementGate } from '@/components/subscription/EntitlementGate';
+import { useRecords } from '@/hooks/useRecords';
+import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
-// TO BE WRITTEN
-export default function Route(): ReactElement {
+export default function HomeRoute(): ReactElement {
+  const isRatingPending = useRecords((records) => findWorkoutToRate(records) !== undefined);
+
+  if (isRatingPending) return <Redirect href="/rate" />;
   return (
-    <Screen>
-      <Text variant="display">index</Text>
-    </Screen>
+    <EntitlementGate>
+      <HomeScreen />
+    </EntitlementGate>
   );
 }

@@ -1,4 +1,5 @@
-import { AREAS, type Area, type Exercise } from '@/types/catalog';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { AREAS, type Area, type Catalog, type Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { AREA_LABELS } from './labels';
@@ -41,4 +42,10 @@ export function formatSets(
 ): string {
   const amountText = formatAmount(exercise, amount);
   return sets === 1 ? amountText : `${sets} sets of ${amountText}`;
+}
+
+/** Returns "13 min · 8 exercises". */
+export function formatWorkoutSize(exercises: readonly WorkoutExercise[], catalog: Catalog): string {
+  const duration = formatMinutes(getWorkoutSeconds(exercises, catalog));
+  return `${duration} · ${formatCount(exercises.length, 'exercise')}`;
 }

@@ -15,16 +15,31 @@ export function findOpenWorkout(records: HistoryRecords, workoutId: string): Wor
   return listOpenWorkouts(records).find((workout) => workout.id === workoutId);
 }
 
+function listResumableWorkouts(records: HistoryRecords, today: CalendarDate): Workout[] {
+  return listOpenWorkouts(records).filter(
+    (workout) => workout.status === 'inProgress' && workout.date === today,
+  );
+}
+
 export function findResumableWorkout(
   records: HistoryRecords,
   source: WorkoutSource,
   today: CalendarDate,
 ): Workout | undefined {
-  return listOpenWorkouts(records).find(
-    (workout) =>
-      workout.status === 'inProgress' &&
-      workout.date === today &&
-      isSameSource(workout.source, source),
+  return listResumableWorkouts(records, today).find((workout) =>
+    isSameSource(workout.source, source),
+  );
+}
+
+/** Leaves out the workouts of challenges that are no longer active. */
+export function listResumableChallengeWorkouts(
+  records: RecordsState,
+  today: CalendarDate,
+): Workout[] {
+  return listResumableWorkouts(records, today).filter(
+    ({ source }) =>
+      source.kind === 'challenge' &&
+      records.activeEnrollments.some(({ id }) => id === source.enrollmentId),
   );
 }
 

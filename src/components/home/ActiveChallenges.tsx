@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function ActiveChallenges(): ReactElement | null {
+  return null; // TO BE WRITTEN
+}

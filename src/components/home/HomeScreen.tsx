@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import { WeekCard } from '@/components/progress/WeekCard';
+import { ListCard } from '@/components/ui/ListCard';
+import { Screen } from '@/components/ui/Screen';
+import type { HomeState } from '@/engines/home/homeState';
+import { formatCount } from '@/engines/text/format';
+import { useHomeState } from '@/hooks/useHomeState';
+import { useRatingResult } from '@/hooks/useRatingResult';
+import { useRecords } from '@/hooks/useRecords';
+
+import { ActiveChallenges } from './ActiveChallenges';
+import { DoneHero } from './DoneHero';
+import { GoalReachedCard } from './GoalReachedCard';
+import { HomeShortcuts } from './HomeShortcuts';
+import { InProgressHero } from './InProgressHero';
+import { NextWorkoutRow } from './NextWorkoutRow';
+import { PlanSuggestions } from './PlanSuggestions';
+import { RatingResultCard } from './RatingResultCard';
+import { RestDayHero } from './RestDayHero';
+import { SignInPrompt } from './SignInPrompt';
+import { UnfinishedChallengeDays } from './UnfinishedChallengeDays';
+import { WorkoutDayHero } from './WorkoutDayHero';
+
+function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }): ReactElement {
+  switch (state.kind) {
+    case 'workoutDay':
+      return <WorkoutDayHero />;
+    case 'restDay':
+      return <RestDayHero />;
+    case 'inProgress':
+      return <InProgressHero workout={state.workout} />;
+    case 'done':
+      // The key mounts the badge again, which is what plays its entrance.
+      return <DoneHero key={String(isJustDone)} workout={state.workout} isAnimated={isJustDone} />;
+  }
+}
+
+export function HomeScreen(): ReactElement {
+  const planState = useHomeState();
+  const ratingResult = useRatingResult();
+  const activeDayCount = useRecords((records) => records.summary.activeDayCount);
+
+  // A challenge workout gets its completion moment too, whatever the plan holds for today.
+  const isJustDone = ratingResult?.workout.status === 'completed';
+  const state: HomeState = isJustDone ? { kind: 'done', workout: ratingResult.workout } : planState;
+  const isDone = state.kind === 'done';
+
+  return (
+    <Screen
+      hero={<Hero state={state} isJustDone={isJustDone} />}
+      heroColor={isDone ? 'primary' : 'stage'}
+    >
+      {ratingResult?.workout.rating && (
+        <RatingResultCard rating={ratingResult.workout.rating} changes={ratingResult.changes} />
+      )}
+      <UnfinishedChallengeDays />
+      <PlanSuggestions />
+      <GoalReachedCard />
+      <WeekCard
+        title={activeDayCount > 0 ? formatCount(activeDayCount, 'active day') : 'This week'}
+        formatDetail={(weekCount) =>
+          activeDayCount > 0 ? `${weekCount} this week` : 'No active days yet'
+        }
+      />
+      {isDone && (
+        <ListCard>
+          <NextWorkoutRow />
+        </ListCard>
+      )}
+      <SignInPrompt />
+      <ActiveChallenges />
+      <HomeShortcuts />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { formatResumePosition } from '@/engines/home/homeState';
+import { getCoverExerciseId } from '@/engines/workout/coverExercise';
+import { listUnfinishedExercises } from '@/engines/workout/workout';
+import type { Workout } from '@/types/workout';
+
+import { HeroActions } from './HeroActions';
+import { HeroLayout } from './HeroLayout';
+
+export function InProgressHero({ workout }: { workout: Workout }): ReactElement {
+  const nextExercise = listUnfinishedExercises(workout)[0];
+  return (
+    <HeroLayout
+      overline="In progress"
+      title={workout.title}
+      detail={<Text color="textMuted">{formatResumePosition(workout)}</Text>}
+      pictureExerciseId={nextExercise?.exerciseId ?? getCoverExerciseId(workout.exercises, catalog)}
+    >
+      <ProgressBar
+        label="Exercises finished"
+        value={workout.finishedExerciseIds.length}
+        max={workout.exercises.length}
+      />
+      <HeroActions title="Resume" draft={workout} />
+    </HeroLayout>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { catalog } from '@/catalog/catalog';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { Icon } from '@/components/ui/Icon';
+import { Divider } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useEntrance } from '@/components/ui/useEntrance';
+import { getRatingSummary } from '@/engines/home/ratingSummary';
+import type { AmountChange } from '@/engines/plan/rating';
+import { formatAmount } from '@/engines/text/format';
+import { durationsMs, spacing } from '@/theme';
+import type { Rating } from '@/types/workout';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: number }): ReactElement {
+  const exercise = catalog.getExercise(change.exerciseId);
+  const entrance = useEntrance(FadeInDown.delay(rowIndex * durationsMs.rowStagger));
+  return (
+    <Animated.View
+      accessible
+      role="listitem"
+      aria-label={`${exercise.name}, from ${change.from} to ${formatAmount(exercise, change.to)}`}
+      entering={entrance}
+      style={styles.row}
+    >
+      <ExerciseStill exerciseId={exercise.id} variant="thumbnail" />
+      <View style={styles.name}>
+        <Text variant="labelSmall">{exercise.name}</Text>
+        <Text variant="micro" color="textMuted">
+          {exercise.mode === 'reps' ? 'reps' : 'seconds'}
+        </Text>
+      </View>
+      <Text color="textMuted">{change.from}</Text>
+      <Icon name="arrow-forward" size={16} color="textMuted" />
+      <Text variant="figure" color="success" align="right" style={styles.amount}>
+        {change.to}
+      </Text>
+    </Animated.View>
+  );
+}
+
+interface RatingResultCardProps {
+  rating: Rating;
+  changes: AmountChange[];
+}
+
+export function RatingResultCard({ rating, changes }: RatingResultCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { title, text } = getRatingSummary(rating, changes.length);
+  const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_ROW_COUNT);
+  useAnnouncement(`${title}. ${text}`);
+
+  return (
+    <Card>
+      <View>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text variant="bodySmall" color="textMuted">
+          {text}
+        </Text>
+      </View>
+      {changes.length > 0 && (
+        <View role="list" style={styles.rows}>
+          {visibleChanges.map((change, rowIndex) => (
+            <ChangeRow key={change.exerciseId} change={change} rowIndex={rowIndex} />
+          ))}
+        </View>
+      )}
+      {visibleChanges.length < changes.length && (
+        <View style={styles.footer}>
+          <Divider />
+          <Button
+            title={`See all ${changes.length} changes`}
+            variant="link"
+            onPress={() => setIsExpanded(true)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flex: 1, paddingLeft: spacing.xxs },
+  amount: { minWidth: 30 },
+  footer: { gap: spacing.xxs, marginBottom: -spacing.sm },
+});

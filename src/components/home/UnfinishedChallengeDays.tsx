@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatResumePosition } from '@/engines/home/homeState';
+import { useRecords } from '@/hooks/useRecords';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useToday } from '@/hooks/useToday';
+import { listResumableChallengeWorkouts } from '@/stores/workout/workoutSelectors';
+
+export function UnfinishedChallengeDays(): ReactElement | null {
+  const today = useToday();
+  const startWorkout = useStartWorkout();
+  const workouts = useRecords(
+    useShallow((records) => listResumableChallengeWorkouts(records, today)),
+  );
+
+  if (workouts.length === 0) return null;
+  return (
+    <ListCard>
+      {workouts.map((workout) => (
+        <ListRow
+          key={workout.id}
+          icon="play-circle"
+          title={`Resume ${workout.title}`}
+          description={formatResumePosition(workout)}
+          onPress={() => startWorkout(workout)}
+        />
+      ))}
+    </ListCard>
+  );
+}

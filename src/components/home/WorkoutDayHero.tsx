@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
+import { getCoverExerciseId } from '@/engines/workout/coverExercise';
+import { usePlanDraft } from '@/hooks/useWorkoutDraft';
+
+import { HeroActions } from './HeroActions';
+import { HeroLayout } from './HeroLayout';
+
+export function WorkoutDayHero(): ReactElement {
+  const draft = usePlanDraft();
+  return (
+    <HeroLayout
+      overline="Today's workout"
+      title={draft.title}
+      detail={<WorkoutFacts exercises={draft.exercises} />}
+      pictureExerciseId={getCoverExerciseId(draft.exercises, catalog)}
+    >
+      <HeroActions title="Start" draft={draft} />
+    </HeroLayout>
+  );
+}

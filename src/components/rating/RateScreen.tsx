@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSystemBack } from '@/hooks/useSystemBack';
+import { attemptSave } from '@/stores/records/attemptSave';
+import { rateWorkout } from '@/stores/workout/workoutActions';
+import { spacing } from '@/theme';
+import { RATINGS, type Rating, type Workout } from '@/types/workout';
+
+import { RatingOption } from './RatingOption';
+
+/** The height that the question, its three options and Skip need. The picture gets the rest. */
+const CONTENT_HEIGHT = 640;
+const MIN_PICTURE_HEIGHT = 100;
+
+export function RateScreen({ workout }: { workout: Workout }): ReactElement {
+  const runtime = useRuntime();
+  const pictureHeight = useWindowDimensions().height - CONTENT_HEIGHT;
+
+  function answer(rating: Rating | undefined): void {
+    attemptSave(runtime, () => {
+      rateWorkout(runtime, workout.id, rating);
+      router.dismissTo('/');
+    });
+  }
+
+  useSystemBack(() => answer(undefined));
+
+  return (
+    <Screen
+      hero={
+        pictureHeight >= MIN_PICTURE_HEIGHT && (
+          <ExerciseStill exerciseId="childs-pose" maxHeight={pictureHeight} />
+        )
+      }
+      footer={<Button title="Skip" variant="link" onPress={() => answer(undefined)} />}
+    >
+      <View style={styles.heading}>
+        <Text variant="overline" align="center">
+          {workout.status === 'completed' ? 'Workout complete' : 'Thanks for showing up'}
+        </Text>
+        <Text variant="display" role="heading" align="center">
+          How did that feel?
+        </Text>
+        <Text color="textMuted" align="center">
+          Your answer shapes your next workout.
+        </Text>
+      </View>
+      {RATINGS.map((rating) => (
+        <RatingOption key={rating} rating={rating} onPress={() => answer(rating)} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xxs, paddingVertical: spacing.xs } });

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cardSurface } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RATING_LABELS } from '@/engines/text/labels';
+import { colors, radii, sizes, spacing } from '@/theme';
+import type { Rating } from '@/types/workout';
+
+const RATING_DETAILS: Record<Rating, { icon: IconName; description: string }> = {
+  tooEasy: { icon: 'trending-up', description: 'Adds about 15% to each exercise next time.' },
+  justRight: {
+    icon: 'checkmark',
+    description: 'Keeps things as they are. Twice in a row adds 5%.',
+  },
+  tooHard: { icon: 'trending-down', description: 'Takes about 15% off each exercise next time.' },
+};
+
+interface RatingOptionProps {
+  rating: Rating;
+  onPress: () => void;
+}
+
+export function RatingOption({ rating, onPress }: RatingOptionProps): ReactElement {
+  const { icon, description } = RATING_DETAILS[rating];
+  return (
+    <Touchable
+      label={RATING_LABELS[rating]}
+      accessibilityHint={description}
+      haptic="selection"
+      onPress={onPress}
+      style={[cardSurface, styles.option]}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={26} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="figure">{RATING_LABELS[rating]}</Text>
+        <Text variant="bodySmall" color="textMuted">
+          {description}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  icon: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.selected,
+  },
+  texts: { flex: 1 },
+});

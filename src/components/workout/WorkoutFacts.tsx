@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { formatCount, formatMinutes } from '@/engines/text/format';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { spacing } from '@/theme';
+import type { WorkoutExercise } from '@/types/workout';
+
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={18} color="textMuted" />
+      <Text color="textMuted">{text}</Text>
+    </View>
+  );
+}
+
+/** The duration and exercise count of a workout. */
+export function WorkoutFacts({ exercises }: { exercises: WorkoutExercise[] }): ReactElement {
+  return (
+    <View style={styles.facts}>
+      <Fact icon="time-outline" text={formatMinutes(getWorkoutSeconds(exercises, catalog))} />
+      <Fact icon="layers-outline" text={formatCount(exercises.length, 'exercise')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+});

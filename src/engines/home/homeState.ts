@@ -1,0 +1,39 @@
+import { getNextWorkoutDate, isWorkoutDay } from '@/engines/plan/schedule';
+import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
+import type { CalendarDate } from '@/types/calendar';
+import type { HistoryWeek } from '@/types/history';
+import type { Plan } from '@/types/plan';
+import type { Workout } from '@/types/workout';
+
+export type HomeState =
+  | { kind: 'workoutDay' }
+  | { kind: 'restDay' }
+  | { kind: 'inProgress'; workout: Workout }
+  | { kind: 'done'; workout: Workout };
+
+/** `week` is the week that contains `today`. Challenge workouts do not affect the result. */
+export function getHomeState(plan: Plan, week: HistoryWeek, today: CalendarDate): HomeState {
+  const startedWorkout = week.workouts.find(
+    ({ date, status, source }) =>
+      date === today && status === 'inProgress' && source.kind === 'plan',
+  );
+  if (startedWorkout) return { kind: 'inProgress', workout: startedWorkout };
+
+  const completedWorkout = findCompletedPlanWorkout(week, today);
+  if (completedWorkout) return { kind: 'done', workout: completedWorkout };
+
+  return { kind: isWorkoutDay(plan, today) ? 'workoutDay' : 'restDay' };
+}
+
+/** Returns today while its plan workout is still due, else the next workout day. */
+export function getDueDate(plan: Plan, week: HistoryWeek, today: CalendarDate): CalendarDate {
+  const isDueToday = isWorkoutDay(plan, today) && !findCompletedPlanWorkout(week, today);
+  return isDueToday ? today : getNextWorkoutDate(plan, today);
+}
+
+/** Returns "Pick up at exercise 4 of 10". */
+export function formatResumePosition({ exercises, finishedExerciseIds }: Workout): string {
+  const index = exercises.findIndex((item) => !finishedExerciseIds.includes(item.exerciseId));
+  const position = index === -1 ? exercises.length : index + 1;
+  return `Pick up at exercise ${position} of ${exercises.length}`;
+}
