@@ -1,13 +1,18 @@
-import type { ReactElement } from 'react';
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Welcome } from '@/components/onboarding/Welcome';
+import { clampStep } from '@/engines/profile/onboardingSteps';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { getStepHref, useOnboardingDraft } from '@/hooks/useOnboarding';
 
-// TO BE WRITTEN
-export default function Route(): ReactElement {
-  return (
-    <Screen>
-      <Text variant="display">welcome</Text>
-    </Screen>
+export default function WelcomeRoute(): ReactElement {
+  const draft = useOnboardingDraft();
+  const entitlement = useEntitlement();
+  // Read once: Welcome stays mounted under the later pages while the saved step moves on.
+  const [resumeStep] = useState(() =>
+    clampStep(draft.step ?? 'welcome', draft, entitlement.active),
   );
+
+  return resumeStep === 'welcome' ? <Welcome /> : <Redirect href={getStepHref(resumeStep)} />;
 }

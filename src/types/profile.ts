@@ -37,8 +37,34 @@ export interface Profile extends PlanAnswers {
   createdAt: Timestamp;
 }
 
+export type ProfileAnswers = Omit<Profile, 'id' | 'createdAt'>;
+
+export const ONBOARDING_QUESTIONS = [
+  'goal',
+  'areas',
+  'level',
+  'frequency',
+  'length',
+  'measurements',
+  'reminder',
+] as const;
+export type OnboardingQuestion = (typeof ONBOARDING_QUESTIONS)[number];
+
+/** The pages in order. Each one after `welcome` is the name of its route. */
+export const ONBOARDING_STEPS = [
+  'welcome',
+  ...ONBOARDING_QUESTIONS,
+  'preview',
+  'paywall',
+  'sign-in',
+] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
 /** The answers of an unfinished onboarding. */
-export type OnboardingDraft = Partial<Omit<Profile, 'id' | 'createdAt'>>;
+export interface OnboardingDraft extends Partial<ProfileAnswers> {
+  /** The page that was open last. */
+  step?: OnboardingStep;
+}
 
 export const COACH_MODES = ['full', 'countsOnly'] as const;
 export type CoachMode = (typeof COACH_MODES)[number];

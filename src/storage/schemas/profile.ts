@@ -6,6 +6,7 @@ import {
   GOALS,
   HEIGHT_RANGE_CM,
   LEVELS,
+  ONBOARDING_STEPS,
   SESSIONS_PER_WEEK_OPTIONS,
   SESSION_MINUTES_OPTIONS,
   UNIT_SYSTEMS,
@@ -40,7 +41,9 @@ export const profileSchema: z.ZodType<Profile> = answersSchema.extend({
   createdAt: timestampSchema,
 });
 
-export const onboardingDraftSchema: z.ZodType<OnboardingDraft> = answersSchema.partial();
+export const onboardingDraftSchema: z.ZodType<OnboardingDraft> = answersSchema
+  .extend({ step: z.enum(ONBOARDING_STEPS) })
+  .partial();
 
 export const coachSettingsSchema: z.ZodType<CoachSettings> = z.object({
   mode: z.enum(COACH_MODES),

@@ -5,7 +5,7 @@ import type { Runtime } from '@/stores/runtime';
 import type { Entitlement } from '@/types/subscription';
 
 import { readCachedEntitlement, writeCachedEntitlement } from './entitlementCache';
-import type { SubscriptionState } from './subscriptionStore';
+import type { SubscriptionState, TransactionKind } from './subscriptionStore';
 
 /** `inactive`: the purchase was cancelled, or there was nothing to restore. */
 export type TransactionOutcome = 'entitled' | 'inactive' | 'failed';
@@ -52,7 +52,7 @@ export async function refreshEntitlement(runtime: Runtime): Promise<void> {
 /** Resolves to undefined, without calling `request`, while another transaction is in flight. */
 async function runTransaction(
   runtime: Runtime,
-  transaction: NonNullable<SubscriptionState['transaction']>,
+  transaction: TransactionKind,
   request: () => Promise<Entitlement>,
 ): Promise<TransactionOutcome | undefined> {
   const { subscription } = runtime;

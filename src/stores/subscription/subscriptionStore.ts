@@ -7,13 +7,15 @@ import type { Entitlement } from '@/types/subscription';
 
 import { readCachedEntitlement } from './entitlementCache';
 
+export type TransactionKind = 'purchase' | 'restore';
+
 export interface SubscriptionState {
   /** The entitlement in force. The object changes only when one of its values does. */
   entitlement: Entitlement;
   /** Where `entitlement` comes from. `pending`: nothing is cached, and the store has not answered. */
   source: 'pending' | 'cache' | 'store' | 'storeUnreachable';
   /** The purchase or restore in flight. */
-  transaction?: 'purchase' | 'restore';
+  transaction?: TransactionKind;
   /** Increases with each request, so that a late answer cannot overwrite a newer one. */
   requestCount: number;
 }

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { SignInFlow } from '@/components/account/SignInFlow';
+import { goBack } from '@/components/ui/navigation';
+
+export default function SignInRoute(): ReactElement {
+  return <SignInFlow onSignedIn={goBack} onContinueOffline={goBack} onBack={goBack} />;
+}

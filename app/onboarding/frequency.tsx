@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { SessionsPerWeekField } from '@/components/fields/SessionsPerWeekField';
+import { QuestionScreen } from '@/components/onboarding/QuestionScreen';
+
+export default function FrequencyRoute(): ReactElement {
+  return (
+    <QuestionScreen
+      question="frequency"
+      title="How often suits you?"
+      subtitle="Choose what fits an ordinary week."
+    >
+      <SessionsPerWeekField />
+    </QuestionScreen>
+  );
+}

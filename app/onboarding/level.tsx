@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { LevelField } from '@/components/fields/LevelField';
+import { QuestionScreen } from '@/components/onboarding/QuestionScreen';
+
+export default function LevelRoute(): ReactElement {
+  return (
+    <QuestionScreen
+      question="level"
+      title="Where are you starting?"
+      subtitle="Your ratings fine-tune it after each workout."
+    >
+      <LevelField />
+    </QuestionScreen>
+  );
+}

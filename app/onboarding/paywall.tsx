@@ -1,0 +1,16 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Paywall } from '@/components/subscription/Paywall';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { getStepHref, useOnboardingStep } from '@/hooks/useOnboarding';
+import { useSystemBack } from '@/hooks/useSystemBack';
+
+export default function PaywallRoute(): ReactElement {
+  const { goBack } = useOnboardingStep('paywall');
+  const entitlement = useEntitlement();
+  useSystemBack(goBack);
+
+  if (entitlement.active) return <Redirect href={getStepHref('sign-in')} />;
+  return <Paywall onClose={goBack} />;
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { getFieldSurface } from '@/components/ui/TextField';
+import { CODE_LENGTH, parseCodeInput } from '@/engines/account/signInInput';
+import { colors, radii, spacing } from '@/theme';
+
+interface CodeInputProps {
+  code: string;
+  isInvalid: boolean;
+  onChange: (code: string) => void;
+  onSubmit: () => void;
+}
+
+/** One invisible input over six boxes, so that autofill, paste and screen readers see one field. */
+export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : -1;
+
+  return (
+    <View style={styles.field}>
+      <View aria-hidden style={styles.boxes}>
+        {Array.from({ length: CODE_LENGTH }, (_, digitIndex) => (
+          <View
+            key={digitIndex}
+            style={[styles.box, getFieldSurface(digitIndex === activeIndex, isInvalid)]}
+          >
+            {digitIndex === activeIndex && digitIndex === code.length ? (
+              <View style={styles.caret} />
+            ) : (
+              <Text variant="playerLabel">{code[digitIndex]}</Text>
+            )}
+          </View>
+        ))}
+      </View>
+      {/* No maxLength: it would cut a code that is pasted with spaces. */}
+      <TextInput
+        aria-label="Code"
+        autoFocus
+        caretHidden
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        value={code}
+        onChangeText={(text) => onChange(parseCodeInput(text, code))}
+        onSubmitEditing={onSubmit}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { alignSelf: 'center', width: '100%', maxWidth: 400, marginTop: spacing.sm },
+  boxes: { flexDirection: 'row', gap: spacing.xs },
+  box: {
+    flex: 1,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.cell,
+  },
+  caret: { width: 2, height: 28, backgroundColor: colors.primary },
+  // iOS sends no touch to a view whose opacity is below 0.01.
+  input: { color: colors.transparent, opacity: 0.02 },
+});

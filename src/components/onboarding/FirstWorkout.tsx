@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { formatCount, formatSets } from '@/engines/text/format';
+import { colors, radii, sizes, spacing } from '@/theme';
+import type { WorkoutExercise } from '@/types/workout';
+
+export function FirstWorkout({ exercises }: { exercises: WorkoutExercise[] }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title="Your first workout"
+        detail={formatCount(exercises.length, 'exercise')}
+      />
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.tiles}
+      >
+        {exercises.map((item) => {
+          const exercise = catalog.getExercise(item.exerciseId);
+          return (
+            <View key={exercise.id} accessible style={styles.tile}>
+              <ExerciseStill exerciseId={exercise.id} />
+              <View style={styles.texts}>
+                <Text variant="labelSmall">{exercise.name}</Text>
+                <Text variant="micro" color="textMuted">
+                  {formatSets(exercise, item)}
+                </Text>
+              </View>
+            </View>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingTop: spacing.xs },
+  scroll: { marginHorizontal: -sizes.gutter },
+  tiles: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  tile: {
+    width: 152,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.option,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  texts: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+});

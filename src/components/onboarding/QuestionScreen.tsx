@@ -1,0 +1,118 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { getAnswerValues, type AnswerValues } from '@/components/fields/answerValues';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { parseMeasurements } from '@/engines/profile/measurements';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useOnboardingDraft, useOnboardingStep } from '@/hooks/useOnboarding';
+import { useSystemBack } from '@/hooks/useSystemBack';
+import { spacing } from '@/theme';
+import {
+  ONBOARDING_QUESTIONS,
+  type OnboardingDraft,
+  type OnboardingQuestion,
+} from '@/types/profile';
+
+/** Each page saves only its own answers, since its other form values may be out of date. */
+const ANSWER_SELECTORS: Record<OnboardingQuestion, (values: AnswerValues) => OnboardingDraft> = {
+  goal: ({ goal }) => ({ goal }),
+  areas: ({ areas }) => ({ areas: areas.length > 0 ? areas : undefined }),
+  level: ({ level }) => ({ level }),
+  frequency: ({ sessionsPerWeek }) => ({ sessionsPerWeek }),
+  length: ({ sessionMinutes }) => ({ sessionMinutes }),
+  measurements: parseMeasurements,
+  reminder: ({ reminderTime }) => ({ reminderTime: reminderTime ?? undefined }),
+};
+
+interface QuestionScreenProps {
+  question: OnboardingQuestion;
+  title: string;
+  subtitle: string;
+  /** Adds "Skip this step", which saves these values in place of the typed ones. */
+  skippedAnswers?: OnboardingDraft;
+  /** Runs between a valid answer and the next page. */
+  onSubmit?: (values: AnswerValues) => Promise<void>;
+  /** A field of `@/components/fields`. */
+  children: ReactNode;
+}
+
+/** The frame of a question. It saves every change to the draft. */
+export function QuestionScreen({
+  question,
+  title,
+  subtitle,
+  skippedAnswers,
+  onSubmit,
+  children,
+}: QuestionScreenProps): ReactElement {
+  const form = useForm({ defaultValues: getAnswerValues(useOnboardingDraft()) });
+  const { saveAnswers, goForward, goBack } = useOnboardingStep(question);
+  const { run } = useExclusiveTask<'submit'>();
+  const selectAnswers = ANSWER_SELECTORS[question];
+  const questionNumber = ONBOARDING_QUESTIONS.indexOf(question) + 1;
+  const position = `${questionNumber} of ${ONBOARDING_QUESTIONS.length}`;
+  useSystemBack(goBack);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveAnswers(selectAnswers(values)),
+      }),
+    [form, saveAnswers, selectAnswers],
+  );
+
+  const submitAnswers = form.handleSubmit(async (values) => {
+    await onSubmit?.(values);
+    goForward(selectAnswers(values));
+  });
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          onLeadingPress={goBack}
+          trailing={
+            <Text variant="caption" color="textMuted" aria-hidden>
+              {position}
+            </Text>
+          }
+        >
+          <ProgressBar
+            label={`Question ${position}`}
+            value={questionNumber}
+            max={ONBOARDING_QUESTIONS.length}
+          />
+        </TopBar>
+      }
+      footer={<Button title="Next" onPress={() => void run('submit', submitAnswers)} />}
+    >
+      <View style={styles.heading}>
+        <Text variant="headline" role="heading">
+          {title}
+        </Text>
+        <Text color="textMuted">{subtitle}</Text>
+      </View>
+      <FormProvider {...form}>{children}</FormProvider>
+      {skippedAnswers && (
+        <Button
+          title="Skip this step"
+          variant="link"
+          onPress={() => goForward(skippedAnswers)}
+          style={styles.skip}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs, paddingBottom: spacing.xs },
+  skip: { marginTop: 'auto', marginBottom: -spacing.lg },
+});

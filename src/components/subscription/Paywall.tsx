@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { describeBillingTerms } from '@/engines/subscription/subscriptionText';
+import { useProducts } from '@/hooks/useProducts';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTransaction } from '@/hooks/useTransaction';
+import { refreshEntitlement } from '@/stores/subscription/subscriptionActions';
+import { colors, spacing } from '@/theme';
+
+import { PaywallIntroduction } from './PaywallIntroduction';
+import { PaywallLinks } from './PaywallLinks';
+import { ProductOption } from './ProductOption';
+import { TransactionNotice } from './TransactionNotice';
+
+/** The parent replaces it once there is an entitlement. Inside a tab it has no `onClose`. */
+export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
+  const runtime = useRuntime();
+  const { status, products, reload } = useProducts();
+  const { pendingKind, result, purchase, restore } = useTransaction();
+  const [selectedId, setSelectedId] = useState<string>();
+  const product = products.find(({ id }) => id === selectedId) ?? products[0];
+
+  function purchaseSelectedProduct(): void {
+    if (product) purchase(product.id);
+  }
+
+  function retryStore(): void {
+    reload();
+    void refreshEntitlement(runtime);
+  }
+
+  return (
+    <Screen
+      hero={
+        <Column>
+          <ExerciseStill exerciseId="bird-dog" style={styles.picture} />
+          {onClose && (
+            <View style={styles.close}>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+          )}
+        </Column>
+      }
+    >
+      <PaywallIntroduction product={product} />
+      <View style={styles.offer}>
+        {status === 'loading' && (
+          <ActivityIndicator aria-label="Loading prices" color={colors.primary} size="large" />
+        )}
+        {status === 'failed' && (
+          <Banner
+            tone="error"
+            title="Can't reach the store"
+            text="Check your connection and retry."
+          >
+            <Button title="Retry" variant="link" onPress={retryStore} />
+          </Banner>
+        )}
+        {status === 'loaded' && !product && (
+          <Banner
+            title="Purchases are unavailable"
+            text="Subscriptions can't be bought in this version of Matwell."
+          />
+        )}
+        {product && (
+          <View role="radiogroup" aria-label="Subscription" style={styles.options}>
+            {products.map((option) => (
+              <ProductOption
+                key={option.id}
+                product={option}
+                isSelected={option === product}
+                onPress={() => setSelectedId(option.id)}
+              />
+            ))}
+          </View>
+        )}
+        {result && (
+          <TransactionNotice
+            result={result}
+            onRetry={result.kind === 'purchase' ? purchaseSelectedProduct : restore}
+          />
+        )}
+      </View>
+      <View style={styles.actions}>
+        {product && (
+          <>
+            <Button
+              title={product.trialDayCount > 0 ? 'Start free trial' : 'Subscribe'}
+              isBusy={pendingKind === 'purchase'}
+              onPress={purchaseSelectedProduct}
+            />
+            <Text variant="micro" color="textMuted" align="center" style={styles.terms}>
+              {describeBillingTerms(product)}
+            </Text>
+          </>
+        )}
+        <PaywallLinks isRestoring={pendingKind === 'restore'} onRestore={restore} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '72%' },
+  close: { position: 'absolute', left: spacing.lg },
+  offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  options: { gap: spacing.xs },
+  actions: { marginBottom: -spacing.lg },
+  terms: { paddingTop: spacing.sm },
+});

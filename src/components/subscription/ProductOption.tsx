@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import {
+  describeProduct,
+  formatPrice,
+  PERIOD_LABELS,
+} from '@/engines/subscription/subscriptionText';
+import { spacing } from '@/theme';
+import type { Product } from '@/types/subscription';
+
+interface ProductOptionProps {
+  product: Product;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ProductOption({ product, isSelected, onPress }: ProductOptionProps): ReactElement {
+  const title = PERIOD_LABELS[product.period];
+  const price = formatPrice(product);
+  return (
+    <Touchable
+      label={`${title}, ${price} a ${product.period}`}
+      accessibilityHint={describeProduct(product)}
+      role="radio"
+      aria-checked={isSelected}
+      haptic="selection"
+      onPress={onPress}
+      style={[getChoiceSurface(isSelected), styles.option]}
+    >
+      <SelectionMark shape="radio" isSelected={isSelected} />
+      <View style={styles.texts}>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textMuted">
+          {describeProduct(product)}
+        </Text>
+      </View>
+      <View style={styles.price}>
+        <Text variant="figure">{price}</Text>
+        <Text variant="micro" color="textMuted">
+          a {product.period}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    minHeight: 64,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexBasis: 96 },
+  price: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { describeEntitlement } from '@/engines/subscription/subscriptionText';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useProducts } from '@/hooks/useProducts';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useToday } from '@/hooks/useToday';
+import { useTransaction } from '@/hooks/useTransaction';
+import { colors } from '@/theme';
+
+import { openSubscriptionManagement } from './subscriptionManagement';
+import { TransactionNotice } from './TransactionNotice';
+
+export function SubscriptionSection(): ReactElement {
+  const entitlement = useEntitlement();
+  const source = useStore(useRuntime().subscription, (state) => state.source);
+  const { products } = useProducts();
+  const { pendingKind, result, restore } = useTransaction();
+  const period = products.find(({ id }) => id === entitlement.productId)?.period;
+  const status = describeEntitlement(entitlement, period, useToday());
+
+  return (
+    <>
+      <ListCard title="Subscription">
+        <ListRow
+          {...status}
+          icon={entitlement.active ? 'checkmark-circle-outline' : 'lock-closed-outline'}
+          description={
+            source === 'storeUnreachable'
+              ? "Can't reach the store. This is the last known status."
+              : undefined
+          }
+        />
+        {!entitlement.active && (
+          <ListRow title="Subscribe" icon="sparkles-outline" onPress={() => router.navigate('/')} />
+        )}
+        <ListRow
+          title="Manage subscription"
+          icon="card-outline"
+          trailing={<Icon name="open-outline" size={18} color="textMuted" />}
+          onPress={openSubscriptionManagement}
+        />
+        <ListRow
+          title="Restore purchases"
+          icon="refresh-outline"
+          trailing={
+            pendingKind === 'restore' && <ActivityIndicator aria-hidden color={colors.primary} />
+          }
+          onPress={restore}
+        />
+      </ListCard>
+      {result && <TransactionNotice result={result} onRetry={restore} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { TransactionResult } from '@/hooks/useTransaction';
+import type { TransactionOutcome } from '@/stores/subscription/subscriptionActions';
+import type { TransactionKind } from '@/stores/subscription/subscriptionStore';
+
+const NOTICES: Record<
+  TransactionKind,
+  Record<TransactionOutcome, { title: string; text?: string }>
+> = {
+  purchase: {
+    entitled: { title: "You're subscribed" },
+    inactive: { title: 'Purchase cancelled', text: "You haven't been charged." },
+    failed: { title: "The purchase didn't go through", text: 'Check your connection and retry.' },
+  },
+  restore: {
+    entitled: { title: 'Purchases restored', text: 'Your subscription is active.' },
+    inactive: {
+      title: 'Nothing to restore',
+      text: "This phone's store account has no active Matwell subscription.",
+    },
+    failed: { title: "Couldn't restore purchases", text: 'Check your connection and retry.' },
+  },
+};
+
+interface TransactionNoticeProps {
+  result: TransactionResult;
+  onRetry: () => void;
+}
+
+export function TransactionNotice({ result, onRetry }: TransactionNoticeProps): ReactElement {
+  const hasFailed = result.outcome === 'failed';
+  return (
+    <Banner {...NOTICES[result.kind][result.outcome]} tone={hasFailed ? 'error' : 'info'}>
+      {hasFailed && <Button title="Retry" variant="link" onPress={onRetry} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,74 @@
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+
+import { getAdjacentStep } from '@/engines/profile/onboardingSteps';
+import { updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
+import { createPlanRecords, getOnboardingDraft } from '@/stores/onboarding/onboardingSelectors';
+import type { PlanRecords } from '@/stores/plan/planSelectors';
+import { attemptSave } from '@/stores/records/attemptSave';
+import type { OnboardingDraft, OnboardingStep } from '@/types/profile';
+
+import { useRecords } from './useRecords';
+import { useRuntime } from './useRuntime';
+import { useToday } from './useToday';
+
+export function getStepHref(step: OnboardingStep): Href {
+  return step === 'welcome' ? '/onboarding' : `/onboarding/${step}`;
+}
+
+export function useOnboardingDraft(): OnboardingDraft {
+  const onboarding = useRecords((records) => records.onboarding);
+  const profile = useRecords((records) => records.profile);
+  return useMemo(() => getOnboardingDraft({ onboarding, profile }), [onboarding, profile]);
+}
+
+/** Returns the profile and plan that finishing today would save. The draft must be complete. */
+export function usePlanPreview(): PlanRecords {
+  const { clock } = useRuntime().services;
+  const draft = useOnboardingDraft();
+  const progression = useRecords((records) => records.progression);
+  const preferences = useRecords((records) => records.preferences);
+  const today = useToday();
+  return useMemo(
+    () =>
+      createPlanRecords({ draft, progression, preferences }, today, clock.getNow().toISOString()),
+    [clock, draft, preferences, progression, today],
+  );
+}
+
+interface OnboardingStepActions {
+  saveAnswers(answers: OnboardingDraft): void;
+  /** Saves `answers`, and opens the next page. */
+  goForward(answers?: OnboardingDraft): void;
+  goBack(): void;
+}
+
+/** Records `step` as the page to resume at whenever it has the focus. */
+export function useOnboardingStep(
+  step: OnboardingStep,
+  previousStep = getAdjacentStep(step, -1),
+): OnboardingStepActions {
+  const runtime = useRuntime();
+
+  const actions = useMemo<OnboardingStepActions>(
+    () => ({
+      saveAnswers: (answers) => attemptSave(runtime, () => updateOnboardingDraft(runtime, answers)),
+      goForward: (answers = {}) =>
+        attemptSave(runtime, () => {
+          updateOnboardingDraft(runtime, answers);
+          router.navigate(getStepHref(getAdjacentStep(step, 1)));
+        }),
+      goBack: () =>
+        attemptSave(runtime, () => {
+          // Saved first, because Welcome forwards to the saved step when it mounts.
+          updateOnboardingDraft(runtime, { step: previousStep });
+          // After a restart the previous page is not on the stack, and then replaces this one.
+          router.dismissTo(getStepHref(previousStep));
+        }),
+    }),
+    [previousStep, runtime, step],
+  );
+
+  useFocusEffect(useCallback(() => actions.saveAnswers({ step }), [actions, step]));
+  return actions;
+}

@@ -1,0 +1,39 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import { catalog } from '@/catalog/catalog';
+import { createPlan } from '@/engines/plan/createPlan';
+import { requireAnswers } from '@/engines/profile/onboardingSteps';
+import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
+import { onboardingDraftSchema } from '@/storage/schemas/profile';
+import type { PlanRecords } from '@/stores/plan/planSelectors';
+import type { CalendarDate, Timestamp } from '@/types/calendar';
+import type { OnboardingDraft } from '@/types/profile';
+import type { Records } from '@/types/records';
+
+const INITIAL_DRAFT: OnboardingDraft = { reminderTime: DEFAULT_REMINDER_TIME };
+
+/** When only the plan was lost, the profile supplies the answers. */
+export function getOnboardingDraft({
+  onboarding,
+  profile,
+}: Pick<Records, 'onboarding' | 'profile'>): OnboardingDraft {
+  return onboarding ?? (profile ? onboardingDraftSchema.parse(profile) : INITIAL_DRAFT);
+}
+
+interface PlanSources extends Pick<Records, 'progression' | 'preferences'> {
+  draft: OnboardingDraft;
+}
+
+/** Returns the profile and plan that a complete draft leads to. Only the ids vary between calls. */
+export function createPlanRecords(
+  { draft, progression, preferences }: PlanSources,
+  startDate: CalendarDate,
+  createdAt: Timestamp,
+): PlanRecords {
+  const profile = { ...requireAnswers(draft), id: nanoid(), createdAt };
+  const plan = createPlan(
+    { id: nanoid(), profileId: profile.id, startDate },
+    { answers: profile, progression, preferences, catalog },
+  );
+  return { profile, plan, progression, preferences };
+}
