@@ -1,5 +1,12 @@
 export { colors, type ColorName } from './colors';
 export { playHaptic, type HapticName } from './haptics';
-export { PICTURE_ASPECT_RATIO, radii, shadows, sizes, spacing } from './layout';
+export {
+  LOW_POSE_ASPECT_RATIO,
+  PICTURE_ASPECT_RATIO,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from './layout';
 export { durationsMs } from './motion';
 export { fontAssets, textStyles, type TextVariant } from './typography';

@@ -21,6 +21,8 @@ export const sizes = {
 } as const;
 
 export const PICTURE_ASPECT_RATIO = 3 / 2;
+/** The widest crop of a picture that still shows all of a low pose, such as child's pose. */
+export const LOW_POSE_ASPECT_RATIO = 2.2;
 
 export const shadows = {
   card: '0 4px 16px rgba(74, 48, 72, 0.06)',

@@ -4,19 +4,21 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Column } from '@/components/ui/Column';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 
 /** Keeps the hero's main button above the tab bar on a short screen. */
-const MAX_PICTURE_HEIGHT_RATIO = 0.31;
+const MAX_PICTURE_HEIGHT_RATIO = 1 / 3;
 
 interface HeroLayoutProps {
   overline: string;
   title: string;
   detail?: ReactNode;
   pictureExerciseId: string;
+  pictureAspectRatio?: number;
   /** The hero's actions. */
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ export function HeroLayout({
   title,
   detail,
   pictureExerciseId,
+  pictureAspectRatio,
   children,
 }: HeroLayoutProps): ReactElement {
   const today = useToday();
@@ -43,7 +46,9 @@ export function HeroLayout({
         </Text>
         {detail}
       </Column>
-      <ExerciseStill exerciseId={pictureExerciseId} maxHeight={height * MAX_PICTURE_HEIGHT_RATIO} />
+      <StagePicture maxHeight={height * MAX_PICTURE_HEIGHT_RATIO} aspectRatio={pictureAspectRatio}>
+        <ExerciseStill exerciseId={pictureExerciseId} />
+      </StagePicture>
       <Column>{children}</Column>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
+import { LOW_POSE_ASPECT_RATIO } from '@/theme';
 
 import { HeroLayout } from './HeroLayout';
 import { NextWorkoutRow } from './NextWorkoutRow';
@@ -11,7 +12,12 @@ export function RestDayHero(): ReactElement {
   const draft = usePlanDraft();
   const startWorkout = useStartWorkout();
   return (
-    <HeroLayout overline="Rest day" title="Time to recover" pictureExerciseId="childs-pose">
+    <HeroLayout
+      overline="Rest day"
+      title="Time to recover"
+      pictureExerciseId="childs-pose"
+      pictureAspectRatio={LOW_POSE_ASPECT_RATIO}
+    >
       <NextWorkoutRow />
       <Button title="Train anyway" variant="secondary" onPress={() => startWorkout(draft)} />
     </HeroLayout>

@@ -5,12 +5,13 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { Screen } from '@/components/ui/Screen';
+import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { attemptSave } from '@/stores/records/attemptSave';
 import { rateWorkout } from '@/stores/workout/workoutActions';
-import { spacing } from '@/theme';
+import { LOW_POSE_ASPECT_RATIO, spacing } from '@/theme';
 import { RATINGS, type Rating, type Workout } from '@/types/workout';
 
 import { RatingOption } from './RatingOption';
@@ -36,7 +37,9 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
     <Screen
       hero={
         pictureHeight >= MIN_PICTURE_HEIGHT && (
-          <ExerciseStill exerciseId="childs-pose" maxHeight={pictureHeight} />
+          <StagePicture maxHeight={pictureHeight} aspectRatio={LOW_POSE_ASPECT_RATIO}>
+            <ExerciseStill exerciseId="childs-pose" />
+          </StagePicture>
         )
       }
       footer={<Button title="Skip" variant="link" onPress={() => answer(undefined)} />}
