@@ -1,3 +1,101 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Switches } from '../../dev/switches';
+import { openScenario, press, setSwitch } from '../support/fixtures';
+import { startWorkout, waitForPlayback } from '../support/player';
 import type { ScreenState } from './screenState';
 
-export const playerStates: ScreenState[] = [];
+const LANDSCAPE = { width: 844, height: 390 };
+/** Keeps the player in one segment for as long as a capture takes. */
+const SLOW_PLAYBACK = { playbackRate: 0.1 };
+const MEDIA_FILE_URL = /\/media\/.+\.(wav|mp4)$/;
+
+async function openRest(page: Page, switches?: Partial<Switches>) {
+  await startWorkout(page, { ...SLOW_PLAYBACK, ...switches });
+  await press(page, 'Start now');
+  await press(page, 'Skip');
+  await press(page, 'Skip');
+}
+
+async function openWork(page: Page, switches?: Partial<Switches>) {
+  await openRest(page, switches);
+  await press(page, 'Start now');
+}
+
+function inLandscape(open: (page: Page) => Promise<void>) {
+  return async (page: Page) => {
+    await page.setViewportSize(LANDSCAPE);
+    await open(page);
+  };
+}
+
+async function openDownloads(page: Page) {
+  await openScenario(page, 'subscribed', { path: '/settings/media' });
+  await expect(page.getByRole('button', { name: 'Remove downloads' })).toBeVisible();
+}
+
+export const playerStates: ScreenState[] = [
+  { name: 'player-rest', open: openRest },
+  { name: 'player-work', open: openWork },
+  { name: 'player-rest-landscape', open: inLandscape(openRest) },
+  { name: 'player-work-landscape', open: inLandscape(openWork) },
+  { name: 'player-rest-offline', open: (page) => openRest(page, { networkType: 'none' }) },
+  {
+    name: 'player-paused-offline',
+    async open(page) {
+      await openWork(page, { networkType: 'none' });
+      await press(page, 'Pause');
+      await expect(page.getByRole('button', { name: 'How to do it' })).toBeVisible();
+    },
+  },
+  {
+    name: 'player-downloading',
+    async open(page) {
+      await page.route(MEDIA_FILE_URL, () => undefined);
+      await startWorkout(page, { networkType: 'cellular' });
+      await expect(page.getByRole('button', { name: 'Start anyway' })).toBeVisible();
+    },
+  },
+  {
+    name: 'player-disk-full',
+    async open(page) {
+      await page.route(MEDIA_FILE_URL, () => undefined);
+      await startWorkout(page, { networkType: 'cellular' });
+      await setSwitch(page, /storage/i, 'diskFull');
+      await press(page, 'Start anyway');
+      await expect(page.getByText('Your phone is out of space')).toBeVisible();
+    },
+  },
+  {
+    name: 'player-leave-sheet',
+    async open(page) {
+      await startWorkout(page, { networkType: 'none' });
+      await waitForPlayback(page);
+      await press(page, 'Close');
+    },
+  },
+  {
+    name: 'player-closing',
+    async open(page) {
+      await startWorkout(page, { ...SLOW_PLAYBACK, networkType: 'none' });
+      const skipButton = page.getByRole('button', { name: 'Skip' });
+      while (await skipButton.isEnabled()) await skipButton.click();
+    },
+  },
+  { name: 'player-downloads', open: openDownloads },
+  {
+    name: 'player-downloads-empty',
+    open: (page) =>
+      openScenario(page, 'subscribed', {
+        path: '/settings/media',
+        switches: { networkType: 'cellular' },
+      }),
+  },
+  {
+    name: 'player-downloads-remove-sheet',
+    async open(page) {
+      await openDownloads(page);
+      await press(page, 'Remove downloads');
+    },
+  },
+];

@@ -1,5 +1,5 @@
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 
@@ -21,39 +21,53 @@ function alignPlayer(player: VideoPlayer, elapsedSeconds: number): void {
   if (player.duration > 0) player.currentTime = elapsedSeconds % player.duration;
 }
 
-/** Returns one muted, looping player that follows `uri`, and whether it can show that file yet. */
-export function useLoopingVideo({ uri, isPlaying, getElapsedSeconds }: LoopingVideoOptions): {
+interface LoopingVideo {
   player: VideoPlayer;
+  /** Whether the player shows `uri`, rather than nothing or the previous file. */
   isReady: boolean;
-} {
+  /** For the view's `onFirstFrameRender`. Its identity never changes. */
+  markReady: () => void;
+}
+
+/** Returns one muted, looping player that follows `uri`. */
+export function useLoopingVideo({
+  uri,
+  isPlaying,
+  getElapsedSeconds,
+}: LoopingVideoOptions): LoopingVideo {
   const player = useVideoPlayer(null, configurePlayer);
+  const requestedUri = useRef<string>(undefined);
   const [readyUri, setReadyUri] = useState<string>();
   const isReady = uri !== undefined && uri === readyUri;
+  const markReady = useCallback(() => setReadyUri(requestedUri.current), []);
 
   useEffect(() => {
     if (!uri) return undefined;
+    requestedUri.current = uri;
+    // A view that is in the background renders no first frame, so the status counts too.
     const subscription = player.addListener('statusChange', ({ status }) => {
-      if (status === 'readyToPlay') setReadyUri(uri);
+      if (status === 'readyToPlay') markReady();
       if (status === 'error') setReadyUri(undefined);
     });
     // A failed replace leaves the previous video in the player on iOS.
     player.replaceAsync({ uri }).catch(() => setReadyUri(undefined));
     return () => {
       subscription.remove();
+      requestedUri.current = undefined;
       setReadyUri(undefined);
     };
-  }, [player, uri]);
+  }, [player, uri, markReady]);
 
   useEffect(() => {
     function synchronizePlayer(): void {
       if (isReady && getElapsedSeconds) alignPlayer(player, getElapsedSeconds());
       if (isReady && isPlaying) player.play();
-      else if (player.playing && (isReady || !uri)) player.pause();
+      else if (isReady || !uri) player.pause();
     }
     synchronizePlayer();
     // Both platforms pause a video in the background, and do not resume it.
     return subscribeToForeground(synchronizePlayer);
   }, [player, uri, isReady, isPlaying, getElapsedSeconds]);
 
-  return { player, isReady };
+  return { player, isReady, markReady };
 }

@@ -1,13 +1,25 @@
-import type { ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Player } from '@/components/player/Player';
+import { EntitlementGate } from '@/components/subscription/EntitlementGate';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { useRuntime } from '@/hooks/useRuntime';
+import { findOpenWorkout } from '@/stores/workout/workoutSelectors';
 
-// TO BE WRITTEN
-export default function Route(): ReactElement {
+function WorkoutPlayer({ workoutId }: { workoutId: string }): ReactElement {
+  const { records } = useRuntime();
+  // Read once, because the workout is saved as completed while its closing words still play.
+  const [workout] = useState(() => findOpenWorkout(records.getState(), workoutId));
+  if (workout?.status !== 'inProgress') return <NotFoundScreen subject="workout" />;
+  return <Player workout={workout} />;
+}
+
+export default function PlayerRoute(): ReactElement {
+  const { workoutId } = useLocalSearchParams<{ workoutId: string }>();
   return (
-    <Screen>
-      <Text variant="display">player</Text>
-    </Screen>
+    <EntitlementGate>
+      <WorkoutPlayer key={workoutId} workoutId={workoutId} />
+    </EntitlementGate>
   );
 }

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
@@ -7,6 +7,9 @@ import { useLoopingVideo, type LoopingVideoOptions } from '@/hooks/useLoopingVid
 import { useMedia } from '@/hooks/useMedia';
 import { colors } from '@/theme';
 import type { Exercise } from '@/types/catalog';
+
+// The player, not a prop, carries the source, so the view never needs to render again.
+const MemoizedVideoView = memo(VideoView);
 
 interface ExerciseVideoProps extends Omit<LoopingVideoOptions, 'uri'> {
   exercise: Exercise;
@@ -23,7 +26,7 @@ export function ExerciseVideo({
   ...playback
 }: ExerciseVideoProps): ReactElement {
   const uri = useMedia(({ files }) => files[exercise.demoVideoKey]?.uri);
-  const { player, isReady } = useLoopingVideo({ uri, ...playback });
+  const { player, isReady, markReady } = useLoopingVideo({ uri, ...playback });
   return (
     <View
       accessible
@@ -31,11 +34,12 @@ export function ExerciseVideo({
       aria-label={`${isReady ? 'Video' : 'Picture'} of ${exercise.name}`}
       style={[styles.frame, isMirrored && styles.mirrored, style]}
     >
-      <VideoView
+      <MemoizedVideoView
         player={player}
         contentFit="contain"
         nativeControls={false}
         playsInline
+        onFirstFrameRender={markReady}
         allowsVideoFrameAnalysis={false}
         // Android's default surface can be neither mirrored nor clipped.
         surfaceType="textureView"

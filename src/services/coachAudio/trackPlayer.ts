@@ -24,10 +24,9 @@ function getInterruptionMode(keepsMusicPlaying: boolean): InterruptionMode {
   return keepsMusicPlaying ? 'duckOthers' : 'doNotMix';
 }
 
-function toTrackStatus({ currentTime, playing, timeControlStatus }: AudioStatus): TrackStatus {
-  // iOS reports `playing: false` for the moment in which it buffers after a play or a seek.
-  const isPlaying = playing || timeControlStatus === 'waitingToPlayAtSpecifiedRate';
-  return { positionSeconds: currentTime, isPlaying };
+function toTrackStatus(player: AudioPlayer, { currentTime, playing }: AudioStatus): TrackStatus {
+  // iOS reports `playing: false` while it buffers after a play or a seek, but is not `paused` then.
+  return { positionSeconds: currentTime, isPlaying: playing || !player.paused };
 }
 
 /** Configures the audio session for a locked or silenced phone, and returns a paused player. */
@@ -62,7 +61,7 @@ export function createTrackPlayer(
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     if (status.error) onError(new Error(`track playback failed: ${status.error}`));
     // While it loads, Android reports `playing: false` even after a call to play.
-    else if (status.isLoaded) onStatus(toTrackStatus(status));
+    else if (status.isLoaded) onStatus(toTrackStatus(player, status));
   });
 
   return {
@@ -70,7 +69,7 @@ export function createTrackPlayer(
     pause: () => player.pause(),
     // The default tolerance on iOS is infinite.
     seek: (positionSeconds) => player.seekTo(positionSeconds, 0, 0),
-    getStatus: () => toTrackStatus(player.currentStatus),
+    getStatus: () => toTrackStatus(player, player.currentStatus),
     release() {
       subscription.remove();
       player.pause();

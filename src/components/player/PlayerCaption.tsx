@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { voiceCueTexts } from '@/catalog/voiceCues';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { usePlayerState } from '@/hooks/usePlayer';
+import { isBundledClip } from '@/stores/player/composeTrack';
+import type { PlayerState } from '@/stores/player/playerState';
+import { sizes, spacing } from '@/theme';
+
+import { usePlayerLayout } from './usePlayerLayout';
+
+function getCaption({ captionClipId, segment }: PlayerState): string {
+  if (captionClipId && isBundledClip(captionClipId)) return voiceCueTexts[captionClipId];
+  return segment.item?.exercise.formTip ?? voiceCueTexts.closing;
+}
+
+/** The phrase that the coach is saying, and the exercise's form tip in between. */
+export function PlayerCaption(): ReactElement {
+  const caption = usePlayerState(getCaption);
+  const { isCompact } = usePlayerLayout();
+  return (
+    <View style={[styles.caption, isCompact && styles.compactCaption]}>
+      <Icon name="volume-medium" size={24} color="accent" />
+      <Text variant={isCompact ? 'label' : 'cue'} align="center" style={styles.text}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for two lines, so that a longer caption does not resize the video.
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 68,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: spacing.sm,
+  },
+  compactCaption: { minHeight: 52, paddingBottom: spacing.xs },
+  text: { flexShrink: 1 },
+});

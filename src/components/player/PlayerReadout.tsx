@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { ExerciseSegment } from '@/engines/workout/segments';
+import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
+import { colors, sizes, spacing } from '@/theme';
+
+import { RestRing } from './RestRing';
+import { formatSet, formatSide } from './segmentLabels';
+import { usePlayerLayout } from './usePlayerLayout';
+import { WorkCounter } from './WorkCounter';
+
+const RING_SIZES = { compact: 96, landscape: 168 };
+
+function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
+  const { isLandscape, isCompact } = usePlayerLayout();
+  const variant = isCompact || isLandscape ? 'figure' : 'playerLabel';
+  const side = formatSide(segment);
+  return (
+    <View>
+      <WorkCounter item={segment.item} />
+      <View style={styles.labels}>
+        {side && <Text variant={variant}>{side}</Text>}
+        {side && <View style={styles.divider} />}
+        <Text variant={variant} color="textMuted">
+          {formatSet(segment)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A tall portrait screen shows the ring above the video instead. */
+function RestReadout(): ReactElement {
+  const { endRest } = usePlayerController();
+  const isDownloading = usePlayerState((state) => state.phase === 'downloading');
+  const { isLandscape, isCompact } = usePlayerLayout();
+  return (
+    <View style={[styles.rest, isCompact && !isLandscape && styles.restRow]}>
+      {(isCompact || isLandscape) && (
+        <RestRing size={RING_SIZES[isCompact ? 'compact' : 'landscape']} />
+      )}
+      <Button
+        title="Start now"
+        variant="secondary"
+        isDisabled={isDownloading}
+        onPress={endRest}
+        style={styles.startButton}
+      />
+    </View>
+  );
+}
+
+function ClosingReadout(): ReactElement {
+  const exerciseCount = usePlayerController().workout.exercises.length;
+  const finishedCount = usePlayerState((state) => state.finishedExerciseIds.length);
+  return (
+    <View style={styles.closing}>
+      <Text variant="figureLarge" color="primary" align="center">
+        {`${finishedCount} of ${exerciseCount}`}
+      </Text>
+      <Text variant="cue" color="textMuted" align="center">
+        {exerciseCount === 1 ? 'exercise finished' : 'exercises finished'}
+      </Text>
+    </View>
+  );
+}
+
+export function PlayerReadout(): ReactElement {
+  const segment = usePlayerState((state) => state.segment);
+  if (segment.kind === 'closing') return <ClosingReadout />;
+  return segment.kind === 'work' ? <WorkReadout segment={segment} /> : <RestReadout />;
+}
+
+const styles = StyleSheet.create({
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+  divider: { width: 2, height: 24, backgroundColor: colors.border },
+  rest: { gap: spacing.sm },
+  restRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  startButton: { flexGrow: 1, flexShrink: 1, minHeight: sizes.target },
+  closing: { paddingVertical: spacing.xl },
+});

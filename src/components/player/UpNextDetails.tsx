@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { formatAmount, formatCount } from '@/engines/text/format';
+import type { ExerciseSegment } from '@/engines/workout/segments';
+import { spacing } from '@/theme';
+
+import { formatSet, formatSide } from './segmentLabels';
+import { usePlayerLayout } from './usePlayerLayout';
+
+function formatPosition(segment: ExerciseSegment): string | undefined {
+  if (segment.kind === 'introduction') return formatCount(segment.item.sets, 'set');
+  return segment.kind === 'rest' ? formatSet(segment) : formatSide(segment);
+}
+
+/** What follows a rest. During an introduction it captions the spoken instruction. */
+export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactElement {
+  const { exercise, amount } = segment.item;
+  const { isCompact } = usePlayerLayout();
+  return (
+    <View style={styles.details}>
+      <View style={styles.line}>
+        <Text variant="overline">Up next</Text>
+        <Text variant="caption" color="textMuted">
+          {formatPosition(segment)}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant={isCompact ? 'label' : 'figure'} style={styles.text}>
+          {exercise.name}
+        </Text>
+        <Text variant={isCompact ? 'label' : 'title'} color="primary" style={styles.text}>
+          {formatAmount(exercise, amount)}
+        </Text>
+      </View>
+      <Text variant={isCompact ? 'caption' : 'bodySmall'} color="textMuted">
+        {segment.kind === 'introduction' ? exercise.cueText : exercise.formTip}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isResting } from '@/engines/workout/playbackState';
+import type { Segment } from '@/engines/workout/segments';
+import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
+import { colors, radii, spacing } from '@/theme';
+
+/** Returns the share of its exercise that lies before `segment`. */
+function getPlayedFraction({ item, startSeconds }: Segment): number {
+  return item ? (startSeconds - item.startSeconds) / (item.endSeconds - item.startSeconds) : 0;
+}
+
+/** One bar for each exercise of the whole workout. A skipped exercise stays empty. */
+export function WorkoutProgress(): ReactElement {
+  const { exercises } = usePlayerController().workout;
+  const segment = usePlayerState((state) => state.segment);
+  const finishedIds = usePlayerState((state) => state.finishedExerciseIds);
+
+  function getFraction(exerciseId: string): number {
+    if (exerciseId === segment.item?.exercise.id) return getPlayedFraction(segment);
+    return finishedIds.includes(exerciseId) ? 1 : 0;
+  }
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Exercises finished"
+      aria-valuemin={0}
+      aria-valuemax={exercises.length}
+      aria-valuenow={finishedIds.length}
+      style={styles.row}
+    >
+      {exercises.map(({ exerciseId }) => (
+        <View key={exerciseId} style={[styles.bar, isResting(segment) && styles.restingBar]}>
+          <View style={[styles.fill, { width: `${getFraction(exerciseId) * 100}%` }]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xxs },
+  bar: {
+    flex: 1,
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
+  restingBar: { backgroundColor: colors.card },
+  fill: { height: '100%', backgroundColor: colors.primary },
+});

@@ -1,0 +1,30 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState } from 'react';
+
+import { COUNTDOWN_SECONDS } from '@/engines/workout/cues';
+import { isCountingRepetitions } from '@/engines/workout/playbackState';
+import { createPlayerController, type PlayerController } from '@/stores/player/playerController';
+import type { PlayerState } from '@/stores/player/playerState';
+import { playHaptic } from '@/theme';
+import type { Workout } from '@/types/workout';
+
+import { useRuntime } from './useRuntime';
+
+function playStateHaptic({ segment, count }: PlayerState, previousState: PlayerState): void {
+  const isCountdown = segment.kind !== 'closing' && !isCountingRepetitions(segment);
+  if (segment !== previousState.segment) playHaptic('medium');
+  else if (isCountdown && count !== previousState.count && count <= COUNTDOWN_SECONDS) {
+    playHaptic('light');
+  }
+}
+
+/** Plays `workout`, with the screen kept awake, for as long as the component is mounted. */
+export function usePlayerSession(workout: Workout): PlayerController {
+  const runtime = useRuntime();
+  const [controller] = useState(() => createPlayerController(runtime, workout));
+  // Deactivation rejects when Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => controller.open(), [controller]);
+  useEffect(() => controller.store.subscribe(playStateHaptic), [controller]);
+  return controller;
+}
