@@ -17,6 +17,11 @@ export interface Plan {
   rotation: PlanExercise[][];
   /** Selects the next workout of `rotation`, so a missed day leaves no backlog. */
   completedWorkoutCount: number;
+  /**
+   * The next workout as the user saw it at a permanent swap. It stands in for the rotation's while
+   * `workoutNumber` equals `completedWorkoutCount`, so that the swap changes no other exercise.
+   */
+  pinnedWorkout?: { workoutNumber: number; exercises: PlanExercise[] };
 }
 
 /** What the ratings have earned. It outlives a plan and is shared with challenge workouts. */
@@ -26,6 +31,8 @@ export interface Progression {
   justRightStreak: number;
   /** By exercise id: consecutive ratings that asked for an amount past the exercise's limit. */
   limitStreaks: Record<string, number>;
+  /** The date on which the user last accepted or declined the easier restart. */
+  welcomeBackAnsweredDate?: CalendarDate;
 }
 
 /** The user's choices about which exercises appear. */
@@ -37,3 +44,7 @@ export interface ExercisePreferences {
   /** Replacements that apply on one date only. */
   daySwaps?: { date: CalendarDate; replacements: Record<string, string> };
 }
+
+/** Names a workout that need not be started or joined. A `WorkoutSource` is assignable to it. */
+export type WorkoutTarget =
+  { kind: 'plan' } | { kind: 'challenge'; challengeId: string; dayNumber: number };

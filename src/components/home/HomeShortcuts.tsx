@@ -1,5 +1,39 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
-export function HomeShortcuts(): ReactElement | null {
-  return null; // TO BE WRITTEN
+import { catalog } from '@/catalog/catalog';
+import { QuickWorkoutSheet } from '@/components/exercises/QuickWorkoutSheet';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { hasQuickVersion } from '@/engines/plan/quickWorkout';
+import { useHomeState } from '@/hooks/useHomeState';
+import { usePlanDraft } from '@/hooks/useWorkoutDraft';
+
+export function HomeShortcuts(): ReactElement {
+  const draft = usePlanDraft();
+  const isWorkoutDue = useHomeState().kind === 'workoutDay';
+  const [isQuickSheetOpen, setIsQuickSheetOpen] = useState(false);
+
+  return (
+    <>
+      <ListCard>
+        {isWorkoutDue && hasQuickVersion(draft.exercises, catalog) && (
+          <ListRow
+            icon="timer-outline"
+            title="Short on time?"
+            description="About 5 minutes, and it still counts."
+            onPress={() => setIsQuickSheetOpen(true)}
+          />
+        )}
+        <ListRow
+          icon="search-outline"
+          title="Browse exercises"
+          onPress={() => router.navigate('/exercises')}
+        />
+      </ListCard>
+      {isQuickSheetOpen && (
+        <QuickWorkoutSheet draft={draft} onClose={() => setIsQuickSheetOpen(false)} />
+      )}
+    </>
+  );
 }

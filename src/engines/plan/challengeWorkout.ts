@@ -36,7 +36,11 @@ function listFallbackSlots(challenge: Challenge, context: PlanContext): Slot[] {
     .map(createSlot);
 }
 
-function listDaySlots(challenge: Challenge, dayNumber: number, { catalog }: PlanContext): Slot[] {
+export function listDaySlots(
+  challenge: Challenge,
+  dayNumber: number,
+  { catalog }: PlanContext,
+): Slot[] {
   const exerciseIds = challenge.dailyExerciseIds[dayNumber - 1];
   if (exerciseIds === undefined) {
     throw new Error(

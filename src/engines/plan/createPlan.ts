@@ -20,3 +20,8 @@ export function createPlan(
     completedWorkoutCount: 0,
   };
 }
+
+/** Chooses the workouts again. The schedule, the goal date and the position in the rotation stay. */
+export function regenerateRotation(plan: Plan, context: PlanContext): Plan {
+  return { ...plan, rotation: generateRotation(context), pinnedWorkout: undefined };
+}

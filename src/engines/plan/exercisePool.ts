@@ -23,8 +23,10 @@ export function isAllowed(exercise: Exercise, preferences: ExercisePreferences):
  * Follows the chain of permanent replacements from `exercise` and returns its last allowed member,
  * which can be `exercise` itself, or undefined when no member is allowed.
  */
-export function resolveExercise(exercise: Exercise, context: PlanContext): Exercise | undefined {
-  const { preferences, catalog } = context;
+export function resolveExercise(
+  exercise: Exercise,
+  { preferences, catalog }: Pick<PlanContext, 'preferences' | 'catalog'>,
+): Exercise | undefined {
   const chain: Exercise[] = [];
   let member: Exercise | undefined = exercise;
   // The membership test ends a cycle, which a restored backup file can contain.

@@ -7,6 +7,7 @@ import { createScorer } from './exerciseScore';
 import type { PlanContext } from './planContext';
 import { sortByScore } from './ranking';
 import { addRotatingExercises, needsMoreExercises, selectCoreExercises } from './selectExercises';
+import { toPlanExercise } from './slots';
 import { orderSlots } from './workoutOrder';
 
 const ROTATION_LENGTH = 6;
@@ -56,8 +57,7 @@ function addSecondWarmUp(
 }
 
 function toPlanExercises(exercises: readonly Exercise[], context: PlanContext): PlanExercise[] {
-  const slots = orderSlots(distributeSets(exercises, context), context.catalog);
-  return slots.map(({ exercise, sets }) => ({ exerciseId: exercise.id, sets }));
+  return orderSlots(distributeSets(exercises, context), context.catalog).map(toPlanExercise);
 }
 
 /**

@@ -8,7 +8,7 @@ import type { PlanContext } from './planContext';
 import { findBest, sortByScore } from './ranking';
 import { applyRating } from './rating';
 import { rankSlots } from './slotPriority';
-import { listExercises, toWorkoutExercises } from './slots';
+import { listExercises, toPlanExercise, toWorkoutExercises } from './slots';
 import { applyDaySwaps, applyPreferences, findUsableExercise } from './substitution';
 import { orderSlots } from './workoutOrder';
 import { isLoadedFlexion, isMain, isSpineBalanced, MAX_EXERCISE_COUNT } from './workoutRules';
@@ -76,6 +76,21 @@ function listAdjacentWorkouts(plan: Plan, context: PlanContext): RankedSlot[][] 
   );
 }
 
+/** Returns undefined when no workout is pinned, or exclusions leave it no main exercise. */
+function resolvePinnedWorkout(plan: Plan, context: PlanContext): RankedSlot[] | undefined {
+  const { pinnedWorkout, completedWorkoutCount } = plan;
+  if (pinnedWorkout?.workoutNumber !== completedWorkoutCount) {
+    return undefined;
+  }
+  const rotation = plan.rotation.map((workout, workoutIndex) =>
+    workoutIndex === completedWorkoutCount % plan.rotation.length
+      ? pinnedWorkout.exercises
+      : workout,
+  );
+  const slots = resolveWorkout(rotation, completedWorkoutCount, context);
+  return listExercises(slots).some(isMain) ? slots : undefined;
+}
+
 /** Returns the plan's next workout without day swaps, before and after it is fitted to the time. */
 export function getPlanSlots(
   plan: Plan,
@@ -86,10 +101,17 @@ export function getPlanSlots(
   const unfitted = listExercises(stored).some(isMain)
     ? stored
     : resolveWorkout(generateRotation(context), plan.completedWorkoutCount, context);
-  const fitted = isWithinLimits(unfitted, context)
-    ? unfitted
-    : fitWorkout(unfitted, listAdjacentWorkouts(plan, context), context);
+  const slots = resolvePinnedWorkout(plan, context) ?? unfitted;
+  const fitted = isWithinLimits(slots, context)
+    ? slots
+    : fitWorkout(slots, listAdjacentWorkouts(plan, context), context);
   return { unfitted, fitted };
+}
+
+/** Keeps the next workout's exercises and sets, which a refit after a swap could change. */
+export function pinNextWorkout(plan: Plan, context: PlanContext): Plan {
+  const exercises = getPlanSlots(plan, context).fitted.map(toPlanExercise);
+  return { ...plan, pinnedWorkout: { workoutNumber: plan.completedWorkoutCount, exercises } };
 }
 
 /** Returns the plan's next workout as it is played on `date`, within the session length. */

@@ -1,4 +1,5 @@
-import type { Exercise } from '@/types/catalog';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
+import type { Catalog, Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { createScorer } from './exerciseScore';
@@ -16,6 +17,10 @@ import { isMain, isSpineBalanced } from './workoutRules';
 
 /** The longest duration that still rounds to 5 minutes. */
 const MAX_QUICK_SECONDS = 329;
+
+export function hasQuickVersion(exercises: readonly WorkoutExercise[], catalog: Catalog): boolean {
+  return getWorkoutSeconds(exercises, catalog) > MAX_QUICK_SECONDS;
+}
 
 /**
  * Returns the "Short on time?" version of a workout: its first warm-up and as many of its main

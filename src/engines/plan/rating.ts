@@ -65,7 +65,7 @@ export function applyRating(
       delete limitStreaks[exercise.id];
     }
   }
-  return { amounts, justRightStreak, limitStreaks };
+  return { ...progression, amounts, justRightStreak, limitStreaks };
 }
 
 /** Returns the exercises whose amount differs, in the order of `exerciseIds`. */

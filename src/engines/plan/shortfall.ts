@@ -1,10 +1,12 @@
-import type { Area } from '@/types/catalog';
+import type { Area, Challenge, Exercise } from '@/types/catalog';
 import type { Plan } from '@/types/plan';
+import type { WorkoutExercise } from '@/types/workout';
 
+import { listDaySlots } from './challengeWorkout';
 import { isCautioned, isHidden, isWithinLevel } from './exercisePool';
 import type { PlanContext } from './planContext';
 import { getPlanSlots } from './planWorkout';
-import { getTotalSeconds, listExercises, type Slot } from './slots';
+import { getTotalSeconds, listExercises, type Slot, toSlots } from './slots';
 import {
   getMinSeconds,
   hasAnyArea,
@@ -24,17 +26,22 @@ export type ShortfallReason =
 
 export interface Shortfall {
   reason: ShortfallReason;
-  /** True when the workout lasts less than 85% of the session length. */
+  /** True for a plan workout under 85% of the session length, or a challenge day with a vacancy. */
   isShorter: boolean;
   /** The chosen areas that no exercise of the workout covers. */
   uncoveredAreas: Area[];
 }
 
-function getExclusionReason(areas: Area[], context: PlanContext): ExclusionReason | undefined {
-  const { catalog, preferences } = context;
-  const exercises = catalog.exercises.filter(
+function listAreaExercises(areas: readonly Area[], context: PlanContext): Exercise[] {
+  return context.catalog.exercises.filter(
     (exercise) => hasAnyArea(exercise, areas) && isWithinLevel(exercise, context),
   );
+}
+
+function getExclusionReason(
+  exercises: readonly Exercise[],
+  { preferences }: PlanContext,
+): ExclusionReason | undefined {
   const hasHidden = exercises.some((exercise) => isHidden(exercise, preferences));
   if (exercises.some((exercise) => isCautioned(exercise, preferences))) {
     return hasHidden ? 'cautionsAndHiddenExercises' : 'cautions';
@@ -66,8 +73,27 @@ export function getShortfall(plan: Plan, context: PlanContext): Shortfall | unde
   const excludedAreas = listUncoveredAreas(listExercises(unfitted), context.answers.areas);
   const wasShortened = getTotalSeconds(fitted, context) < getTotalSeconds(unfitted, context);
   const isPoolLimited = !wasShortened && lacksExercises(unfitted, plan);
+  const limitedAreas = isPoolLimited ? context.answers.areas : excludedAreas;
   const reason =
-    getExclusionReason(isPoolLimited ? context.answers.areas : excludedAreas, context) ??
+    getExclusionReason(listAreaExercises(limitedAreas, context), context) ??
     (wasShortened ? 'higherAmounts' : 'lowerAmounts');
   return { reason, isShorter, uncoveredAreas };
+}
+
+/** Returns why `workout`, a day of `challenge`, has fewer exercises than listed or misses its area. */
+export function getChallengeShortfall(
+  challenge: Challenge,
+  dayNumber: number,
+  workout: readonly WorkoutExercise[],
+  context: PlanContext,
+): Shortfall | undefined {
+  const listed = listExercises(listDaySlots(challenge, dayNumber, context));
+  const reason = getExclusionReason(listed, context);
+  const isShorter = workout.length < listed.length;
+  const uncoveredAreas = listUncoveredAreas(listExercises(toSlots(workout, context)), [
+    challenge.area,
+  ]);
+  return reason && (isShorter || uncoveredAreas.length > 0)
+    ? { reason, isShorter, uncoveredAreas }
+    : undefined;
 }

@@ -1,5 +1,6 @@
 import { getExerciseSeconds, getWorkoutSeconds } from '@/engines/workout/durations';
 import type { Exercise } from '@/types/catalog';
+import type { PlanExercise } from '@/types/plan';
 import type { WorkoutExercise } from '@/types/workout';
 
 import type { PlanContext } from './planContext';
@@ -21,6 +22,10 @@ export function listExercises(slots: readonly Slot[]): Exercise[] {
 
 export function toSlots(items: readonly WorkoutExercise[], { catalog }: PlanContext): Slot[] {
   return items.map(({ exerciseId, sets }) => ({ exercise: catalog.getExercise(exerciseId), sets }));
+}
+
+export function toPlanExercise({ exercise, sets }: Slot): PlanExercise {
+  return { exerciseId: exercise.id, sets };
 }
 
 export function toWorkoutExercise({ exercise, sets }: Slot, context: PlanContext): WorkoutExercise {

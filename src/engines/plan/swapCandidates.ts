@@ -1,5 +1,6 @@
 import type { Area, Exercise } from '@/types/catalog';
-import type { WorkoutDraft, WorkoutExercise, WorkoutSource } from '@/types/workout';
+import type { WorkoutTarget } from '@/types/plan';
+import type { WorkoutExercise } from '@/types/workout';
 
 import { isAvailable } from './exercisePool';
 import type { PlanContext } from './planContext';
@@ -7,26 +8,19 @@ import { sortByScore } from './ranking';
 import { getTotalSeconds, listExercises, type Slot, toSlots, toWorkoutExercise } from './slots';
 import { getSimilarity, listServedAreas } from './substitution';
 import { orderSlots } from './workoutOrder';
-import {
-  getMaxSeconds,
-  hasAnyArea,
-  isLoadedFlexion,
-  isSpineBalanced,
-  keepsCoverage,
-} from './workoutRules';
+import { getMaxSeconds, hasAnyArea, isSpineBalanced, keepsCoverage } from './workoutRules';
 
-function getWorkoutAreas(source: WorkoutSource, { answers, catalog }: PlanContext): Area[] {
+function getWorkoutAreas(source: WorkoutTarget, { answers, catalog }: PlanContext): Area[] {
   return source.kind === 'plan' ? answers.areas : [catalog.getChallenge(source.challengeId).area];
 }
 
 /**
  * Returns the exercises that can replace `exerciseId` in `workout`, most similar first, with the
  * amount and sets that they would have. They have the same role and area, suit the level and keep
- * the workout within its time. Those that leave an area uncovered, or loaded flexion without
- * extension, are returned only when there is no other; the workout is repaired when it is built.
+ * the workout's time, coverage and spine rules.
  */
 export function listSwapCandidates(
-  workout: Pick<WorkoutDraft, 'source' | 'exercises'>,
+  workout: { source: WorkoutTarget; exercises: readonly WorkoutExercise[] },
   exerciseId: string,
   context: PlanContext,
 ): WorkoutExercise[] {
@@ -51,15 +45,11 @@ export function listSwapCandidates(
       hasAnyArea(exercise, servedAreas) &&
       isAvailable(exercise, context) &&
       !listExercises(slots).includes(exercise) &&
-      (!isLoadedFlexion(exercise) || keepsSpineRules(exercise)) &&
-      getTotalSeconds(replaceOriginal(exercise), context) <= maxSeconds,
-  );
-  const compliant = candidates.filter(
-    (exercise) =>
+      getTotalSeconds(replaceOriginal(exercise), context) <= maxSeconds &&
       keepsSpineRules(exercise) &&
       keepsCoverage(listExercises(slots), listExercises(replaceOriginal(exercise)), areas),
   );
-  return sortByScore(compliant.length > 0 ? compliant : candidates, (exercise) =>
-    getSimilarity(original.exercise, exercise),
-  ).map((exercise) => toWorkoutExercise({ ...original, exercise }, context));
+  return sortByScore(candidates, (exercise) => getSimilarity(original.exercise, exercise)).map(
+    (exercise) => toWorkoutExercise({ ...original, exercise }, context),
+  );
 }

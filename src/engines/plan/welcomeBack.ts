@@ -10,23 +10,22 @@ const RESTART_PERCENT = 80;
 
 interface WelcomeBackDates {
   today: CalendarDate;
-  /** Absent before the first completed workout. */
+  planStartDate: CalendarDate;
+  /** Absent before the first completed workout; the break then counts from `planStartDate`. */
   lastWorkoutDate?: CalendarDate;
-  /** The date on which the user last accepted or declined the easier restart. */
   answeredDate?: CalendarDate;
 }
 
-/** Returns true from 14 days after the last workout until the user answers, once per break. */
+/** Returns true from the 14th day of a break until the user answers, once per break. */
 export function shouldWelcomeBack({
   today,
+  planStartDate,
   lastWorkoutDate,
   answeredDate,
 }: WelcomeBackDates): boolean {
-  if (lastWorkoutDate === undefined) {
-    return false;
-  }
-  const isAnswered = answeredDate !== undefined && answeredDate > lastWorkoutDate;
-  return !isAnswered && countDaysBetween(lastWorkoutDate, today) >= BREAK_DAY_COUNT;
+  const breakStartDate = lastWorkoutDate ?? planStartDate;
+  const isAnswered = answeredDate !== undefined && answeredDate > breakStartDate;
+  return !isAnswered && countDaysBetween(breakStartDate, today) >= BREAK_DAY_COUNT;
 }
 
 /** Lowers every amount by 20% and resets the streaks, which describe the time before the break. */
@@ -35,5 +34,10 @@ export function applyEasierRestart(progression: Progression, catalog: Catalog): 
     exercise.id,
     scaleAmount(exercise, getCurrentAmount(progression, exercise), RESTART_PERCENT),
   ]);
-  return { amounts: Object.fromEntries(amounts), justRightStreak: 0, limitStreaks: {} };
+  return {
+    ...progression,
+    amounts: Object.fromEntries(amounts),
+    justRightStreak: 0,
+    limitStreaks: {},
+  };
 }

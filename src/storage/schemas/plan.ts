@@ -13,7 +13,9 @@ import {
   weekDaySchema,
 } from './primitives';
 
-const planExerciseSchema = z.object({ exerciseId: exerciseIdSchema, sets: setCountSchema });
+const planWorkoutSchema = z
+  .array(z.object({ exerciseId: exerciseIdSchema, sets: setCountSchema }))
+  .min(1);
 
 export const planSchema: z.ZodType<Plan> = z.object({
   id: idSchema,
@@ -21,14 +23,16 @@ export const planSchema: z.ZodType<Plan> = z.object({
   startDate: calendarDateSchema,
   estimatedGoalDate: calendarDateSchema,
   weekDays: z.array(weekDaySchema).min(1).max(7),
-  rotation: z.array(z.array(planExerciseSchema).min(1)).min(1),
+  rotation: z.array(planWorkoutSchema).min(1),
   completedWorkoutCount: countSchema,
+  pinnedWorkout: z.object({ workoutNumber: countSchema, exercises: planWorkoutSchema }).optional(),
 });
 
 export const progressionSchema: z.ZodType<Progression> = z.object({
   amounts: z.record(exerciseIdSchema, amountSchema),
   justRightStreak: countSchema,
   limitStreaks: z.record(exerciseIdSchema, z.number().int()),
+  welcomeBackAnsweredDate: calendarDateSchema.optional(),
 });
 
 const replacementsSchema = z.record(exerciseIdSchema, exerciseIdSchema);

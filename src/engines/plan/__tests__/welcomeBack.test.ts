@@ -5,7 +5,8 @@ import { createProgression, createProgressionAtLimit } from './planFixtures';
 
 describe('shouldWelcomeBack', () => {
   it.each([
-    ['before the first workout', {}, false],
+    ['13 days into a plan without a workout', { planStartDate: '2027-01-19' }, false],
+    ['14 days into a plan without a workout', { planStartDate: '2027-01-18' }, true],
     ['13 days after a workout', { lastWorkoutDate: '2027-01-19' }, false],
     ['14 days after a workout', { lastWorkoutDate: '2027-01-18' }, true],
     [
@@ -19,7 +20,9 @@ describe('shouldWelcomeBack', () => {
       true,
     ],
   ])('decides %s', (_, dates, expected) => {
-    expect(shouldWelcomeBack({ today: '2027-02-01', ...dates })).toBe(expected);
+    expect(shouldWelcomeBack({ today: '2027-02-01', planStartDate: '2026-12-01', ...dates })).toBe(
+      expected,
+    );
   });
 });
 

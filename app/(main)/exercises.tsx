@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { LibraryScreen } from '@/components/exercises/LibraryScreen';
+
+export default function ExercisesRoute(): ReactElement {
+  return <LibraryScreen />;
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { Banner } from '@/components/ui/Banner';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Text } from '@/components/ui/Text';
+import { countAllowedExercises } from '@/engines/plan/exclusion';
+import { CAUTION_LABELS } from '@/engines/text/labels';
+import { useRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { setCaution } from '@/stores/exercises/preferenceActions';
+import { attemptSave } from '@/stores/records/attemptSave';
+import { spacing } from '@/theme';
+import { CAUTIONS, type Caution } from '@/types/catalog';
+
+const CAUTION_DESCRIPTIONS: Record<Caution, string> = {
+  neck: 'Less lifting of your head',
+  wrists: 'No weight on your hands',
+  lowerBack: 'Less arching, twisting and leg lifting',
+  knees: 'No kneeling or deep knee bends',
+  shoulders: 'No planks or overhead reaching',
+  bones: 'Low bone density: no curling or twisting',
+};
+
+/** Saves each choice at once, with or without a plan. */
+export function CautionPicker(): ReactElement {
+  const runtime = useRuntime();
+  const preferences = useRecords((records) => records.preferences);
+  const { cautions } = preferences;
+  const allowedCount = countAllowedExercises(preferences, catalog);
+
+  return (
+    <>
+      <Text color="textMuted">
+        We'll replace the exercises that ask a lot of these, in your plan and in challenges.
+      </Text>
+      <View role="group" aria-label="Go easy on my" style={styles.choices}>
+        {CAUTIONS.map((caution) => {
+          const isChosen = cautions.includes(caution);
+          return (
+            <ChoiceRow
+              key={caution}
+              role="checkbox"
+              title={CAUTION_LABELS[caution]}
+              description={CAUTION_DESCRIPTIONS[caution]}
+              isSelected={isChosen}
+              onPress={() => attemptSave(runtime, () => setCaution(runtime, caution, !isChosen))}
+            />
+          );
+        })}
+      </View>
+      {cautions.length > 0 && (
+        <Banner
+          icon="shield-checkmark-outline"
+          title={`${allowedCount} of ${catalog.exercises.length} exercises suit you`}
+          text="If too few fit your areas, a workout is shorter. With an injury or a medical condition, ask your doctor first."
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { gap: spacing.xs } });

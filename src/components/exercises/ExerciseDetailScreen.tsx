@@ -1,0 +1,119 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { catalog } from '@/catalog/catalog';
+import { ExerciseDemo } from '@/components/media/ExerciseDemo';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { getExclusion } from '@/engines/plan/exclusion';
+import {
+  formatCautionExclusion,
+  formatExerciseAreas,
+  formatRemoval,
+} from '@/engines/plan/planText';
+import { getCurrentAmount } from '@/engines/plan/rating';
+import { formatSets } from '@/engines/text/format';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme';
+import type { Exercise } from '@/types/catalog';
+import type { WorkoutExercise } from '@/types/workout';
+
+import { ExerciseInstructions } from './ExerciseInstructions';
+import { HideExerciseSheet } from './HideExerciseSheet';
+import { useRestoreExercises } from './useRestoreExercises';
+
+interface ExerciseDetailScreenProps {
+  exercise: Exercise;
+  /** The exercise's amount and sets in a workout. The default is one set of the current amount. */
+  workoutExercise?: WorkoutExercise;
+  /** Replaces the link that hides the exercise. */
+  footer?: ReactNode;
+}
+
+export function ExerciseDetailScreen({
+  exercise,
+  workoutExercise,
+  footer,
+}: ExerciseDetailScreenProps): ReactElement {
+  const { preferences, progression } = usePlanRecords();
+  const restoreExercises = useRestoreExercises();
+  const isFocused = useIsFocused();
+  const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
+  const [isHideSheetOpen, setIsHideSheetOpen] = useState(false);
+  const exclusion = getExclusion(exercise, preferences, catalog);
+  const removalText = formatRemoval(exclusion);
+  const cautionText = formatCautionExclusion(exclusion);
+  const amount = workoutExercise ?? { amount: getCurrentAmount(progression, exercise), sets: 1 };
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          trailing={
+            <IconButton
+              icon={isPlaying ? 'pause' : 'play'}
+              label={isPlaying ? 'Pause video' : 'Play video'}
+              onPress={() => setIsPlaying(!isPlaying)}
+            />
+          }
+        />
+      }
+      hero={<ExerciseDemo exerciseId={exercise.id} isPlaying={isPlaying && isFocused} />}
+      footer={footer}
+    >
+      <View style={styles.heading}>
+        <View style={styles.titleLine}>
+          <Text variant="headline" role="heading" style={styles.shrinkable}>
+            {exercise.name}
+          </Text>
+          <Text variant="label" color="primary" style={styles.shrinkable}>
+            {formatSets(exercise, amount)}
+          </Text>
+        </View>
+        <Text variant="overline">{formatExerciseAreas(exercise)}</Text>
+      </View>
+      {removalText && (
+        <Banner icon="eye-off-outline" title={removalText} text="It isn't in your new workouts.">
+          <Button title="Bring back" variant="link" onPress={() => restoreExercises([exercise])} />
+        </Banner>
+      )}
+      {cautionText && (
+        <Banner
+          icon="shield-checkmark-outline"
+          title={cautionText}
+          text="You can change what you go easy on in Settings."
+        />
+      )}
+      <ExerciseInstructions exercise={exercise} />
+      {!footer && !removalText && !cautionText && (
+        <Button
+          title="Hide from my workouts"
+          icon="eye-off-outline"
+          variant="link"
+          onPress={() => setIsHideSheetOpen(true)}
+        />
+      )}
+      {isHideSheetOpen && (
+        <HideExerciseSheet exercise={exercise} onClose={() => setIsHideSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs, paddingBottom: spacing.xxs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  shrinkable: { flexShrink: 1 },
+});

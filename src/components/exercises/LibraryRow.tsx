@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { cardSurface } from '@/components/ui/Card';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getExclusion } from '@/engines/plan/exclusion';
+import {
+  formatCautionExclusion,
+  formatExerciseAreas,
+  formatRemoval,
+} from '@/engines/plan/planText';
+import { useRecords } from '@/hooks/useRecords';
+import { radii, spacing } from '@/theme';
+import type { Exercise } from '@/types/catalog';
+
+function Mark({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.mark}>
+      <Icon name={icon} size={16} color="accent" />
+      <Text variant="micro" color="accent" style={styles.texts}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Memoized, because the list renders again with each typed character. */
+export const LibraryRow = memo(function LibraryRow({
+  exercise,
+}: {
+  exercise: Exercise;
+}): ReactElement {
+  const preferences = useRecords((records) => records.preferences);
+  const exclusion = getExclusion(exercise, preferences, catalog);
+  const areasText = formatExerciseAreas(exercise);
+  const removalText = formatRemoval(exclusion);
+  const cautionText = formatCautionExclusion(exclusion);
+
+  return (
+    <Touchable
+      label={[exercise.name, areasText, removalText, cautionText].filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/exercise/${exercise.id}`)}
+      style={[cardSurface, styles.row]}
+    >
+      <ExerciseStill exerciseId={exercise.id} variant="thumbnail" style={styles.picture} />
+      <View style={styles.texts}>
+        <Text variant="label">{exercise.name}</Text>
+        <Text variant="caption" color="textMuted">
+          {areasText}
+        </Text>
+        {removalText && <Mark icon="eye-off-outline" text={removalText} />}
+        {cautionText && <Mark icon="shield-checkmark-outline" text={cautionText} />}
+      </View>
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+    paddingRight: spacing.sm,
+    borderRadius: radii.option,
+  },
+  picture: { width: 96 },
+  texts: { flex: 1 },
+  mark: { flexDirection: 'row', gap: spacing.xxs, paddingTop: spacing.xxs },
+});

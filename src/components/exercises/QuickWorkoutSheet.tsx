@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
+import { getQuickWorkout } from '@/engines/plan/quickWorkout';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { getPlanContext } from '@/stores/plan/planSelectors';
+import type { WorkoutDraft } from '@/types/workout';
+
+import { WorkoutExerciseList } from './WorkoutExerciseList';
+
+interface QuickWorkoutSheetProps {
+  /** The full workout. */
+  draft: WorkoutDraft;
+  onClose: () => void;
+}
+
+export function QuickWorkoutSheet({ draft, onClose }: QuickWorkoutSheetProps): ReactElement {
+  const startWorkout = useStartWorkout();
+  const exercises = getQuickWorkout(draft.exercises, getPlanContext(usePlanRecords()));
+
+  function handleStart(): void {
+    onClose();
+    startWorkout({ ...draft, exercises });
+  }
+
+  return (
+    <ConfirmationSheet
+      title="Short on time?"
+      text="A few exercises, one set of each. It counts as your workout."
+      confirmTitle="Start short workout"
+      cancelTitle="Not now"
+      onConfirm={handleStart}
+      onCancel={onClose}
+    >
+      <WorkoutFacts exercises={exercises} />
+      <WorkoutExerciseList exercises={exercises} />
+    </ConfirmationSheet>
+  );
+}

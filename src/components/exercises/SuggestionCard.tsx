@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme';
+
+interface SuggestionCardProps {
+  title: string;
+  text: string;
+  acceptTitle: string;
+  declineTitle: string;
+  onAnswer: (isAccepted: boolean) => void;
+  children?: ReactNode;
+}
+
+export function SuggestionCard({
+  title,
+  text,
+  acceptTitle,
+  declineTitle,
+  onAnswer,
+  children,
+}: SuggestionCardProps): ReactElement {
+  return (
+    <Card>
+      <View>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text variant="bodySmall" color="textMuted">
+          {text}
+        </Text>
+      </View>
+      {children}
+      <View style={styles.actions}>
+        <Button title={acceptTitle} variant="tonal" onPress={() => onAnswer(true)} />
+        <Button title={declineTitle} variant="link" onPress={() => onAnswer(false)} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { marginBottom: -spacing.sm } });

@@ -1,0 +1,125 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { goBack } from '@/components/ui/navigation';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/Toast';
+import { listSwapOptions, type SwapScope } from '@/engines/plan/swap';
+import { formatSets } from '@/engines/text/format';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { swapExercise } from '@/stores/exercises/preferenceActions';
+import { listSwapScopes, type WorkoutOverview } from '@/stores/exercises/workoutOverview';
+import { getPlanContext } from '@/stores/plan/planSelectors';
+import { attemptSave } from '@/stores/records/attemptSave';
+import { spacing } from '@/theme';
+import type { Exercise } from '@/types/catalog';
+
+import { HideExerciseSheet } from './HideExerciseSheet';
+
+const SCOPE_TEXTS: Record<SwapScope, { action: string; result: string }> = {
+  day: { action: 'Swap for today only', result: 'For today only.' },
+  permanent: {
+    action: 'Swap for good',
+    result: 'You can undo this in Settings, under Hidden exercises.',
+  },
+};
+
+const NO_OPTION_REASON = {
+  title: 'Nothing to swap in',
+  text: 'No other exercise for this area suits your level and fits this workout.',
+};
+
+function getIntroduction(scopes: readonly SwapScope[]): string {
+  if (!scopes.includes('day')) {
+    return "This workout isn't due today, so a swap is for good. On the day, you can swap for that day only.";
+  }
+  return scopes.includes('permanent')
+    ? 'These work the same area and fit your time.'
+    : 'Too few exercises are left to swap this one for good, but you can for today.';
+}
+
+interface SwapSheetProps {
+  exercise: Exercise;
+  overview: WorkoutOverview;
+  onClose: () => void;
+}
+
+/** Returns to the overview after a swap. With no option, it offers to hide the exercise. */
+export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): ReactElement {
+  const runtime = useRuntime();
+  const records = usePlanRecords();
+  const { scopes, options } = useMemo(() => {
+    const scopes = listSwapScopes(overview, exercise.id, records.preferences);
+    const context = getPlanContext(records);
+    return {
+      scopes,
+      options: listSwapOptions(overview, exercise.id, scopes, records.plan, context),
+    };
+  }, [overview, exercise, records]);
+  const [selectedId, setSelectedId] = useState<string>();
+  const selected = options.find((option) => option.exerciseId === selectedId) ?? options[0];
+
+  function handleSwap(replacementId: string, scope: SwapScope): void {
+    onClose();
+    attemptSave(runtime, () => {
+      swapExercise(runtime, { exerciseId: exercise.id, replacementId, scope });
+      const { name } = catalog.getExercise(replacementId);
+      showToast(`${name} replaces ${exercise.name}`, SCOPE_TEXTS[scope].result);
+      goBack();
+    });
+  }
+
+  if (selected === undefined) {
+    return (
+      <HideExerciseSheet
+        exercise={exercise}
+        reason={NO_OPTION_REASON}
+        onClose={onClose}
+        onHidden={goBack}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={`Swap ${exercise.name}`}
+      text={getIntroduction(scopes)}
+      onClose={onClose}
+      actions={
+        <>
+          {scopes.map((scope, scopeIndex) => (
+            <Button
+              key={scope}
+              title={SCOPE_TEXTS[scope].action}
+              variant={scopeIndex === 0 ? 'primary' : 'tonal'}
+              onPress={() => handleSwap(selected.exerciseId, scope)}
+            />
+          ))}
+          <Button title="Cancel" variant="link" onPress={onClose} />
+        </>
+      }
+    >
+      <View role="radiogroup" aria-label="Replacement" style={styles.options}>
+        {options.map((option) => {
+          const candidate = catalog.getExercise(option.exerciseId);
+          return (
+            <ChoiceRow
+              key={candidate.id}
+              title={candidate.name}
+              description={formatSets(candidate, option)}
+              leading={<ExerciseStill exerciseId={candidate.id} variant="thumbnail" />}
+              isSelected={option === selected}
+              onPress={() => setSelectedId(candidate.id)}
+            />
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: spacing.xs } });

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatSets } from '@/engines/text/format';
+import type { WorkoutExercise } from '@/types/workout';
+
+interface WorkoutExerciseListProps {
+  title?: string;
+  exercises: readonly WorkoutExercise[];
+  finishedExerciseIds?: readonly string[];
+  onPress?: (exerciseId: string) => void;
+}
+
+export function WorkoutExerciseList({
+  title,
+  exercises,
+  finishedExerciseIds = [],
+  onPress,
+}: WorkoutExerciseListProps): ReactElement {
+  return (
+    <ListCard title={title}>
+      {exercises.map((item) => {
+        const exercise = catalog.getExercise(item.exerciseId);
+        const isFinished = finishedExerciseIds.includes(exercise.id);
+        const amount = formatSets(exercise, item);
+        return (
+          <ListRow
+            key={exercise.id}
+            title={exercise.name}
+            description={isFinished ? `Done · ${amount}` : amount}
+            leading={<ExerciseStill exerciseId={exercise.id} variant="thumbnail" />}
+            trailing={
+              isFinished ? <Icon name="checkmark-circle" size={24} color="success" /> : undefined
+            }
+            onPress={onPress && (() => onPress(exercise.id))}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}

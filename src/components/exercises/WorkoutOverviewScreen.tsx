@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
+import { formatAreas } from '@/engines/text/format';
+import { formatUpcomingDay } from '@/engines/text/formatDate';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { useWorkoutOverview } from '@/hooks/useWorkoutOverview';
+import type { WorkoutOverview } from '@/stores/exercises/workoutOverview';
+import { spacing } from '@/theme';
+import type { CalendarDate } from '@/types/calendar';
+import { CHALLENGE_DAY_COUNT, type ExerciseRole } from '@/types/catalog';
+import type { WorkoutTarget } from '@/types/plan';
+
+import { openWorkoutExercise } from './exerciseNavigation';
+import { OverviewActions } from './OverviewActions';
+import { ShortfallNotice } from './ShortfallNotice';
+import { WorkoutExerciseList } from './WorkoutExerciseList';
+
+const SECTIONS: { role: ExerciseRole; title: string }[] = [
+  { role: 'warmUp', title: 'Warm-up' },
+  { role: 'main', title: 'Main exercises' },
+  { role: 'coolDown', title: 'Cool-down' },
+];
+
+function formatOverline({ target, availability }: WorkoutOverview, today: CalendarDate): string {
+  if (target.kind === 'challenge') return `Day ${target.dayNumber} of ${CHALLENGE_DAY_COUNT}`;
+  if (availability.kind === 'started') return 'In progress';
+  const dueDate = 'dueDate' in availability ? availability.dueDate : today;
+  return `${formatUpcomingDay(dueDate, today)}'s workout`;
+}
+
+export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): ReactElement {
+  const today = useToday();
+  const { profile } = usePlanRecords();
+  const overview = useWorkoutOverview(target);
+  const { availability, exercises, shortfall } = overview;
+  const startedWorkout = availability.kind === 'started' ? availability.draft : undefined;
+  const title =
+    target.kind === 'challenge'
+      ? catalog.getChallenge(target.challengeId).title
+      : (availability.draft?.title ?? formatAreas(profile.areas));
+  const sections = SECTIONS.map((section) => ({
+    ...section,
+    items: exercises.filter((item) => catalog.getExercise(item.exerciseId).role === section.role),
+  })).filter(({ items }) => items.length > 0);
+
+  return (
+    <Screen
+      header={
+        <TopBar>
+          <Text variant="overline" align="center">
+            {formatOverline(overview, today)}
+          </Text>
+        </TopBar>
+      }
+      footer={<OverviewActions overview={overview} />}
+    >
+      <View style={styles.heading}>
+        <Text variant="headline" role="heading" align="center">
+          {title}
+        </Text>
+        <WorkoutFacts exercises={exercises} />
+        <Text variant="caption" color="textMuted" align="center">
+          {startedWorkout
+            ? 'Tap an exercise to see how it goes.'
+            : 'Tap an exercise to see how it goes, or to swap it.'}
+        </Text>
+      </View>
+      {shortfall && <ShortfallNotice shortfall={shortfall} />}
+      {sections.map((section) => (
+        <WorkoutExerciseList
+          key={section.role}
+          title={section.title}
+          exercises={section.items}
+          finishedExerciseIds={startedWorkout?.finishedExerciseIds}
+          onPress={(exerciseId) => openWorkoutExercise(exerciseId, target)}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { alignItems: 'center', gap: spacing.xxs } });

@@ -1,0 +1,103 @@
+import { catalog } from '@/catalog/catalog';
+import { getDayStatus, getUnlockDate } from '@/engines/challenges/enrollment';
+import { getDueDate, getHomeState } from '@/engines/home/homeState';
+import { canHideExercise } from '@/engines/plan/preferenceChanges';
+import { getChallengeShortfall, getShortfall, type Shortfall } from '@/engines/plan/shortfall';
+import { getTargetWorkout, type DatedTarget, type SwapScope } from '@/engines/plan/swap';
+import { getPlanContext, type PlanRecords } from '@/stores/plan/planSelectors';
+import type { RecordsState } from '@/stores/records/recordsStore';
+import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
+import { findResumableWorkout } from '@/stores/workout/workoutSelectors';
+import type { CalendarDate } from '@/types/calendar';
+import type { ExercisePreferences, WorkoutTarget } from '@/types/plan';
+import type { Workout, WorkoutDraft, WorkoutExercise } from '@/types/workout';
+
+type OverviewRecords = RecordsState & PlanRecords;
+type ChallengeTarget = Extract<WorkoutTarget, { kind: 'challenge' }>;
+
+export type WorkoutAvailability =
+  | { kind: 'started'; draft: Workout }
+  | { kind: 'due'; draft: WorkoutDraft }
+  /** The plan's workout on a rest day, which can be played ahead of `dueDate`. */
+  | { kind: 'early'; draft: WorkoutDraft; dueDate: CalendarDate }
+  /** A locked challenge day, or the plan's workout once today's is done. */
+  | { kind: 'later'; draft?: undefined; dueDate: CalendarDate }
+  | { kind: 'notJoined'; draft?: undefined };
+
+export interface WorkoutOverview extends DatedTarget {
+  availability: WorkoutAvailability;
+  exercises: WorkoutExercise[];
+  shortfall?: Shortfall;
+}
+
+function getPlanAvailability(records: OverviewRecords, today: CalendarDate): WorkoutAvailability {
+  const week = records.history.getWeek(today);
+  const state = getHomeState(records.plan, week, today);
+  const dueDate = getDueDate(records.plan, week, today);
+  switch (state.kind) {
+    case 'inProgress':
+      return { kind: 'started', draft: state.workout };
+    case 'workoutDay':
+      return { kind: 'due', draft: getPlanDraft(records, today) };
+    case 'restDay':
+      return { kind: 'early', draft: getPlanDraft(records, today), dueDate };
+    case 'done':
+      return { kind: 'later', dueDate };
+  }
+}
+
+function getChallengeAvailability(
+  records: OverviewRecords,
+  { challengeId, dayNumber }: ChallengeTarget,
+  today: CalendarDate,
+): WorkoutAvailability {
+  const enrollment = records.activeEnrollments.find((other) => other.challengeId === challengeId);
+  if (!enrollment) return { kind: 'notJoined' };
+  if (getDayStatus(enrollment, dayNumber, today) === 'locked') {
+    return { kind: 'later', dueDate: getUnlockDate(enrollment, dayNumber) };
+  }
+  const draft = getChallengeDraft(records, enrollment, dayNumber, today);
+  const workout = findResumableWorkout(records, draft.source, today);
+  return workout ? { kind: 'started', draft: workout } : { kind: 'due', draft };
+}
+
+export function getWorkoutOverview(
+  records: OverviewRecords,
+  target: WorkoutTarget,
+  today: CalendarDate,
+): WorkoutOverview {
+  const context = getPlanContext(records);
+  const availability =
+    target.kind === 'plan'
+      ? getPlanAvailability(records, today)
+      : getChallengeAvailability(records, target, today);
+  // Today's day swaps do not apply to a workout that cannot be played today.
+  const date = availability.kind === 'later' ? availability.dueDate : today;
+  const exercises =
+    availability.draft?.exercises ?? getTargetWorkout({ target, date }, records.plan, context);
+  const overview = { target, date, availability, exercises };
+  if (availability.kind === 'started') return overview;
+
+  const shortfall =
+    target.kind === 'plan'
+      ? getShortfall(records.plan, context)
+      : getChallengeShortfall(
+          catalog.getChallenge(target.challengeId),
+          target.dayNumber,
+          exercises,
+          context,
+        );
+  return { ...overview, shortfall };
+}
+
+/** A day swap would expire before a workout that is due later; a permanent one hides the exercise. */
+export function listSwapScopes(
+  { availability }: WorkoutOverview,
+  exerciseId: string,
+  preferences: ExercisePreferences,
+): SwapScope[] {
+  const scopes: SwapScope[] = [];
+  if (availability.kind === 'due') scopes.push('day');
+  if (canHideExercise(preferences, exerciseId, catalog)) scopes.push('permanent');
+  return scopes;
+}
