@@ -1,3 +1,86 @@
+import { expect, type Page } from '@playwright/test';
+
+import { openScenario, press } from '../support/fixtures';
 import type { ScreenState } from './screenState';
 
-export const challengesStates: ScreenState[] = [];
+const JOINED_PATH = '/challenge/wake-up-your-glutes';
+
+async function openFiveChallenges(page: Page) {
+  await openScenario(page, 'history-six-weeks', { path: '/challenges' });
+  for (const title of ['Core foundations', 'Stronger core', 'Glute power']) {
+    await press(page, `Join ${title}`);
+  }
+}
+
+/** Presses a button of the joined challenge, and waits for the text that it brings up. */
+function createDetailState(name: string, buttonName: string, expectedText: string): ScreenState {
+  return {
+    name,
+    async open(page) {
+      await openScenario(page, 'history-six-weeks', { path: JOINED_PATH });
+      await press(page, buttonName);
+      await expect(page.getByText(expectedText)).toBeVisible();
+    },
+  };
+}
+
+export const challengesStates: ScreenState[] = [
+  {
+    name: 'challenges-none-joined',
+    open: (page) => openScenario(page, 'subscribed', { path: '/challenges' }),
+  },
+  {
+    name: 'challenges-joined',
+    open: (page) => openScenario(page, 'history-six-weeks', { path: '/challenges' }),
+  },
+  {
+    name: 'challenges-sixth-refused',
+    async open(page) {
+      await openFiveChallenges(page);
+      await press(page, 'Join Steady legs');
+      await expect(page.getByText('You already have 5 challenges')).toBeVisible();
+    },
+  },
+  {
+    name: 'challenges-five-on-home',
+    async open(page) {
+      await openFiveChallenges(page);
+      await press(page, 'Home', 'tab');
+      await page.getByRole('button', { name: /^Glute power, 0 of 28/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'challenges-preview',
+    open: (page) => openScenario(page, 'subscribed', { path: '/challenge/core-foundations' }),
+  },
+  {
+    name: 'challenges-detail',
+    open: (page) => openScenario(page, 'history-six-weeks', { path: JOINED_PATH }),
+  },
+  {
+    name: 'challenges-caught-up',
+    async open(page) {
+      await openScenario(page, 'history-six-weeks', { path: '/challenge/stand-taller' });
+      await press(page, 'Already done? Tick today');
+    },
+  },
+  createDetailState('challenges-open-day', 'Day 5, open', 'Tick day 5'),
+  createDetailState('challenges-ticked-day', 'Day 4, ticked', 'Undo tick'),
+  createDetailState('challenges-locked-day', 'Day 12, locked', 'Day 12 opens tomorrow'),
+  createDetailState('challenges-leave', 'Leave', 'Leave challenge'),
+  {
+    name: 'challenges-finished',
+    async open(page) {
+      await openScenario(page, 'history-ten-years', { path: '/challenges' });
+      await page
+        .getByRole('button', { name: /, Finished / })
+        .first()
+        .click();
+      await expect(page.getByRole('heading', { name: 'All 28 days, done' })).toBeVisible();
+    },
+  },
+  {
+    name: 'challenges-not-found',
+    open: (page) => openScenario(page, 'subscribed', { path: '/challenge/no-such-challenge' }),
+  },
+];

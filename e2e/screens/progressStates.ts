@@ -1,3 +1,64 @@
+import { expect, type Page } from '@playwright/test';
+
+import { openScenario, press } from '../support/fixtures';
 import type { ScreenState } from './screenState';
 
-export const progressStates: ScreenState[] = [];
+const MONTH_BUTTON_NAME = /^\w+ \d{4}, \d+ active days?$/;
+
+function getFirstExerciseRow(page: Page) {
+  return page.getByRole('button', { name: / · (up|down|steady)/ }).first();
+}
+
+async function openFirstExercise(page: Page, scenario: 'history-six-weeks' | 'history-ten-years') {
+  await openScenario(page, scenario, { path: '/progress' });
+  await getFirstExerciseRow(page).click();
+  await expect(page.getByRole('img', { name: /^Chart of/ })).toBeVisible();
+}
+
+export const progressStates: ScreenState[] = [
+  {
+    name: 'progress-empty',
+    open: (page) => openScenario(page, 'subscribed', { path: '/progress' }),
+  },
+  {
+    name: 'progress-six-weeks',
+    open: (page) => openScenario(page, 'history-six-weeks', { path: '/progress' }),
+  },
+  {
+    name: 'progress-exercises',
+    async open(page) {
+      await openScenario(page, 'history-six-weeks', { path: '/progress' });
+      await page.getByText(/^Estimated goal date/).evaluate((text) => text.scrollIntoView());
+    },
+  },
+  {
+    name: 'progress-day',
+    async open(page) {
+      await openScenario(page, 'history-six-weeks', { path: '/progress' });
+      await press(page, 'Previous month');
+      await page
+        .getByRole('button', { name: /, active$/ })
+        .last()
+        .click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  {
+    name: 'progress-month-picker',
+    async open(page) {
+      await openScenario(page, 'history-ten-years', { path: '/progress' });
+      await press(page, MONTH_BUTTON_NAME);
+      await expect(page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  { name: 'progress-chart', open: (page) => openFirstExercise(page, 'history-six-weeks') },
+  {
+    name: 'progress-chart-ten-years',
+    open: (page) => openFirstExercise(page, 'history-ten-years'),
+  },
+  {
+    name: 'progress-chart-empty',
+    open: (page) =>
+      openScenario(page, 'subscribed', { path: '/exercise-progress/side-lying-triceps-press' }),
+  },
+];

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { ChallengesScreen } from '@/components/challenges/ChallengesScreen';
+import { EntitlementGate } from '@/components/subscription/EntitlementGate';
 
-// TO BE WRITTEN
-export default function Route(): ReactElement {
+export default function ChallengesRoute(): ReactElement {
   return (
-    <Screen>
-      <Text variant="display">challenges</Text>
-    </Screen>
+    <EntitlementGate>
+      <ChallengesScreen />
+    </EntitlementGate>
   );
 }

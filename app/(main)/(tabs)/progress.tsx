@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { ProgressScreen } from '@/components/progress/ProgressScreen';
 
-// TO BE WRITTEN
-export default function Route(): ReactElement {
-  return (
-    <Screen>
-      <Text variant="display">progress</Text>
-    </Screen>
-  );
+export default function ProgressRoute(): ReactElement {
+  return <ProgressScreen />;
 }

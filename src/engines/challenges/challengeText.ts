@@ -1,7 +1,10 @@
+import { formatMinutes } from '@/engines/text/format';
 import { formatPastDate, formatUpcomingDate } from '@/engines/text/formatDate';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
 import type { CalendarDate } from '@/types/calendar';
-import type { Challenge } from '@/types/catalog';
+import type { Catalog, Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment } from '@/types/challenge';
+import type { WorkoutExercise } from '@/types/workout';
 
 import { DAY_NUMBERS, findNextDayNumber, getDayStatus, getUnlockDate } from './enrollment';
 import { getFinishDate } from './finishedChallenges';
@@ -41,4 +44,11 @@ export function formatEnrollmentSummary(
   if (openDays.length === 0) return start;
   if (openDays.length === 1) return `${start} Day ${openDays[0]} is still open.`;
   return `${start} ${openDays.length} earlier days are still open.`;
+}
+
+/** Returns "4 min to 8 min": the shortest and the longest of `days`. */
+export function formatDayLength(days: readonly WorkoutExercise[][], catalog: Catalog): string {
+  const durations = days.map((exercises) => getWorkoutSeconds(exercises, catalog));
+  const limits = [Math.min(...durations), Math.max(...durations)].map(formatMinutes);
+  return [...new Set(limits)].join(' to ');
 }

@@ -1,6 +1,9 @@
-import { formatAmount, formatCount } from '@/engines/text/format';
+import { formatAmount, formatCount, formatWorkoutSize } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
-import type { Exercise } from '@/types/catalog';
+import { RATING_LABELS } from '@/engines/text/labels';
+import { listFinishedExercises } from '@/engines/workout/workout';
+import type { Catalog, Exercise } from '@/types/catalog';
+import type { ExerciseLog, Workout } from '@/types/workout';
 
 import { getAmountRange } from './chartLayout';
 import type { ExerciseTrend } from './progressData';
@@ -47,4 +50,19 @@ export function formatTargetHint(remainingDayCount: number, targetDayCount: numb
   const doneDayCount = targetDayCount - remainingDayCount;
   const count = `${doneDayCount} of ${formatCount(targetDayCount, 'active day')}`;
   return `${count} this week. Rest days never break your run.`;
+}
+
+/** Returns "3 sets of 8" or "1 set of 20 sec". */
+export function formatLog(exercise: Exercise, { setsDone, amountDone }: ExerciseLog): string {
+  return `${formatCount(setsDone, 'set')} of ${amountDone}${exercise.mode === 'hold' ? ' sec' : ''}`;
+}
+
+/** Returns "13 min · 8 exercises · Just right", or "Unfinished · 2 of 8 exercises". */
+export function formatWorkoutOutcome(workout: Workout, catalog: Catalog): string {
+  const finishedExercises = listFinishedExercises(workout);
+  const size =
+    workout.status === 'completed'
+      ? formatWorkoutSize(finishedExercises, catalog)
+      : `Unfinished · ${finishedExercises.length} of ${workout.exercises.length} exercises`;
+  return workout.rating ? `${size} · ${RATING_LABELS[workout.rating]}` : size;
 }

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { formatEnrollmentSummary, formatUnlockDate } from '@/engines/challenges/challengeText';
+import { getDayStatus } from '@/engines/challenges/enrollment';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme';
+import type { Challenge } from '@/types/catalog';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { DayGrid } from './DayGrid';
+import { DaySheet } from './DaySheet';
+import { TickBar, TickCount } from './TickCount';
+
+interface ChallengeDaysProps {
+  challenge: Challenge;
+  enrollment: ChallengeEnrollment;
+}
+
+/** The title, the count and the grid of an active or finished challenge. */
+export function ChallengeDays({ challenge, enrollment }: ChallengeDaysProps): ReactElement {
+  const today = useToday();
+  const [selectedDayNumber, setSelectedDayNumber] = useState<number>();
+
+  function selectDay(dayNumber: number): void {
+    if (getDayStatus(enrollment, dayNumber, today) === 'locked') {
+      showToast(formatUnlockDate(enrollment, dayNumber, today), 'One new day opens each day.');
+    } else {
+      setSelectedDayNumber(dayNumber);
+    }
+  }
+
+  return (
+    <>
+      <View>
+        <View style={styles.titleLine}>
+          <Text variant="headline" role="heading" style={styles.title}>
+            {challenge.title}
+          </Text>
+          <TickCount enrollment={enrollment} variant="playerLabel" totalVariant="label" />
+        </View>
+        <Text variant="bodySmall" color="textMuted">
+          {formatEnrollmentSummary(enrollment, today)}
+        </Text>
+      </View>
+      <TickBar enrollment={enrollment} />
+      <DayGrid enrollment={enrollment} onDayPress={selectDay} />
+      {selectedDayNumber !== undefined && (
+        <DaySheet
+          enrollment={enrollment}
+          dayNumber={selectedDayNumber}
+          onClose={() => setSelectedDayNumber(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
+});

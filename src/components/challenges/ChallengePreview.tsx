@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { Button } from '@/components/ui/Button';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { formatDayLength, INTENSITY_LABELS } from '@/engines/challenges/challengeText';
+import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
+import { getChallengeWorkout } from '@/engines/plan/challengeWorkout';
+import { formatSets } from '@/engines/text/format';
+import { AREA_LABELS } from '@/engines/text/labels';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { getPlanContext } from '@/stores/plan/planSelectors';
+import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
+import type { WorkoutExercise } from '@/types/workout';
+
+import { ChallengeCover } from './ChallengeCover';
+import { useChallengeActions } from './useChallengeActions';
+
+function ExerciseRow({ item }: { item: WorkoutExercise }): ReactElement {
+  const exercise = catalog.getExercise(item.exerciseId);
+  return (
+    <ListRow
+      title={exercise.name}
+      description={formatSets(exercise, item)}
+      leading={<ExerciseStill exerciseId={exercise.id} variant="thumbnail" />}
+      onPress={() => router.navigate(`/exercise/${exercise.id}`)}
+    />
+  );
+}
+
+/** Challenge Detail before joining. */
+export function ChallengePreview({ challenge }: { challenge: Challenge }): ReactElement {
+  const records = usePlanRecords();
+  const today = useToday();
+  const { join } = useChallengeActions();
+  const days = useMemo(() => {
+    const context = getPlanContext(records);
+    return DAY_NUMBERS.map((day) => getChallengeWorkout(challenge, day, today, context));
+  }, [challenge, records, today]);
+
+  return (
+    <Screen
+      header={<TopBar />}
+      hero={<ChallengeCover challenge={challenge} />}
+      footer={<Button title="Join" icon="add" onPress={() => join(challenge.id)} />}
+    >
+      <Text variant="overline">
+        {AREA_LABELS[challenge.area]} · {CHALLENGE_DAY_COUNT} days
+      </Text>
+      <Text variant="headline" role="heading">
+        {challenge.title}
+      </Text>
+      <Text color="textMuted">{challenge.description}</Text>
+      <ListCard>
+        <ListRow
+          icon="pulse-outline"
+          title="Intensity"
+          value={INTENSITY_LABELS[challenge.intensity]}
+        />
+        <ListRow icon="time-outline" title="Each day" value={formatDayLength(days, catalog)} />
+        <ListRow icon="calendar-outline" title="Missed days" value="Stay open" />
+      </ListCard>
+      <ListCard title="Day 1">
+        {days[0]?.map((item) => (
+          <ExerciseRow key={item.exerciseId} item={item} />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}

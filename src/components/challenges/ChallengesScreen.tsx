@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
+import { MAX_ACTIVE_CHALLENGE_COUNT } from '@/engines/challenges/enrollment';
+import { listFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
+import { formatCount } from '@/engines/text/format';
+import { useRecords } from '@/hooks/useRecords';
+import { spacing } from '@/theme';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { ChallengeCatalog } from './ChallengeCatalog';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { FinishedChallengeRow } from './FinishedChallengeRow';
+import { JoinedChallengeCard } from './JoinedChallengeCard';
+
+function JoinedChallenges({ enrollments }: { enrollments: ChallengeEnrollment[] }): ReactElement {
+  if (enrollments.length === 0) {
+    return (
+      <Text color="textMuted">
+        A few minutes a day, alongside your plan. Miss a day and it stays open for you.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <SectionHeader
+        title="Joined"
+        detail={`${enrollments.length} active, up to ${MAX_ACTIVE_CHALLENGE_COUNT}`}
+      />
+      {enrollments.map((enrollment) => (
+        <JoinedChallengeCard key={enrollment.id} enrollment={enrollment} hasPicture />
+      ))}
+    </>
+  );
+}
+
+export function ChallengesScreen(): ReactElement {
+  const activeEnrollments = useRecords((records) => records.activeEnrollments);
+  const finishedEnrollments = useRecords(
+    useShallow((records) => listFinishedEnrollments(records.history)),
+  );
+
+  const header = (
+    <>
+      <Text variant="display" role="heading">
+        Challenges
+      </Text>
+      <JoinedChallenges enrollments={activeEnrollments} />
+      <ChallengeCatalog />
+      {finishedEnrollments.length > 0 && (
+        <View style={styles.finished}>
+          <SectionHeader
+            title="Finished"
+            detail={formatCount(finishedEnrollments.length, 'challenge')}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <DoubleTapGuard layoutKey={activeEnrollments.length}>
+      <Screen
+        list={
+          <VirtualizedListCard
+            header={header}
+            items={finishedEnrollments}
+            getKey={(enrollment) => enrollment.id}
+            renderRow={(enrollment) => <FinishedChallengeRow enrollment={enrollment} />}
+          />
+        }
+      />
+    </DoubleTapGuard>
+  );
+}
+
+const styles = StyleSheet.create({ finished: { paddingTop: spacing.sm } });

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { Button } from '@/components/ui/Button';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatWorkoutSize } from '@/engines/text/format';
+import { getCoverExerciseId } from '@/engines/workout/coverExercise';
+import { useChallengeDraft } from '@/hooks/useChallenge';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+interface DayControlProps {
+  enrollment: ChallengeEnrollment;
+  dayNumber: number;
+  /** Runs before the next screen opens. */
+  onNavigate?: () => void;
+}
+
+export function StartDayButton({
+  enrollment,
+  dayNumber,
+  onNavigate,
+}: DayControlProps): ReactElement {
+  const draft = useChallengeDraft(enrollment, dayNumber);
+  const isStarted = useResumableWorkout(draft.source) !== undefined;
+  const startWorkout = useStartWorkout();
+  return (
+    <Button
+      title={`${isStarted ? 'Resume' : 'Start'} day ${dayNumber}`}
+      icon="play"
+      onPress={() => {
+        onNavigate?.();
+        startWorkout(draft);
+      }}
+    />
+  );
+}
+
+export function DayExercisesCard({
+  enrollment,
+  dayNumber,
+  onNavigate,
+}: DayControlProps): ReactElement {
+  const draft = useChallengeDraft(enrollment, dayNumber);
+  const { exercises } = useResumableWorkout(draft.source) ?? draft;
+  return (
+    <ListCard>
+      <ListRow
+        title={`Day ${dayNumber} exercises`}
+        description={formatWorkoutSize(exercises, catalog)}
+        leading={
+          <ExerciseStill exerciseId={getCoverExerciseId(exercises, catalog)} variant="thumbnail" />
+        }
+        onPress={() => {
+          onNavigate?.();
+          router.navigate(`/workout?challengeId=${enrollment.challengeId}&day=${dayNumber}`);
+        }}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { findTick, getUnlockDate } from '@/engines/challenges/enrollment';
+import { formatPastDate } from '@/engines/text/formatDate';
+import { useToday } from '@/hooks/useToday';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { DayExercisesCard, StartDayButton } from './DayControls';
+import { useChallengeActions } from './useChallengeActions';
+
+interface DaySheetProps {
+  enrollment: ChallengeEnrollment;
+  dayNumber: number;
+  onClose: () => void;
+}
+
+/** The choices for an unlocked day: to play or tick it, or to undo its tick. */
+export function DaySheet({ enrollment, dayNumber, onClose }: DaySheetProps): ReactElement {
+  const today = useToday();
+  const actions = useChallengeActions();
+  const tick = findTick(enrollment, dayNumber);
+  const date = tick?.date ?? getUnlockDate(enrollment, dayNumber);
+  const dateText = date === today ? 'today' : formatPastDate(date, today, 'weekdayDayMonth');
+  const dayProps = { enrollment, dayNumber, onNavigate: onClose };
+
+  function toggleTick(): void {
+    onClose();
+    if (tick) actions.undo(enrollment.id, dayNumber);
+    else actions.tick(enrollment.id, dayNumber);
+  }
+
+  return (
+    <Sheet
+      title={`Day ${dayNumber}`}
+      text={tick ? `Ticked for ${dateText}.` : `Do the workout now, or tick it for ${dateText}.`}
+      onClose={onClose}
+      actions={
+        <>
+          {!tick && <StartDayButton {...dayProps} />}
+          <Button
+            title={tick ? 'Undo tick' : `Tick day ${dayNumber}`}
+            variant="secondary"
+            icon={tick ? 'arrow-undo-outline' : 'checkmark'}
+            onPress={toggleTick}
+          />
+          <Button title="Close" variant="link" onPress={onClose} />
+        </>
+      }
+    >
+      {enrollment.status === 'active' && <DayExercisesCard {...dayProps} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatNextStep } from '@/engines/challenges/challengeText';
+import { useToday } from '@/hooks/useToday';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { openFinishedEnrollment } from './challengeLinks';
+
+export function FinishedChallengeRow({
+  enrollment,
+}: {
+  enrollment: ChallengeEnrollment;
+}): ReactElement {
+  const today = useToday();
+  const { title, coverExerciseId } = catalog.getChallenge(enrollment.challengeId);
+  return (
+    <ListRow
+      title={title}
+      description={formatNextStep(enrollment, today)}
+      leading={<ExerciseStill exerciseId={coverExerciseId} variant="thumbnail" />}
+      onPress={() => openFinishedEnrollment(enrollment)}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import { cardSurface } from '@/components/ui/Card';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatNextStep } from '@/engines/challenges/challengeText';
+import { useToday } from '@/hooks/useToday';
+import { radii, spacing } from '@/theme';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { openChallenge } from './challengeLinks';
+import { formatTickCount, TickBar, TickCount } from './TickCount';
+
+interface JoinedChallengeCardProps {
+  enrollment: ChallengeEnrollment;
+  hasPicture?: boolean;
+}
+
+export function JoinedChallengeCard({
+  enrollment,
+  hasPicture = false,
+}: JoinedChallengeCardProps): ReactElement {
+  const { id, title, coverExerciseId } = catalog.getChallenge(enrollment.challengeId);
+  const nextStep = formatNextStep(enrollment, useToday());
+  return (
+    <Touchable
+      label={`${title}, ${formatTickCount(enrollment)}, ${nextStep}`}
+      onPress={() => openChallenge(id)}
+      style={[cardSurface, styles.card]}
+    >
+      {hasPicture && (
+        <View style={styles.picture}>
+          <ExerciseStill exerciseId={coverExerciseId} variant="fill" />
+        </View>
+      )}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <View style={styles.line}>
+            <Text variant={hasPicture ? 'label' : 'labelSmall'} style={styles.fill}>
+              {title}
+            </Text>
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </View>
+          <Text variant="caption" color="textMuted">
+            {nextStep}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <View aria-hidden style={styles.fill}>
+            <TickBar enrollment={enrollment} />
+          </View>
+          <TickCount enrollment={enrollment} variant="title" totalVariant="caption" />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', padding: 6 },
+  picture: { width: '39%', maxWidth: 150, overflow: 'hidden', borderRadius: radii.option },
+  body: { flex: 1, gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.xs },
+  texts: { flexGrow: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fill: { flex: 1 },
+});

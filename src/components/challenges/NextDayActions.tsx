@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { formatUnlockDate } from '@/engines/challenges/challengeText';
+import { getDayStatus } from '@/engines/challenges/enrollment';
+import { useToday } from '@/hooks/useToday';
+import { colors, radii, sizes, spacing } from '@/theme';
+import type { ChallengeEnrollment } from '@/types/challenge';
+
+import { StartDayButton } from './DayControls';
+import { useChallengeActions } from './useChallengeActions';
+
+interface NextDayActionsProps {
+  enrollment: ChallengeEnrollment;
+  dayNumber: number;
+}
+
+export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): ReactElement {
+  const today = useToday();
+  const { tick } = useChallengeActions();
+  const status = getDayStatus(enrollment, dayNumber, today);
+
+  if (status === 'locked') {
+    return (
+      <View style={styles.notice}>
+        <Icon name="checkmark-circle" color="success" />
+        <Text variant="labelSmall" color="success" style={styles.text}>
+          All caught up. {formatUnlockDate(enrollment, dayNumber, today)}.
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <StartDayButton enrollment={enrollment} dayNumber={dayNumber} />
+      <Button
+        title={`Already done? Tick ${status === 'today' ? 'today' : `day ${dayNumber}`}`}
+        variant="link"
+        onPress={() => tick(enrollment.id, dayNumber)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.cell,
+    backgroundColor: colors.successSurface,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { catalog } from '@/catalog/catalog';
+import { Button } from '@/components/ui/Button';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { getDayActivity } from '@/engines/progress/monthCalendar';
+import { formatWorkoutOutcome } from '@/engines/progress/progressText';
+import { formatSets } from '@/engines/text/format';
+import { formatPastDate } from '@/engines/text/formatDate';
+import { getCoverExerciseId } from '@/engines/workout/coverExercise';
+import { listFinishedExercises } from '@/engines/workout/workout';
+import { useToday } from '@/hooks/useToday';
+import type { CalendarDate } from '@/types/calendar';
+import type { History } from '@/types/history';
+import type { Workout } from '@/types/workout';
+
+function WorkoutCard({ workout }: { workout: Workout }): ReactElement {
+  const coverExerciseId = getCoverExerciseId(workout.exercises, catalog);
+  return (
+    <ListCard>
+      <ListRow
+        title={workout.title}
+        description={formatWorkoutOutcome(workout, catalog)}
+        leading={<ExerciseStill exerciseId={coverExerciseId} variant="thumbnail" />}
+      />
+      {listFinishedExercises(workout).map((item) => {
+        const exercise = catalog.getExercise(item.exerciseId);
+        return (
+          <ListRow key={exercise.id} title={exercise.name} value={formatSets(exercise, item)} />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+interface DayActivitySheetProps {
+  history: History;
+  date: CalendarDate;
+  onClose: () => void;
+}
+
+export function DayActivitySheet({ history, date, onClose }: DayActivitySheetProps): ReactElement {
+  const today = useToday();
+  const { workouts, ticks } = getDayActivity(history, date);
+  const emptyText = date === today ? 'Nothing yet today.' : 'A day off. Rest counts too.';
+  return (
+    <Sheet
+      title={formatPastDate(date, today, 'weekdayDayMonth')}
+      text={workouts.length + ticks.length === 0 ? emptyText : undefined}
+      onClose={onClose}
+      actions={<Button title="Close" variant="link" onPress={onClose} />}
+    >
+      {ticks.length > 0 && (
+        <ListCard>
+          {ticks.map(({ enrollmentId, challengeId, dayNumber }) => (
+            <ListRow
+              key={`${enrollmentId}/${dayNumber}`}
+              icon="checkmark-circle"
+              title={catalog.getChallenge(challengeId).title}
+              value={`Day ${dayNumber} ticked`}
+            />
+          ))}
+        </ListCard>
+      )}
+      {workouts.map((workout) => (
+        <WorkoutCard key={workout.id} workout={workout} />
+      ))}
+    </Sheet>
+  );
+}

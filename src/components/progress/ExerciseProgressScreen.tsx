@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { groupLogsByExercise } from '@/engines/progress/exerciseLogs';
+import { formatLog } from '@/engines/progress/progressText';
+import { formatCount } from '@/engines/text/format';
+import { formatPastDate } from '@/engines/text/formatDate';
+import { useFocusedRecords } from '@/hooks/useFocusedRecords';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme';
+import type { Exercise } from '@/types/catalog';
+import type { ExerciseLog } from '@/types/workout';
+
+import { ChartCard } from './ChartCard';
+
+const LATEST_LOG_COUNT = 10;
+
+function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[] }): ReactElement {
+  const today = useToday();
+  const latestLogs = logs.slice(-LATEST_LOG_COUNT).reverse();
+  return (
+    <ListCard title="Latest workouts">
+      {latestLogs.map((log) => (
+        <ListRow
+          key={log.workoutId}
+          title={formatPastDate(log.date, today, 'weekdayDayMonth')}
+          trailing={<Text variant="labelSmall">{formatLog(exercise, log)}</Text>}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): ReactElement {
+  const { history } = useFocusedRecords();
+  const logs = useMemo(
+    () => groupLogsByExercise(history).get(exercise.id) ?? [],
+    [history, exercise.id],
+  );
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          trailing={
+            <Button
+              title="How to do it"
+              variant="link"
+              icon="play-circle-outline"
+              onPress={() => router.navigate(`/exercise/${exercise.id}`)}
+            />
+          }
+        />
+      }
+      hero={
+        <Column style={styles.hero}>
+          <View style={styles.title}>
+            <Text variant="headline" role="heading">
+              {exercise.name}
+            </Text>
+            <Text variant="bodySmall" color="textMuted">
+              {logs.length > 0 ? formatCount(logs.length, 'workout') : 'No workouts yet'}
+            </Text>
+          </View>
+          <View style={styles.picture}>
+            <ExerciseStill exerciseId={exercise.id} />
+          </View>
+        </Column>
+      }
+    >
+      {logs.length > 0 ? (
+        <>
+          <ChartCard exercise={exercise} series={logs} />
+          <LatestLogs exercise={exercise} logs={logs} />
+        </>
+      ) : (
+        <Card>
+          <Text variant="title" role="heading">
+            Nothing to chart yet
+          </Text>
+          <Text color="textMuted">
+            Finish this exercise in a workout or a challenge day, and its chart starts here.
+          </Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+  title: { flex: 1, minWidth: 170 },
+  picture: { flex: 1 },
+});

@@ -1,0 +1,104 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { cardSurface } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { addCalendarMonths, getMonthStart } from '@/engines/calendar/months';
+import { getMonthRange, listCalendarWeeks } from '@/engines/progress/monthCalendar';
+import { formatCount } from '@/engines/text/format';
+import { formatDate } from '@/engines/text/formatDate';
+import { useToday } from '@/hooks/useToday';
+import { sizes, spacing } from '@/theme';
+import type { CalendarDate } from '@/types/calendar';
+import type { History } from '@/types/history';
+
+import { CalendarWeek, WeekdayInitials } from './CalendarWeek';
+import { DayActivitySheet } from './DayActivitySheet';
+import { MonthSheet } from './MonthSheet';
+
+export function MonthCalendar({ history }: { history: History }): ReactElement {
+  const today = useToday();
+  const [selectedMonth, setSelectedMonth] = useState<CalendarDate>();
+  const [selectedDate, setSelectedDate] = useState<CalendarDate>();
+  const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
+
+  const month = selectedMonth ?? getMonthStart(today);
+  const range = useMemo(() => getMonthRange(history, today), [history, today]);
+  const weeks = useMemo(() => listCalendarWeeks(history, month), [history, month]);
+  const activeDayCount = weeks.flat().filter((day) => day.isActive).length;
+  const title = formatDate(month, 'monthYear');
+  useAnnouncement(selectedMonth && title);
+
+  function selectMonth(nextMonth: CalendarDate): void {
+    setSelectedMonth(nextMonth);
+    setIsMonthSheetOpen(false);
+  }
+
+  return (
+    <View style={[cardSurface, styles.card]}>
+      <View style={styles.header}>
+        <Touchable
+          label={`${title}, ${formatCount(activeDayCount, 'active day')}`}
+          accessibilityHint="Chooses another month"
+          onPress={() => setIsMonthSheetOpen(true)}
+          style={styles.month}
+        >
+          <View style={styles.titleLine}>
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
+            <Icon name="chevron-down" size={16} />
+          </View>
+          <Text variant="caption" color={activeDayCount > 0 ? 'success' : 'textMuted'}>
+            {activeDayCount} active
+          </Text>
+        </Touchable>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          variant="plain"
+          isDisabled={month <= range.first}
+          onPress={() => selectMonth(addCalendarMonths(month, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          variant="plain"
+          isDisabled={month >= range.last}
+          onPress={() => selectMonth(addCalendarMonths(month, 1))}
+        />
+      </View>
+      <WeekdayInitials days={weeks[0] ?? []} />
+      {weeks.map((days) => (
+        <CalendarWeek key={days[0]?.date} days={days} onDayPress={setSelectedDate} />
+      ))}
+      {isMonthSheetOpen && (
+        <MonthSheet
+          month={month}
+          range={range}
+          onSelect={selectMonth}
+          onClose={() => setIsMonthSheetOpen(false)}
+        />
+      )}
+      {selectedDate && (
+        <DayActivitySheet
+          history={history}
+          date={selectedDate}
+          onClose={() => setSelectedDate(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 6, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
+  month: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingLeft: 14 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  title: { flexShrink: 1 },
+});

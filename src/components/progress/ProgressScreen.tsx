@@ -1,0 +1,105 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
+import { getProgressData } from '@/engines/progress/progressData';
+import { useFocusedRecords } from '@/hooks/useFocusedRecords';
+import { useToday } from '@/hooks/useToday';
+import { requirePlan } from '@/stores/plan/planSelectors';
+import type { RecordsState } from '@/stores/records/recordsStore';
+import { spacing } from '@/theme';
+
+import { EmptyProgress } from './EmptyProgress';
+import { ExerciseTrendRow } from './ExerciseTrendRow';
+import { GoalCard } from './GoalCard';
+import { MonthCalendar } from './MonthCalendar';
+import { TotalsCard } from './TotalsCard';
+import { WeekCard } from './WeekCard';
+
+function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElement {
+  return (
+    <>
+      <View style={styles.titleLine}>
+        <Text variant="display" role="heading">
+          Progress
+        </Text>
+        {activeDayCount > 0 && (
+          <Text variant="playerLabel" color="success">
+            {activeDayCount.toLocaleString('en-GB')}
+            <Text variant="caption" color="textMuted">
+              {activeDayCount === 1 ? ' active day' : ' active days'}
+            </Text>
+          </Text>
+        )}
+      </View>
+      <WeekCard
+        title="This week"
+        formatDetail={(weekCount) => (weekCount > 0 ? `${weekCount} active` : 'No active days yet')}
+      />
+    </>
+  );
+}
+
+function ProgressList({ records }: { records: RecordsState }): ReactElement {
+  const today = useToday();
+  const { history, plan, summary } = requirePlan(records);
+  const { weekStreak, exerciseTrends } = useMemo(
+    () => getProgressData(history, plan, today),
+    [history, plan, today],
+  );
+
+  const header = (
+    <>
+      <TitleAndWeek activeDayCount={summary.activeDayCount} />
+      <TotalsCard summary={summary} weekStreak={weekStreak} currentWeek={history.getWeek(today)} />
+      <MonthCalendar history={history} />
+      <GoalCard />
+      <View style={styles.exercises}>
+        <SectionHeader title="Your exercises" />
+        {exerciseTrends.length === 0 && (
+          <Text variant="bodySmall" color="textMuted">
+            Finish a workout to see how each exercise grows.
+          </Text>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <VirtualizedListCard
+      header={header}
+      items={exerciseTrends}
+      getKey={(trend) => trend.exerciseId}
+      renderRow={(trend) => <ExerciseTrendRow trend={trend} />}
+    />
+  );
+}
+
+export function ProgressScreen(): ReactElement {
+  const records = useFocusedRecords();
+  const { activeDayCount, exerciseSeconds } = records.summary;
+
+  if (activeDayCount > 0 || exerciseSeconds > 0) {
+    return <Screen list={<ProgressList records={records} />} />;
+  }
+  return (
+    <Screen>
+      <TitleAndWeek activeDayCount={0} />
+      <EmptyProgress />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  exercises: { gap: spacing.xxs, paddingTop: spacing.xs },
+});

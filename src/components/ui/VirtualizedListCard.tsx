@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { columnLayout } from './Column';
+import { Divider } from './ListCard';
+
+interface VirtualizedListCardProps<Item> {
+  /** The rest of the screen, above the card. It scrolls with the rows. */
+  header: ReactElement;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+}
+
+const INITIAL_ROW_COUNT = 6;
+
+/** For `Screen`'s `list`: a `ListCard` of any length at the end of the screen. */
+export function VirtualizedListCard<Item>({
+  header,
+  items,
+  getKey,
+  renderRow,
+}: VirtualizedListCardProps<Item>): ReactElement {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      contentContainerStyle={[columnLayout, styles.content]}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.first,
+            index === items.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
+  row: { paddingHorizontal: spacing.md, backgroundColor: colors.card },
+  first: {
+    paddingTop: spacing.xxs,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  last: {
+    paddingBottom: spacing.xxs,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

@@ -1,0 +1,16 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
+import type { RecordsState } from '@/stores/records/recordsStore';
+
+import { useRecords } from './useRecords';
+import { useRuntime } from './useRuntime';
+
+/** Returns the records as of the screen's last focus, so that a hidden screen ignores saves. */
+export function useFocusedRecords(): RecordsState {
+  const isFocused = useIsFocused();
+  const [lastRecords, setLastRecords] = useState(useRuntime().records.getState);
+  const focusedRecords = useRecords((records) => (isFocused ? records : undefined));
+  if (focusedRecords && focusedRecords !== lastRecords) setLastRecords(focusedRecords);
+  return lastRecords;
+}
