@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Replaces the scroll view with a virtualized list, which applies `columnLayout` itself. */
   list?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -27,6 +28,7 @@ export function Screen({
   heroColor = 'stage',
   footer,
   list,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -39,7 +41,11 @@ export function Screen({
         {header && <Column style={styles.header}>{header}</Column>}
       </View>
       {list ?? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scroll}
+        >
           {hero && <View style={[styles.hero, topBackground]}>{hero}</View>}
           <Column style={[styles.content, !!hero && styles.contentAfterHero]}>{children}</Column>
         </ScrollView>
