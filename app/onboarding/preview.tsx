@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CautionsRow } from '@/components/exercises/CautionsRow';
 import { FirstWorkout } from '@/components/onboarding/FirstWorkout';
 import { GoalDateCard } from '@/components/onboarding/GoalDateCard';
 import { ScheduleCard } from '@/components/onboarding/ScheduleCard';
@@ -60,6 +61,7 @@ export default function PlanPreviewRoute(): ReactElement {
       <GoalDateCard goalDate={plan.estimatedGoalDate} weekCount={getGoalWeekCount(profile)} />
       <ScheduleCard plan={plan} sessionMinutes={profile.sessionMinutes} />
       <FirstWorkout exercises={firstWorkout.exercises} />
+      <CautionsRow />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { endWorkout } from '@/stores/workout/workoutActions';
 import type { CalendarDate } from '@/types/calendar';
-import { AREAS, type Area } from '@/types/catalog';
+import { AREAS, CAUTIONS, type Area } from '@/types/catalog';
 import type { PlanAnswers } from '@/types/profile';
 import type { Rating } from '@/types/workout';
 
@@ -65,6 +65,24 @@ function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void
   endWorkout(simulation.runtime, playExercises(simulation, today), 'trackEnded');
 }
 
+/** Repeats `rating` until the amounts reach their limits and Home offers another exercise. */
+function simulateLimits(simulation: Simulation, today: CalendarDate, rating: Rating): void {
+  startPlan(simulation, ANSWERS, addCalendarDays(today, -42));
+  completeWorkouts(simulation, { endDate: today, workoutCount: 18, ratings: [rating] });
+}
+
+/** Few arm exercises are left for a long workout, so the overview has a shortfall to explain. */
+function simulateExclusions(simulation: Simulation, today: CalendarDate): void {
+  startPlan(simulation, { ...ANSWERS, areas: ['arms'], sessionMinutes: 20 }, today);
+  simulation.runtime.records.save({
+    preferences: {
+      cautions: [...CAUTIONS],
+      hiddenExerciseIds: ['inner-thigh-lift', 'side-lying-triceps-press'],
+      replacements: { bridge: 'bridge-hold' },
+    },
+  });
+}
+
 function simulateTenYears(simulation: Simulation, today: CalendarDate): void {
   const startDate = addCalendarDays(today, -522 * 7);
   startPlan(simulation, { ...ANSWERS, sessionsPerWeek: 6 }, startDate);
@@ -96,6 +114,15 @@ export const SCENARIOS = {
   'history-ten-years': { entitlement: 'active', simulate: simulateTenYears },
   'workout-in-progress': { entitlement: 'active', simulate: simulateStartedWorkout },
   'rating-pending': { entitlement: 'active', simulate: simulateEndedWorkout },
+  'always-too-easy': {
+    entitlement: 'active',
+    simulate: (simulation, today) => simulateLimits(simulation, today, 'tooEasy'),
+  },
+  'always-too-hard': {
+    entitlement: 'active',
+    simulate: (simulation, today) => simulateLimits(simulation, today, 'tooHard'),
+  },
+  'all-cautions': { entitlement: 'active', simulate: simulateExclusions },
   lapsed: { entitlement: 'lapsed', simulate: simulateSixWeeks },
 } satisfies Record<string, Scenario>;
 

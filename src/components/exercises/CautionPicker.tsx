@@ -20,7 +20,7 @@ const CAUTION_DESCRIPTIONS: Record<Caution, string> = {
   lowerBack: 'Less arching, twisting and leg lifting',
   knees: 'No kneeling or deep knee bends',
   shoulders: 'No planks or overhead reaching',
-  bones: 'Low bone density: no curling or twisting',
+  bones: 'Low bone density: less curling and twisting',
 };
 
 /** Saves each choice at once, with or without a plan. */
