@@ -1,18 +1,24 @@
 import type { Contacts, Pose } from '../../motion/motion';
 
-/** Hands under the shoulders, knees under the hips. The lumbar flexion flattens the lower back. */
+/** Reduces the mesh's lumbar curve, which looks like a sagging back when the trunk is horizontal. */
+export const FLAT_BACK: Pose = {
+  lumbar: { flex: 14 },
+  thoracic: { flex: 20 },
+  upperThoracic: { flex: -17 },
+  neck: { flex: -3 },
+};
+
+/** Hands under the shoulders, knees under the hips. */
 export const ALL_FOURS_POSE: Pose = {
-  pelvis: { pitch: 63 },
-  lumbar: { flex: 28 },
-  thoracic: { flex: -14 },
-  neck: { flex: -8 },
+  ...FLAT_BACK,
+  pelvis: { pitch: 61 },
   scapula: { protract: 6 },
-  shoulder: { flex: 80, abduct: 3 },
-  elbow: { flex: 3, pronate: 84 },
-  wrist: { flex: -80 },
+  shoulder: { flex: 77, abduct: 3 },
+  elbow: { flex: 3, pronate: 79 },
+  wrist: { flex: -81 },
   fingers: { curl: 0 },
   hip: { flex: 60 },
-  knee: { flex: 87 },
+  knee: { flex: 88 },
   ankle: { point: 68 },
 };
 export const ALL_FOURS_CONTACTS: Contacts = { hand: 'pin', knee: 'pin', toes: 'rest' };

@@ -5,7 +5,7 @@ import { ALL_FOURS_CONTACTS, ALL_FOURS_POSE } from './basePoses';
 const birdDog: Motion = {
   id: 'bird-dog',
   loopSeconds: REPETITION_SECONDS,
-  camera: { azimuth: 172, elevation: 11 },
+  camera: { azimuth: 157, elevation: 11 },
   pose: ALL_FOURS_POSE,
   contacts: ALL_FOURS_CONTACTS,
   keyframes: createOutAndBack({
@@ -15,7 +15,7 @@ const birdDog: Motion = {
       elbowR: { pronate: 20 },
       wristR: { flex: 0 },
       fingersR: { curl: 5 },
-      hipL: { flex: -27 },
+      hipL: { flex: -30 },
       kneeL: { flex: 0 },
       ankleL: { point: 68 },
       toesL: { curl: 12 },
@@ -23,4 +23,28 @@ const birdDog: Motion = {
   }),
 };
 
-export const LEG_WORK: Motion[] = [birdDog];
+const donkeyKick: Motion = {
+  id: 'donkey-kick',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 172, elevation: 10 },
+  pose: ALL_FOURS_POSE,
+  contacts: ALL_FOURS_CONTACTS,
+  keyframes: createOutAndBack({
+    contacts: { kneeL: 'free', toesL: 'free' },
+    pose: { hipL: { flex: -25 }, kneeL: { flex: 88 }, ankleL: { point: 2 } },
+  }),
+};
+
+const fireHydrant: Motion = {
+  id: 'fire-hydrant',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 120, elevation: 13 },
+  pose: ALL_FOURS_POSE,
+  contacts: ALL_FOURS_CONTACTS,
+  keyframes: createOutAndBack({
+    contacts: { kneeL: 'free', toesL: 'free' },
+    pose: { hipL: { flex: 64, abduct: 66 }, kneeL: { flex: 92 }, ankleL: { point: 55 } },
+  }),
+};
+
+export const LEG_WORK: Motion[] = [birdDog, donkeyKick, fireHydrant];

@@ -1,3 +1,67 @@
-import type { Motion } from '../../motion/motion';
+import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import { createOutAndBack, mergePoses } from '../authoring';
+import { CHEST_LIFTED_CONTACTS, PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
-export const ARM_LIFTS: Motion[] = [];
+const CHEST_HOVER: Pose = {
+  lumbar: { flex: 4 },
+  thoracic: { flex: 0 },
+  upperThoracic: { flex: -3 },
+  neck: { flex: 2 },
+  head: { flex: 8 },
+};
+
+const proneWLift: Motion = {
+  id: 'prone-w-lift',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 57, elevation: 23 },
+  pose: mergePoses(PRONE_POSE, {
+    shoulder: { flex: 29, abduct: 51, rotate: 60 },
+    elbow: { flex: 104, pronate: 18 },
+  }),
+  contacts: { ...PRONE_CONTACTS, elbow: 'rest', hand: 'rest' },
+  keyframes: createOutAndBack({
+    contacts: { ...CHEST_LIFTED_CONTACTS, elbow: 'free', hand: 'free' },
+    pose: mergePoses(CHEST_HOVER, {
+      scapula: { protract: -14 },
+      shoulder: { flex: -8, abduct: 53, rotate: 98 },
+      elbow: { flex: 104, pronate: 0 },
+      wrist: { flex: 6 },
+    }),
+  }),
+};
+
+const proneTLift: Motion = {
+  id: 'prone-t-lift',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 52, elevation: 22 },
+  pose: mergePoses(PRONE_POSE, {
+    shoulder: { flex: 90, abduct: 78 },
+    elbow: { flex: 3 },
+  }),
+  contacts: { ...PRONE_CONTACTS, hand: 'rest' },
+  keyframes: createOutAndBack({
+    contacts: { ...CHEST_LIFTED_CONTACTS, hand: 'free' },
+    pose: mergePoses(CHEST_HOVER, { scapula: { protract: -14 }, shoulder: { abduct: 98 } }),
+  }),
+};
+
+const slowSwimming: Motion = {
+  id: 'slow-swimming',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 154, elevation: 15 },
+  pose: mergePoses(PRONE_POSE, {
+    shoulder: { flex: 166, abduct: 8, rotate: -40 },
+    elbow: { flex: 4, pronate: 50 },
+  }),
+  contacts: { ...PRONE_CONTACTS, hand: 'rest' },
+  keyframes: createOutAndBack({
+    contacts: { ...CHEST_LIFTED_CONTACTS, handR: 'free', kneeL: 'free', toesL: 'free' },
+    pose: mergePoses(CHEST_HOVER, {
+      shoulderL: { flex: 150 },
+      shoulderR: { flex: 180 },
+      hipL: { flex: -26 },
+    }),
+  }),
+};
+
+export const ARM_LIFTS: Motion[] = [proneWLift, proneTLift, slowSwimming];

@@ -1,3 +1,105 @@
-import type { Motion } from '../../motion/motion';
+import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
+import { CHEST_LIFTED_CONTACTS, PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
-export const BACK_EXTENSIONS: Motion[] = [];
+const babySwan: Motion = {
+  id: 'baby-swan',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 30, elevation: 13 },
+  pose: mergePoses(PRONE_POSE, {
+    shoulder: { flex: 30, abduct: 50, rotate: 42 },
+    elbow: { flex: 140, pronate: 27 },
+    wrist: { deviate: -16 },
+  }),
+  contacts: { ...PRONE_CONTACTS, elbow: 'rest', hand: 'pin' },
+  keyframes: createOutAndBack({
+    contacts: CHEST_LIFTED_CONTACTS,
+    pose: {
+      lumbar: { flex: 4 },
+      thoracic: { flex: -8 },
+      head: { flex: 2 },
+      upperThoracic: { flex: -8 },
+      neck: { flex: -2 },
+      shoulder: { flex: 23, abduct: 34, rotate: 20 },
+      elbow: { flex: 125, pronate: 51 },
+      wrist: { deviate: -6 },
+    },
+  }),
+};
+
+const dart: Motion = {
+  id: 'dart',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 24, elevation: 13 },
+  pose: mergePoses(PRONE_POSE, {
+    shoulder: { flex: 8, abduct: 13 },
+    elbow: { flex: 4 },
+    fingers: { curl: 4 },
+    hip: { abduct: -3 },
+  }),
+  contacts: { ...PRONE_CONTACTS, hand: 'rest' },
+  keyframes: createOutAndBack({
+    contacts: { ...CHEST_LIFTED_CONTACTS, hand: 'free' },
+    pose: {
+      lumbar: { flex: 3 },
+      thoracic: { flex: -8 },
+      head: { flex: 8 },
+      upperThoracic: { flex: -4 },
+      neck: { flex: 5 },
+      scapula: { protract: -10, elevate: -4 },
+      shoulder: { flex: -24, abduct: 10 },
+      elbow: { flex: 0 },
+    },
+  }),
+};
+
+const swanPress: Motion = {
+  id: 'swan-press',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 22, elevation: 11 },
+  pose: mergePoses(PRONE_POSE, {
+    shoulder: { flex: 0, abduct: 17, rotate: 27 },
+    elbow: { flex: 149, pronate: 60 },
+    wrist: { flex: -26 },
+    hip: { abduct: 1 },
+  }),
+  contacts: { ...PRONE_CONTACTS, hand: 'pin' },
+  keyframes: createOutAndBack({
+    contacts: CHEST_LIFTED_CONTACTS,
+    pose: {
+      pelvis: { pitch: 66 },
+      lumbar: { flex: -5 },
+      thoracic: { flex: -14 },
+      head: { flex: 2 },
+      upperThoracic: { flex: -8 },
+      neck: { flex: -2 },
+      scapula: { elevate: -5, protract: -4 },
+      shoulder: { flex: 6, abduct: 11, rotate: 4 },
+      elbow: { flex: 80, pronate: 76 },
+      wrist: { flex: -36 },
+      hip: { flex: -22 },
+    },
+  }),
+};
+
+const sphinxStretch: Motion = {
+  id: 'sphinx-stretch',
+  loopSeconds: BREATH_SECONDS,
+  camera: { azimuth: 26, elevation: 12 },
+  pose: mergePoses(PRONE_POSE, {
+    pelvis: { pitch: 74 },
+    lumbar: { flex: -1 },
+    thoracic: { flex: -14 },
+    upperThoracic: { flex: -8 },
+    neck: { flex: 0 },
+    head: { flex: 4 },
+    scapula: { elevate: -4, protract: 2 },
+    shoulder: { flex: 49, abduct: 3 },
+    elbow: { flex: 84, pronate: 88 },
+    hip: { flex: -14, abduct: 1 },
+  }),
+  contacts: { ...PRONE_CONTACTS, ...CHEST_LIFTED_CONTACTS, elbow: 'pin', hand: 'pin' },
+  keyframes: createBreathingHold({ upperThoracic: { flex: -11 } }),
+};
+
+export const BACK_EXTENSIONS: Motion[] = [babySwan, dart, swanPress, sphinxStretch];

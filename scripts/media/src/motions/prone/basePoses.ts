@@ -1,21 +1,23 @@
 import type { Contacts, Pose } from '../../motion/motion';
 
-/** On the front, legs long, hands flat beside the shoulders, face just above the mat. */
+/** On the front with the legs long and the forehead on the mat; each move adds its arms. */
 export const PRONE_POSE: Pose = {
-  pelvis: { pitch: 87 },
-  thoracic: { flex: -6 },
-  neck: { flex: -14 },
-  shoulder: { flex: 2, abduct: 26, rotate: 14 },
-  elbow: { flex: 142, pronate: 72 },
-  wrist: { flex: -18 },
+  pelvis: { pitch: 78 },
+  lumbar: { flex: 6 },
+  thoracic: { flex: 10 },
+  neck: { flex: 4 },
+  head: { flex: 12 },
   fingers: { curl: 0 },
-  hip: { flex: -1, abduct: 2 },
-  ankle: { point: 62 },
+  hip: { flex: -10 },
+  ankle: { point: 60 },
 };
 export const PRONE_CONTACTS: Contacts = {
   pelvis: 'pin',
   chest: 'rest',
-  hand: 'pin',
+  head: 'rest',
   knee: 'rest',
   toes: 'rest',
 };
+
+/** Overrides `PRONE_CONTACTS` once the head and chest leave the mat. */
+export const CHEST_LIFTED_CONTACTS: Contacts = { head: 'free', chest: 'free' };

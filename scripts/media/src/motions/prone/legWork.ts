@@ -1,3 +1,58 @@
-import type { Motion } from '../../motion/motion';
+import { type Contacts, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { createOutAndBack, mergePoses } from '../authoring';
+import { PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
-export const LEG_WORK: Motion[] = [];
+const FOREHEAD_ON_HANDS_POSE = mergePoses(PRONE_POSE, {
+  thoracic: { flex: 7 },
+  neck: { flex: -8 },
+  head: { flex: 22 },
+  shoulderL: { flex: 157, abduct: 32, rotate: -90 },
+  elbowL: { flex: 118, pronate: 22 },
+  wristL: { deviate: -11 },
+  shoulderR: { flex: 159, abduct: 34, rotate: -86 },
+  elbowR: { flex: 122, pronate: 18 },
+  wristR: { flex: 5, deviate: -13 },
+});
+/** The right hand and the head are `fixed` because they rest on the left hand, not on the mat. */
+const FOREHEAD_ON_HANDS_CONTACTS: Contacts = {
+  ...PRONE_CONTACTS,
+  head: 'fixed',
+  elbow: 'rest',
+  handL: 'pin',
+  handR: 'fixed',
+};
+
+const proneHeelSqueeze: Motion = {
+  id: 'prone-heel-squeeze',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 46, elevation: 17 },
+  pose: mergePoses(FOREHEAD_ON_HANDS_POSE, {
+    hip: { abduct: 11, rotate: 20 },
+    knee: { flex: 76 },
+    ankle: { point: 38 },
+  }),
+  contacts: { ...FOREHEAD_ON_HANDS_CONTACTS, toes: 'free' },
+  keyframes: createOutAndBack({
+    pose: {
+      pelvis: { pitch: 72 },
+      lumbar: { flex: 11 },
+      hip: { flex: -16, rotate: 20 },
+      knee: { flex: 90 },
+      ankle: { point: -5 },
+    },
+  }),
+};
+
+const proneLegLift: Motion = {
+  id: 'prone-leg-lift',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 156, elevation: 14 },
+  pose: FOREHEAD_ON_HANDS_POSE,
+  contacts: FOREHEAD_ON_HANDS_CONTACTS,
+  keyframes: createOutAndBack({
+    contacts: { kneeL: 'free', toesL: 'free' },
+    pose: { hipL: { flex: -24 } },
+  }),
+};
+
+export const LEG_WORK: Motion[] = [proneHeelSqueeze, proneLegLift];

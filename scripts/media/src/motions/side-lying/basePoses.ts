@@ -1,18 +1,15 @@
 import type { Contacts, Pose } from '../../motion/motion';
 
-/** On the right side, head on the outstretched right arm, knees bent and stacked. */
+/** On the right side, head on the folded right arm, knees bent and stacked. */
 export const SIDE_LYING_POSE: Pose = {
   pelvis: { pitch: -90, roll: -90, side: 4 },
   lumbar: { side: 4 },
-  thoracic: { side: -2 },
-  neck: { side: -17 },
-  scapulaR: { elevate: 10, protract: 7 },
-  shoulderR: { flex: 172, abduct: 4 },
-  elbowR: { flex: 8, pronate: 0 },
-  shoulderL: { abduct: 36, flex: -30, rotate: -50 },
-  elbowL: { flex: 104, pronate: -8 },
-  wristL: { flex: -40 },
-  fingersL: { curl: 12 },
+  thoracic: { side: -5 },
+  neck: { side: -25, flex: 3 },
+  scapulaR: { elevate: 15, protract: 7 },
+  shoulderR: { flex: 157, abduct: 10 },
+  elbowR: { flex: 120 },
+  wristR: { flex: -17 },
   hip: { flex: 45 },
   hipR: { abduct: 1, rotate: 4 },
   hipL: { abduct: -13, rotate: -2 },
@@ -27,6 +24,9 @@ export const SIDE_LYING_CONTACTS: Contacts = {
   kneeR: 'pin',
   footR: 'rest',
 };
+
+/** Keeps the top ankle on the lower one. */
+export const STACKED_FEET: Contacts = { footL: { on: 'shinR', along: 1, around: 90, gap: 0.5 } };
 
 /** On the right side, propped on the right forearm, knees bent and stacked. */
 export const PROPPED_POSE: Pose = {

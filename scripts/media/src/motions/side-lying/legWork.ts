@@ -1,20 +1,104 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
-import { ON_HIP, createOutAndBack } from '../authoring';
-import { PROPPED_CONTACTS, PROPPED_POSE } from './basePoses';
+import { type Contacts, type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { ON_HIP, createOutAndBack, mergePoses } from '../authoring';
+import {
+  PROPPED_CONTACTS,
+  PROPPED_POSE,
+  SIDE_LYING_CONTACTS,
+  SIDE_LYING_POSE,
+  STACKED_FEET,
+} from './basePoses';
+
+/** The top hand is flat on the mat in front of the chest. */
+const HAND_SUPPORT_POSE = mergePoses(SIDE_LYING_POSE, {
+  scapulaL: { elevate: -14, protract: 10 },
+  shoulderL: { flex: 46, abduct: -20, rotate: -66 },
+  elbowL: { flex: 69, pronate: 18 },
+  wristL: { flex: -60, deviate: 11 },
+  fingersL: { curl: 0 },
+});
+const HAND_SUPPORT_CONTACTS: Contacts = { ...SIDE_LYING_CONTACTS, handL: 'pin' };
+
+/** The top leg is straight and at hip height. */
+const TOP_LEG_EXTENDED_POSE = mergePoses(HAND_SUPPORT_POSE, {
+  hipL: { flex: 3, abduct: 6, rotate: 0 },
+  kneeL: { flex: 0 },
+  ankleL: { point: 50 },
+});
+
+const CIRCLE_KEYFRAME_COUNT = 8;
+const CIRCLE_CENTER_ANGLES = { flex: 5, abduct: 11 };
+const CIRCLE_RADIUS_DEGREES = 12;
+
+/** Starts at the lowest point and moves forward, up and back. */
+function createLegCircle(): Keyframe[] {
+  return Array.from({ length: CIRCLE_KEYFRAME_COUNT }, (_, index) => {
+    const time = index / CIRCLE_KEYFRAME_COUNT;
+    const angle = 2 * Math.PI * time;
+    const flex = CIRCLE_CENTER_ANGLES.flex + CIRCLE_RADIUS_DEGREES * Math.sin(angle);
+    const abduct = CIRCLE_CENTER_ANGLES.abduct - CIRCLE_RADIUS_DEGREES * Math.cos(angle);
+    return { time, passThrough: true, pose: { hipL: { flex, abduct } } };
+  });
+}
 
 const clam: Motion = {
   id: 'clam',
   loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 4, elevation: 20 },
   pose: PROPPED_POSE,
-  contacts: {
-    ...PROPPED_CONTACTS,
-    footL: { on: 'shinR', along: 1, around: 90, gap: 0.5 },
-    handL: ON_HIP,
-  },
+  contacts: { ...PROPPED_CONTACTS, ...STACKED_FEET, handL: ON_HIP },
   keyframes: createOutAndBack({
     pose: { hipL: { flex: 35, abduct: 48, rotate: 26 }, ankleL: { point: 20, invert: -12 } },
   }),
 };
 
-export const LEG_WORK: Motion[] = [clam];
+const sideLyingLegLift: Motion = {
+  id: 'side-lying-leg-lift',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 3, elevation: 16 },
+  pose: mergePoses(TOP_LEG_EXTENDED_POSE, { hipL: { abduct: -4 }, ankleL: { point: 5 } }),
+  contacts: HAND_SUPPORT_CONTACTS,
+  keyframes: createOutAndBack({ pose: { hipL: { abduct: 23 } } }),
+};
+
+const innerThighLift: Motion = {
+  id: 'inner-thigh-lift',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 7, elevation: 17 },
+  pose: mergePoses(HAND_SUPPORT_POSE, {
+    hipL: { flex: 78, abduct: -27, rotate: -2 },
+    ankleL: { point: 42, invert: 22 },
+    kneeL: { flex: 86 },
+    hipR: { flex: 0, abduct: -2, rotate: 0 },
+    kneeR: { flex: 0 },
+    ankleR: { point: 8 },
+  }),
+  contacts: { ...HAND_SUPPORT_CONTACTS, kneeL: 'pin', toesL: 'rest', kneeR: 'free' },
+  keyframes: createOutAndBack({ contacts: { footR: 'free' }, pose: { hipR: { abduct: -15 } } }),
+};
+
+const sideLyingLegCircles: Motion = {
+  id: 'side-lying-leg-circles',
+  loopSeconds: REPETITION_SECONDS,
+  peakTime: 0.375,
+  camera: { azimuth: 36, elevation: 17 },
+  pose: TOP_LEG_EXTENDED_POSE,
+  contacts: HAND_SUPPORT_CONTACTS,
+  keyframes: createLegCircle(),
+};
+
+const sideKickFrontAndBack: Motion = {
+  id: 'side-kick-front-and-back',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 18, elevation: 50 },
+  pose: mergePoses(TOP_LEG_EXTENDED_POSE, { hipL: { flex: -14 }, ankleL: { point: 60 } }),
+  contacts: HAND_SUPPORT_CONTACTS,
+  keyframes: createOutAndBack({ pose: { hipL: { flex: 70, abduct: 4 }, ankleL: { point: -12 } } }),
+};
+
+export const LEG_WORK: Motion[] = [
+  clam,
+  sideLyingLegLift,
+  innerThighLift,
+  sideLyingLegCircles,
+  sideKickFrontAndBack,
+];
