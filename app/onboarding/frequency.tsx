@@ -7,7 +7,7 @@ export default function FrequencyRoute(): ReactElement {
   return (
     <QuestionScreen
       question="frequency"
-      title="How often suits you?"
+      title="How many days a week?"
       subtitle="Choose what fits an ordinary week."
     >
       <SessionsPerWeekField />

@@ -16,8 +16,8 @@ export default function ReminderRoute(): ReactElement {
   return (
     <QuestionScreen
       question="reminder"
-      title="When is your time?"
-      subtitle="One gentle reminder, on workout days only."
+      title="When shall we remind you?"
+      subtitle="One gentle nudge, on workout days only."
       onSubmit={requestPermission}
     >
       <ReminderTimeField />

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ScreenState } from './screenState';
 import type { Switches } from '../../dev/switches';
 import { blockApiPath, expireSignIn, refuseApiPath } from '../support/apiFaults';
 import { openScenario, press } from '../support/fixtures';
 import { createEmail, enterCode, openOnboardingStep, requestCode } from '../support/onboarding';
-import type { ScreenState } from './screenState';
 
 async function expectText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { openScenario, press, readMailedCode } from './fixtures';
 import type { Switches } from '../../dev/switches';
 import { ONBOARDING_STEPS, type OnboardingStep } from '../../src/types/profile';
-import { openScenario, press, readMailedCode } from './fixtures';
 
 /** A new address, so that the server's resend limit never applies. */
 export function createEmail() {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
@@ -51,6 +51,8 @@ export function CodeStep({
 
   function verifyCode(): void {
     if (!isComplete) return;
+    // The keyboard would cover an error and its Retry.
+    Keyboard.dismiss();
     void send('verify', async () => {
       await api.verifyCode(email, code);
       onVerified();
@@ -58,6 +60,7 @@ export function CodeStep({
   }
 
   function resendCode(): void {
+    Keyboard.dismiss();
     void send('resend', async () => {
       await api.requestCode(email);
       setCode('');

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { LabelledField } from '@/components/fields/LabelledField';
 import { Button } from '@/components/ui/Button';
@@ -32,9 +33,12 @@ export function EmailStep({
 }: EmailStepProps): ReactElement {
   const { api } = useRuntime().services;
   const { pendingName, failure, send, clearFailure } = useApiRequest<'requestCode'>();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: initialEmail } });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email: initialEmail },
+    shouldFocusError: false,
+  });
   const {
-    field: { ref, value, onChange },
+    field: { value, onChange },
     fieldState,
   } = useController({
     control,
@@ -51,6 +55,8 @@ export function EmailStep({
   const error = isRefused ? INVALID_EMAIL_MESSAGE : fieldState.error?.message;
 
   function requestCode(): void {
+    // The keyboard would cover an error and its Retry.
+    Keyboard.dismiss();
     void handleSubmit(() =>
       send('requestCode', async () => {
         await api.requestCode(email);
@@ -64,12 +70,11 @@ export function EmailStep({
       header={<TopBar onLeadingPress={onBack} />}
       footer={<Button title="Send code" isBusy={!!pendingName} onPress={requestCode} />}
     >
-      <SignInHeading title="Sign in with your e-mail">
-        We'll send you a six-digit code. Signing in lets Matwell download your videos and coaching.
+      <SignInHeading title="Sign in to Matwell">
+        We'll e-mail you a code. Signing in lets you download the videos and coaching.
       </SignInHeading>
       <LabelledField label="E-mail" error={error}>
         <TextField
-          ref={ref}
           label="E-mail"
           placeholder="name@example.com"
           autoCapitalize="none"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Text } from '@/components/ui/Text';
@@ -22,23 +22,22 @@ export function GoalField(): ReactElement {
     rules: { required: 'Choose a goal' },
   });
   return (
-    <>
-      <FieldGroup label="Goal" error={fieldState.error?.message}>
-        {GOALS.map((goal) => (
+    <FieldGroup label="Goal" error={fieldState.error?.message}>
+      {GOALS.map((goal) => (
+        <Fragment key={goal}>
           <PictureChoice
-            key={goal}
             title={GOAL_LABELS[goal]}
             {...GOAL_OPTIONS[goal]}
             isSelected={goal === field.value}
             onPress={() => field.onChange(goal)}
           />
-        ))}
-      </FieldGroup>
-      {field.value === 'belly' && (
-        <Text variant="caption" color="textMuted">
-          Pilates strengthens the deep belly muscles. It doesn't burn fat from one spot.
-        </Text>
-      )}
-    </>
+          {goal === 'belly' && field.value === 'belly' && (
+            <Text variant="caption" color="textMuted" align="center">
+              Pilates strengthens the deep belly muscles. It doesn't burn fat from one spot.
+            </Text>
+          )}
+        </Fragment>
+      ))}
+    </FieldGroup>
   );
 }

@@ -51,7 +51,7 @@ function QuantityInput({ name, quantityNames }: QuantityInputProps): ReactElemen
     rules: { validate: (_, values) => parse(values).error, deps: quantityNames },
   });
   return (
-    <View style={styles.input}>
+    <View style={name === 'feet' ? styles.narrowInput : styles.input}>
       <TextField
         ref={ref}
         label={label}
@@ -110,5 +110,6 @@ export function MeasurementsField(): ReactElement {
 
 const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', gap: spacing.sm },
-  input: { flex: 1 },
+  input: { flex: 3 },
+  narrowInput: { flex: 2 },
 });

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { getAnswerValues, type AnswerValues } from '@/components/fields/answerValues';
 import { Button } from '@/components/ui/Button';
@@ -54,6 +54,7 @@ export function QuestionScreen({
   const form = useForm({ defaultValues: getAnswerValues(useOnboardingDraft()) });
   const { saveAnswers, goForward, goBack } = useOnboardingStep(question);
   const { run } = useExclusiveTask<'submit'>();
+  const scrollRef = useRef<ScrollView>(null);
   const selectAnswers = ANSWER_SELECTORS[question];
   const questionNumber = ONBOARDING_QUESTIONS.indexOf(question) + 1;
   const position = `${questionNumber} of ${ONBOARDING_QUESTIONS.length}`;
@@ -68,13 +69,27 @@ export function QuestionScreen({
     [form, saveAnswers, selectAnswers],
   );
 
-  const submitAnswers = form.handleSubmit(async (values) => {
+  async function submitAnswers(values: AnswerValues): Promise<void> {
+    Keyboard.dismiss();
     await onSubmit?.(values);
     goForward(selectAnswers(values));
-  });
+  }
+
+  /** Waits a frame for the error to render. Only the weight's is at the end of its page. */
+  function scrollToError({ kilograms, pounds }: FieldErrors<AnswerValues>): void {
+    requestAnimationFrame(() => {
+      if (kilograms || pounds) scrollRef.current?.scrollToEnd();
+      else if (question !== 'measurements') scrollRef.current?.scrollTo({ y: 0 });
+    });
+  }
+
+  function handleNext(): void {
+    void run('submit', form.handleSubmit(submitAnswers, scrollToError));
+  }
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <TopBar
           onLeadingPress={goBack}
@@ -91,7 +106,7 @@ export function QuestionScreen({
           />
         </TopBar>
       }
-      footer={<Button title="Next" onPress={() => void run('submit', submitAnswers)} />}
+      footer={<Button title="Next" onPress={handleNext} />}
     >
       <View style={styles.heading}>
         <Text variant="headline" role="heading">

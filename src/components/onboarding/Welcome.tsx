@@ -55,6 +55,7 @@ export function Welcome(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center' },
-  picture: { width: '84%' },
+  // The mat runs off both sides, so the picture spans the screen on tablets too.
+  picture: { maxWidth: '100%' },
   actions: { marginBottom: -spacing.lg },
 });

@@ -109,7 +109,7 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '72%' },
+  picture: { width: '88%' },
   close: { position: 'absolute', left: spacing.lg },
   offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   options: { gap: spacing.xs },

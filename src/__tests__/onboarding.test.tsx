@@ -1,0 +1,325 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { ApiError } from '@/services/api/api';
+import { createRecordsStore } from '@/stores/records/recordsStore';
+import { TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
+import { advanceTime, press, pressSystemBack, relaunchApp, renderApp } from '@/testing/renderApp';
+import { createTestEnvironment } from '@/testing/testEnvironment';
+
+const ANSWERS = {
+  safetyAcknowledgedAt: '2027-01-13T08:00:00.000Z',
+  goal: 'glutes',
+  areas: ['glutes', 'thighs'],
+  level: 'returning',
+  sessionsPerWeek: 3,
+  sessionMinutes: 10,
+  reminderTime: '18:00',
+};
+
+function readRecords({ services }) {
+  return createRecordsStore(services.recordStore).getState();
+}
+
+/** Launches the app on a draft that was left at `step`. */
+function renderStep(step, { answers = {}, switches = {}, url = '/' } = {}) {
+  const environment = createTestEnvironment({ scenario: 'first-launch', switches });
+  const onboarding = { ...ANSWERS, ...answers, step };
+  createRecordsStore(environment.services.recordStore).save({ onboarding });
+  return renderApp({ environment, url });
+}
+
+function renderSignIn() {
+  return renderStep('sign-in', { switches: { entitlement: 'trial' } });
+}
+
+async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+async function answerQuestion(role, ...names) {
+  for (const name of names) await press(name, role);
+  await press('Next');
+}
+
+async function requestCode(email = TEST_EMAIL) {
+  await typeText('E-mail', email);
+  await press('Send code');
+}
+
+async function enterCode(code) {
+  await typeText('Code', code);
+  await press('Sign in');
+}
+
+describe('the questions', () => {
+  it('acceptance check 1: previews a goal date 9 weeks after today', async () => {
+    await renderApp({ scenario: 'first-launch', now: '2027-01-13T09:00' });
+    await press('I understand', 'checkbox');
+    await press('Continue');
+
+    await answerQuestion('radio', 'Toned glutes');
+    await answerQuestion('checkbox', 'Glutes', 'Thighs');
+    await answerQuestion('radio', 'Returning to exercise');
+    await answerQuestion('radio', '3 days a week');
+    await answerQuestion('radio', '15 minutes');
+    await press('Skip this step');
+    await press('Next');
+
+    expect(screen.getByText('17 March 2027')).toBeVisible();
+  });
+
+  it('acceptance check 2: blocks Next without an area', async () => {
+    await renderStep('areas', { answers: { areas: undefined } });
+
+    await press('Next');
+
+    expect(screen.getByText('Choose at least one area')).toBeVisible();
+    expect(screen).toHavePathname('/onboarding/areas');
+  });
+
+  it('acceptance check 3: disables Continue until the safety box is ticked', async () => {
+    await renderApp({ scenario: 'first-launch' });
+
+    await press('Continue');
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+    expect(screen).toHavePathname('/onboarding');
+  });
+
+  it('resumes on the same page, with its answer, after a restart', async () => {
+    const environment = await renderStep('goal');
+    await press('Next');
+    await press('Arms', 'checkbox');
+
+    await relaunchApp(environment);
+
+    expect(screen.getByRole('checkbox', { name: 'Arms' })).toBeChecked();
+  });
+
+  it('goes back to Welcome through the saved answers after a restart', async () => {
+    await renderStep('areas');
+
+    await press('Back');
+    expect(screen.getByRole('radio', { name: 'Toned glutes' })).toBeChecked();
+    await pressSystemBack();
+
+    expect(screen.getByRole('checkbox', { name: 'I understand' })).toBeChecked();
+  });
+
+  it('does not let a link skip a required answer', async () => {
+    await renderStep('level', { answers: { level: undefined }, url: '/onboarding/preview' });
+
+    expect(screen).toHavePathname('/onboarding/level');
+  });
+
+  it('does not let a link skip the paywall', async () => {
+    await renderStep('paywall', { url: '/onboarding/sign-in' });
+
+    expect(screen).toHavePathname('/onboarding/paywall');
+  });
+
+  it('offers the answers of the profile when only the plan is missing', async () => {
+    const environment = createTestEnvironment();
+    createRecordsStore(environment.services.recordStore).save({ plan: undefined });
+    await renderApp({ environment });
+
+    await press('Continue');
+
+    expect(screen.getByRole('radio', { name: 'Toned glutes' })).toBeChecked();
+  });
+});
+
+describe('the measurements', () => {
+  it('case 15: saves a weight with a decimal comma, and leaves an empty height unset', async () => {
+    const environment = await renderStep('measurements');
+
+    await typeText('Weight', '62,5');
+    await press('Next');
+
+    const { heightCm, weightKg } = readRecords(environment).onboarding;
+    expect({ heightCm, weightKg }).toEqual({ heightCm: undefined, weightKg: 62.5 });
+  });
+
+  it.each([
+    ['case 15', 'Weight', '62,5,1', 'Enter a weight from 30 to 250 kg'],
+    ['case 16', 'Height', "5'6", 'Enter a height from 100 to 230 cm'],
+  ])('%s: keeps the %s "%s" and names the range', async (_, label, text, message) => {
+    await renderStep('measurements');
+
+    await typeText(label, text);
+    await press('Next');
+
+    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  it('accepts a refused height once its unit is selected', async () => {
+    const environment = await renderStep('measurements');
+    await typeText('Height', "5'6");
+    await press('Next');
+
+    await answerQuestion('radio', 'Imperial');
+
+    expect(screen).toHavePathname('/onboarding/reminder');
+    expect(readRecords(environment).onboarding.heightCm).toBe(167.64);
+  });
+
+  it('case 17: shows 5 ft 6 in again after a restart', async () => {
+    const environment = await renderStep('measurements');
+    await press('Imperial', 'radio');
+    await typeText('Height, feet', '5');
+    await typeText('Height, inches', '6');
+
+    await relaunchApp(environment);
+
+    expect(screen.getByLabelText('Height, feet')).toHaveDisplayValue('5');
+    expect(screen.getByLabelText('Height, inches')).toHaveDisplayValue('6');
+  });
+});
+
+describe('the reminder', () => {
+  it('saves an adjusted time and goes on when permission is denied', async () => {
+    const environment = await renderStep('reminder', {
+      switches: { reminderPermission: 'denied' },
+    });
+
+    await press('One hour later');
+    await press('Five minutes earlier');
+    await press('Next');
+
+    expect(environment.services.reminders.calls).toContainEqual({ method: 'requestPermission' });
+    expect(readRecords(environment).onboarding).toMatchObject({
+      reminderTime: '19:55',
+      step: 'preview',
+    });
+  });
+
+  it('asks for no permission without a reminder', async () => {
+    const environment = await renderStep('reminder');
+
+    await answerQuestion('checkbox', 'No reminder');
+
+    expect(environment.services.reminders.calls).not.toContainEqual({
+      method: 'requestPermission',
+    });
+    expect(readRecords(environment).onboarding.reminderTime).toBeUndefined();
+  });
+});
+
+describe('the paywall', () => {
+  it('case 20: makes one purchase for a double tap, and opens sign-in', async () => {
+    const { services } = await renderStep('paywall');
+    const purchase = jest.spyOn(services.billing, 'purchase');
+    await press(/Monthly/, 'radio');
+    const button = screen.getByRole('button', { name: 'Start free trial' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+
+    expect(purchase.mock.calls).toEqual([['matwell.monthly']]);
+    expect(screen).toHavePathname('/onboarding/sign-in');
+  });
+
+  it('returns to the preview when it is closed', async () => {
+    await renderStep('paywall');
+
+    await press('Close');
+
+    expect(screen).toHavePathname('/onboarding/preview');
+  });
+
+  it('is skipped by someone who is already subscribed', async () => {
+    await renderStep('preview', { switches: { entitlement: 'active' } });
+
+    await press('Continue');
+
+    expect(screen).toHavePathname('/onboarding/sign-in');
+  });
+});
+
+describe('sign-in', () => {
+  it('case 18: signs in with a padded address and a spaced code, and saves the plan', async () => {
+    const environment = await renderSignIn();
+
+    await requestCode(' Ana@Example.COM ');
+    await enterCode('012 345');
+
+    expect(environment.services.api.verifyCode).toHaveBeenCalledWith(TEST_EMAIL, TEST_CODE);
+    expect(screen).toHavePathname('/');
+    expect(readRecords(environment)).toMatchObject({
+      account: { email: TEST_EMAIL },
+      profile: ANSWERS,
+      plan: { startDate: '2027-01-13' },
+    });
+    expect(readRecords(environment).onboarding).toBeUndefined();
+  });
+
+  it('sends nothing to an incomplete address', async () => {
+    const { services } = await renderSignIn();
+
+    await requestCode('ana@example');
+
+    expect(screen.getByText(/Enter an e-mail address/)).toBeVisible();
+    expect(services.api.requestCode).not.toHaveBeenCalled();
+  });
+
+  it('shows an inline error for a wrong code', async () => {
+    await renderSignIn();
+    await requestCode();
+
+    await enterCode('999999');
+
+    expect(screen.getByText('That code is wrong or has expired')).toBeVisible();
+  });
+
+  it('says how long a lock lasts', async () => {
+    const { services } = await renderSignIn();
+    services.api.verifyCode.mockRejectedValueOnce(new ApiError('email_locked', 900));
+    await requestCode();
+
+    await enterCode('999999');
+
+    expect(screen.getByText(/Try again in 15 minutes/)).toBeVisible();
+  });
+
+  it('says how long a rate limit lasts, and accepts the earlier code meanwhile', async () => {
+    const { services } = await renderSignIn();
+    services.api.requestCode.mockRejectedValueOnce(new ApiError('rate_limited', 25));
+
+    await requestCode();
+    expect(screen.getByText('Try again in 25 seconds.')).toBeVisible();
+    await press('I have a code');
+    await enterCode(TEST_CODE);
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it.each([
+    ['unreachable', "Can't reach the server"],
+    ['mail_unavailable', "We couldn't send the e-mail"],
+  ])('offers Retry after the failure %s', async (code, message) => {
+    const { services } = await renderSignIn();
+    services.api.requestCode.mockRejectedValueOnce(new ApiError(code));
+
+    await requestCode();
+    expect(screen.getByText(message)).toBeVisible();
+    await press('Retry');
+
+    expect(screen.getByText('Check your e-mail')).toBeVisible();
+  });
+
+  it('continues offline, signed out, when the server is unreachable', async () => {
+    const environment = await renderSignIn();
+    environment.services.api.requestCode.mockRejectedValueOnce(new ApiError('unreachable'));
+    await requestCode();
+
+    await press('Continue offline');
+
+    expect(screen).toHavePathname('/');
+    expect(readRecords(environment).account).toBeUndefined();
+  });
+});

@@ -1,0 +1,196 @@
+/** @jest-environment node */
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+import { createHttpApi } from '@/services/api/httpApi';
+import { createTokenStore } from '@/services/tokenStore/tokenStore';
+
+import { createFakeSecureStore, createMemoryRecordStore } from '../../../../dev/fakeRecordStores';
+
+const OLD_TOKENS = { accessToken: 'old-access', refreshToken: 'old-refresh' };
+const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
+const MEDIA_FILE = { key: 'bridge.mp4', size: 10, md5: '0'.repeat(32) };
+
+let server;
+
+function replyWith(status, body?) {
+  return (response) => response.writeHead(status).end(body && JSON.stringify(body));
+}
+
+function dropConnection(response) {
+  response.destroy();
+}
+
+function replyWithPortalPage(response) {
+  response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Log in to Wi-Fi</h1>');
+}
+
+const replyUnauthorized = replyWith(401, { code: 'unauthorized', message: '' });
+
+function replyToNewToken(response, request) {
+  const isAuthorized = request.headers.authorization === `Bearer ${NEW_TOKENS.accessToken}`;
+  (isAuthorized ? replyWith(200, { files: [MEDIA_FILE] }) : replyUnauthorized)(response);
+}
+
+/** `routes` lists each path's replies in order. The last one repeats. */
+async function startServer(routes, { timeoutMs = undefined } = {}) {
+  const requests = [];
+  server = createServer(async (request, response) => {
+    const body = await text(request);
+    requests.push({ path: request.url, body: body && JSON.parse(body) });
+    const replies = routes[request.url];
+    (replies.length > 1 ? replies.shift() : replies[0])(response, request);
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  const secureStore = createFakeSecureStore(createMemoryRecordStore());
+  const tokenStore = createTokenStore(secureStore);
+  tokenStore.set(OLD_TOKENS);
+  const baseUrl = `http://127.0.0.1:${server.address().port}`;
+  const api = createHttpApi(baseUrl, tokenStore, timeoutMs);
+  return { api, baseUrl, requests, secureStore, tokenStore };
+}
+
+afterEach(() => {
+  server.closeAllConnections();
+  server.close();
+});
+
+describe('sign-in requests', () => {
+  it('stores the tokens of a verified code for the next launch', async () => {
+    const { api, requests, secureStore } = await startServer({
+      '/auth/verify': [replyWith(200, NEW_TOKENS)],
+    });
+
+    await api.verifyCode('ana@example.com', '012345');
+
+    expect(requests[0].body).toEqual({ email: 'ana@example.com', code: '012345' });
+    expect(createTokenStore(secureStore).get()).toEqual(NEW_TOKENS);
+  });
+
+  it('rejects with the code and the wait of a refusal', async () => {
+    const refusal = { code: 'rate_limited', retryAfterSeconds: 30 };
+    const { api } = await startServer({ '/auth/code': [replyWith(429, refusal)] });
+
+    await expect(api.requestCode('ana@example.com')).rejects.toMatchObject(refusal);
+  });
+
+  it('clears the tokens on sign-out when the server cannot be told', async () => {
+    const { api, requests, tokenStore } = await startServer({ '/auth/logout': [dropConnection] });
+
+    await api.signOut();
+
+    expect(requests[0].body).toEqual({ refreshToken: OLD_TOKENS.refreshToken });
+    expect(tokenStore.get()).toBeUndefined();
+  });
+});
+
+describe('an unreachable server', () => {
+  it.each([
+    ['a dropped connection', dropConnection],
+    ['the 200 of a captive portal', replyWithPortalPage],
+    ['the 401 of a proxy', replyWith(401)],
+  ])('reports %s as unreachable and keeps the tokens', async (_, reply) => {
+    const { api, tokenStore } = await startServer({ '/account': [reply], '/auth/verify': [reply] });
+
+    await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(api.verifyCode('ana@example.com', '012345')).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+    expect(tokenStore.get()).toEqual(OLD_TOKENS);
+  });
+
+  it('aborts a response that is never idle and never ends', async () => {
+    function streamForever(response) {
+      const interval = setInterval(() => response.write(' '), 10);
+      response.on('close', () => clearInterval(interval));
+    }
+    const { api } = await startServer({ '/media/manifest': [streamForever] }, { timeoutMs: 200 });
+
+    await expect(api.getMediaManifest()).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
+  it('reports an undefined base URL as unreachable', async () => {
+    const { tokenStore } = await startServer({});
+
+    const request = createHttpApi(undefined, tokenStore).requestCode('ana@example.com');
+
+    await expect(request).rejects.toMatchObject({ code: 'unreachable' });
+  });
+});
+
+describe('token refresh', () => {
+  function startRefreshServer(...refreshReplies) {
+    return startServer({
+      '/media/manifest': [replyToNewToken],
+      '/auth/refresh': refreshReplies,
+      '/auth/logout': [replyWith(204)],
+    });
+  }
+
+  it('sends one refresh for parallel requests', async () => {
+    const { api, requests } = await startRefreshServer(replyWith(200, NEW_TOKENS));
+
+    const manifests = await Promise.all([api.getMediaManifest(), api.getMediaManifest()]);
+
+    expect(manifests).toEqual([[MEDIA_FILE], [MEDIA_FILE]]);
+    expect(requests.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
+  });
+
+  it('gives downloads the refreshed token', async () => {
+    const { api, baseUrl } = await startRefreshServer(replyWith(200, NEW_TOKENS));
+
+    await api.getMediaManifest();
+
+    expect(api.getMediaRequest('bridge.mp4')).toEqual({
+      url: `${baseUrl}/media/bridge.mp4`,
+      headers: { Authorization: 'Bearer new-access' },
+    });
+  });
+
+  it('case 21: repeats a refresh whose response was lost', async () => {
+    const { api, tokenStore } = await startRefreshServer(
+      dropConnection,
+      replyWith(200, NEW_TOKENS),
+    );
+
+    await expect(api.getMediaManifest()).resolves.toEqual([MEDIA_FILE]);
+    expect(tokenStore.get()).toEqual(NEW_TOKENS);
+  });
+
+  it('case 21: stays signed in while no refresh response arrives', async () => {
+    const { api, tokenStore } = await startRefreshServer(dropConnection);
+
+    await expect(api.getMediaManifest()).rejects.toMatchObject({ code: 'unreachable' });
+    expect(tokenStore.get()).toEqual(OLD_TOKENS);
+  });
+
+  it('clears the tokens when the server refuses the refresh token', async () => {
+    const { api, tokenStore } = await startRefreshServer(replyUnauthorized);
+
+    await expect(api.getMediaManifest()).rejects.toMatchObject({ code: 'unauthorized' });
+    expect(tokenStore.get()).toBeUndefined();
+  });
+
+  it('does not undo a sign-out that happens during the refresh', async () => {
+    const { api, tokenStore } = await startRefreshServer(async (response) => {
+      await api.signOut();
+      replyWith(200, NEW_TOKENS)(response);
+    });
+
+    await expect(api.getMediaManifest()).rejects.toMatchObject({ code: 'unauthorized' });
+    expect(tokenStore.get()).toBeUndefined();
+  });
+});
+
+describe('account deletion', () => {
+  it('case 21: succeeds on a retry after the response was lost', async () => {
+    const { api, tokenStore } = await startServer({ '/account': [dropConnection, replyWith(204)] });
+    await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+
+    await api.deleteAccount();
+
+    expect(tokenStore.get()).toBeUndefined();
+  });
+});
