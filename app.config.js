@@ -3,6 +3,14 @@ const path = require('node:path');
 const PAGE_COLOR = '#F7F3ED';
 const PRIMARY_COLOR = '#4A3048';
 
+/** The app template and libraries declare these. The file picker and share sheet need none. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
 /** Returns the app's configuration with file paths relative to `projectRoot` (this one or dev/). */
 module.exports = function createConfig({ projectRoot }) {
   const resolvePath = (filePath) =>
@@ -27,8 +35,11 @@ module.exports = function createConfig({ projectRoot }) {
         monochromeImage: resolvePath('assets/icon-foreground.png'),
         backgroundColor: PRIMARY_COLOR,
       },
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      resolvePath('plugins/withoutPushEntitlement.js'),
+      resolvePath('plugins/withAndroidBackupRules.js'),
       'expo-router',
       [
         'expo-splash-screen',
@@ -40,6 +51,16 @@ module.exports = function createConfig({ projectRoot }) {
       ],
       // No options: `supportsBackgroundPlayback: false` would remove iOS background audio.
       'expo-video',
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      [
+        'expo-notifications',
+        { icon: resolvePath('assets/notification-icon.png'), color: PRIMARY_COLOR },
+      ],
+      // A release build uploads its source maps with these and SENTRY_AUTH_TOKEN.
+      [
+        '@sentry/react-native/expo',
+        { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+      ],
     ],
   };
 };

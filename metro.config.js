@@ -1,3 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Expo's default configuration, plus the debug ids that link a report to its source map.
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });

@@ -2,11 +2,13 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStackOptions } from '@/components/app/useStackOptions';
+import { useReminderTaps } from '@/hooks/useReminderTaps';
 
 // A deep link opens on top of the tabs, so that Back has somewhere to go.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout(): ReactElement {
+  useReminderTaps();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />

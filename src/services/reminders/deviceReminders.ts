@@ -1,5 +1,96 @@
-import type { Reminders } from './reminders';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  type NotificationPermissionsStatus,
+  type SchedulableNotificationTriggerInput,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
 
+import type { CalendarDate, TimeOfDay } from '@/types/calendar';
+
+import type { ReminderPermission, Reminders } from './reminders';
+
+const CHANNEL_ID = 'workout-reminders';
+
+const CONTENT = {
+  title: 'Time for your workout',
+  body: 'Your mat is ready when you are.',
+  sound: true,
+};
+
+/** Creates the Android channel if it is missing, and returns whether the user has turned it off. */
+async function prepareChannel(): Promise<{ isBlocked: boolean }> {
+  if (Platform.OS !== 'android') return { isBlocked: false };
+  const channel = await setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Workout reminders',
+    importance: AndroidImportance.DEFAULT,
+  });
+  return { isBlocked: channel?.importance === AndroidImportance.NONE };
+}
+
+/**
+ * Android 13 reports the status `denied` before the first prompt too, and `granted: true` while
+ * notifications are switched off, so neither field is enough alone.
+ */
+async function resolvePermission(
+  fetchStatus: () => Promise<NotificationPermissionsStatus>,
+): Promise<ReminderPermission> {
+  // Android shows no prompt until a channel exists.
+  const { isBlocked } = await prepareChannel();
+  const { status, granted, canAskAgain } = await fetchStatus();
+  if (status === 'granted') return isBlocked ? 'denied' : 'granted';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
+/** A calendar trigger follows the phone's time zone, but only iOS has one. */
+function createTrigger(time: TimeOfDay, date: CalendarDate): SchedulableNotificationTriggerInput {
+  if (Platform.OS === 'android') {
+    const instant = new Date(`${date}T${time}`);
+    return { type: SchedulableTriggerInputTypes.DATE, date: instant, channelId: CHANNEL_ID };
+  }
+  const [year, month, day] = date.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  return { type: SchedulableTriggerInputTypes.CALENDAR, year, month, day, hour, minute };
+}
+
+async function replaceNotifications(
+  time: TimeOfDay,
+  dates: readonly CalendarDate[],
+): Promise<void> {
+  await cancelAllScheduledNotificationsAsync();
+  for (const date of dates) {
+    await scheduleNotificationAsync({ content: CONTENT, trigger: createTrigger(time, date) });
+  }
+}
+
+/** No notification handler is set, so a reminder is not shown while the app is open. */
 export function createDeviceReminders(): Reminders {
-  return {} as Reminders; // TO BE WRITTEN
+  let lastOperation = Promise.resolve();
+
+  /** Runs operations in call order: interleaved ones would leave duplicate or stale reminders. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  return {
+    getPermission: () => resolvePermission(getPermissionsAsync),
+    requestPermission: () =>
+      resolvePermission(() =>
+        requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+      ),
+    schedule: (time, dates) => enqueueOperation(() => replaceNotifications(time, dates)),
+    cancel: () => enqueueOperation(() => cancelAllScheduledNotificationsAsync()),
+    // A tap that launches the app needs no event: a launch opens Home.
+    subscribeToTaps(listener) {
+      const subscription = addNotificationResponseReceivedListener(() => listener());
+      return () => subscription.remove();
+    },
+  };
 }

@@ -1,5 +1,73 @@
-import type { Runtime } from '@/stores/runtime';
+import { lightFormat } from 'date-fns/lightFormat';
 
+import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
+import { listReminderDates } from '@/engines/reminders/reminderDates';
+import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
+import type { Runtime } from '@/stores/runtime';
+import { isEntitled } from '@/stores/subscription/subscriptionSelectors';
+import type { CalendarDate, TimeOfDay } from '@/types/calendar';
+
+import { refreshReminderPermission } from './reminderActions';
+
+interface ReminderSchedule {
+  time: TimeOfDay;
+  dates: CalendarDate[];
+}
+
+/** Returns the reminders that should be pending, or null for none. */
+function getReminderSchedule(runtime: Runtime): ReminderSchedule | null {
+  const { profile, plan, history } = runtime.records.getState();
+  const isPermitted = runtime.reminder.getState().permission === 'granted';
+  if (!plan || !profile?.reminderTime || !isPermitted || !isEntitled(runtime)) return null;
+
+  const { clock } = runtime.services;
+  const today = clock.getToday();
+  // A reminder would sound over the coach while the phone is locked.
+  const isPlaying = runtime.workoutSession.getState().playingWorkoutId !== undefined;
+  const dates = listReminderDates({
+    plan,
+    reminderTime: profile.reminderTime,
+    today,
+    currentTime: lightFormat(clock.getNow(), 'HH:mm'),
+    hasTrainedToday:
+      isPlaying || findCompletedPlanWorkout(history.getWeek(today), today) !== undefined,
+  });
+  return { time: profile.reminderTime, dates };
+}
+
+/** Keeps the phone's pending reminders equal to `getReminderSchedule`. */
 export function startReminderSync(runtime: Runtime): () => void {
-  return () => {}; // TO BE WRITTEN
+  const { reminders, errorReporter } = runtime.services;
+  let appliedScheduleKey: string | undefined;
+
+  function applySchedule(): void {
+    const isPermissionKnown = runtime.reminder.getState().permission !== undefined;
+    if (!isPermissionKnown || runtime.subscription.getState().source === 'pending') return;
+
+    const schedule = getReminderSchedule(runtime);
+    const scheduleKey = JSON.stringify(schedule);
+    if (scheduleKey === appliedScheduleKey) return;
+    appliedScheduleKey = scheduleKey;
+    const update = schedule
+      ? reminders.schedule(schedule.time, schedule.dates)
+      : reminders.cancel();
+    update.catch(errorReporter.reportError);
+  }
+
+  /** Applies even an unchanged schedule: the time zone may differ, or the last call have failed. */
+  function renewSchedule(): void {
+    appliedScheduleKey = undefined;
+    // Storing the permission calls applySchedule, also when its value is the same.
+    void refreshReminderPermission(runtime);
+  }
+
+  const { records, subscription, reminder, workoutSession } = runtime;
+  const stopFunctions = [
+    subscribeToForeground(renewSchedule),
+    ...[records, subscription, reminder, workoutSession].map((store) =>
+      store.subscribe(applySchedule),
+    ),
+  ];
+  renewSchedule();
+  return () => stopFunctions.forEach((stop) => stop());
 }

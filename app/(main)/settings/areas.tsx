@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { AreasField } from '@/components/fields/AreasField';
+import { PlanFormScreen } from '@/components/settings/PlanFormScreen';
+
+export default function AreasSettingsRoute(): ReactElement {
+  return (
+    <PlanFormScreen title="Areas" subtitle="Every workout covers each area that you choose.">
+      <AreasField />
+    </PlanFormScreen>
+  );
+}

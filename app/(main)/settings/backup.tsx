@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { BackupContents } from '@/components/backup/BackupContents';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { usePlanRecords, useRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { exportBackup } from '@/stores/backup/backupActions';
+
+export default function BackupSettingsRoute(): ReactElement {
+  const runtime = useRuntime();
+  const { profile } = usePlanRecords();
+  const { activeEnrollments, history, summary } = useRecords((records) => records);
+  const { pendingName, run } = useExclusiveTask<'export'>();
+  const [hasExportFailed, setHasExportFailed] = useState(false);
+
+  async function shareBackup(): Promise<void> {
+    setHasExportFailed(false);
+    try {
+      await exportBackup(runtime);
+    } catch (error) {
+      runtime.services.errorReporter.reportError(error);
+      setHasExportFailed(true);
+    }
+  }
+
+  return (
+    <Screen
+      header={<TopBar title="Backup" />}
+      footer={
+        <>
+          <Button
+            title="Export a backup"
+            icon="share-outline"
+            isBusy={pendingName === 'export'}
+            onPress={() => void run('export', shareBackup)}
+          />
+          <Button
+            title="Import a backup"
+            variant="link"
+            onPress={() => router.navigate('/import')}
+          />
+        </>
+      }
+    >
+      {hasExportFailed && (
+        <Banner
+          tone="error"
+          title="Couldn't export your backup"
+          text="Your phone may be out of space. Free some up and try again."
+        />
+      )}
+      <Text color="textMuted">
+        Your records live on this phone, and we have no copy. Export them as one file to keep them
+        safe or move to a new phone.
+      </Text>
+      <BackupContents
+        title="What it will hold"
+        records={{ profile, activeEnrollments, pastEnrollments: history.listPastEnrollments() }}
+        summary={summary}
+      />
+      <Text variant="bodySmall" color="textMuted">
+        The file also has your settings, height and weight, and anyone who has it can read it. It
+        never has your sign-in or subscription.
+      </Text>
+    </Screen>
+  );
+}

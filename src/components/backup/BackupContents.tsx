@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatCount } from '@/engines/text/format';
+import { GOAL_LABELS } from '@/engines/text/labels';
+import type { HistorySummary } from '@/types/history';
+import type { RecordSnapshot } from '@/types/records';
+
+interface BackupContentsProps {
+  title: string;
+  records: Pick<RecordSnapshot, 'profile' | 'activeEnrollments' | 'pastEnrollments'>;
+  summary: HistorySummary;
+}
+
+export function BackupContents({ title, records, summary }: BackupContentsProps): ReactElement {
+  const { profile, activeEnrollments, pastEnrollments } = records;
+  const completedCount = pastEnrollments.filter(({ status }) => status === 'completed').length;
+  return (
+    <ListCard title={title}>
+      <ListRow title="Plan" value={GOAL_LABELS[profile.goal]} icon="compass-outline" />
+      <ListRow
+        title="History"
+        value={formatCount(summary.completedWorkoutCount, 'workout')}
+        icon="checkmark-circle-outline"
+      />
+      <ListRow
+        title="Active days"
+        value={formatCount(summary.activeDayCount, 'day')}
+        icon="calendar-clear-outline"
+      />
+      <ListRow
+        title="Challenges"
+        value={`${activeEnrollments.length} active, ${completedCount} completed`}
+        icon="flag-outline"
+      />
+    </ListCard>
+  );
+}

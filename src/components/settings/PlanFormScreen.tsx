@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { estimateGoalDate } from '@/engines/plan/schedule';
+import { formatDate } from '@/engines/text/formatDate';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useToday } from '@/hooks/useToday';
+import { changePlan, getChangedProfile, type PlanChanges } from '@/stores/settings/settingsActions';
+
+import {
+  SettingsFormScreen,
+  type SettingsFormScreenProps,
+  type SettingsValues,
+} from './SettingsFormScreen';
+
+interface PlanChangeSheetProps {
+  changes: PlanChanges;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactElement {
+  const records = usePlanRecords();
+  const goalDate = estimateGoalDate(useToday(), getChangedProfile(records, changes));
+  const previousGoalDate = records.plan.estimatedGoalDate;
+  return (
+    <ConfirmationSheet
+      {...handlers}
+      title="Start a new plan?"
+      text="It begins today. Your history, your challenges and the reps and holds you've built up all stay."
+      confirmTitle="Start new plan"
+    >
+      <Card>
+        <Text variant="overline">Estimated goal date</Text>
+        <Text variant="headline" color="primary">
+          {formatDate(goalDate, 'dayMonthYear')}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {goalDate !== previousGoalDate &&
+            `It was ${formatDate(previousGoalDate, 'dayMonthYear')}. `}
+          This is an estimate from your schedule, not a promise.
+        </Text>
+      </Card>
+    </ConfirmationSheet>
+  );
+}
+
+function selectPlanChanges(values: SettingsValues): PlanChanges {
+  const { goal, areas, level, sessionMinutes, weekDays } = values;
+  return { goal, areas, level, sessionMinutes, weekDays };
+}
+
+type PlanFormScreenProps = Omit<SettingsFormScreenProps, 'onSave' | 'renderConfirmation'>;
+
+/** A form whose fields shape the plan. Saving it starts a new plan, after a confirmation. */
+export function PlanFormScreen(props: PlanFormScreenProps): ReactElement {
+  const runtime = useRuntime();
+
+  function startNewPlan(values: SettingsValues): void {
+    changePlan(runtime, selectPlanChanges(values));
+    showToast('Your new plan is ready');
+  }
+
+  return (
+    <SettingsFormScreen
+      {...props}
+      onSave={startNewPlan}
+      renderConfirmation={(values, handlers) => (
+        <PlanChangeSheet changes={selectPlanChanges(values)} {...handlers} />
+      )}
+    />
+  );
+}

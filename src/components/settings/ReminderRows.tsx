@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon } from '@/components/ui/Icon';
+import { Divider } from '@/components/ui/ListCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { attemptSave } from '@/stores/records/attemptSave';
+import { requestReminderPermission } from '@/stores/reminders/reminderActions';
+import { setReminderTime } from '@/stores/settings/settingsActions';
+import { colors, radii, spacing } from '@/theme';
+
+import { LinkRow } from './LinkRow';
+
+const HINT_TEXT = 'Allow notifications to get your reminder.';
+
+interface PermissionHintProps {
+  canPrompt: boolean;
+  onPress: () => void;
+}
+
+function PermissionHint({ canPrompt, onPress }: PermissionHintProps): ReactElement {
+  const actionTitle = canPrompt ? 'Allow notifications' : 'Open phone settings';
+  return (
+    <Touchable label={`${HINT_TEXT} ${actionTitle}`} onPress={onPress} style={styles.hint}>
+      <View style={styles.hintTexts}>
+        <Text variant="caption" color="textMuted">
+          {HINT_TEXT}
+        </Text>
+        <Text variant="labelSmall" color="primary">
+          {actionTitle}
+        </Text>
+      </View>
+      <Icon name={canPrompt ? 'chevron-forward' : 'open-outline'} size={20} />
+    </Touchable>
+  );
+}
+
+/** The reminder is on only when a time is set and the phone allows notifications. */
+export function ReminderRows(): ReactElement {
+  const runtime = useRuntime();
+  const { reminderTime } = usePlanRecords().profile;
+  const permission = useStore(runtime.reminder, (state) => state.permission ?? 'granted');
+  const entitlement = useEntitlement();
+  const [timeBeforeOff, setTimeBeforeOff] = useState(DEFAULT_REMINDER_TIME);
+  const isOn = reminderTime !== undefined && permission === 'granted';
+  const isBlocked = reminderTime !== undefined && !isOn;
+
+  function askForPermission(): void {
+    if (permission === 'undetermined') void requestReminderPermission(runtime);
+    else void Linking.openSettings();
+  }
+
+  function switchReminder(shouldBeOn: boolean): void {
+    if (reminderTime) setTimeBeforeOff(reminderTime);
+    attemptSave(runtime, () => setReminderTime(runtime, shouldBeOn ? timeBeforeOff : undefined));
+  }
+
+  return (
+    <View>
+      <SwitchRow
+        title="Reminder"
+        description={isOn && !entitlement.active ? 'Paused until you subscribe' : undefined}
+        icon={isOn ? 'notifications-outline' : 'notifications-off-outline'}
+        isOn={isOn}
+        onChange={isBlocked ? askForPermission : switchReminder}
+      />
+      {isBlocked && (
+        <PermissionHint canPrompt={permission === 'undetermined'} onPress={askForPermission} />
+      )}
+      {isOn && (
+        <>
+          <Divider />
+          <LinkRow
+            title="Reminder time"
+            value={reminderTime}
+            icon="time-outline"
+            href="/settings/reminder"
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginHorizontal: -spacing.xxs,
+    marginBottom: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.cell,
+    backgroundColor: colors.stage,
+  },
+  hintTexts: { flex: 1, gap: 2 },
+});

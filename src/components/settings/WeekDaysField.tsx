@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { FieldGroup } from '@/components/fields/FieldGroup';
+import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { WEEK_DAYS } from '@/engines/calendar/dates';
+import { formatCount } from '@/engines/text/format';
+import { spacing } from '@/theme';
+import type { WeekDay } from '@/types/calendar';
+import { SESSIONS_PER_WEEK_OPTIONS } from '@/types/profile';
+
+import type { SettingsValues } from './SettingsFormScreen';
+import { getShortWeekDayName, getWeekDayName } from './settingsLabels';
+
+const MIN_DAY_COUNT = Math.min(...SESSIONS_PER_WEEK_OPTIONS);
+const MAX_DAY_COUNT = Math.max(...SESSIONS_PER_WEEK_OPTIONS);
+
+function validateWeekDays({ length: dayCount }: WeekDay[]): string | true {
+  if (dayCount < MIN_DAY_COUNT) return `Choose at least ${MIN_DAY_COUNT} days`;
+  return dayCount <= MAX_DAY_COUNT || `Choose up to ${MAX_DAY_COUNT} days, and keep one for rest`;
+}
+
+export function WeekDaysField(): ReactElement {
+  const { field, fieldState } = useController<SettingsValues, 'weekDays'>({
+    name: 'weekDays',
+    rules: { validate: validateWeekDays },
+  });
+
+  function toggleWeekDay(toggledDay: WeekDay): void {
+    field.onChange(WEEK_DAYS.filter((day) => field.value.includes(day) !== (day === toggledDay)));
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title="Workout days"
+        detail={`${formatCount(field.value.length, 'day')} a week`}
+      />
+      <FieldGroup
+        label="Workout days"
+        role="group"
+        error={fieldState.error?.message}
+        style={styles.days}
+      >
+        {WEEK_DAYS.map((weekDay) => {
+          const isSelected = field.value.includes(weekDay);
+          return (
+            <Touchable
+              key={weekDay}
+              label={getWeekDayName(weekDay)}
+              role="checkbox"
+              aria-checked={isSelected}
+              haptic="selection"
+              onPress={() => toggleWeekDay(weekDay)}
+              style={[getChoiceSurface(isSelected), styles.day]}
+            >
+              <Text variant="label">{getShortWeekDayName(weekDay)}</Text>
+              <SelectionMark shape="checkbox" isSelected={isSelected} />
+            </Touchable>
+          );
+        })}
+      </FieldGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven 48-point targets do not fit one row of a phone, so they wrap as four and three.
+  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  day: { minWidth: '22.8%', alignItems: 'center', gap: spacing.xxs, padding: spacing.xs },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { formatCautions } from '@/engines/plan/planText';
+import { useRecords } from '@/hooks/useRecords';
+
+import { LinkRow } from './LinkRow';
+import { COACH_MODE_LABELS } from './settingsLabels';
+
+export function WorkoutsSection(): ReactElement {
+  const { cautions, hiddenExerciseIds } = useRecords((records) => records.preferences);
+  const coachMode = useRecords((records) => records.coach.mode);
+  return (
+    <ListCard title="Your workouts">
+      <LinkRow
+        title="Coach"
+        value={COACH_MODE_LABELS[coachMode]}
+        icon="volume-medium-outline"
+        href="/settings/coach"
+      />
+      <LinkRow
+        title="Go easy on my…"
+        value={formatCautions(cautions) || 'None'}
+        icon="heart-outline"
+        href="/settings/cautions"
+      />
+      <LinkRow
+        title="Hidden exercises"
+        value={String(hiddenExerciseIds.length || 'None')}
+        icon="eye-off-outline"
+        href="/settings/hidden-exercises"
+      />
+    </ListCard>
+  );
+}

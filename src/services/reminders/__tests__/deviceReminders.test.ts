@@ -1,0 +1,133 @@
+import * as notificationsModule from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createDeviceReminders } from '../deviceReminders';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
+
+const notifications = jest.mocked(notificationsModule);
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+
+/** By platform: the library's answers, each with the permission that it means. */
+const PERMISSION_CASES = {
+  ios: [
+    [GRANTED, 'granted'],
+    [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+    [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  ],
+  android: [
+    [GRANTED, 'granted'],
+    [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+    [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+    [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+  ],
+};
+
+const EXPECTED_TRIGGERS = {
+  ios: { type: 'calendar', year: 2027, month: 1, day: 13, hour: 18, minute: 5 },
+  android: { type: 'date', date: new Date(2027, 0, 13, 18, 5), channelId: 'workout-reminders' },
+};
+
+let pendingTriggers;
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  pendingTriggers = [];
+  notifications.scheduleNotificationAsync.mockImplementation(async ({ trigger }) => {
+    pendingTriggers.push(trigger);
+  });
+  notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => {
+    pendingTriggers = [];
+  });
+});
+
+describe(`deviceReminders on ${Platform.OS}`, () => {
+  it.each(PERMISSION_CASES[Platform.OS])('reads %j as %s', async (answer, expectedPermission) => {
+    notifications.getPermissionsAsync.mockResolvedValue(answer);
+
+    expect(await createDeviceReminders().getPermission()).toBe(expectedPermission);
+  });
+
+  it('schedules a reminder at the local time of its date', async () => {
+    await createDeviceReminders().schedule('18:05', ['2027-01-13']);
+
+    expect(pendingTriggers).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
+  });
+
+  it('keeps only the later of two overlapping schedules', async () => {
+    const reminders = createDeviceReminders();
+
+    await Promise.all([
+      reminders.schedule('07:00', ['2027-01-11', '2027-01-12']),
+      reminders.schedule('18:05', ['2027-01-13']),
+    ]);
+
+    expect(pendingTriggers).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
+  });
+
+  it('leaves nothing pending when cancelled during a schedule', async () => {
+    const reminders = createDeviceReminders();
+
+    await Promise.all([reminders.schedule('07:00', ['2027-01-11']), reminders.cancel()]);
+
+    expect(pendingTriggers).toEqual([]);
+  });
+
+  it('schedules again after a failed call', async () => {
+    const reminders = createDeviceReminders();
+    notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('scheduling failed'));
+    await expect(reminders.schedule('07:00', ['2027-01-11'])).rejects.toThrow('scheduling failed');
+
+    await reminders.schedule('18:05', ['2027-01-13']);
+
+    expect(pendingTriggers).toHaveLength(1);
+  });
+
+  it('passes a tap on to the listener', () => {
+    const listener = jest.fn();
+    createDeviceReminders().subscribeToTaps(listener);
+
+    notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({});
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  if (Platform.OS === 'android') {
+    it('creates the channel before it asks for permission', async () => {
+      notifications.requestPermissionsAsync.mockImplementation(async () => {
+        expect(notifications.setNotificationChannelAsync).toHaveBeenCalled();
+        return GRANTED;
+      });
+
+      expect(await createDeviceReminders().requestPermission()).toBe('granted');
+    });
+
+    it('reads a channel that the user turned off as denied', async () => {
+      notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+      notifications.setNotificationChannelAsync.mockResolvedValue({
+        importance: notifications.AndroidImportance.NONE,
+      });
+
+      expect(await createDeviceReminders().getPermission()).toBe('denied');
+    });
+  } else {
+    it('asks for alerts and sound, and no badge', async () => {
+      notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
+
+      await createDeviceReminders().requestPermission();
+
+      expect(notifications.requestPermissionsAsync).toHaveBeenCalledWith({
+        ios: { allowAlert: true, allowSound: true },
+      });
+    });
+  }
+});

@@ -1,0 +1,60 @@
+import {
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  serializeBackup,
+  type BackupResult,
+} from '@/storage/backupFile';
+import { requirePlan } from '@/stores/plan/planSelectors';
+import { attemptSave } from '@/stores/records/attemptSave';
+import type { RecordsState } from '@/stores/records/recordsStore';
+import { requestReminderPermission } from '@/stores/reminders/reminderActions';
+import type { Runtime } from '@/stores/runtime';
+import { expireWorkouts } from '@/stores/workout/workoutActions';
+import type { RecordSnapshot } from '@/types/records';
+
+/** Reads all of history. */
+export function createSnapshot(records: RecordsState): RecordSnapshot {
+  const { profile, plan, progression, preferences, coach, activeEnrollments, history } =
+    requirePlan(records);
+  return {
+    profile,
+    plan,
+    progression,
+    preferences,
+    coach,
+    activeEnrollments,
+    pastEnrollments: history.listPastEnrollments(),
+    weeks: history.listWeekStarts().map(history.getWeek),
+  };
+}
+
+/** Offers a backup file in the share sheet. Rejects when the file cannot be written or shared. */
+export async function exportBackup({ records, services }: Runtime): Promise<void> {
+  const exportedOn = services.clock.getToday();
+  const text = serializeBackup({ exportedOn, records: createSnapshot(records.getState()) });
+  await services.backupFileStore.shareFile(`matwell-backup-${exportedOn}.json`, text);
+}
+
+/** Lets the user pick a file and validates it. Changes nothing. Undefined means cancelled. */
+export async function pickBackup({ services }: Runtime): Promise<BackupResult | undefined> {
+  let text: string;
+  try {
+    const file = await services.backupFileStore.pickFile();
+    if (!file) return undefined;
+    if (file.byteCount > MAX_BACKUP_BYTES) return { problem: 'tooLarge' };
+    text = await file.readText();
+  } catch {
+    return { problem: 'unreadable' };
+  }
+  return parseBackup(text);
+}
+
+/** Replaces the plan and all history with `snapshot`, or throws `RecordWriteError`. */
+export function importBackup(runtime: Runtime, snapshot: RecordSnapshot): void {
+  runtime.records.replaceAll(snapshot);
+  runtime.workoutSession.setState({ ratingResult: undefined });
+  // The backup may hold a workout that was in progress on the day of the export.
+  attemptSave(runtime, () => expireWorkouts(runtime));
+  // A new phone has not been asked yet.
+  if (snapshot.profile.reminderTime) void requestReminderPermission(runtime);
+}

@@ -1,0 +1,53 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import { createPlan } from '@/engines/plan/createPlan';
+import { getPlanContext, requirePlan, type PlanRecords } from '@/stores/plan/planSelectors';
+import { requestReminderPermission } from '@/stores/reminders/reminderActions';
+import type { Runtime } from '@/stores/runtime';
+import type { TimeOfDay } from '@/types/calendar';
+import type { Plan } from '@/types/plan';
+import type { CoachSettings, PlanAnswers, Profile } from '@/types/profile';
+
+/** An absent property keeps its value. `sessionsPerWeek` follows from `weekDays`. */
+export type PlanChanges = Partial<Omit<PlanAnswers, 'sessionsPerWeek'> & Pick<Plan, 'weekDays'>>;
+
+export function getChangedProfile(
+  { profile, plan }: PlanRecords,
+  { weekDays = plan.weekDays, ...answers }: PlanChanges,
+): Profile {
+  return { ...profile, ...answers, sessionsPerWeek: weekDays.length };
+}
+
+/** Starts a new plan today. History, challenges, amounts and exercise preferences stay. */
+export function changePlan(runtime: Runtime, changes: PlanChanges): void {
+  const records = requirePlan(runtime.records.getState());
+  const profile = getChangedProfile(records, changes);
+  const plan = createPlan(
+    {
+      id: nanoid(),
+      profileId: profile.id,
+      startDate: runtime.services.clock.getToday(),
+      weekDays: changes.weekDays ?? records.plan.weekDays,
+    },
+    getPlanContext({ ...records, profile }),
+  );
+  runtime.records.save({ profile, plan });
+}
+
+/** Saves the parts of the profile that the plan does not depend on. */
+export function updateProfile(
+  { records }: Runtime,
+  changes: Partial<Pick<Profile, 'unitSystem' | 'heightCm' | 'weightKg' | 'reminderTime'>>,
+): void {
+  records.save({ profile: { ...requirePlan(records.getState()).profile, ...changes } });
+}
+
+/** An undefined `reminderTime` turns the reminder off. The reminder sync does the scheduling. */
+export function setReminderTime(runtime: Runtime, reminderTime: TimeOfDay | undefined): void {
+  updateProfile(runtime, { reminderTime });
+  if (reminderTime) void requestReminderPermission(runtime);
+}
+
+export function updateCoachSettings({ records }: Runtime, changes: Partial<CoachSettings>): void {
+  records.save({ coach: { ...records.getState().coach, ...changes } });
+}
