@@ -7,7 +7,7 @@ import type { Services } from '@/services/services';
 
 import { createBrowserBackupFileStore } from './browser/browserBackupFileStore';
 import { createBrowserMediaServices } from './browser/browserMediaServices';
-import { takeLaunchParameters } from './browser/launchParameters';
+import { launchParameters } from './browser/launchParameters';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeNetwork } from './fakeNetwork';
 import { addStorageFault, createFakeSecureStore } from './fakeRecordStores';
@@ -52,7 +52,6 @@ function createBrowserStandIns(switches: SwitchesStore): Partial<Services> {
 }
 
 export function createDevEnvironment(): DevEnvironment {
-  const launchParameters = IS_BROWSER ? takeLaunchParameters() : {};
   const switches = restoreSwitches(launchParameters);
   const apiUrl =
     process.env.EXPO_PUBLIC_API_URL ?? `http://${getDevHost()}:${switches.getState().apiPort}`;

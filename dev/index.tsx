@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Before Expo Router, which reads the URL when it is imported and would put the query back.
+import './browser/launchParameters';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
