@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { SignInHeading } from '@/components/account/SignInHeading';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
@@ -12,17 +14,21 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus, type SignInStatus } from '@/hooks/useSignInStatus';
 import { signOut } from '@/stores/account/accountActions';
 import { attemptSave } from '@/stores/records/attemptSave';
+import { colors, radii, spacing } from '@/theme';
 
-const STATUS_TEXTS: Record<SignInStatus, { title: string; text: string }> = {
+const STATUS_CONTENTS: Record<SignInStatus, { icon: IconName; title: string; text: string }> = {
   signedIn: {
+    icon: 'person',
     title: "You're signed in",
     text: 'Your account lets Matwell download videos and coaching. Your plan and progress stay on this phone.',
   },
   signedOut: {
+    icon: 'person-outline',
     title: "You're not signed in",
     text: 'Sign in to download videos and coaching. Your plan and progress stay on this phone either way.',
   },
   expired: {
+    icon: 'time-outline',
     title: 'Your sign-in has expired',
     text: 'Sign in again to download new videos and coaching. Everything on this phone still works.',
   },
@@ -33,6 +39,7 @@ export default function AccountRoute(): ReactElement {
   const status = useSignInStatus();
   const email = useRecords((records) => records.account?.email);
   const [isConfirming, setIsConfirming] = useState(false);
+  const { icon, title, text } = STATUS_CONTENTS[status];
 
   function confirmSignOut(): void {
     setIsConfirming(false);
@@ -57,15 +64,22 @@ export default function AccountRoute(): ReactElement {
         </>
       }
     >
-      <SignInHeading title={STATUS_TEXTS[status].title}>
+      <Card style={styles.card}>
+        <View style={styles.avatar}>
+          <Icon name={icon} size={36} />
+        </View>
+        <Text variant="headline" role="heading" align="center">
+          {title}
+        </Text>
         {email && (
-          <Text variant="label">
+          <Text variant="label" align="center">
             {email}
-            {'\n'}
           </Text>
         )}
-        {STATUS_TEXTS[status].text}
-      </SignInHeading>
+        <Text color="textMuted" align="center">
+          {text}
+        </Text>
+      </Card>
       {isConfirming && (
         <ConfirmationSheet
           title="Sign out?"
@@ -78,3 +92,13 @@ export default function AccountRoute(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl },
+  avatar: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.selected,
+  },
+});

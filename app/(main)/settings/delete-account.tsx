@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ApiFailureBanner } from '@/components/account/ApiFailureBanner';
 import { CodeStep } from '@/components/account/CodeStep';
@@ -12,6 +13,7 @@ import { useApiRequest } from '@/hooks/useApiRequest';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { deleteAccount } from '@/stores/account/deletionActions';
+import { spacing } from '@/theme';
 
 const ACCOUNT_TEXTS = {
   title: 'Delete account',
@@ -60,7 +62,7 @@ export default function DeleteAccountRoute(): ReactElement {
     <Screen
       header={<TopBar title={texts.title} />}
       footer={
-        <>
+        <View style={styles.footer}>
           {failure && (
             <ApiFailureBanner
               error={failure.error}
@@ -78,7 +80,7 @@ export default function DeleteAccountRoute(): ReactElement {
             isBusy={!!pendingName}
             onPress={() => setStage('confirmation')}
           />
-        </>
+        </View>
       }
     >
       <DeletionSummary email={email} />
@@ -95,3 +97,5 @@ export default function DeleteAccountRoute(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.sm } });

@@ -41,8 +41,9 @@ export function CodeStep({
   const [code, setCode] = useState('');
   useSystemBack(onBack);
 
-  const isComplete = code.length === CODE_LENGTH;
   const isWrongCode = failure?.error.code === 'invalid_code';
+  // Sending a refused code again would use up one of the five tries.
+  const canSubmit = code.length === CODE_LENGTH && !isWrongCode;
 
   function editCode(editedCode: string): void {
     setCode(editedCode);
@@ -50,7 +51,7 @@ export function CodeStep({
   }
 
   function verifyCode(): void {
-    if (!isComplete) return;
+    if (!canSubmit) return;
     // The keyboard would cover an error and its Retry.
     Keyboard.dismiss();
     void send('verify', async () => {
@@ -74,7 +75,7 @@ export function CodeStep({
       footer={
         <Button
           title={submitTitle}
-          isDisabled={!isComplete}
+          isDisabled={!canSubmit}
           isBusy={pendingName === 'verify'}
           onPress={verifyCode}
         />

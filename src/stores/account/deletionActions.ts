@@ -4,14 +4,14 @@ import type { Runtime } from '@/stores/runtime';
 
 /** Erases the records, tokens, media and reminders. The subscription belongs to the store. */
 async function eraseLocalData(runtime: Runtime): Promise<void> {
-  const { reminders, tokenStore, errorReporter } = runtime.services;
+  const { backupFileStore, reminders, tokenStore, errorReporter } = runtime.services;
   // Records first: without a plan, nothing schedules a reminder or a download again.
   runtime.records.eraseAll();
   runtime.workoutSession.setState({}, true);
   runtime.saveFailure.setState({}, true);
   await Promise.all(
-    [tokenStore.clear(), reminders.cancel(), clearMedia(runtime)].map((removal) =>
-      removal.catch(errorReporter.reportError),
+    [tokenStore.clear(), reminders.cancel(), backupFileStore.clear(), clearMedia(runtime)].map(
+      (removal) => removal.catch(errorReporter.reportError),
     ),
   );
 }
