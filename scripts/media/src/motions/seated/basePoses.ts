@@ -9,3 +9,21 @@ export const LONG_SITTING_POSE: Pose = {
   ankle: { point: -4 },
 };
 export const LONG_SITTING_CONTACTS: Contacts = { pelvis: 'pin', foot: 'pivot' };
+
+/** Sitting tall with the knees bent and the feet flat. */
+export const BENT_KNEE_SITTING_POSE: Pose = {
+  pelvis: { pitch: -22 },
+  lumbar: { flex: 24 },
+  hip: { flex: 112, abduct: 2 },
+  knee: { flex: 100 },
+  ankle: { point: 36 },
+};
+export const BENT_KNEE_SITTING_CONTACTS: Contacts = { pelvis: 'pin', foot: 'pin' };
+
+/** Straight arms at shoulder height, palms down. */
+export const ARMS_FORWARD: Pose = {
+  scapula: { elevate: -3 },
+  shoulder: { flex: 86, abduct: 2 },
+  elbow: { flex: 3, pronate: 85 },
+  fingers: { curl: 4 },
+};

@@ -1,3 +1,88 @@
-import type { Motion } from '../../motion/motion';
+import { type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
+import { ARMS_VERTICAL, SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
-export const ARM_WARM_UPS: Motion[] = [];
+const lateralRibBreathing: Motion = {
+  id: 'lateral-rib-breathing',
+  loopSeconds: BREATH_SECONDS,
+  camera: { azimuth: 10, elevation: 26 },
+  pose: mergePoses(SUPINE_POSE, {
+    breath: { inhale: -0.6 },
+    shoulder: { flex: -14, abduct: 55, rotate: -55 },
+    elbow: { flex: 134, pronate: 0 },
+  }),
+  contacts: {
+    ...SUPINE_CONTACTS,
+    elbow: 'rest',
+    hand: { on: 'trunk', along: 0.41, around: 52, fingers: -105 },
+  },
+  // The range exceeds a full breath so that it is visible on a phone.
+  keyframes: createBreathingHold({ breath: { inhale: 1.2 } }),
+};
+
+const overheadArmReach: Motion = {
+  id: 'overhead-arm-reach',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 12, elevation: 26 },
+  pose: mergePoses(SUPINE_POSE, ARMS_VERTICAL),
+  contacts: { ...SUPINE_CONTACTS, hand: 'free' },
+  keyframes: createOutAndBack({ pose: { shoulder: { flex: 164, abduct: 7 } } }),
+};
+
+const shoulderBladeReach: Motion = {
+  id: 'shoulder-blade-reach',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 16, elevation: 12 },
+  pose: mergePoses(SUPINE_POSE, ARMS_VERTICAL, { scapula: { protract: -12 } }),
+  contacts: { ...SUPINE_CONTACTS, head: 'pin', hand: 'free' },
+  keyframes: createOutAndBack({ pose: { scapula: { protract: 28 }, shoulder: { abduct: 4 } } }),
+};
+
+function createArmKeyframe(time: number, flex: number, abduct: number, pronate: number): Keyframe {
+  return { time, passThrough: true, pose: { shoulder: { flex, abduct }, elbow: { pronate } } };
+}
+
+const lyingArmCircles: Motion = {
+  id: 'lying-arm-circles',
+  loopSeconds: REPETITION_SECONDS,
+  peakTime: 0.6,
+  camera: { azimuth: 18, elevation: 34 },
+  pose: SUPINE_POSE,
+  contacts: { ...SUPINE_CONTACTS, hand: 'free' },
+  keyframes: [
+    createArmKeyframe(0, 2, 14, 80),
+    createArmKeyframe(0.13, 36, 6, 70),
+    createArmKeyframe(0.26, 92, 4, 40),
+    createArmKeyframe(0.39, 146, 8, 5),
+    createArmKeyframe(0.49, 165, 24, 0),
+    createArmKeyframe(0.6, 158, 56, 0),
+    createArmKeyframe(0.71, 88, 81, 10),
+    createArmKeyframe(0.83, 12, 54, 50),
+  ],
+};
+
+const tricepsFloorPress: Motion = {
+  id: 'triceps-floor-press',
+  loopSeconds: REPETITION_SECONDS,
+  peakTime: 0,
+  camera: { azimuth: 12, elevation: 20 },
+  pose: mergePoses(SUPINE_POSE, { shoulder: { flex: -12 }, elbow: { flex: 98, pronate: 0 } }),
+  contacts: { ...SUPINE_CONTACTS, elbow: 'rest', hand: 'free' },
+  keyframes: [
+    { time: 0, hold: 0.08 },
+    {
+      time: 0.42,
+      hold: 0.24,
+      pose: { breath: { inhale: 0.4 }, scapula: { protract: -8 }, elbow: { flex: 6, pronate: 85 } },
+      contacts: { hand: 'pin' },
+    },
+  ],
+};
+
+export const ARM_WARM_UPS: Motion[] = [
+  lateralRibBreathing,
+  overheadArmReach,
+  shoulderBladeReach,
+  lyingArmCircles,
+  tricepsFloorPress,
+];

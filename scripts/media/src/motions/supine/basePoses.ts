@@ -25,3 +25,28 @@ export const ARMS_BEHIND_HEAD: Pose = {
   elbow: { flex: 135, pronate: 0 },
   fingers: { curl: 16 },
 };
+
+/** Straight arms above the shoulders, palms facing each other. */
+export const ARMS_VERTICAL: Pose = {
+  shoulder: { flex: 87, abduct: 2 },
+  elbow: { flex: 3, pronate: 0 },
+  fingers: { curl: 4 },
+};
+
+/** Knees above the hips, shins parallel to the mat. */
+export const LEGS_IN_TABLETOP: Pose = {
+  hip: { flex: 83, abduct: -1 },
+  knee: { flex: 88 },
+  ankle: { point: 42 },
+};
+
+/** Head and shoulder blades lifted, lower back on the mat. */
+export const CURLED_TRUNK: Pose = {
+  pelvis: { pitch: -104 },
+  lumbar: { flex: 8 },
+  thoracic: { flex: 32 },
+  upperThoracic: { flex: 12 },
+  neck: { flex: 20 },
+  head: { flex: 7 },
+};
+export const CURLED_CONTACTS: Contacts = { waist: 'rest', pelvis: 'pin' };

@@ -1,27 +1,68 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { type Contacts, type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
 import { BEHIND_HEAD, createOutAndBack, mergePoses } from '../authoring';
-import { ARMS_BEHIND_HEAD, SUPINE_POSE } from './basePoses';
+import {
+  ARMS_BEHIND_HEAD,
+  CURLED_CONTACTS,
+  CURLED_TRUNK,
+  LEGS_IN_TABLETOP,
+  SUPINE_POSE,
+} from './basePoses';
+
+const HEAD_IN_HANDS_POSE = mergePoses(SUPINE_POSE, ARMS_BEHIND_HEAD, {
+  neck: { flex: 16 },
+  scapula: { protract: -8 },
+});
+const HEAD_IN_HANDS_CONTACTS: Contacts = {
+  chest: 'rest',
+  pelvis: 'pin',
+  foot: 'pin',
+  hand: BEHIND_HEAD,
+};
+/** The left shoulder turns toward the right knee. */
+const TRUNK_TURNED: Pose = {
+  lumbar: { flex: 11, twist: -5 },
+  thoracic: { flex: 34, twist: -28 },
+  neck: { twist: -4 },
+};
 
 const chestLift: Motion = {
   id: 'chest-lift',
   loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 18, elevation: 20 },
-  pose: mergePoses(SUPINE_POSE, ARMS_BEHIND_HEAD, {
-    neck: { flex: 16 },
-    scapula: { protract: -8 },
-  }),
-  contacts: { chest: 'rest', pelvis: 'pin', foot: 'pin', hand: BEHIND_HEAD },
+  pose: HEAD_IN_HANDS_POSE,
+  contacts: HEAD_IN_HANDS_CONTACTS,
   keyframes: createOutAndBack({
     contacts: { chest: 'free', waist: 'rest' },
-    pose: {
-      pelvis: { pitch: -102 },
-      lumbar: { flex: 8 },
-      thoracic: { flex: 30 },
-      upperThoracic: { flex: 8 },
-      neck: { flex: 18 },
-      hip: { flex: 45 },
-    },
+    pose: mergePoses(CURLED_TRUNK, { hip: { flex: 44 } }),
   }),
 };
 
-export const CURLS: Motion[] = [chestLift];
+const obliqueCurl: Motion = {
+  id: 'oblique-curl',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 18, elevation: 20 },
+  pose: HEAD_IN_HANDS_POSE,
+  contacts: HEAD_IN_HANDS_CONTACTS,
+  keyframes: createOutAndBack({
+    contacts: { chest: 'free', waist: 'rest' },
+    pose: mergePoses(CURLED_TRUNK, TRUNK_TURNED, { hip: { flex: 44 } }),
+  }),
+};
+
+const crissCross: Motion = {
+  id: 'criss-cross',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 14, elevation: 18 },
+  pose: mergePoses(HEAD_IN_HANDS_POSE, CURLED_TRUNK, LEGS_IN_TABLETOP, { hip: { flex: 77 } }),
+  contacts: { ...CURLED_CONTACTS, hand: BEHIND_HEAD },
+  keyframes: createOutAndBack({
+    pose: mergePoses(TRUNK_TURNED, {
+      hipL: { flex: 22 },
+      kneeL: { flex: 0 },
+      hipR: { flex: 88 },
+      kneeR: { flex: 100 },
+    }),
+  }),
+};
+
+export const CURLS: Motion[] = [chestLift, obliqueCurl, crissCross];

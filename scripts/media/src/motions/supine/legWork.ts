@@ -1,3 +1,65 @@
-import type { Motion } from '../../motion/motion';
+import { type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { createOutAndBack, mergePoses } from '../authoring';
+import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
-export const LEG_WORK: Motion[] = [];
+const CIRCLE_KEYFRAME_COUNT = 8;
+const CIRCLE_RADIUS_DEGREES = 12;
+
+const heelSlides: Motion = {
+  id: 'heel-slides',
+  loopSeconds: REPETITION_SECONDS,
+  peakTime: 0.4,
+  camera: { azimuth: 168, elevation: 16 },
+  pose: SUPINE_POSE,
+  contacts: { ...SUPINE_CONTACTS, footL: 'rest' },
+  keyframes: createOutAndBack({
+    pose: { hipL: { flex: 2 }, kneeL: { flex: 18 }, ankleL: { point: 4 } },
+  }),
+};
+
+const kneeFolds: Motion = {
+  id: 'knee-folds',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 170, elevation: 14 },
+  pose: SUPINE_POSE,
+  contacts: SUPINE_CONTACTS,
+  keyframes: createOutAndBack({
+    pose: { hipL: { flex: 84 }, kneeL: { flex: 90 }, ankleL: { point: 38 } },
+    contacts: { footL: 'free' },
+  }),
+};
+
+const straightLegRaise: Motion = {
+  id: 'straight-leg-raise',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 168, elevation: 14 },
+  pose: mergePoses(SUPINE_POSE, {
+    hipL: { flex: -8, abduct: 0 },
+    kneeL: { flex: 0 },
+    ankleL: { point: -8 },
+  }),
+  contacts: { ...SUPINE_CONTACTS, footL: 'rest' },
+  keyframes: createOutAndBack({ pose: { hipL: { flex: 50 } }, contacts: { footL: 'free' } }),
+};
+
+/** The left leg moves across the body, down, out and up. */
+function createLegCircle(): Keyframe[] {
+  return Array.from({ length: CIRCLE_KEYFRAME_COUNT }, (_, index) => {
+    const time = index / CIRCLE_KEYFRAME_COUNT;
+    const flex = 72 + CIRCLE_RADIUS_DEGREES * Math.cos(2 * Math.PI * time);
+    const abduct = 2 - CIRCLE_RADIUS_DEGREES * Math.sin(2 * Math.PI * time);
+    return { time, passThrough: true, pose: { hipL: { flex, abduct } } };
+  });
+}
+
+const singleLegCircles: Motion = {
+  id: 'single-leg-circles',
+  loopSeconds: REPETITION_SECONDS,
+  peakTime: 0.9,
+  camera: { azimuth: 154, elevation: 28 },
+  pose: mergePoses(SUPINE_POSE, { kneeL: { flex: 0 }, ankleL: { point: 48 } }),
+  contacts: { ...SUPINE_CONTACTS, footL: 'free' },
+  keyframes: createLegCircle(),
+};
+
+export const LEG_WORK: Motion[] = [heelSlides, kneeFolds, straightLegRaise, singleLegCircles];

@@ -1,3 +1,93 @@
-import type { Motion } from '../../motion/motion';
+import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { createOutAndBack, mergePoses } from '../authoring';
+import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
-export const PELVIS_WARM_UPS: Motion[] = [];
+const pelvicTilts: Motion = {
+  id: 'pelvic-tilts',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 2, elevation: 17 },
+  // The arms lie wide so that they do not occlude the lower back.
+  pose: mergePoses(SUPINE_POSE, {
+    breath: { inhale: 0.5 },
+    pelvis: { pitch: -82 },
+    lumbar: { flex: -15 },
+    thoracic: { flex: 3 },
+    shoulder: { abduct: 18 },
+    hip: { flex: 67 },
+  }),
+  contacts: { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest' },
+  keyframes: createOutAndBack({
+    pose: {
+      breath: { inhale: -0.3 },
+      pelvis: { pitch: -116 },
+      lumbar: { flex: 25 },
+      hip: { flex: 33 },
+    },
+  }),
+};
+
+const gluteSqueeze: Motion = {
+  id: 'glute-squeeze',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 152, elevation: 16 },
+  pose: mergePoses(SUPINE_POSE, { breath: { inhale: 0.7 }, shoulder: { abduct: 18 } }),
+  contacts: { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest' },
+  keyframes: [
+    { time: 0, hold: 0.2 },
+    {
+      time: 0.42,
+      hold: 0.36,
+      // The mesh has no muscles, so the small rise and tuck of the pelvis are exaggerated.
+      pose: {
+        breath: { inhale: -0.2 },
+        pelvis: { pitch: -111 },
+        lumbar: { flex: 12 },
+        hip: { flex: 33, abduct: 7, rotate: 3 },
+      },
+      contacts: { pelvis: 'free' },
+    },
+  ],
+};
+
+const bentKneeFallOut: Motion = {
+  id: 'bent-knee-fall-out',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 124, elevation: 28 },
+  pose: mergePoses(SUPINE_POSE, {
+    shoulder: { flex: -14, abduct: 40, rotate: -55 },
+    elbow: { flex: 105, pronate: -5 },
+  }),
+  contacts: {
+    ...SUPINE_CONTACTS,
+    elbow: 'rest',
+    hand: { on: 'trunk', along: 0.2, around: 50, fingers: -130 },
+    footL: 'pivot',
+  },
+  keyframes: createOutAndBack({
+    pose: { hipL: { flex: 42, abduct: 39, rotate: 29 }, ankleL: { invert: -8 } },
+  }),
+};
+
+const kneeSways: Motion = {
+  id: 'knee-sways',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 64, elevation: 28 },
+  pose: mergePoses(SUPINE_POSE, {
+    shoulder: { flex: -12, abduct: 72, rotate: 90 },
+    elbow: { flex: 4, pronate: -10 },
+    hip: { abduct: -3, rotate: 4 },
+  }),
+  contacts: { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest', hand: 'pivot', foot: 'pivot' },
+  keyframes: createOutAndBack({
+    pose: {
+      pelvis: { roll: 22 },
+      lumbar: { twist: -10 },
+      thoracic: { twist: -12 },
+      hipL: { abduct: 13, rotate: 16 },
+      hipR: { flex: 42, abduct: -22, rotate: -12 },
+      kneeR: { flex: 116 },
+    },
+  }),
+};
+
+export const PELVIS_WARM_UPS: Motion[] = [pelvicTilts, gluteSqueeze, bentKneeFallOut, kneeSways];

@@ -1,3 +1,60 @@
-import type { Motion } from '../../motion/motion';
+import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { createOutAndBack, mergePoses } from '../authoring';
+import {
+  ARMS_VERTICAL,
+  CURLED_CONTACTS,
+  CURLED_TRUNK,
+  LEGS_IN_TABLETOP,
+  SUPINE_CONTACTS,
+  SUPINE_POSE,
+} from './basePoses';
 
-export const TABLETOP: Motion[] = [];
+const TABLETOP_POSE = mergePoses(SUPINE_POSE, LEGS_IN_TABLETOP);
+
+const toeTaps: Motion = {
+  id: 'toe-taps',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 170, elevation: 14 },
+  pose: TABLETOP_POSE,
+  contacts: { ...SUPINE_CONTACTS, foot: 'free' },
+  keyframes: createOutAndBack({
+    pose: { hipL: { flex: 48 }, kneeL: { flex: 95 }, ankleL: { point: 60 } },
+    contacts: { toesL: 'rest' },
+  }),
+};
+
+const deadBug: Motion = {
+  id: 'dead-bug',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 166, elevation: 18 },
+  pose: mergePoses(TABLETOP_POSE, ARMS_VERTICAL),
+  contacts: { ...SUPINE_CONTACTS, hand: 'free', foot: 'free' },
+  keyframes: createOutAndBack({
+    pose: { shoulderR: { flex: 160, abduct: 6 }, hipL: { flex: 10 }, kneeL: { flex: 0 } },
+  }),
+};
+
+const singleLegStretch: Motion = {
+  id: 'single-leg-stretch',
+  loopSeconds: REPETITION_SECONDS,
+  camera: { azimuth: 12, elevation: 14 },
+  pose: mergePoses(TABLETOP_POSE, CURLED_TRUNK, {
+    scapula: { protract: 10 },
+    shoulder: { flex: 55, abduct: 22, rotate: -50 },
+    shoulderL: { flex: 65, abduct: 0 },
+    elbow: { flex: 70, pronate: -20 },
+    fingers: { curl: 26 },
+    hipR: { flex: 100, abduct: -2 },
+    kneeR: { flex: 116 },
+    hipL: { flex: 78 },
+    kneeL: { flex: 92 },
+  }),
+  contacts: {
+    ...CURLED_CONTACTS,
+    handR: { on: 'shinR', along: 0.44, around: 75, fingers: -35 },
+    handL: { on: 'shinR', along: 0.18, around: 15, fingers: -60 },
+  },
+  keyframes: createOutAndBack({ pose: { hipL: { flex: 28 }, kneeL: { flex: 0 } } }),
+};
+
+export const TABLETOP: Motion[] = [toeTaps, deadBug, singleLegStretch];
