@@ -8,6 +8,8 @@ import { useMedia } from '@/hooks/useMedia';
 import { colors } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
+import { SideFades } from './SideFades';
+
 // The player, not a prop, carries the source, so the view never needs to render again.
 const MemoizedVideoView = memo(VideoView);
 
@@ -46,6 +48,7 @@ export function ExerciseVideo({
         style={styles.layer}
       />
       {!isReady && <ExerciseStill exerciseId={exercise.id} variant="fill" />}
+      <SideFades />
     </View>
   );
 }

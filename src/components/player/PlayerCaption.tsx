@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { voiceCueTexts } from '@/catalog/voiceCues';
@@ -16,16 +16,20 @@ function getCaption({ captionClipId, segment }: PlayerState): string {
   return segment.item?.exercise.formTip ?? voiceCueTexts.closing;
 }
 
-/** The phrase that the coach is saying, and the exercise's form tip in between. */
-export function PlayerCaption(): ReactElement {
+/** The coach's current phrase, or the form tip between phrases. `children` replaces it. */
+export function PlayerCaption({ children }: { children?: ReactNode }): ReactElement {
   const caption = usePlayerState(getCaption);
-  const { isCompact } = usePlayerLayout();
+  const { isLandscape, isCompact } = usePlayerLayout();
   return (
-    <View style={[styles.caption, isCompact && styles.compactCaption]}>
-      <Icon name="volume-medium" size={24} color="accent" />
-      <Text variant={isCompact ? 'label' : 'cue'} align="center" style={styles.text}>
-        {caption}
-      </Text>
+    <View style={[styles.caption, (isCompact || isLandscape) && styles.compactCaption]}>
+      {children ?? (
+        <>
+          <Icon name="volume-medium" size={24} color="accent" />
+          <Text variant={isCompact ? 'label' : 'cue'} align="center" style={styles.text}>
+            {caption}
+          </Text>
+        </>
+      )}
     </View>
   );
 }
@@ -41,6 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
     paddingBottom: spacing.sm,
   },
-  compactCaption: { minHeight: 52, paddingBottom: spacing.xs },
+  compactCaption: { minHeight: 56, paddingBottom: spacing.xs },
   text: { flexShrink: 1 },
 });

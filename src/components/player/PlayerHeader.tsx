@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import type { Segment } from '@/engines/workout/segments';
+import { hasReachedCompletion } from '@/engines/workout/workout';
 import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
 import { sizes, spacing } from '@/theme';
 
 import { usePlayerLayout } from './usePlayerLayout';
 import { WorkoutProgress } from './WorkoutProgress';
 
-function getTitle(segment: Segment): string {
+function getTitle(segment: Segment, isComplete: boolean): string {
   switch (segment.kind) {
     case 'introduction':
       return segment.startSeconds === 0 ? 'Get ready' : 'Rest';
@@ -21,12 +22,16 @@ function getTitle(segment: Segment): string {
     case 'work':
       return segment.item.exercise.name;
     case 'closing':
-      return 'Well done';
+      return isComplete ? 'Well done' : "That's the end";
   }
 }
 
 export function PlayerHeader({ onClose }: { onClose: () => void }): ReactElement {
-  const { exercises } = usePlayerController().workout;
+  const { workout } = usePlayerController();
+  const { exercises } = workout;
+  const isComplete = usePlayerState(({ finishedExerciseIds }) =>
+    hasReachedCompletion({ ...workout, finishedExerciseIds }),
+  );
   const segment = usePlayerState((state) => state.segment);
   const { isCompact } = usePlayerLayout();
   const exerciseIndex = exercises.findIndex(
@@ -47,7 +52,7 @@ export function PlayerHeader({ onClose }: { onClose: () => void }): ReactElement
         }
       >
         <Text variant="headline" role="heading" align="center" style={isCompact && styles.compact}>
-          {getTitle(segment)}
+          {getTitle(segment, isComplete)}
         </Text>
       </TopBar>
       <WorkoutProgress />

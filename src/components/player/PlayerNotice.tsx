@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,10 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useMedia } from '@/hooks/useMedia';
-import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
+import { usePlayerController } from '@/hooks/usePlayer';
+import type { PlayerNoticeKind } from '@/hooks/usePlayerNotice';
 import { listVoiceKeys } from '@/stores/player/composeTrack';
-import { sizes, spacing } from '@/theme';
-import type { Exercise } from '@/types/catalog';
 
 const FAILURES = {
   diskFull: {
@@ -25,7 +23,7 @@ function VoiceDownload(): ReactElement {
   const voiceKeys = listVoiceKeys(timeline);
   const arrivedCount = useMedia(({ files }) => voiceKeys.filter((key) => files[key]).length);
   return (
-    <Card style={styles.notice}>
+    <Card>
       <Text variant="label">Downloading your coach</Text>
       <ProgressBar label="Download" value={arrivedCount} max={voiceKeys.length} />
       <Button title="Start anyway" variant="tonal" onPress={startAnyway} />
@@ -33,48 +31,32 @@ function VoiceDownload(): ReactElement {
   );
 }
 
-function MissingMediaBanner({ exercise }: { exercise: Exercise }): ReactElement | null {
-  const { clipIds } = usePlayerController().timeline;
+function MissingMediaBanner({ consequence }: { consequence: string }): ReactElement {
   const isDiskFull = useMedia((state) => state.isDiskFull);
-  const hasVideo = useMedia(({ files }) => exercise.demoVideoKey in files);
-  const hasVoice = useMedia(({ files }) =>
-    [exercise.nameAudioKey, exercise.cueAudioKey].every(
-      (key) => key in files || !clipIds.includes(key),
-    ),
-  );
-
-  if (hasVideo && hasVoice) return null;
   return (
-    <View style={styles.notice}>
-      <Banner
-        icon={isDiskFull ? undefined : 'cloud-offline-outline'}
-        title={isDiskFull ? 'No space to download this exercise' : 'Media unavailable offline'}
-        text={`${hasVideo ? 'Read the steps on screen.' : "You'll see a still picture."} Counting carries on.`}
-      />
-    </View>
+    <Banner
+      icon={isDiskFull ? undefined : 'cloud-offline-outline'}
+      title={isDiskFull ? 'No space to download this exercise' : 'Media unavailable offline'}
+      text={`${consequence} Counting carries on.`}
+    />
   );
 }
 
-/** Says why the workout is waiting, or what it is playing without. */
-export function PlayerNotice(): ReactElement | null {
+export function PlayerNotice({ kind }: { kind: PlayerNoticeKind }): ReactElement {
   const { play } = usePlayerController();
-  const phase = usePlayerState((state) => state.phase);
-  const isFetchingMedia = usePlayerState((state) => state.isFetchingMedia);
-  const exercise = usePlayerState((state) => state.segment.item?.exercise);
-
-  if (phase === 'downloading') return <VoiceDownload />;
-  if (phase === 'diskFull' || phase === 'failed') {
-    return (
-      <View style={styles.notice}>
-        <Banner tone="error" {...FAILURES[phase]}>
+  switch (kind) {
+    case 'downloading':
+      return <VoiceDownload />;
+    case 'noVideo':
+      return <MissingMediaBanner consequence="You'll see a still picture." />;
+    case 'noVoice':
+      return <MissingMediaBanner consequence="Read the steps on screen." />;
+    case 'diskFull':
+    case 'failed':
+      return (
+        <Banner tone="error" {...FAILURES[kind]}>
           <Button title="Try again" variant="link" onPress={play} />
         </Banner>
-      </View>
-    );
+      );
   }
-  return exercise && !isFetchingMedia ? <MissingMediaBanner exercise={exercise} /> : null;
 }
-
-const styles = StyleSheet.create({
-  notice: { marginTop: spacing.sm, marginHorizontal: sizes.gutter },
-});

@@ -12,7 +12,12 @@ import { formatSet, formatSide } from './segmentLabels';
 import { usePlayerLayout } from './usePlayerLayout';
 import { WorkCounter } from './WorkCounter';
 
-const RING_SIZES = { compact: 96, landscape: 168 };
+const RING_SIZES = { compact: 96, portrait: 128, landscape: 168 };
+
+interface PlayerReadoutProps {
+  /** False when the rest's ring is shown above the video. */
+  hasRing: boolean;
+}
 
 function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
   const { isLandscape, isCompact } = usePlayerLayout();
@@ -32,16 +37,14 @@ function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
   );
 }
 
-/** A tall portrait screen shows the ring above the video instead. */
-function RestReadout(): ReactElement {
+function RestReadout({ hasRing }: PlayerReadoutProps): ReactElement {
   const { endRest } = usePlayerController();
   const isDownloading = usePlayerState((state) => state.phase === 'downloading');
   const { isLandscape, isCompact } = usePlayerLayout();
+  const orientation = isLandscape ? 'landscape' : 'portrait';
   return (
-    <View style={[styles.rest, isCompact && !isLandscape && styles.restRow]}>
-      {(isCompact || isLandscape) && (
-        <RestRing size={RING_SIZES[isCompact ? 'compact' : 'landscape']} />
-      )}
+    <View style={[styles.rest, !isLandscape && styles.restRow]}>
+      {hasRing && <RestRing size={RING_SIZES[isCompact ? 'compact' : orientation]} />}
       <Button
         title="Start now"
         variant="secondary"
@@ -68,10 +71,14 @@ function ClosingReadout(): ReactElement {
   );
 }
 
-export function PlayerReadout(): ReactElement {
+export function PlayerReadout({ hasRing }: PlayerReadoutProps): ReactElement {
   const segment = usePlayerState((state) => state.segment);
   if (segment.kind === 'closing') return <ClosingReadout />;
-  return segment.kind === 'work' ? <WorkReadout segment={segment} /> : <RestReadout />;
+  return segment.kind === 'work' ? (
+    <WorkReadout segment={segment} />
+  ) : (
+    <RestReadout hasRing={hasRing} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnLayout } from '@/components/ui/Column';
 import { isResting } from '@/engines/workout/playbackState';
 import { usePlayerState } from '@/hooks/usePlayer';
-import { colors, durationsMs, radii, spacing } from '@/theme';
+import { usePlayerNotice } from '@/hooks/usePlayerNotice';
+import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { PlayerControls } from './PlayerControls';
 import { PlayerDemo } from './PlayerDemo';
@@ -23,10 +24,11 @@ const CROSSFADE = { transitionProperty: 'backgroundColor', transitionDuration: d
 /** One tree serves every segment and orientation, so that the video is never remounted. */
 export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
   const isRest = usePlayerState((state) => isResting(state.segment));
-  const isWaiting = usePlayerState(({ phase }) => phase !== 'preparing' && phase !== 'ready');
+  const noticeKind = usePlayerNotice();
   const { isLandscape, isCompact } = usePlayerLayout();
   const insets = useSafeAreaInsets();
   const isTallPortrait = !isLandscape && !isCompact;
+  const isRingOnStage = isTallPortrait && !noticeKind;
 
   const stageInsets = {
     paddingTop: insets.top + spacing.xs,
@@ -34,7 +36,7 @@ export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
     paddingBottom: isLandscape ? insets.bottom : 0,
   };
   const panelInsets = {
-    paddingTop: isLandscape ? insets.top : 0,
+    paddingTop: (isLandscape ? insets.top : 0) + spacing.xs,
     paddingRight: insets.right,
     paddingBottom: insets.bottom + (isTallPortrait ? spacing.lg : spacing.xs),
   };
@@ -54,8 +56,12 @@ export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
       >
         <ScrollView bounces={false} contentContainerStyle={styles.stageContent}>
           <PlayerHeader onClose={onClose} />
-          <PlayerNotice />
-          {isRest && isTallPortrait && !isWaiting && (
+          {noticeKind && (
+            <View style={styles.notice}>
+              <PlayerNotice kind={noticeKind} />
+            </View>
+          )}
+          {isRest && isRingOnStage && (
             <View style={styles.ring}>
               <RestRing size={RING_SIZE} />
             </View>
@@ -74,7 +80,7 @@ export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
           ]}
         >
           <View style={styles.readout}>
-            <PlayerReadout />
+            <PlayerReadout hasRing={!isRingOnStage} />
           </View>
           <PlayerControls />
         </View>
@@ -92,10 +98,11 @@ const styles = StyleSheet.create({
   landscapeStage: { borderTopRightRadius: radii.stage },
   restingStage: { backgroundColor: colors.successSurface },
   stageContent: { flexGrow: 1 },
+  notice: { marginTop: spacing.sm, marginHorizontal: sizes.gutter },
   ring: { marginTop: spacing.md },
   panel: { justifyContent: 'center' },
   panelContent: { gap: spacing.sm },
-  tallPanelContent: { gap: spacing.xl, paddingTop: spacing.sm },
+  tallPanelContent: { gap: spacing.xl, paddingTop: spacing.xxs },
   landscapePanelContent: { flex: 1, maxHeight: 480, paddingHorizontal: spacing.md },
   readout: { flexGrow: 1, justifyContent: 'center' },
 });

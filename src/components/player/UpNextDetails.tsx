@@ -17,7 +17,7 @@ function formatPosition(segment: ExerciseSegment): string | undefined {
 /** What follows a rest. During an introduction it captions the spoken instruction. */
 export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactElement {
   const { exercise, amount } = segment.item;
-  const { isCompact } = usePlayerLayout();
+  const { isLandscape, isCompact } = usePlayerLayout();
   return (
     <View style={styles.details}>
       <View style={styles.line}>
@@ -34,7 +34,7 @@ export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactE
           {formatAmount(exercise, amount)}
         </Text>
       </View>
-      <Text variant={isCompact ? 'caption' : 'bodySmall'} color="textMuted">
+      <Text variant={isCompact || isLandscape ? 'caption' : 'bodySmall'} color="textMuted">
         {segment.kind === 'introduction' ? exercise.cueText : exercise.formTip}
       </Text>
     </View>

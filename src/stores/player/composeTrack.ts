@@ -13,7 +13,11 @@ export function listVoiceKeys(timeline: Timeline): string[] {
   return timeline.clipIds.filter((clipId) => !isBundledClip(clipId));
 }
 
-async function readClip(runtime: Runtime, clipId: string): Promise<Uint8Array | undefined> {
+/** Resolves to undefined for a clip that has not been downloaded. */
+export async function readDeviceClip(
+  runtime: Runtime,
+  clipId: string,
+): Promise<Uint8Array | undefined> {
   const { coachAudio, mediaCache } = runtime.services;
   if (isBundledClip(clipId)) return coachAudio.readBundledClip(clipId);
   const file = runtime.media.getState().files[clipId];
@@ -21,12 +25,15 @@ async function readClip(runtime: Runtime, clipId: string): Promise<Uint8Array | 
   return file && mediaCache.readBytes(file).catch(() => undefined);
 }
 
-/** Lays out the track with the clips that are on the device now. */
-export async function composeTrack(runtime: Runtime, timeline: Timeline): Promise<TrackLayout> {
+/** Lays out the track with the clips that `readClip` finds in the track's format. */
+export async function composeTrack(
+  timeline: Timeline,
+  readClip: (clipId: string) => Promise<Uint8Array | undefined>,
+): Promise<TrackLayout> {
   const samplesByClipId = new Map<string, Uint8Array>();
   await Promise.all(
     timeline.clipIds.map(async (clipId) => {
-      const file = await readClip(runtime, clipId);
+      const file = await readClip(clipId);
       const samples = file && findWavSamples(file);
       if (samples) samplesByClipId.set(clipId, samples);
     }),

@@ -20,7 +20,7 @@ import type { Runtime } from '@/stores/runtime';
 import { endWorkout, finishExercises } from '@/stores/workout/workoutActions';
 import type { Workout } from '@/types/workout';
 
-import { composeTrack } from './composeTrack';
+import { composeTrack, readDeviceClip } from './composeTrack';
 import type { PlayerState, PlayerStore } from './playerState';
 import { createTransport } from './transport';
 import { fetchWorkoutMedia, type WorkoutMediaFetch } from './workoutMedia';
@@ -110,7 +110,7 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
     if (signal.aborted) return;
     store.setState({ phase: 'preparing' });
     try {
-      const layout = await composeTrack(runtime, timeline);
+      const layout = await composeTrack(timeline, (clipId) => readDeviceClip(runtime, clipId));
       if (signal.aborted) return;
       const track = await runtime.services.coachAudio.openTrack(layout, {
         title: workout.title,

@@ -1,0 +1,57 @@
+import { execSync } from 'node:child_process';
+
+interface ManifestElement {
+  $: Record<string, string | undefined>;
+}
+
+/** The parts of `expo config --type introspect` that the checks read. */
+interface IntrospectedConfig {
+  _internal: {
+    modResults: {
+      ios: {
+        infoPlist: { UIBackgroundModes?: string[]; NSMicrophoneUsageDescription?: string };
+        entitlements: Record<string, unknown>;
+      };
+      android: {
+        manifest: {
+          manifest: {
+            'uses-permission': ManifestElement[];
+            application: { service?: ManifestElement[] }[];
+          };
+        };
+      };
+    };
+  };
+}
+
+/** Returns whether each requirement holds, by its description. */
+function checkRequirements(config: IntrospectedConfig): Record<string, boolean> {
+  const { ios, android } = config._internal.modResults;
+  const { manifest } = android.manifest;
+  const services = manifest.application.flatMap((application) => application.service ?? []);
+  const hasPermission = (name: string): boolean =>
+    manifest['uses-permission'].some(
+      ({ $ }) => $['android:name'] === `android.permission.${name}` && $['tools:node'] !== 'remove',
+    );
+
+  return {
+    'iOS UIBackgroundModes includes audio': !!ios.infoPlist.UIBackgroundModes?.includes('audio'),
+    'iOS has no NSMicrophoneUsageDescription': !('NSMicrophoneUsageDescription' in ios.infoPlist),
+    'iOS has no aps-environment entitlement': !('aps-environment' in ios.entitlements),
+    "Android declares expo-audio's mediaPlayback service": services.some(
+      ({ $ }) =>
+        $['android:name'] === 'expo.modules.audio.service.AudioControlsService' &&
+        $['android:foregroundServiceType'] === 'mediaPlayback',
+    ),
+    'Android has FOREGROUND_SERVICE_MEDIA_PLAYBACK': hasPermission(
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    ),
+    'Android has no RECORD_AUDIO': !hasPermission('RECORD_AUDIO'),
+  };
+}
+
+const output = execSync('npx expo config --type introspect --json', { encoding: 'utf8' });
+for (const [requirement, isMet] of Object.entries(checkRequirements(JSON.parse(output)))) {
+  console.log(`${isMet ? 'pass' : 'FAIL'}  ${requirement}`);
+  if (!isMet) process.exitCode = 1;
+}

@@ -1,0 +1,21 @@
+import { useMedia } from './useMedia';
+import { usePlayerController, usePlayerState } from './usePlayer';
+
+export type PlayerNoticeKind = 'downloading' | 'diskFull' | 'failed' | 'noVideo' | 'noVoice';
+
+/** Returns why the workout is waiting, or what the current exercise is playing without. */
+export function usePlayerNotice(): PlayerNoticeKind | undefined {
+  const { clipIds } = usePlayerController().timeline;
+  const phase = usePlayerState((state) => state.phase);
+  const isFetchingMedia = usePlayerState((state) => state.isFetchingMedia);
+  const exercise = usePlayerState((state) => state.segment.item?.exercise);
+  const missingMedia = useMedia(({ files }) => {
+    if (!exercise) return undefined;
+    if (!files[exercise.demoVideoKey]) return 'noVideo';
+    const voiceKeys = [exercise.nameAudioKey, exercise.cueAudioKey];
+    return voiceKeys.some((key) => clipIds.includes(key) && !files[key]) ? 'noVoice' : undefined;
+  });
+
+  if (phase === 'downloading' || phase === 'diskFull' || phase === 'failed') return phase;
+  return isFetchingMedia ? undefined : missingMedia;
+}
