@@ -29,9 +29,14 @@ export function formatMinutes(seconds: number): string {
   return `${Math.max(1, Math.round(seconds / 60))} min`;
 }
 
+/** Returns "8 reps" or "20 sec". */
+export function formatQuantity(exercise: Exercise, amount: number): string {
+  return exercise.mode === 'reps' ? formatCount(amount, 'rep') : `${amount} sec`;
+}
+
 /** Returns "8 reps" or "20 sec each side". */
 export function formatAmount(exercise: Exercise, amount: number): string {
-  const quantity = exercise.mode === 'reps' ? formatCount(amount, 'rep') : `${amount} sec`;
+  const quantity = formatQuantity(exercise, amount);
   return exercise.sides === 2 ? `${quantity} each side` : quantity;
 }
 
