@@ -15,7 +15,7 @@ import type { Workout, WorkoutDraft, WorkoutExercise } from '@/types/workout';
 type OverviewRecords = RecordsState & PlanRecords;
 type ChallengeTarget = Extract<WorkoutTarget, { kind: 'challenge' }>;
 
-export type WorkoutAvailability =
+type WorkoutAvailability =
   | { kind: 'started'; draft: Workout }
   | { kind: 'due'; draft: WorkoutDraft }
   /** The plan's workout on a rest day, which can be played ahead of `dueDate`. */
