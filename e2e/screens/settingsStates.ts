@@ -1,3 +1,98 @@
+import { expect, type Page } from '@playwright/test';
+
+import { chooseBackupFile, SAMPLE_BACKUP_PATH } from '../support/backupFiles';
+import { openScenario, press } from '../support/fixtures';
 import type { ScreenState } from './screenState';
 
-export const settingsStates: ScreenState[] = [];
+const SUBJECTS = ['goal', 'areas', 'level', 'schedule', 'measurements', 'reminder', 'coach'];
+const OPEN_PAGES = ['safety', 'terms', 'privacy', 'credits', 'import'];
+
+function openPath(page: Page, path: string) {
+  return openScenario(page, 'subscribed', { path });
+}
+
+async function editGoal(page: Page) {
+  await openPath(page, '/settings/goal');
+  await press(page, 'Better posture', 'radio');
+}
+
+async function previewBackup(page: Page) {
+  await openScenario(page, 'history-six-weeks', { path: '/import' });
+  await chooseBackupFile(page, SAMPLE_BACKUP_PATH);
+  await expect(page.getByText('What it holds')).toBeVisible();
+}
+
+export const settingsStates: ScreenState[] = [
+  { name: 'settings', open: (page) => openPath(page, '/settings') },
+  {
+    name: 'settings-end',
+    async open(page) {
+      await openScenario(page, 'lapsed', { path: '/settings' });
+      await page.getByText(/^Matwell \d/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'settings-reminder-denied',
+    async open(page) {
+      const switches = { reminderPermission: 'denied' } as const;
+      await openScenario(page, 'subscribed', { path: '/settings', switches });
+      await expect(page.getByText('Open phone settings')).toBeVisible();
+    },
+  },
+  ...SUBJECTS.map((subject) => ({
+    name: `settings-${subject}`,
+    open: (page: Page) => openPath(page, `/settings/${subject}`),
+  })),
+  {
+    name: 'settings-schedule-error',
+    async open(page) {
+      await openPath(page, '/settings/schedule');
+      const chosenDays = page.getByRole('checkbox', { checked: true });
+      await chosenDays.first().click();
+      await chosenDays.first().click();
+      await press(page, 'Save');
+      await expect(page.getByText('Choose at least 2 days')).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-plan-confirmation',
+    async open(page) {
+      await editGoal(page);
+      await press(page, 'Save');
+      await expect(page.getByText('Start a new plan?')).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-discard-confirmation',
+    async open(page) {
+      await editGoal(page);
+      await press(page, 'Back');
+      await expect(page.getByText('Discard your changes?')).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-backup',
+    open: (page) => openScenario(page, 'history-six-weeks', { path: '/settings/backup' }),
+  },
+  ...OPEN_PAGES.map((pageName) => ({
+    name: `settings-${pageName}`,
+    open: (page: Page) => openScenario(page, 'first-launch', { path: `/${pageName}` }),
+  })),
+  {
+    name: 'settings-import-refused',
+    async open(page) {
+      await openScenario(page, 'first-launch', { path: '/import' });
+      await chooseBackupFile(page, 'package.json');
+      await expect(page.getByText("That isn't a Matwell backup")).toBeVisible();
+    },
+  },
+  { name: 'settings-import-preview', open: previewBackup },
+  {
+    name: 'settings-import-confirmation',
+    async open(page) {
+      await previewBackup(page);
+      await press(page, 'Import this backup');
+      await expect(page.getByText("Replace what's on this phone?")).toBeVisible();
+    },
+  },
+];

@@ -1,0 +1,289 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Linking, Platform } from 'react-native';
+
+import sampleBackup from '@/storage/__tests__/samples/backup-v1.json';
+import { createRuntime } from '@/stores/runtime';
+import { createPickedFile } from '@/testing/fakeBackupFileStore';
+import { advanceTime, press, renderApp, setAppState } from '@/testing/renderApp';
+import { createTestEnvironment } from '@/testing/testEnvironment';
+
+const SAMPLE_TEXT = JSON.stringify(sampleBackup);
+
+function readRecords({ services }) {
+  return createRuntime(services).records.getState();
+}
+
+/** Opens a sub-screen the way a user does, from its row in Settings. */
+async function openSubject(rowName: RegExp, options = {}) {
+  const environment = await renderApp({ url: '/settings', ...options });
+  await press(rowName);
+  return environment;
+}
+
+async function chooseFile({ services }, text: string) {
+  services.backupFileStore.pickFile.mockResolvedValue(createPickedFile(text));
+  await press('Choose a file');
+}
+
+async function tapReminder({ services }) {
+  act(() => services.reminders.simulateTap());
+  await advanceTime();
+}
+
+describe('the reminder', () => {
+  it('acceptance check 12: shows as off with a hint when the permission is denied', async () => {
+    const openSettingsSpy = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await renderApp({ url: '/settings', switches: { reminderPermission: 'denied' } });
+
+    expect(screen.getByRole('switch', { name: 'Reminder' })).not.toBeChecked();
+    expect(screen.getByText('Allow notifications to get your reminder.')).toBeOnTheScreen();
+    await press(/Open phone settings/);
+    expect(openSettingsSpy).toHaveBeenCalled();
+  });
+
+  it('comes back on when the user returns with the permission granted', async () => {
+    const { switches } = await renderApp({
+      url: '/settings',
+      switches: { reminderPermission: 'denied' },
+    });
+
+    switches.setState({ reminderPermission: 'granted' });
+    await setAppState('active');
+
+    expect(screen.getByRole('switch', { name: 'Reminder' })).toBeChecked();
+  });
+
+  it('offers the system prompt while that can still be shown', async () => {
+    const environment = createTestEnvironment();
+    jest.spyOn(environment.services.reminders, 'getPermission').mockResolvedValue('undetermined');
+    await renderApp({ url: '/settings', environment });
+
+    await press(/Allow notifications$/);
+
+    expect(screen.getByRole('switch', { name: 'Reminder' })).toBeChecked();
+  });
+
+  it('is cancelled by its switch', async () => {
+    const { services } = await renderApp({ url: '/settings' });
+
+    await press('Reminder', 'switch');
+
+    expect(services.reminders.calls.at(-1)).toEqual({ method: 'cancel' });
+  });
+
+  it('moves to a new time without a confirmation', async () => {
+    const { services } = await openSubject(/^Reminder time/);
+
+    await press(/^Morning/, 'radio');
+    await press('Save');
+
+    expect(screen.getByRole('button', { name: 'Reminder time, 07:30' })).toBeOnTheScreen();
+    expect(services.reminders.calls).toContainEqual(expect.objectContaining({ time: '07:30' }));
+  });
+
+  it.each(['/settings', '/settings/coach', '/terms'])('opens Home from %s', async (path) => {
+    const environment = await renderApp({ url: '/settings' });
+    act(() => router.navigate(path));
+
+    await tapReminder(environment);
+
+    expect(screen).toHavePathname('/');
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('does not interrupt a playing workout', async () => {
+    const environment = await renderApp();
+    await press(/^Start/);
+
+    await tapReminder(environment);
+
+    expect(screen.getPathname()).toMatch(/^\/player\//);
+  });
+});
+
+describe('a plan change', () => {
+  it('shows the new goal date, and saves only once it is confirmed', async () => {
+    const environment = await openSubject(/^Schedule/);
+
+    await press('Monday', 'checkbox');
+    await press('Save');
+    expect(screen.getByText('3 March 2027')).toBeOnTheScreen();
+    expect(readRecords(environment).plan.weekDays).toEqual([3, 5, 0]);
+    await press('Start new plan');
+
+    expect(screen.getByText('Mon, Wed, Fri, Sun · 10 min')).toBeOnTheScreen();
+    expect(screen).toHavePathname('/settings');
+  });
+
+  it.each([
+    ['Choose at least 2 days', ['Wednesday', 'Friday']],
+    ['Choose up to 6 days, and keep one for rest', ['Monday', 'Tuesday', 'Thursday', 'Saturday']],
+  ])('is blocked with "%s"', async (message, toggledDays) => {
+    await openSubject(/^Schedule/);
+    for (const day of toggledDays) await press(day, 'checkbox');
+
+    await press('Save');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.queryByText('Start a new plan?')).toBeNull();
+  });
+
+  it('cannot be saved without an edit', async () => {
+    await openSubject(/^Goal/);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('can keep the same goal after the goal date', async () => {
+    const environment = await openSubject(/^Goal/, { switches: { dayOffset: 63 } });
+
+    await press('Set this goal');
+    await press('Start new plan');
+
+    expect(readRecords(environment).plan.startDate).toBe('2027-03-17');
+  });
+
+  it('stays on the form after "Keep editing"', async () => {
+    await openSubject(/^Goal/);
+    await press('Better posture', 'radio');
+
+    await press('Back');
+    await press('Keep editing');
+
+    expect(screen.getByRole('radio', { name: 'Better posture' })).toBeChecked();
+  });
+
+  it('changes nothing after "Discard changes"', async () => {
+    await openSubject(/^Goal/);
+    await press('Better posture', 'radio');
+
+    await press('Back');
+    await press('Discard changes');
+
+    expect(screen.getByRole('button', { name: 'Goal, Toned glutes' })).toBeOnTheScreen();
+  });
+});
+
+describe('height and weight', () => {
+  it('are saved as people type them', async () => {
+    await openSubject(/^Height and weight/);
+
+    fireEvent.changeText(screen.getByLabelText('Height'), ' 168 cm');
+    fireEvent.changeText(screen.getByLabelText('Weight'), '62,5');
+    await advanceTime();
+    await press('Save');
+
+    expect(screen.getByText('168 cm · 62.5 kg')).toBeOnTheScreen();
+  });
+
+  it('can be saved after a change of units alone', async () => {
+    const environment = await openSubject(/^Height and weight/);
+
+    await press('Imperial', 'radio');
+    await press('Save');
+
+    expect(readRecords(environment).profile.unitSystem).toBe('imperial');
+  });
+});
+
+describe('the coach', () => {
+  it('can be set to names and counts only', async () => {
+    const environment = await openSubject(/^Coach/);
+
+    await press('Names and counts only', 'radio');
+
+    expect(readRecords(environment).coach.mode).toBe('countsOnly');
+  });
+
+  it('offers to keep music playing on Android only', async () => {
+    await openSubject(/^Coach/);
+
+    const switches = screen.queryAllByRole('switch', { name: 'Keep my music playing' });
+    expect(switches).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  });
+});
+
+describe('backup', () => {
+  it('moves the history to a new phone', async () => {
+    const oldPhone = await openSubject(/^Backup/, { scenario: 'history-six-weeks' });
+    await press('Export a backup');
+    const [fileName, text] = oldPhone.services.backupFileStore.shareFile.mock.lastCall;
+    screen.unmount();
+    const newPhone = await renderApp({ scenario: 'first-launch' });
+
+    await press(/backup/i);
+    await chooseFile(newPhone, text);
+    expect(screen.getByText('18 workouts')).toBeOnTheScreen();
+    await press('Import this backup');
+
+    expect(fileName).toBe('matwell-backup-2027-01-13.json');
+    expect(screen).toHavePathname('/');
+    expect(readRecords(newPhone).summary).toEqual(readRecords(oldPhone).summary);
+  });
+
+  it('asks before it replaces the records on this phone', async () => {
+    const environment = await openSubject(/^Backup/, { scenario: 'history-six-weeks' });
+    await press('Import a backup');
+    await chooseFile(environment, SAMPLE_TEXT);
+
+    await press('Import this backup');
+    expect(readRecords(environment).summary.completedWorkoutCount).toBe(18);
+    await press('Replace with backup');
+
+    expect(readRecords(environment).summary.completedWorkoutCount).toBe(2);
+    expect(screen).toHavePathname('/');
+  });
+
+  it('names the cause of a refused file', async () => {
+    const environment = await renderApp({ url: '/import' });
+
+    await chooseFile(environment, SAMPLE_TEXT.slice(0, 500));
+
+    expect(screen.getByText('That file is incomplete')).toBeOnTheScreen();
+  });
+
+  it('says so when the export fails', async () => {
+    const { services } = await openSubject(/^Backup/);
+    services.backupFileStore.shareFile.mockRejectedValue(new Error('no space left'));
+
+    await press('Export a backup');
+
+    expect(screen.getByText("Couldn't export your backup")).toBeOnTheScreen();
+  });
+});
+
+describe('a failure', () => {
+  it('case 12: with one truncated value, the rest loads and the user is told', async () => {
+    const environment = createTestEnvironment({ scenario: 'history-six-weeks' });
+    const { recordStore } = environment.services;
+    const rawValue = recordStore.get('progression').slice(0, 40);
+    recordStore.set('progression', rawValue);
+
+    await renderApp({ url: '/settings', environment });
+    expect(screen.getByText("Some saved data couldn't be read")).toBeOnTheScreen();
+    await press('OK');
+
+    expect(screen.getByRole('button', { name: 'Goal, Toned glutes' })).toBeOnTheScreen();
+    expect(recordStore.listKeys().map(recordStore.get)).toContain(rawValue);
+  });
+
+  it('in rendering is reported, and Retry brings the app back', async () => {
+    const error = new Error('render failed');
+    const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const formatSpy = jest
+      .spyOn(require('@/components/settings/settingsLabels'), 'formatSchedule')
+      .mockImplementation(() => {
+        throw error;
+      });
+    const { services } = await renderApp({ url: '/settings' });
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    formatSpy.mockRestore();
+    consoleSpy.mockRestore();
+
+    await press('Retry');
+
+    expect(services.errorReporter.reportError.mock.calls).toEqual([[error]]);
+    expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  });
+});
