@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openScenario, press } from '../support/fixtures';
 import type { ScreenState } from './screenState';
+import { openScenario, press } from '../support/fixtures';
 
 const JOINED_PATH = '/challenge/wake-up-your-glutes';
 

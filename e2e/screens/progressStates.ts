@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openScenario, press } from '../support/fixtures';
 import type { ScreenState } from './screenState';
+import { openScenario, press } from '../support/fixtures';
 
 const MONTH_BUTTON_NAME = /^\w+ \d{4}, \d+ active days?$/;
 

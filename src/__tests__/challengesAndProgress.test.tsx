@@ -219,6 +219,23 @@ describe('Progress', () => {
     expect(getProgressData).toHaveBeenCalledTimes(1);
   });
 
+  it('shows the totals of a long history first, and its exercises once loaded', async () => {
+    const environment = createTestRuntime();
+    const { runtime, switches } = environment;
+    for (let weekIndex = 0; weekIndex < 60; weekIndex++) {
+      switches.setState({ dayOffset: weekIndex * 7 });
+      rateWorkout(runtime, completeWorkout(runtime).id, undefined);
+    }
+
+    await renderApp({ environment, url: '/progress' });
+    expect(screen.getByLabelText('60 workouts')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loading your exercises')).toBeOnTheScreen();
+
+    await advanceTime(100);
+    expect(screen.queryByLabelText('Loading your exercises')).not.toBeOnTheScreen();
+    expect(screen.getAllByText(/ · steady$/)).not.toHaveLength(0);
+  });
+
   it('narrows the chart to the chosen range', async () => {
     const environment = createTestRuntime();
     const { runtime, switches } = environment;

@@ -3,7 +3,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/theme';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** The screen width, in points of unscaled text, that keeps a title's words whole. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 const HALF_GAP = spacing.sm / 2;
 
 interface CardGridProps {
@@ -15,8 +16,8 @@ interface CardGridProps {
 
 /** Two columns of cards, or one at large text sizes. */
 export function CardGrid({ fillsLastRow = false, children }: CardGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (card) => (

@@ -1,15 +1,27 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { StagePicture } from '@/components/ui/StagePicture';
+import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
 
-/** Leaves room for the whole grid of days on a phone. */
-const MAX_HEIGHT_RATIO = 0.19;
+/** The height that the rest of Challenge Detail needs to show its whole grid. */
+const CONTENT_HEIGHT = 676;
+const MIN_PICTURE_HEIGHT = 100;
 
+/** A short screen gets only the rounded edge of the panel. */
 export function ChallengeCover({ challenge }: { challenge: Challenge }): ReactElement {
-  const { height } = useWindowDimensions();
+  const pictureHeight = useWindowDimensions().height - CONTENT_HEIGHT;
   return (
-    <ExerciseStill exerciseId={challenge.coverExerciseId} maxHeight={height * MAX_HEIGHT_RATIO} />
+    <View style={styles.cover}>
+      {pictureHeight >= MIN_PICTURE_HEIGHT && (
+        <StagePicture maxHeight={pictureHeight}>
+          <ExerciseStill exerciseId={challenge.coverExerciseId} />
+        </StagePicture>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ cover: { minHeight: spacing.md, paddingBottom: spacing.xs } });

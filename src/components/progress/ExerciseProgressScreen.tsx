@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +9,7 @@ import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { groupLogsByExercise } from '@/engines/progress/exerciseLogs';
@@ -17,13 +18,16 @@ import { formatCount } from '@/engines/text/format';
 import { formatPastDate } from '@/engines/text/formatDate';
 import { useFocusedRecords } from '@/hooks/useFocusedRecords';
 import { useToday } from '@/hooks/useToday';
-import { spacing } from '@/theme';
+import { PICTURE_ASPECT_RATIO, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 import type { ExerciseLog } from '@/types/workout';
 
 import { ChartCard } from './ChartCard';
 
 const LATEST_LOG_COUNT = 10;
+/** Fits the longest word of a name, in points of unscaled text. */
+const TITLE_WIDTH = 170;
+const MIN_PICTURE_WIDTH = 100;
 
 function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[] }): ReactElement {
   const today = useToday();
@@ -43,6 +47,9 @@ function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[
 
 export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): ReactElement {
   const { history } = useFocusedRecords();
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = Math.min(width, sizes.maxContentWidth) - 2 * sizes.gutter;
+  const pictureWidth = Math.min(columnWidth - TITLE_WIDTH * fontScale, columnWidth / 2);
   const logs = useMemo(
     () => groupLogsByExercise(history).get(exercise.id) ?? [],
     [history, exercise.id],
@@ -72,9 +79,11 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
               {logs.length > 0 ? formatCount(logs.length, 'workout') : 'No workouts yet'}
             </Text>
           </View>
-          <View style={styles.picture}>
-            <ExerciseStill exerciseId={exercise.id} />
-          </View>
+          {pictureWidth >= MIN_PICTURE_WIDTH && (
+            <StagePicture maxHeight={pictureWidth / PICTURE_ASPECT_RATIO}>
+              <ExerciseStill exerciseId={exercise.id} />
+            </StagePicture>
+          )}
         </Column>
       }
     >
@@ -98,7 +107,6 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.md },
-  title: { flex: 1, minWidth: 170 },
-  picture: { flex: 1 },
+  hero: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingBottom: spacing.md },
+  title: { flex: 1 },
 });

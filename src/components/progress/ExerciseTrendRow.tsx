@@ -7,7 +7,7 @@ import { catalog } from '@/catalog/catalog';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { getAmountRange, plotSeries, toLinePath } from '@/engines/progress/chartLayout';
+import { getSparklineRange, plotSeries, toLinePath } from '@/engines/progress/chartLayout';
 import type { ExerciseTrend } from '@/engines/progress/progressData';
 import { formatTrend } from '@/engines/progress/progressText';
 import type { Series } from '@/engines/progress/series';
@@ -21,7 +21,7 @@ const AREA = { left: 2, right: WIDTH - DOT_RADIUS, top: DOT_RADIUS, bottom: HEIG
 const MIN_WIDTH_WITH_PICTURE = 360;
 
 function Sparkline({ series }: { series: Series }): ReactElement {
-  const points = plotSeries(series, getAmountRange(series), AREA);
+  const points = plotSeries(series, getSparklineRange(series), AREA);
   const lastPoint = points.at(-1);
   return (
     <Svg width={WIDTH} height={HEIGHT}>

@@ -23,6 +23,8 @@ export function MonthSheet({ month, range, onSelect, onClose }: MonthSheetProps)
   const lastYear = getYear(range.last);
   const yearCount = lastYear - getYear(range.first) + 1;
   const years = Array.from({ length: yearCount }, (_, yearIndex) => lastYear - yearIndex);
+  const isInRange = (option: CalendarDate): boolean =>
+    option >= range.first && option <= range.last;
 
   return (
     <Sheet
@@ -46,9 +48,9 @@ export function MonthSheet({ month, range, onSelect, onClose }: MonthSheetProps)
             key={option}
             title={formatDate(option, 'shortMonth')}
             label={formatDate(option, 'monthYear')}
-            variant="tonal"
+            variant={isInRange(option) ? 'tonal' : 'link'}
             icon={option === month ? 'checkmark' : undefined}
-            isDisabled={option < range.first || option > range.last}
+            isDisabled={!isInRange(option)}
             onPress={() => onSelect(option)}
             style={styles.month}
           />

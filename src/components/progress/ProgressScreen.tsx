@@ -1,16 +1,16 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
-import { getProgressData } from '@/engines/progress/progressData';
 import { useFocusedRecords } from '@/hooks/useFocusedRecords';
+import { useProgressData } from '@/hooks/useProgressData';
 import { useToday } from '@/hooks/useToday';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
@@ -28,9 +28,9 @@ function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElem
         </Text>
         {activeDayCount > 0 && (
           <Text variant="playerLabel" color="success">
-            {activeDayCount.toLocaleString('en-GB')}
+            {activeDayCount.toLocaleString('en-GB')}{' '}
             <Text variant="caption" color="textMuted">
-              {activeDayCount === 1 ? ' active day' : ' active days'}
+              {activeDayCount === 1 ? 'active day' : 'active days'}
             </Text>
           </Text>
         )}
@@ -46,20 +46,22 @@ function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElem
 function ProgressList({ records }: { records: RecordsState }): ReactElement {
   const today = useToday();
   const { history, plan, summary } = requirePlan(records);
-  const { weekStreak, exerciseTrends } = useMemo(
-    () => getProgressData(history, plan, today),
-    [history, plan, today],
-  );
+  const data = useProgressData(history, plan);
 
   const header = (
     <>
       <TitleAndWeek activeDayCount={summary.activeDayCount} />
-      <TotalsCard summary={summary} weekStreak={weekStreak} currentWeek={history.getWeek(today)} />
+      <TotalsCard
+        summary={summary}
+        weekStreak={data?.weekStreak}
+        currentWeek={history.getWeek(today)}
+      />
       <MonthCalendar history={history} />
       <GoalCard />
       <View style={styles.exercises}>
         <SectionHeader title="Your exercises" />
-        {exerciseTrends.length === 0 && (
+        {!data && <ActivityIndicator aria-label="Loading your exercises" color={colors.primary} />}
+        {data?.exerciseTrends.length === 0 && (
           <Text variant="bodySmall" color="textMuted">
             Finish a workout to see how each exercise grows.
           </Text>
@@ -71,7 +73,7 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
   return (
     <VirtualizedListCard
       header={header}
-      items={exerciseTrends}
+      items={data?.exerciseTrends ?? []}
       getKey={(trend) => trend.exerciseId}
       renderRow={(trend) => <ExerciseTrendRow trend={trend} />}
     />

@@ -11,13 +11,14 @@ import { spacing } from '@/theme';
 import type { HistorySummary, HistoryWeek } from '@/types/history';
 
 interface TotalProps {
-  count: number;
+  /** Undefined while it is loading. */
+  count: number | undefined;
   singular: string;
   plural: string;
 }
 
 function Total({ count, singular, plural }: TotalProps): ReactElement {
-  const figure = count.toLocaleString('en-GB');
+  const figure = count?.toLocaleString('en-GB') ?? '…';
   const unit = count === 1 ? singular : plural;
   return (
     <View accessible role="img" aria-label={`${figure} ${unit}`} style={styles.total}>
@@ -33,7 +34,7 @@ function Total({ count, singular, plural }: TotalProps): ReactElement {
 
 interface TotalsCardProps {
   summary: HistorySummary;
-  weekStreak: number;
+  weekStreak: number | undefined;
   currentWeek: HistoryWeek;
 }
 

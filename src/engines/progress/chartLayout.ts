@@ -5,6 +5,7 @@ import { summarizeSeries, type Series } from './series';
 
 const AXIS_STEPS = [1, 2, 5, 10, 20];
 const MAX_AXIS_STEP_COUNT = 5;
+const MIN_OFF_CENTER_LABEL_DAY_COUNT = 11;
 const MIN_GAP_DAY_COUNT = 28;
 /** A gap is also this share of the whole span, since reduced points can be months apart. */
 const MIN_GAP_RATIO = 0.15;
@@ -38,6 +39,13 @@ export function getAmountRange(series: Series): AmountRange {
   return { min: Math.min(...amounts), max: Math.max(...amounts) };
 }
 
+/** Returns a range of at least half the highest amount, so that a small change looks small. */
+export function getSparklineRange(series: Series): AmountRange {
+  const { min, max } = getAmountRange(series);
+  const padding = Math.max(0, max / 2 - (max - min)) / 2;
+  return { min: min - padding, max: max + padding };
+}
+
 /** Returns round amounts from 0 to the first one above `maxAmount`. */
 export function listAxisAmounts(maxAmount: number): number[] {
   const step = AXIS_STEPS.find((size) => size * MAX_AXIS_STEP_COUNT > maxAmount) ?? maxAmount;
@@ -69,7 +77,7 @@ export function listAxisDates(
   area: PlotArea,
 ): { date: CalendarDate; x: number }[] {
   const dayCount = countDaysBetween(startDate, endDate);
-  const hasMiddle = dayCount % 2 === 0 || dayCount > 10;
+  const hasMiddle = dayCount % 2 === 0 || dayCount >= MIN_OFF_CENTER_LABEL_DAY_COUNT;
   const dayOffsets = new Set([0, hasMiddle ? Math.round(dayCount / 2) : 0, dayCount]);
   return [...dayOffsets].map((dayOffset) => ({
     date: addCalendarDays(startDate, dayOffset),

@@ -1,4 +1,9 @@
-import { formatAmount, formatCount, formatWorkoutSize } from '@/engines/text/format';
+import {
+  formatAmount,
+  formatCount,
+  formatQuantity,
+  formatWorkoutSize,
+} from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
 import { RATING_LABELS } from '@/engines/text/labels';
 import { listFinishedExercises } from '@/engines/workout/workout';
@@ -17,15 +22,15 @@ export function formatChange(change: number): string {
 
 /** Returns "8 reps · up 3". A single workout has no change to name. */
 export function formatTrend(exercise: Exercise, trend: ExerciseTrend): string {
-  const amount = formatAmount(exercise, trend.last.amountDone);
+  const amount = formatQuantity(exercise, trend.last.amountDone);
   if (trend.workoutCount === 1) return amount;
   return `${amount} · ${formatChange(trend.change).toLowerCase()}`;
 }
 
-/** Returns the words after a large `amount`: "reps a set" or "seconds each side". */
+/** Returns the words after a large `amount`: "reps a set" or "sec a side". */
 export function formatAmountUnit(exercise: Exercise, amount: number): string {
-  const unit = exercise.mode === 'reps' ? 'rep' : 'second';
-  return `${unit}${amount === 1 ? '' : 's'} ${exercise.sides === 2 ? 'each side' : 'a set'}`;
+  const repUnit = amount === 1 ? 'rep' : 'reps';
+  return `${exercise.mode === 'reps' ? repUnit : 'sec'} ${exercise.sides === 2 ? 'a side' : 'a set'}`;
 }
 
 /** Returns the text equivalent of a chart of `series`. */
@@ -52,9 +57,9 @@ export function formatTargetHint(remainingDayCount: number, targetDayCount: numb
   return `${count} this week. Rest days never break your run.`;
 }
 
-/** Returns "3 sets of 8" or "1 set of 20 sec". */
+/** Returns "3 sets of 8 reps" or "1 set of 20 sec". */
 export function formatLog(exercise: Exercise, { setsDone, amountDone }: ExerciseLog): string {
-  return `${formatCount(setsDone, 'set')} of ${amountDone}${exercise.mode === 'hold' ? ' sec' : ''}`;
+  return `${formatCount(setsDone, 'set')} of ${formatQuantity(exercise, amountDone)}`;
 }
 
 /** Returns "13 min · 8 exercises · Just right", or "Unfinished · 2 of 8 exercises". */

@@ -1,5 +1,4 @@
 import { countDaysBetween } from '@/engines/calendar/dates';
-import type { CalendarDate } from '@/types/calendar';
 import type { ExerciseLog } from '@/types/workout';
 
 export type SeriesPoint = Pick<ExerciseLog, 'date' | 'amountDone'>;
@@ -21,19 +20,11 @@ export function summarizeSeries(series: Series): SeriesSummary | undefined {
   return first && last && { first, last, change: last.amountDone - first.amountDone };
 }
 
-function averageBuckets(
-  series: Series,
-  getBucketIndex: (date: CalendarDate) => number,
-): SeriesPoint[] {
-  const buckets = new Map<number, { date: CalendarDate; sum: number; count: number }>();
-  for (const { date, amountDone } of series) {
-    const bucketIndex = getBucketIndex(date);
-    const bucket = buckets.get(bucketIndex) ?? { date, sum: 0, count: 0 };
-    bucket.sum += amountDone;
-    bucket.count++;
-    buckets.set(bucketIndex, bucket);
-  }
-  return [...buckets.values()].map(({ date, sum, count }) => ({ date, amountDone: sum / count }));
+/** Returns the mean amount on the median date. */
+function averagePoints(points: Series): SeriesPoint | undefined {
+  const median = points[Math.floor(points.length / 2)];
+  const sum = points.reduce((total, point) => total + point.amountDone, 0);
+  return median && { date: median.date, amountDone: sum / points.length };
 }
 
 /**
@@ -45,9 +36,11 @@ export function reduceSeries(series: Series, maxPointCount: number): Series {
   if (!summary || series.length <= maxPointCount) return series;
 
   const { first, last } = summary;
-  const bucketDayCount = (countDaysBetween(first.date, last.date) + 1) / (maxPointCount - 2);
-  const averages = averageBuckets(series.slice(1, -1), (date) =>
-    Math.floor(countDaysBetween(first.date, date) / bucketDayCount),
-  );
-  return [first, ...averages, last];
+  const bucketCount = maxPointCount - 2;
+  const bucketDayCount = (countDaysBetween(first.date, last.date) + 1) / bucketCount;
+  const buckets = Array.from({ length: bucketCount }, (): SeriesPoint[] => []);
+  for (const point of series.slice(1, -1)) {
+    buckets[Math.floor(countDaysBetween(first.date, point.date) / bucketDayCount)]?.push(point);
+  }
+  return [first, ...buckets.flatMap((points) => averagePoints(points) ?? []), last];
 }
