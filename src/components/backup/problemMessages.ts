@@ -27,6 +27,6 @@ export const PROBLEM_MESSAGES: Record<BackupProblem, { title: string; advice: st
   },
   damaged: {
     title: 'That backup is damaged',
-    advice: "Some of its records aren't valid. Update the app, or export a new backup.",
+    advice: "Some of its records aren't valid. Use the unedited file, or export a new backup.",
   },
 };
