@@ -6,6 +6,8 @@ export default defineConfig({
     testTimeout: 30_000,
     hookTimeout: 30_000,
     maxWorkers: 2,
+    // Each file has its own database and no module is mocked, so files can share their imports.
+    isolate: false,
     expect: { poll: { timeout: 10_000 } },
   },
 });

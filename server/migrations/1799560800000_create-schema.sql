@@ -25,7 +25,7 @@ CREATE TABLE token_families (
   account_id bigint NOT NULL REFERENCES accounts ON DELETE CASCADE,
   key_hash bytea NOT NULL UNIQUE,
   refresh_token_hash bytea NOT NULL,
-  rotation_salt text,
+  rotation_salt uuid,
   rotated_at timestamptz,
   expires_at timestamptz NOT NULL
 );

@@ -49,6 +49,8 @@ export async function createApp({
 
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
+  // Only media is revalidated, and its ETags are computed at start.
+  app.disable('etag');
   app.use(createRequestLog(logger));
   app.use(createSecurityHeaders());
   app.use(createValidation(validateResponses));

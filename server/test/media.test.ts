@@ -68,6 +68,12 @@ test('uses the MD5 as ETag', async ({ api, accessToken }) => {
   await api.getMedia(accessToken, VIDEO_KEY).set('If-None-Match', VIDEO_ETAG).expect(304);
 });
 
+test('revalidates the manifest by ETag', async ({ api, accessToken }) => {
+  const { headers } = await api.getMedia(accessToken).expect(200);
+
+  await api.getMedia(accessToken).set('If-None-Match', headers.etag).expect(304);
+});
+
 test('keeps files out of shared caches', async ({ api, accessToken }) => {
   await api.getMedia(accessToken, VIDEO_KEY).expect('Cache-Control', 'private, no-cache');
 });

@@ -95,7 +95,7 @@ describe('the production entry', () => {
     inbox,
     onMail,
   }) => {
-    const { child, exitCode, waitForPort } = spawnEntry('src/main.ts', settings);
+    const { child, output, exitCode, waitForPort } = spawnEntry('src/main.ts', settings);
     const api = createApiClient(await waitForPort(), inbox);
     onMail.mockImplementationOnce(async () => {
       child.kill('SIGTERM');
@@ -107,6 +107,7 @@ describe('the production entry', () => {
     await api.requestCode().expect(204);
 
     expect(await exitCode).toBe(0);
+    expect(output.stdout).toContain('server stopped');
   });
 
   test('has no dev route', async ({ api }) => {

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { upsertAccount } from '../account/accountRepository.js';
 import { ApiError } from '../apiError.js';
@@ -79,7 +79,7 @@ export function createTokenService(
 
     async refreshTokens(refreshToken) {
       const now = clock.now();
-      const salt = generateSecret();
+      const salt = randomUUID();
       const nextPair = deriveNextPair(refreshToken, salt);
       const rotation = { previousTokenHash: hashToken(refreshToken), salt, now };
       if (await rotateFamily(database, toStoredPair(nextPair, now), rotation)) return nextPair;

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -25,7 +25,7 @@ export async function readMediaFiles(mediaDirectory: string): Promise<MediaFile[
   const files: MediaFile[] = [];
   for (const key of keys) {
     const content = await readFile(join(mediaDirectory, key));
-    files.push({ key, size: content.length, md5: createHash('md5').update(content).digest('hex') });
+    files.push({ key, size: content.length, md5: hash('md5', content) });
   }
   return files;
 }

@@ -4,15 +4,12 @@ import type { MediaService } from './mediaService.js';
 import type { TokenService } from '../auth/tokenService.js';
 import { getBearerToken } from '../http/request.js';
 
-// Shared caches must not answer without a token, and a key's content can change in a release.
-const CACHE_CONTROL = 'private, no-cache';
-
 export function createMediaRoutes(mediaService: MediaService, tokenService: TokenService): Router {
   const router = Router();
 
   router.get('/media/manifest', async (request, response) => {
     await tokenService.assertAccessToken(getBearerToken(request));
-    response.set('Cache-Control', CACHE_CONTROL).json(mediaService.manifest);
+    response.set(createCacheHeaders(mediaService.manifestMd5)).json(mediaService.manifest);
   });
 
   router.get('/media/:key', async (request, response) => {
@@ -22,9 +19,14 @@ export function createMediaRoutes(mediaService: MediaService, tokenService: Toke
       root: mediaService.directory,
       // Modification times differ between instances; the content hash does not.
       lastModified: false,
-      headers: { ETag: `"${md5}"`, 'Cache-Control': CACHE_CONTROL },
+      headers: createCacheHeaders(md5),
     });
   });
 
   return router;
+}
+
+/** Shared caches must not answer without a token, and a key's content can change in a release. */
+function createCacheHeaders(md5: string): Record<string, string> {
+  return { ETag: `"${md5}"`, 'Cache-Control': 'private, no-cache' };
 }

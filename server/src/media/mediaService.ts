@@ -1,9 +1,12 @@
+import { hash } from 'node:crypto';
+
 import { ApiError } from '../apiError.js';
 import { readMediaFiles, type MediaFile } from './mediaRepository.js';
 
 export interface MediaService {
   directory: string;
   manifest: { files: MediaFile[] };
+  manifestMd5: string;
   getFile(key: string): MediaFile;
 }
 
@@ -15,6 +18,7 @@ export async function createMediaService(directory: string): Promise<MediaServic
   return {
     directory,
     manifest: { files },
+    manifestMd5: hash('md5', JSON.stringify(files)),
 
     getFile(key) {
       const file = filesByKey.get(key);
