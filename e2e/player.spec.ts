@@ -3,6 +3,27 @@ import { expect, test, type Page } from '@playwright/test';
 import { openScenario, press, setSwitch } from './support/fixtures';
 import { startWorkout, waitForPlayback } from './support/player';
 
+const FILES_PER_EXERCISE = 3;
+
+function trackPendingRequests(page: Page) {
+  const requests = new Set();
+  page.on('request', (request) => request.url().includes('.wav') && requests.add(request));
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  return requests;
+}
+
+function countVerifiedFiles() {
+  return new Promise<number>((resolve) => {
+    const opening = indexedDB.open('matwell-media');
+    opening.onsuccess = () => {
+      const names = opening.result.transaction('files').objectStore('files').getAllKeys();
+      names.onsuccess = () =>
+        resolve(names.result.filter((name) => !String(name).startsWith('partial-')).length);
+    };
+  });
+}
+
 /** The audio element is not in the document, so it is recorded when it plays. */
 function recordPlayingAudio() {
   const { play } = HTMLAudioElement.prototype;
@@ -27,11 +48,22 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
   context,
 }) => {
   await page.addInitScript(recordPlayingAudio);
+  const pendingRequests = trackPendingRequests(page);
   await openScenario(page, 'subscribed');
-  await page.waitForLoadState('networkidle');
+  const summary = await page
+    .getByText(/\d+ exercises/)
+    .first()
+    .innerText();
+  const exerciseCount = Number(summary.match(/(\d+) exercises/)?.[1]);
+  await expect
+    .poll(() => page.evaluate(countVerifiedFiles), { timeout: 60_000 })
+    .toBe(exerciseCount * FILES_PER_EXERCISE);
   await setSwitch(page, /network/i, 'none');
   // The files come from storage, not from memory.
-  await page.reload({ waitUntil: 'networkidle' });
+  await page.reload();
+  await expect(page.getByRole('button', { name: /^Start/ })).toBeVisible({ timeout: 60_000 });
+  // The preview fetches the clips that a phone has in its bundle.
+  await expect.poll(() => pendingRequests.size).toBe(0);
   await context.setOffline(true);
 
   await press(page, /^Start/);

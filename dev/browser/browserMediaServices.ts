@@ -55,9 +55,17 @@ function createBrowserCoachAudio(switches: SwitchesStore): CoachAudio {
   };
 }
 
+/** Expo's browser players drop the promise of `play()`, which rejects when a pause follows it. */
+function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
+  if (!(event.reason instanceof DOMException) || !event.reason.message.includes('play()')) return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
 export function createBrowserMediaServices(
   switches: SwitchesStore,
 ): Pick<Services, 'coachAudio' | 'mediaCache'> {
+  window.addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
   return {
     coachAudio: createBrowserCoachAudio(switches),
     mediaCache: createDirectoryMediaCache(createBrowserMediaDirectory(switches)),

@@ -13,6 +13,6 @@ export async function startWorkout(page: Page, switches?: Partial<Switches>) {
 /** Waits until the countdown has moved, which only a playing track makes it do. */
 export async function waitForPlayback(page: Page) {
   await expect(page.getByRole('timer', { name: /^1?\d seconds left$/ })).toBeVisible({
-    timeout: 60_000,
+    timeout: 30_000,
   });
 }

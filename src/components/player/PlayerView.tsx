@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   ring: { marginTop: spacing.md },
   panel: { justifyContent: 'center' },
   panelContent: { gap: spacing.sm },
-  tallPanelContent: { gap: spacing.xl, paddingTop: spacing.xxs },
+  tallPanelContent: { gap: spacing.md, paddingTop: spacing.xxs },
   landscapePanelContent: { flex: 1, maxHeight: 480, paddingHorizontal: spacing.md },
   readout: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -35,6 +35,8 @@ export function createWavHeader(dataByteCount: number): Uint8Array {
   return header;
 }
 
+const TRACK_FORMAT = createWavHeader(0).subarray(FORMAT_OFFSET, FORMAT_OFFSET + FORMAT_BYTES);
+
 function readChunkId(file: Uint8Array, offset: number): string {
   return String.fromCharCode(...file.subarray(offset, offset + 4));
 }
@@ -56,8 +58,7 @@ function findChunk(file: Uint8Array, chunkId: string): Uint8Array | undefined {
 export function findWavSamples(file: Uint8Array): Uint8Array | undefined {
   if (readChunkId(file, 0) !== 'RIFF' || readChunkId(file, 8) !== 'WAVE') return undefined;
   const format = findChunk(file, 'fmt ');
-  const expectedFormat = createWavHeader(0).subarray(FORMAT_OFFSET, FORMAT_OFFSET + FORMAT_BYTES);
-  if (!expectedFormat.every((byte, index) => format?.[index] === byte)) return undefined;
+  if (!TRACK_FORMAT.every((byte, index) => format?.[index] === byte)) return undefined;
   const samples = findChunk(file, 'data');
   return samples?.subarray(0, samples.length - (samples.length % BYTES_PER_SAMPLE));
 }
