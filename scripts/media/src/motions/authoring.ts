@@ -4,6 +4,8 @@ import type { BodyTarget, Keyframe, Pose } from '../motion/motion';
 /** The loop length of a static hold: one calm breath. */
 export const BREATH_SECONDS = 5;
 
+const CIRCLE_KEYFRAME_COUNT = 8;
+
 export const BEHIND_HEAD: BodyTarget = { on: 'head', along: 0.45, around: 140, fingers: 95 };
 export const ON_HIP: BodyTarget = { on: 'trunk', along: 0.17, around: 70, fingers: -130 };
 
@@ -21,6 +23,14 @@ export function createOutAndBack(peak: Pick<Keyframe, 'pose' | 'contacts'>): Key
     { time: 0, hold: 0.1 },
     { time: 0.5, hold: 0.1, ...peak },
   ];
+}
+
+/** One revolution without a stop; `getPose` receives an `angle` from 0 to 2π. */
+export function createCircle(getPose: (angle: number) => Pose): Keyframe[] {
+  return Array.from({ length: CIRCLE_KEYFRAME_COUNT }, (_, index) => {
+    const time = index / CIRCLE_KEYFRAME_COUNT;
+    return { time, passThrough: true, pose: getPose(2 * Math.PI * time) };
+  });
 }
 
 /** One breath in the base pose; `inhaledPose` is what else moves with the inhalation. */

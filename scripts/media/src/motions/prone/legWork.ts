@@ -25,11 +25,11 @@ const FOREHEAD_ON_HANDS_CONTACTS: Contacts = {
 const proneHeelSqueeze: Motion = {
   id: 'prone-heel-squeeze',
   loopSeconds: REPETITION_SECONDS,
-  camera: { azimuth: 46, elevation: 17 },
+  camera: { azimuth: 52, elevation: 17 },
   pose: mergePoses(FOREHEAD_ON_HANDS_POSE, {
-    hip: { abduct: 11, rotate: 20 },
-    knee: { flex: 76 },
-    ankle: { point: 38 },
+    hip: { abduct: 11, rotate: 6 },
+    knee: { flex: 88 },
+    ankle: { point: 25 },
   }),
   contacts: { ...FOREHEAD_ON_HANDS_CONTACTS, toes: 'free' },
   keyframes: createOutAndBack({

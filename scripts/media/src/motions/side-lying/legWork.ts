@@ -1,5 +1,5 @@
-import { type Contacts, type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
-import { ON_HIP, createOutAndBack, mergePoses } from '../authoring';
+import { type Contacts, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { ON_HIP, createCircle, createOutAndBack, mergePoses } from '../authoring';
 import {
   PROPPED_CONTACTS,
   PROPPED_POSE,
@@ -25,25 +25,12 @@ const TOP_LEG_EXTENDED_POSE = mergePoses(HAND_SUPPORT_POSE, {
   ankleL: { point: 50 },
 });
 
-const CIRCLE_KEYFRAME_COUNT = 8;
-const CIRCLE_CENTER_ANGLES = { flex: 5, abduct: 11 };
 const CIRCLE_RADIUS_DEGREES = 12;
-
-/** Starts at the lowest point and moves forward, up and back. */
-function createLegCircle(): Keyframe[] {
-  return Array.from({ length: CIRCLE_KEYFRAME_COUNT }, (_, index) => {
-    const time = index / CIRCLE_KEYFRAME_COUNT;
-    const angle = 2 * Math.PI * time;
-    const flex = CIRCLE_CENTER_ANGLES.flex + CIRCLE_RADIUS_DEGREES * Math.sin(angle);
-    const abduct = CIRCLE_CENTER_ANGLES.abduct - CIRCLE_RADIUS_DEGREES * Math.cos(angle);
-    return { time, passThrough: true, pose: { hipL: { flex, abduct } } };
-  });
-}
 
 const clam: Motion = {
   id: 'clam',
   loopSeconds: REPETITION_SECONDS,
-  camera: { azimuth: 4, elevation: 20 },
+  camera: { azimuth: 24, elevation: 14 },
   pose: PROPPED_POSE,
   contacts: { ...PROPPED_CONTACTS, ...STACKED_FEET, handL: ON_HIP },
   keyframes: createOutAndBack({
@@ -83,7 +70,13 @@ const sideLyingLegCircles: Motion = {
   camera: { azimuth: 36, elevation: 17 },
   pose: TOP_LEG_EXTENDED_POSE,
   contacts: HAND_SUPPORT_CONTACTS,
-  keyframes: createLegCircle(),
+  // The top leg starts at the lowest point and moves forward, up and back.
+  keyframes: createCircle((angle) => ({
+    hipL: {
+      flex: 5 + CIRCLE_RADIUS_DEGREES * Math.sin(angle),
+      abduct: 11 - CIRCLE_RADIUS_DEGREES * Math.cos(angle),
+    },
+  })),
 };
 
 const sideKickFrontAndBack: Motion = {

@@ -11,12 +11,13 @@ import { PROPPED_POSE, STACKED_FEET } from './basePoses';
 const sidePlankOnKnees: Motion = {
   id: 'side-plank-on-knees',
   loopSeconds: BREATH_SECONDS,
-  camera: { azimuth: 13, elevation: 11 },
+  // From the front, the forearm is foreshortened and looks like a straight arm.
+  camera: { azimuth: 27, elevation: 10 },
   pose: mergePoses(PROPPED_POSE, {
     pelvis: { side: 18, yaw: -14 },
     lumbar: { side: 0 },
     thoracic: { side: 0 },
-    neck: { side: 6 },
+    neck: { side: 10, flex: 12 },
     scapulaR: { elevate: -4 },
     shoulderR: { abduct: 72, flex: 0, rotate: -12 },
     hipR: { flex: 5, abduct: 5, rotate: -4 },

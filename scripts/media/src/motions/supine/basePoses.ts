@@ -1,4 +1,5 @@
 import type { Contacts, Pose } from '../../motion/motion';
+import { BEHIND_HEAD, mergePoses } from '../authoring';
 
 /** On the back, knees bent, feet flat, arms by the sides with the palms down. */
 export const SUPINE_POSE: Pose = {
@@ -19,11 +20,19 @@ export const SUPINE_CONTACTS: Contacts = {
   foot: 'pin',
 };
 
-/** Arm angles from which the solver reaches `BEHIND_HEAD`. */
-export const ARMS_BEHIND_HEAD: Pose = {
+/** The head rests in the hands; from these arm angles the solver reaches `BEHIND_HEAD`. */
+export const HEAD_IN_HANDS_POSE = mergePoses(SUPINE_POSE, {
+  neck: { flex: 16 },
   shoulder: { flex: 150, abduct: 42, rotate: -50 },
   elbow: { flex: 135, pronate: 0 },
   fingers: { curl: 16 },
+  scapula: { protract: -8 },
+});
+export const HEAD_IN_HANDS_CONTACTS: Contacts = {
+  chest: 'rest',
+  pelvis: 'pin',
+  foot: 'pin',
+  hand: BEHIND_HEAD,
 };
 
 /** Straight arms above the shoulders, palms facing each other. */

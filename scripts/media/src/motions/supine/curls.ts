@@ -1,23 +1,13 @@
-import { type Contacts, type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
 import { BEHIND_HEAD, createOutAndBack, mergePoses } from '../authoring';
 import {
-  ARMS_BEHIND_HEAD,
   CURLED_CONTACTS,
   CURLED_TRUNK,
+  HEAD_IN_HANDS_CONTACTS,
+  HEAD_IN_HANDS_POSE,
   LEGS_IN_TABLETOP,
-  SUPINE_POSE,
 } from './basePoses';
 
-const HEAD_IN_HANDS_POSE = mergePoses(SUPINE_POSE, ARMS_BEHIND_HEAD, {
-  neck: { flex: 16 },
-  scapula: { protract: -8 },
-});
-const HEAD_IN_HANDS_CONTACTS: Contacts = {
-  chest: 'rest',
-  pelvis: 'pin',
-  foot: 'pin',
-  hand: BEHIND_HEAD,
-};
 /** The left shoulder turns toward the right knee. */
 const TRUNK_TURNED: Pose = {
   lumbar: { flex: 11, twist: -5 },

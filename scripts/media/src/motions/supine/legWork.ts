@@ -1,8 +1,7 @@
-import { type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
-import { createOutAndBack, mergePoses } from '../authoring';
+import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import { createCircle, createOutAndBack, mergePoses } from '../authoring';
 import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
-const CIRCLE_KEYFRAME_COUNT = 8;
 const CIRCLE_RADIUS_DEGREES = 12;
 
 const heelSlides: Motion = {
@@ -42,16 +41,6 @@ const straightLegRaise: Motion = {
   keyframes: createOutAndBack({ pose: { hipL: { flex: 50 } }, contacts: { footL: 'free' } }),
 };
 
-/** The left leg moves across the body, down, out and up. */
-function createLegCircle(): Keyframe[] {
-  return Array.from({ length: CIRCLE_KEYFRAME_COUNT }, (_, index) => {
-    const time = index / CIRCLE_KEYFRAME_COUNT;
-    const flex = 72 + CIRCLE_RADIUS_DEGREES * Math.cos(2 * Math.PI * time);
-    const abduct = 2 - CIRCLE_RADIUS_DEGREES * Math.sin(2 * Math.PI * time);
-    return { time, passThrough: true, pose: { hipL: { flex, abduct } } };
-  });
-}
-
 const singleLegCircles: Motion = {
   id: 'single-leg-circles',
   loopSeconds: REPETITION_SECONDS,
@@ -59,7 +48,13 @@ const singleLegCircles: Motion = {
   camera: { azimuth: 154, elevation: 28 },
   pose: mergePoses(SUPINE_POSE, { kneeL: { flex: 0 }, ankleL: { point: 48 } }),
   contacts: { ...SUPINE_CONTACTS, footL: 'free' },
-  keyframes: createLegCircle(),
+  // The left leg moves across the body, down, out and up.
+  keyframes: createCircle((angle) => ({
+    hipL: {
+      flex: 72 + CIRCLE_RADIUS_DEGREES * Math.cos(angle),
+      abduct: 2 - CIRCLE_RADIUS_DEGREES * Math.sin(angle),
+    },
+  })),
 };
 
 export const LEG_WORK: Motion[] = [heelSlides, kneeFolds, straightLegRaise, singleLegCircles];

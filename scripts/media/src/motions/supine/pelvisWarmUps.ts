@@ -1,37 +1,53 @@
 import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
-import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
+import {
+  HEAD_IN_HANDS_CONTACTS,
+  HEAD_IN_HANDS_POSE,
+  SUPINE_CONTACTS,
+  SUPINE_POSE,
+} from './basePoses';
 
 const pelvicTilts: Motion = {
   id: 'pelvic-tilts',
   loopSeconds: REPETITION_SECONDS,
-  camera: { azimuth: 2, elevation: 17 },
-  // The arms lie wide so that they do not occlude the lower back.
-  pose: mergePoses(SUPINE_POSE, {
+  camera: { azimuth: 5, elevation: 6 },
+  // Arms on the mat would occlude the gap under the lower back.
+  pose: mergePoses(HEAD_IN_HANDS_POSE, {
     breath: { inhale: 0.5 },
-    pelvis: { pitch: -82 },
-    lumbar: { flex: -15 },
+    pelvis: { pitch: -80 },
+    lumbar: { flex: -18 },
     thoracic: { flex: 3 },
-    shoulder: { abduct: 18 },
-    hip: { flex: 67 },
+    shoulder: { flex: 172, abduct: 50, rotate: -72 },
+    hip: { flex: 69 },
   }),
-  contacts: { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest' },
+  contacts: { ...HEAD_IN_HANDS_CONTACTS, head: 'fixed', pelvis: 'rest' },
   keyframes: createOutAndBack({
     pose: {
       breath: { inhale: -0.3 },
-      pelvis: { pitch: -116 },
-      lumbar: { flex: 25 },
-      hip: { flex: 33 },
+      pelvis: { pitch: -118 },
+      lumbar: { flex: 26 },
+      hip: { flex: 31 },
     },
+    contacts: { waist: 'rest' },
   }),
 };
 
 const gluteSqueeze: Motion = {
   id: 'glute-squeeze',
   loopSeconds: REPETITION_SECONDS,
-  camera: { azimuth: 152, elevation: 16 },
-  pose: mergePoses(SUPINE_POSE, { breath: { inhale: 0.7 }, shoulder: { abduct: 18 } }),
-  contacts: { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest' },
+  camera: { azimuth: 158, elevation: 14 },
+  pose: mergePoses(SUPINE_POSE, {
+    breath: { inhale: 0.7 },
+    shoulder: { flex: -12, abduct: 30, rotate: -45 },
+    elbow: { flex: 50, pronate: -20 },
+  }),
+  // The hands indicate the working muscles.
+  contacts: {
+    ...SUPINE_CONTACTS,
+    head: 'pin',
+    pelvis: 'rest',
+    hand: { on: 'trunk', along: -0.04, around: 110 },
+  },
   keyframes: [
     { time: 0, hold: 0.2 },
     {
