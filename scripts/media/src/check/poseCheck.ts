@@ -92,6 +92,19 @@ function measureOverlaps(segments: CollisionSegment[], posed: PosedFigure): Meas
   }));
 }
 
+export function measurePose(
+  rig: Rig,
+  segments: CollisionSegment[],
+  pose: SolvedPose,
+  posed: PosedFigure,
+): Measurement[] {
+  return [
+    ...measureContacts(rig, pose, posed),
+    measureSkinPenetration(rig, posed),
+    ...measureOverlaps(segments, posed),
+  ];
+}
+
 /** Returns one message per kind of violation, for the frame in which it is worst. */
 export function listViolations(measurementsByFrame: Measurement[][]): string[] {
   const worst = new Map<string, Measurement & { frameIndex: number }>();
@@ -143,12 +156,9 @@ export function checkFrames(
       );
       if (!frame || !posed) return [];
       const measurements = previous && next ? [measureAcceleration(previous, posed, next)] : [];
-      if (frames.indexOf(frame) < index) return measurements;
-      return measurements.concat(
-        measureContacts(rig, frame, posed),
-        measureSkinPenetration(rig, posed),
-        measureOverlaps(segments, posed),
-      );
+      const isRepeatedPose = frames.indexOf(frame) < index;
+      if (isRepeatedPose) return measurements;
+      return measurements.concat(measurePose(rig, segments, frame, posed));
     }),
   );
 }
