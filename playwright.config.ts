@@ -14,6 +14,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.capture.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.benchmark.ts', workers: 1 },
   ],
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
@@ -30,7 +31,7 @@ export default defineConfig({
     ? []
     : [
         {
-          command: 'npm run dev:temporary',
+          command: 'node --import tsx dev/main.ts --temporary-database',
           cwd: 'server',
           env: { PORT: String(API_PORT) },
           url: `http://localhost:${API_PORT}/health/ready`,
