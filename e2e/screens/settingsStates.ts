@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ScreenState } from './screenState';
 import { chooseBackupFile, SAMPLE_BACKUP_PATH } from '../support/backupFiles';
 import { openScenario, press } from '../support/fixtures';
-import type { ScreenState } from './screenState';
 
 const SUBJECTS = ['goal', 'areas', 'level', 'schedule', 'measurements', 'reminder', 'coach'];
 const OPEN_PAGES = ['safety', 'terms', 'privacy', 'credits', 'import'];
@@ -84,6 +84,16 @@ export const settingsStates: ScreenState[] = [
       await openScenario(page, 'first-launch', { path: '/import' });
       await chooseBackupFile(page, 'package.json');
       await expect(page.getByText("That isn't a Matwell backup")).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-render-error',
+    async open(page) {
+      await openPath(page, '/settings');
+      // The backup screen formats its counts with this method while it renders.
+      await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
+      await press(page, 'Backup');
+      await expect(page.getByText('Something went wrong')).toBeVisible();
     },
   },
   { name: 'settings-import-preview', open: previewBackup },

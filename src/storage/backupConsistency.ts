@@ -10,10 +10,11 @@ function areUnique(values: readonly unknown[]): boolean {
 }
 
 function isPlanConsistent({ profile, plan }: RecordSnapshot): boolean {
+  const workouts = [...plan.rotation, plan.pinnedWorkout?.exercises ?? []];
   return (
     areUnique(profile.areas) &&
     areUnique(plan.weekDays) &&
-    plan.rotation.every((workout) => areUnique(workout.map((item) => item.exerciseId)))
+    workouts.every((workout) => areUnique(workout.map((item) => item.exerciseId)))
   );
 }
 

@@ -58,8 +58,9 @@ export function BackupPreview({
       }
     >
       <Text variant="headline" role="heading">
-        Your backup from {formatDate(exportedOn, 'dayMonthYear')}
+        Your backup
       </Text>
+      <Text color="textMuted">Exported on {formatDate(exportedOn, 'dayMonthYear')}</Text>
       <BackupContents title="What it holds" records={records} summary={backupSummary} />
       <Text variant="bodySmall" color="textMuted">
         Your settings come with it. Your sign-in and subscription are not part of a backup.

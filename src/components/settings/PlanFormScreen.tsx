@@ -42,7 +42,7 @@ function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactE
         <Text variant="caption" color="textMuted">
           {goalDate !== previousGoalDate &&
             `It was ${formatDate(previousGoalDate, 'dayMonthYear')}. `}
-          This is an estimate from your schedule, not a promise.
+          An estimate from your schedule, not a promise.
         </Text>
       </Card>
     </ConfirmationSheet>

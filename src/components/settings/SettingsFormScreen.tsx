@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, type ScrollView } from 'react-native';
 
 import { getAnswerValues, type AnswerValues } from '@/components/fields/answerValues';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { attemptSave } from '@/stores/records/attemptSave';
+import { spacing } from '@/theme';
 import type { Plan } from '@/types/plan';
 
 import { useDiscardGuard } from './useDiscardGuard';
@@ -87,7 +88,9 @@ export function SettingsFormScreen({
         />
       }
     >
-      <Text color="textMuted">{subtitle}</Text>
+      <Text color="textMuted" style={styles.subtitle}>
+        {subtitle}
+      </Text>
       <FormProvider {...form}>{children}</FormProvider>
       {unconfirmedValues &&
         renderConfirmation?.(unconfirmedValues, {
@@ -108,3 +111,5 @@ export function SettingsFormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ subtitle: { paddingBottom: spacing.xs } });

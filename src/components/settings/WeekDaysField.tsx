@@ -71,6 +71,12 @@ export function WeekDaysField(): ReactElement {
 
 const styles = StyleSheet.create({
   // Seven 48-point targets do not fit one row of a phone, so they wrap as four and three.
-  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   day: { minWidth: '22.8%', alignItems: 'center', gap: spacing.xxs, padding: spacing.xs },
 });

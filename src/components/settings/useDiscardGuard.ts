@@ -32,9 +32,10 @@ export function useDiscardGuard(hasEdits: boolean): DiscardGuard {
     },
     keepEditing: () => setHeldAction(undefined),
     closeScreen() {
-      // After a double tap on Save, a second Back would leave the Settings tab.
-      if (!isClosingRef.current) goBack();
+      // A double tap on Save, or a Retry after the user has left, must not close another screen.
+      if (isClosingRef.current || !navigation.isFocused()) return;
       isClosingRef.current = true;
+      goBack();
     },
   };
 }

@@ -1,6 +1,6 @@
-import { createMemoryRecordStore } from '../../../dev/fakeRecordStores';
 import backupSample from './samples/backup-v1.json';
 import recordsSample from './samples/records-v1.json';
+import { createMemoryRecordStore } from '../../../dev/fakeRecordStores';
 
 /** The records that both samples hold. */
 export const SAMPLE_SNAPSHOT = backupSample.records;
