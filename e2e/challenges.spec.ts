@@ -45,7 +45,7 @@ test('acceptance check 8: day 2 is locked on the first day', async ({ page }) =>
   await press(page, 'Day 2, locked');
 
   await expect(page.getByText('Day 2 opens tomorrow')).toBeVisible();
-  await expect(page.getByText('0/28')).toBeVisible();
+  await expect(page.getByText('0/28').filter({ visible: true })).toBeVisible();
 });
 
 test('case 20: a double tap on Join enrolls once and starts nothing', async ({ page }) => {
@@ -54,7 +54,7 @@ test('case 20: a double tap on Join enrolls once and starts nothing', async ({ p
   await getButton(page, 'Join').dblclick();
 
   await expect(getButton(page, 'Day 1, today')).toBeVisible();
-  await expect(page.getByText('0/28')).toBeVisible();
+  await expect(page.getByText('0/28').filter({ visible: true })).toBeVisible();
 });
 
 test.describe('in Santiago', () => {

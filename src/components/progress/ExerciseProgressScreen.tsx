@@ -26,7 +26,7 @@ import { ChartCard } from './ChartCard';
 
 const LATEST_LOG_COUNT = 10;
 /** Fits the longest word of a name, in points of unscaled text. */
-const TITLE_WIDTH = 170;
+const TITLE_WIDTH = 174;
 const MIN_PICTURE_WIDTH = 100;
 
 function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[] }): ReactElement {
@@ -38,7 +38,7 @@ function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[
         <ListRow
           key={log.workoutId}
           title={formatPastDate(log.date, today, 'weekdayDayMonth')}
-          trailing={<Text variant="labelSmall">{formatLog(exercise, log)}</Text>}
+          value={formatLog(exercise, log)}
         />
       ))}
     </ListCard>
@@ -107,6 +107,6 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingBottom: spacing.md },
+  hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.md },
   title: { flex: 1 },
 });

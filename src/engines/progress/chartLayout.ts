@@ -10,14 +10,14 @@ const MIN_GAP_DAY_COUNT = 28;
 /** A gap is also this share of the whole span, since reduced points can be months apart. */
 const MIN_GAP_RATIO = 0.15;
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;
   bottom: number;
 }
 
-export interface AmountRange {
+interface AmountRange {
   min: number;
   max: number;
 }
