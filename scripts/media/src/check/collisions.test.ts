@@ -1,5 +1,6 @@
 import { Quaternion, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
+
 import { findOverlaps } from './collisions';
 
 /** A trunk sphere of radius 0.1 at the origin, and one hand vertex at `distance` from it. */

@@ -1,5 +1,6 @@
 /** Detects body parts that pass through each other: skin vertices inside spheres inscribed in another part. */
 import { Vector3 } from 'three';
+
 import { type Figure, PART, getPoint } from '../figure/figure';
 import { thinVertices } from '../geometry/sampling';
 import type { PosedFigure } from '../motion/skinning';

@@ -1,5 +1,6 @@
 import { Quaternion, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
+
 import { listViolations, measurePose } from './poseCheck';
 
 function createSlideFrames(...distances) {

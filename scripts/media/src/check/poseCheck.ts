@@ -1,12 +1,13 @@
 /** Measures solved frames against physical limits. */
 import { Vector3 } from 'three';
+
+import { type CollisionSegment, findOverlaps } from './collisions';
 import { measureTargetError } from '../motion/bodyTargets';
 import { computeClearance } from '../motion/clearance';
 import { isOnMat } from '../motion/contactSolver';
 import type { Rig } from '../motion/rig';
 import { type PosedFigure, poseFigure } from '../motion/skinning';
 import type { SolvedPose } from '../motion/timeline';
-import { type CollisionSegment, findOverlaps } from './collisions';
 
 /** Metres. Overlap and skin limits allow for soft tissue, which the mesh does not compress. */
 const LIMITS = {

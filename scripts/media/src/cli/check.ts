@@ -1,10 +1,10 @@
 /** Usage: npm run check -- [id ...] */
-import { buildCollisionSegments } from '../check/collisions';
-import { checkFrames } from '../check/poseCheck';
-import { buildTimeline, solveAllFrames } from '../motion/timeline';
 import { loadModel } from './loadModel';
 import { reportViolations } from './report';
 import { selectMotions } from './selectMotions';
+import { buildCollisionSegments } from '../check/collisions';
+import { checkFrames } from '../check/poseCheck';
+import { buildTimeline, solveAllFrames } from '../motion/timeline';
 
 const motions = selectMotions(process.argv.slice(2));
 const { rig } = loadModel();

@@ -2,6 +2,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+
+import { loadModel } from './loadModel';
+import { reportViolations } from './report';
+import { selectMotions } from './selectMotions';
 import { buildCollisionSegments } from '../check/collisions';
 import { describeCorrections } from '../check/corrections';
 import { checkFrames } from '../check/poseCheck';
@@ -9,9 +13,6 @@ import { buildTimeline, getPeakFrameIndex } from '../motion/timeline';
 import { encodeContactSheet } from '../output/ffmpeg';
 import type { Image } from '../render/image';
 import { createShot } from '../render/shot';
-import { loadModel } from './loadModel';
-import { reportViolations } from './report';
-import { selectMotions } from './selectMotions';
 
 const CELL_SIZE = { width: 540, height: 360 };
 

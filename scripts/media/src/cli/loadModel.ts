@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
+
 import { buildFigure } from '../figure/buildFigure';
 import type { Figure } from '../figure/figure';
 import { type Rig, createRig } from '../motion/rig';

@@ -1,6 +1,10 @@
 /** Usage: npm run render -- [id ...]. Without ids, renders every motion whose inputs changed. */
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+
+import { loadModel } from './loadModel';
+import { reportViolations } from './report';
+import { selectMotions } from './selectMotions';
 import { buildCollisionSegments } from '../check/collisions';
 import { checkFrames } from '../check/poseCheck';
 import type { Motion } from '../motion/motion';
@@ -9,9 +13,6 @@ import { encodeStill, encodeVideo } from '../output/ffmpeg';
 import { hashMotionInputs } from '../output/hashes';
 import { getOutputPaths } from '../output/paths';
 import { createShot } from '../render/shot';
-import { loadModel } from './loadModel';
-import { reportViolations } from './report';
-import { selectMotions } from './selectMotions';
 
 const VIDEO_SIZE = { width: 960, height: 640 };
 

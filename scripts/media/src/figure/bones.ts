@@ -1,5 +1,4 @@
 /** Reduces the MakeHuman default rig to the bones that exercises need. */
-import { smoothstep } from '../geometry/scalar';
 import { type Bone, type Influence, type Point, getPoint } from './figure';
 import {
   type BaseMesh,
@@ -8,6 +7,7 @@ import {
   readRig,
   readWeights,
 } from './makehumanFiles';
+import { smoothstep } from '../geometry/scalar';
 
 /** `source` supplies the skin weights; `pivot` and `end` (default `source`) supply the head and the tail. */
 interface BoneDefinition {

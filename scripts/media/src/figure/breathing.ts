@@ -1,5 +1,5 @@
-import { smoothstep } from '../geometry/scalar';
 import { type Figure, getPoint } from './figure';
+import { smoothstep } from '../geometry/scalar';
 
 /** Expansion at a full breath as a fraction of the trunk's size; exaggerated to read on a phone. */
 const LATERAL_EXPANSION = 0.11;

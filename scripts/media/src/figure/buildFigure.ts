@@ -1,11 +1,12 @@
 import { Vector3 } from 'three';
+
 import { listMorphTargets } from './bodyShape';
+import { buildBones, buildInfluences, locatePoint } from './bones';
 import { computeInhaleOffsets } from './breathing';
-import { type Figure, PART, getPoint } from './figure';
+import { type Figure, PART, type Point, getPoint } from './figure';
 import { shapeGarments } from './garments';
 import { addHair } from './hair';
 import { applyMorphTarget, readBaseMesh, sampleMask } from './makehumanFiles';
-import { buildBones, buildInfluences, locatePoint } from './bones';
 
 const PART_BY_GROUP: Record<string, number> = {
   body: PART.body,
@@ -46,7 +47,7 @@ export function buildFigure(): Figure {
   const indexBySourceVertex = new Map(sourceVertices.map((vertex, index) => [vertex, index]));
   const uvs = sourceVertices.map((vertex) => mesh.uvs[vertex]);
   const bones = buildBones(mesh);
-  const getJoint = (name: string) => bones.find((bone) => bone.name === name)!.head;
+  const getJoint = (name: string): Point => bones.find((bone) => bone.name === name)!.head;
   const eye = locatePoint(mesh, { cube_name: 'helper-l-eye' });
 
   const figure: Figure = {

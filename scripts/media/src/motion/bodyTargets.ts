@@ -1,12 +1,13 @@
 /** Contacts of a palm or an ankle with another part of the body. */
 import { Vector3 } from 'three';
-import { type Figure, PART, getPoint } from '../figure/figure';
-import { RADIANS_PER_DEGREE } from '../geometry/scalar';
+
 import type { BoneTransform } from './kinematics';
 import type { BodyTarget, Segment } from './motion';
 import type { Region } from './regions';
 import type { Rig } from './rig';
 import type { VertexSkinner } from './skinning';
+import { type Figure, PART, getPoint } from '../figure/figure';
+import { RADIANS_PER_DEGREE } from '../geometry/scalar';
 
 /** Metres from the wrist joint to the skin of the left palm, in the neutral pose. */
 const PALM_OFFSET = new Vector3(-0.017, -0.07, 0);

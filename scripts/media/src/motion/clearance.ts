@@ -1,5 +1,6 @@
 /** The height of body regions above the mat. */
 import { Vector3 } from 'three';
+
 import type { Region } from './regions';
 import type { VertexSkinner } from './skinning';
 

@@ -1,6 +1,4 @@
 /** Whole-body inverse kinematics: the smallest change to a pose that satisfies its contacts. */
-import { computeGaussNewtonStep, computeJacobian } from '../geometry/leastSquares';
-import { clamp } from '../geometry/scalar';
 import { type SurfacePoint, measureTargetError } from './bodyTargets';
 import { CHANNEL_NAMES, type ChannelValues } from './channels';
 import { computeClearance, selectLowestVertices } from './clearance';
@@ -10,6 +8,8 @@ import type { ContactMode } from './motion';
 import type { Region } from './regions';
 import type { Rig } from './rig';
 import { type PosedFigure, poseFigure } from './skinning';
+import { computeGaussNewtonStep, computeJacobian } from '../geometry/leastSquares';
+import { clamp } from '../geometry/scalar';
 
 /** What one region must satisfy. `anchor` is the transform that a stationary region keeps. */
 export interface Constraint {

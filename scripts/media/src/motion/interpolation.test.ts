@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { flattenPoses, getChannelIndex } from './channels';
 import { interpolateFrames } from './interpolation';
 

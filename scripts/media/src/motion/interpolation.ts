@@ -1,7 +1,7 @@
 /** Interpolates keyframes into one pose per video frame, before contacts are enforced. */
-import { clamp } from '../geometry/scalar';
 import { type ChannelValues, getChannelIndex } from './channels';
 import type { Keyframe } from './motion';
+import { clamp } from '../geometry/scalar';
 
 /** Small movements advance in steps of this many degrees, so that slow loops repeat poses. */
 const ANGLE_STEP = 0.1;

@@ -1,7 +1,7 @@
-import type { Figure } from '../figure/figure';
-import { buildAdjacency, computeNormals } from '../geometry/topology';
 import { type Skeleton, createSkeleton } from './kinematics';
 import { type Region, buildRegions } from './regions';
+import type { Figure } from '../figure/figure';
+import { buildAdjacency, computeNormals } from '../geometry/topology';
 
 /** The figure with everything that is derived from its bind pose. */
 export interface Rig {

@@ -1,5 +1,6 @@
 /** Solves a motion's keyframes and the frames between them. */
 import { isDeepStrictEqual } from 'node:util';
+
 import { locateTarget } from './bodyTargets';
 import { type ChannelValues, flattenPoses } from './channels';
 import { type Constraint, isOnMat, solveContacts } from './contactSolver';

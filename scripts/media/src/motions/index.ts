@@ -1,9 +1,9 @@
-import type { Motion } from '../motion/motion';
 import { ALL_FOURS_MOTIONS } from './all-fours';
 import { PRONE_MOTIONS } from './prone';
 import { SEATED_MOTIONS } from './seated';
 import { SIDE_LYING_MOTIONS } from './side-lying';
 import { SUPINE_MOTIONS } from './supine';
+import type { Motion } from '../motion/motion';
 
 export const MOTIONS: Motion[] = [
   ...SUPINE_MOTIONS,

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
+
 import { MOTIONS } from '.';
+import { mergePoses } from './authoring';
 import exercises from '../../../../src/catalog/exercises.json';
 import { REPETITION_SECONDS } from '../motion/motion';
-import { mergePoses } from './authoring';
 
 describe('MOTIONS', () => {
   const ids = MOTIONS.map(({ id }) => id);

@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync, statSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+
 import { FRAME_RATE } from '../motion/motion';
 import type { Image } from '../render/image';
 

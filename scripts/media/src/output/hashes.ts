@@ -2,8 +2,9 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Motion } from '../motion/motion';
+
 import { SOURCE_DIRECTORY } from './paths';
+import type { Motion } from '../motion/motion';
 
 /** Hashes the source files, tests excluded, of `directories` under src/. */
 export function hashSources(directories: string[]): string {

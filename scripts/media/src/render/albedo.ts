@@ -1,10 +1,11 @@
 /** Surface colour. Garment edges, hair strands and facial features are drawn from the bind-pose position. */
 import { Color, MathUtils, Vector3 } from 'three';
+
+import { PALETTE } from './palette';
+import type { Fragment } from './surface';
 import { type Landmarks, PART } from '../figure/figure';
 import { BUN_DISTANCE, BUN_TILT } from '../figure/hair';
 import { clamp, smoothstep } from '../geometry/scalar';
-import { PALETTE } from './palette';
-import type { Fragment } from './surface';
 
 /** Half the width in metres over which painted edges are antialiased. */
 const EDGE_SOFTNESS = 0.0012;

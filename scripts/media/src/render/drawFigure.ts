@@ -1,6 +1,6 @@
 /** Draws the figure over an image, with 2 x 2 coverage samples per pixel. */
 import { Color, type PerspectiveCamera } from 'three';
-import type { Landmarks } from '../figure/figure';
+
 import type { Image } from './image';
 import { type Lighting, shadeFragment } from './lighting';
 import { computeHullPositions, getOutlineColor } from './outline';
@@ -13,11 +13,12 @@ import {
   rasterizeTriangles,
 } from './rasterizer';
 import { Fragment, type PosedSurface, type Surface } from './surface';
+import type { Landmarks } from '../figure/figure';
 
 /** Samples of a pixel that are this close in normalized depth (about 6 mm) share one shading result. */
 const SHARED_SHADING_DEPTH = 0.003;
 
-export interface View {
+interface View {
   camera: PerspectiveCamera;
   lighting: Lighting;
   /** Twice the image's size in each direction. */

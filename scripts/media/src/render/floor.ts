@@ -1,9 +1,10 @@
 /** The mat and the floor around it; both receive the figure's shadow. */
 import { Color, type PerspectiveCamera, Vector3 } from 'three';
-import { clamp, smoothstep } from '../geometry/scalar';
+
 import type { Size } from './image';
 import { FLOOR_GRID } from './occlusion';
 import { PALETTE, encodeSrgb } from './palette';
+import { clamp, smoothstep } from '../geometry/scalar';
 
 export const MAT_SIZE = { length: 1.9, width: 0.74, thickness: 0.012, cornerRadius: 0.05 };
 /** Floor shadows fade out over this fraction of the image, so that its border is the plain background. */

@@ -1,8 +1,9 @@
 import { Color, MathUtils, type PerspectiveCamera, Vector3 } from 'three';
-import type { Landmarks } from '../figure/figure';
-import { RADIANS_PER_DEGREE, clamp, smoothstep } from '../geometry/scalar';
+
 import { type Material, paintMaterial } from './albedo';
 import type { Fragment } from './surface';
+import type { Landmarks } from '../figure/figure';
+import { RADIANS_PER_DEGREE, clamp, smoothstep } from '../geometry/scalar';
 
 const { lerp } = MathUtils;
 const KEY_DIRECTION_AT_ZERO_AZIMUTH = new Vector3(0.2, 0.8, 0.58).normalize();

@@ -1,7 +1,8 @@
 /** Soft shadows and ambient occlusion from many small orthographic depth maps, rasterized on the CPU. */
 import { Matrix4, Quaternion, Vector3 } from 'three';
-import { smoothValues } from '../geometry/topology';
+
 import { clearSampleBuffer, createSampleBuffer, rasterizeTriangles } from './rasterizer';
+import { smoothValues } from '../geometry/topology';
 
 /** The floor shadow texture: its size in texels and its extent in metres. */
 export const FLOOR_GRID = { columnCount: 200, rowCount: 100, width: 2.6, depth: 1.3 };

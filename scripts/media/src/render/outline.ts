@@ -1,9 +1,10 @@
 /** An inverted hull draws a thin contour in a darker shade of the local colour. */
 import { Color, MathUtils, Vector3 } from 'three';
-import { type Landmarks, PART } from '../figure/figure';
-import { smoothstep } from '../geometry/scalar';
+
 import { PALETTE } from './palette';
 import type { PosedSurface, Surface } from './surface';
+import { type Landmarks, PART } from '../figure/figure';
+import { smoothstep } from '../geometry/scalar';
 
 const SKIN_OUTLINE = new Color(0.48, 0.32, 0.27).multiply(PALETTE.SKIN);
 const TOP_OUTLINE = new Color(0.4, 0.32, 0.34).multiply(PALETTE.TOP);

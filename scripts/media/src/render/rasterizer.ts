@@ -1,5 +1,6 @@
 /** A depth-buffered triangle rasterizer that records which triangle is visible at each sample. */
 import { Matrix4, type PerspectiveCamera, Vector3 } from 'three';
+
 import type { Size } from './image';
 
 export const NO_TRIANGLE = -1;

@@ -1,12 +1,6 @@
 /** Places a motion on the mat, frames the camera and renders poses. */
 import { Box3, Vector3 } from 'three';
-import { computeNormals, triangulateQuads } from '../geometry/topology';
-import type { ChannelValues } from '../motion/channels';
-import { createDeformer } from '../motion/deformation';
-import type { CameraAngle } from '../motion/motion';
-import type { Rig } from '../motion/rig';
-import { poseFigure } from '../motion/skinning';
-import type { Timeline } from '../motion/timeline';
+
 import { drawFigure } from './drawFigure';
 import { createFloorLayer, drawFloor } from './floor';
 import { frameCamera } from './framing';
@@ -15,6 +9,13 @@ import { createLighting } from './lighting';
 import { computeOcclusion } from './occlusion';
 import { createSampleBuffer } from './rasterizer';
 import { type Surface, poseSurface } from './surface';
+import { computeNormals, triangulateQuads } from '../geometry/topology';
+import type { ChannelValues } from '../motion/channels';
+import { createDeformer } from '../motion/deformation';
+import type { CameraAngle } from '../motion/motion';
+import type { Rig } from '../motion/rig';
+import { poseFigure } from '../motion/skinning';
+import type { Timeline } from '../motion/timeline';
 
 /** Every vertex with this stride is enough to bound the figure. */
 const BOUNDS_VERTEX_STRIDE = 7;

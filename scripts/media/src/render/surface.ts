@@ -1,5 +1,6 @@
 /** The subdivided surface of the figure and its per-vertex shading attributes. */
 import { Vector3 } from 'three';
+
 import { type Figure, getPoint } from '../figure/figure';
 import { computeGarmentDistance, computeWaistHeight } from '../figure/garments';
 import { computeHairDistance } from '../figure/hair';

@@ -1,4 +1,3 @@
-import type { Motion } from '../../motion/motion';
 import { ARM_WARM_UPS } from './armWarmUps';
 import { BRIDGES } from './bridges';
 import { CURLS } from './curls';
@@ -8,6 +7,7 @@ import { PELVIS_WARM_UPS } from './pelvisWarmUps';
 import { ROLL_UPS } from './rollUps';
 import { STRETCHES } from './stretches';
 import { TABLETOP } from './tabletop';
+import type { Motion } from '../../motion/motion';
 
 export const SUPINE_MOTIONS: Motion[] = [
   ...ARM_WARM_UPS,
