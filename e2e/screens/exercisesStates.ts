@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ScreenState } from './screenState';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import { openScenario, press, setSwitch } from '../support/fixtures';
 import { openOnboardingStep } from '../support/onboarding';
-import type { ScreenState } from './screenState';
 
 function openPath(scenario: ScenarioName, path: string) {
   return (page: Page) => openScenario(page, scenario, { path });
@@ -100,8 +100,7 @@ const OPENERS: Record<string, ScreenState['open']> = {
   },
   async 'welcome-back'(page) {
     await openScenario(page, 'subscribed');
-    await setSwitch(page, /^Add days/, '7');
-    await setSwitch(page, /^Add days/, '7');
+    await setSwitch(page, /^Add days/, '15');
     await showText(page, 'Carry on as before');
   },
 };

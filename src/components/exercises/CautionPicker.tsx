@@ -35,6 +35,9 @@ export function CautionPicker(): ReactElement {
       <Text color="textMuted">
         We'll replace the exercises that ask a lot of these, in your plan and in challenges.
       </Text>
+      <Text variant="overline">
+        {allowedCount} of {catalog.exercises.length} exercises suit you
+      </Text>
       <View role="group" aria-label="Go easy on my" style={styles.choices}>
         {CAUTIONS.map((caution) => {
           const isChosen = cautions.includes(caution);
@@ -53,8 +56,8 @@ export function CautionPicker(): ReactElement {
       {cautions.length > 0 && (
         <Banner
           icon="shield-checkmark-outline"
-          title={`${allowedCount} of ${catalog.exercises.length} exercises suit you`}
-          text="If too few fit your areas, a workout is shorter. With an injury or a medical condition, ask your doctor first."
+          title="Your workouts may be shorter"
+          text="We never put these exercises back to fill the time. With an injury or a medical condition, ask your doctor first."
         />
       )}
     </>

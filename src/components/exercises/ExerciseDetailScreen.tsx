@@ -32,7 +32,6 @@ interface ExerciseDetailScreenProps {
   exercise: Exercise;
   /** The exercise's amount and sets in a workout. The default is one set of the current amount. */
   workoutExercise?: WorkoutExercise;
-  /** Replaces the link that hides the exercise. */
   footer?: ReactNode;
 }
 
@@ -91,7 +90,7 @@ export function ExerciseDetailScreen({
         />
       )}
       <ExerciseInstructions exercise={exercise} />
-      {!footer && !removalText && !cautionText && (
+      {!removalText && (
         <Button
           title="Hide from my workouts"
           icon="eye-off-outline"

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import { searchExercises } from '@/engines/plan/exerciseSearch';
 import { formatCount } from '@/engines/text/format';
+import { spacing } from '@/theme';
 
 interface LibraryEmptyStateProps {
   searchText: string;
@@ -12,29 +15,35 @@ interface LibraryEmptyStateProps {
   onClearSearch: () => void;
 }
 
+/** Has no picture, so that its text and button stay above the keyboard. */
 export function LibraryEmptyState({
   searchText,
   onClearArea,
   onClearSearch,
 }: LibraryEmptyStateProps): ReactElement {
   const matchCount = searchExercises({ text: searchText }, catalog).length;
+  const hasMatchElsewhere = matchCount > 0;
 
-  if (matchCount > 0) {
-    return (
-      <EmptyState
-        title="None in this area"
-        text={`We found ${formatCount(matchCount, 'exercise')} in other areas.`}
-      >
-        <Button title="Search all areas" variant="tonal" onPress={onClearArea} />
-      </EmptyState>
-    );
-  }
   return (
-    <EmptyState
-      title="No exercise by that name"
-      text="Try one word, such as bridge or plank, or browse by area."
-    >
-      <Button title="Clear search" variant="tonal" onPress={onClearSearch} />
-    </EmptyState>
+    <Card style={styles.card}>
+      <Text variant="title" role="heading" align="center">
+        {hasMatchElsewhere ? 'None in this area' : 'No exercise by that name'}
+      </Text>
+      <Text variant="bodySmall" color="textMuted" align="center" style={styles.text}>
+        {hasMatchElsewhere
+          ? `We found ${formatCount(matchCount, 'exercise')} in other areas.`
+          : 'Try one word, such as bridge or plank, or browse by area.'}
+      </Text>
+      <Button
+        title={hasMatchElsewhere ? 'Search all areas' : 'Clear search'}
+        variant="tonal"
+        onPress={hasMatchElsewhere ? onClearArea : onClearSearch}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxs },
+  text: { marginBottom: spacing.xs },
+});

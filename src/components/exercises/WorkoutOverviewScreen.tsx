@@ -67,9 +67,7 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
         </Text>
         <WorkoutFacts exercises={exercises} />
         <Text variant="caption" color="textMuted" align="center">
-          {startedWorkout
-            ? 'Tap an exercise to see how it goes.'
-            : 'Tap an exercise to see how it goes, or to swap it.'}
+          {startedWorkout ? 'Tap an exercise to watch it.' : 'Tap an exercise to watch or swap it.'}
         </Text>
       </View>
       {shortfall && <ShortfallNotice shortfall={shortfall} />}
