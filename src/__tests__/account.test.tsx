@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/api';
 import { createRecordsStore } from '@/stores/records/recordsStore';
@@ -50,6 +50,21 @@ describe('the entitlement', () => {
 
     expect(screen.queryByText('Your subscription has ended')).toBeNull();
     expect(readRecords(environment)).toMatchObject({ plan, progression, summary });
+  });
+
+  it('lets a workout that is playing go on after a lapse', async () => {
+    const { switches } = await renderApp();
+    await press(/^Start/);
+
+    await act(async () => switches.setState({ entitlement: 'lapsed' }));
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
+  it('shows the days left of a trial in Settings', async () => {
+    await renderApp({ url: '/settings', switches: { entitlement: 'trial' } });
+
+    expect(screen.getByText('3 days left')).toBeVisible();
   });
 
   it('shows the paywall in place of a linked player', async () => {

@@ -97,7 +97,10 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xl },
   avatar: {
     alignSelf: 'center',
-    padding: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 76,
+    height: 76,
     borderRadius: radii.pill,
     backgroundColor: colors.selected,
   },

@@ -51,7 +51,7 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
       }
     >
       <PaywallIntroduction product={product} />
-      <View style={styles.offer}>
+      <View style={[styles.offer, product && styles.offerAboveButton]}>
         {status === 'loading' && (
           <ActivityIndicator aria-label="Loading prices" color={colors.primary} size="large" />
         )}
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   picture: { width: '88%' },
   close: { position: 'absolute', left: spacing.lg },
   offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  offerAboveButton: { justifyContent: 'flex-end' },
   options: { gap: spacing.xs },
   actions: { marginBottom: -spacing.lg },
   terms: { paddingTop: spacing.sm },
