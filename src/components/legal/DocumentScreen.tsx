@@ -34,7 +34,8 @@ export function DocumentScreen({ content, children }: DocumentScreenProps): Reac
       )}
       {children}
       {sections.map(({ heading, paragraphs }) => (
-        <View key={heading} style={styles.section}>
+        // The page has no control, so a keyboard scrolls it by moving through the sections.
+        <View key={heading} tabIndex={0} style={styles.section}>
           <Text variant="title" role="heading">
             {heading}
           </Text>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { catalog } from '@/catalog/catalog';
 import { ListCard } from '@/components/ui/ListCard';
+import { listRestorableExercises } from '@/engines/plan/exclusion';
 import { formatCautions } from '@/engines/plan/planText';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -8,7 +10,7 @@ import { LinkRow } from './LinkRow';
 import { COACH_MODE_LABELS } from './settingsLabels';
 
 export function WorkoutsSection(): ReactElement {
-  const { cautions, hiddenExerciseIds } = useRecords((records) => records.preferences);
+  const preferences = useRecords((records) => records.preferences);
   const coachMode = useRecords((records) => records.coach.mode);
   return (
     <ListCard title="Your workouts">
@@ -20,13 +22,13 @@ export function WorkoutsSection(): ReactElement {
       />
       <LinkRow
         title="Go easy on my…"
-        value={formatCautions(cautions) || 'None'}
+        value={formatCautions(preferences.cautions) || 'None'}
         icon="heart-outline"
         href="/settings/cautions"
       />
       <LinkRow
         title="Hidden exercises"
-        value={String(hiddenExerciseIds.length || 'None')}
+        value={String(listRestorableExercises(preferences, catalog).length || 'None')}
         icon="eye-off-outline"
         href="/settings/hidden-exercises"
       />
