@@ -1,5 +1,8 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { CalendarDate, WeekDay } from '@/types/calendar';
 
@@ -7,8 +10,6 @@ export const DAYS_PER_WEEK = 7;
 
 /** The days of the week in display order, Monday first. */
 export const WEEK_DAYS: readonly WeekDay[] = [1, 2, 3, 4, 5, 6, 0];
-
-const UTC_DAY_MS = 86_400_000;
 
 /** Returns local midnight of `date`, for use with date-fns. */
 export function toLocalDate(date: CalendarDate): Date {
@@ -19,37 +20,24 @@ export function toCalendarDate(localDate: Date): CalendarDate {
   return lightFormat(localDate, 'yyyy-MM-dd');
 }
 
-/**
- * Returns the days since 1970-01-01. A date-only string parses as UTC, where all days are equally
- * long, so day arithmetic does not depend on the device's time zone or on daylight saving.
- */
-function toEpochDay(date: CalendarDate): number {
-  return Date.parse(date) / UTC_DAY_MS;
-}
-
-function fromEpochDay(epochDay: number): CalendarDate {
-  return new Date(epochDay * UTC_DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
-
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return fromEpochDay(toEpochDay(date) + dayCount);
+  return toCalendarDate(addDays(toLocalDate(date), dayCount));
 }
 
 /** Returns the number of days from `start` to `end`; negative when `end` is earlier. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return toEpochDay(end) - toEpochDay(start);
+  return differenceInCalendarDays(toLocalDate(end), toLocalDate(start));
 }
 
 export function getWeekDay(date: CalendarDate): WeekDay {
-  return new Date(date).getUTCDay();
+  return toLocalDate(date).getDay();
 }
 
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
-  return addCalendarDays(date, -WEEK_DAYS.indexOf(getWeekDay(date)));
+  return toCalendarDate(startOfISOWeek(toLocalDate(date)));
 }
 
 export function listDates(start: CalendarDate, dayCount: number): CalendarDate[] {
-  const startDay = toEpochDay(start);
-  return Array.from({ length: dayCount }, (_, dayIndex) => fromEpochDay(startDay + dayIndex));
+  return Array.from({ length: dayCount }, (_, dayIndex) => addCalendarDays(start, dayIndex));
 }
