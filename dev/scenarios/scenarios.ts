@@ -27,14 +27,7 @@ const ANSWERS: PlanAnswers = {
   sessionMinutes: 10,
 };
 
-const RISING_RATINGS: Rating[] = [
-  'justRight',
-  'justRight',
-  'justRight',
-  'tooHard',
-  'justRight',
-  'tooEasy',
-];
+const RISING_RATINGS: (Rating | undefined)[] = ['justRight', undefined, undefined, 'justRight'];
 const LEVEL_RATINGS: Rating[] = ['justRight', 'tooEasy', 'justRight', 'tooHard'];
 
 function getChallengeId(area: Area): string {

@@ -83,7 +83,11 @@ export function playExercises(
 /** Completes the last `workoutCount` scheduled workouts before `endDate`, cycling `ratings`. */
 export function completeWorkouts(
   simulation: Simulation,
-  options: { endDate: CalendarDate; workoutCount: number; ratings: readonly Rating[] },
+  options: {
+    endDate: CalendarDate;
+    workoutCount: number;
+    ratings: readonly (Rating | undefined)[];
+  },
 ): void {
   const { runtime } = simulation;
   const { plan } = requirePlan(runtime.records.getState());

@@ -15,7 +15,7 @@ import { colors, radii, sizes, spacing } from '@/theme';
 export function NextWorkoutRow(): ReactElement {
   const today = useToday();
   const dueDate = useDueDate();
-  const { title, exercises } = usePlanDraft();
+  const { title, exercises } = usePlanDraft(dueDate);
   return (
     <ListRow
       title={`Next: ${title}`}
