@@ -32,13 +32,17 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'scripts/media/out', 'src/services/api/schema.d.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+      'import/internal-regex': '^@(assets)?/',
+      // dev/ has its own package.json but uses the root's packages.
+      'import/external-module-folders': ['node_modules', `${__dirname}/node_modules`],
+    },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '{@,@assets}/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

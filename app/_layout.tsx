@@ -5,9 +5,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
 import { StorageNotices } from '@/components/app/StorageNotices';
+import { useStackOptions } from '@/components/app/useStackOptions';
 import { iconFontAssets } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
-import { useStackOptions } from '@/components/app/useStackOptions';
 import { useRecords } from '@/hooks/useRecords';
 import { hasPlan } from '@/stores/plan/planSelectors';
 import { fontAssets } from '@/theme';

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { catalog } from '@/catalog/catalog';
 import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
 import { createEnrollment, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
 import { createPlan } from '@/engines/plan/createPlan';
 import { isWorkoutDay } from '@/engines/plan/schedule';
-import { catalog } from '@/catalog/catalog';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { requirePlan } from '@/stores/plan/planSelectors';

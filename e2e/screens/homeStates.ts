@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openScenario, press, setSwitch } from '../support/fixtures';
 import type { ScreenState } from './screenState';
+import { openScenario, press, setSwitch } from '../support/fixtures';
 
 async function openRating(page: Page) {
   await openScenario(page, 'rating-pending');

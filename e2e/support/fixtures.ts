@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
+import { API_PORT } from './addresses';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import type { Switches } from '../../dev/switches';
-import { API_PORT } from './addresses';
 
 interface OpenOptions {
   path?: string;

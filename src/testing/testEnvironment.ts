@@ -1,6 +1,9 @@
 import { createTokenStore } from '@/services/tokenStore/tokenStore';
 import { createRuntime } from '@/stores/runtime';
 
+import { createFakeApi } from './fakeApi';
+import { createFakeBackupFileStore } from './fakeBackupFileStore';
+import { createFakeMediaServices } from './fakeMediaServices';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakeNetwork } from '../../dev/fakeNetwork';
 import {
@@ -12,9 +15,6 @@ import { createFakeReminders } from '../../dev/fakeReminders';
 import { SCENARIOS, writeScenarioRecords, type ScenarioName } from '../../dev/scenarios/scenarios';
 import { createShiftedClock } from '../../dev/shiftedClock';
 import { createSwitchesStore, type Switches } from '../../dev/switches';
-import { createFakeApi } from './fakeApi';
-import { createFakeBackupFileStore } from './fakeBackupFileStore';
-import { createFakeMediaServices } from './fakeMediaServices';
 
 export interface TestOptions {
   scenario?: ScenarioName;
