@@ -1,20 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { ScreenState } from './screenState';
 import type { Switches } from '../../dev/switches';
 import { openScenario, press, setSwitch } from '../support/fixtures';
 import { startWorkout, waitForPlayback } from '../support/player';
-import type { ScreenState } from './screenState';
 
 const LANDSCAPE = { width: 844, height: 390 };
 /** Keeps the player in one segment for as long as a capture takes. */
 const SLOW_PLAYBACK = { playbackRate: 0.1 };
+/** Leads to a two-sided exercise with a long name. */
+const SKIP_COUNT = 5;
 const MEDIA_FILE_URL = /\/media\/.+\.(wav|mp4)$/;
 
 async function openRest(page: Page, switches?: Partial<Switches>) {
   await startWorkout(page, { ...SLOW_PLAYBACK, ...switches });
-  await press(page, 'Start now');
-  await press(page, 'Skip');
-  await press(page, 'Skip');
+  await page.getByRole('button', { name: 'Skip' }).click({ clickCount: SKIP_COUNT });
 }
 
 async function openWork(page: Page, switches?: Partial<Switches>) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Switches } from '../../dev/switches';
 import { openScenario, press } from './fixtures';
+import type { Switches } from '../../dev/switches';
 
 /** Opens the `subscribed` scenario and starts today's workout. */
 export async function startWorkout(page: Page, switches?: Partial<Switches>) {

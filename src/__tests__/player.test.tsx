@@ -118,6 +118,17 @@ describe('media', () => {
     expect(services.coachAudio.track.isPlaying).toBe(true);
   });
 
+  test("an exercise's detail fetches its video on mobile data", async () => {
+    const environment = createTestEnvironment({ switches: { networkType: 'cellular' } });
+    serveMedia(environment.services);
+
+    await renderApp({ environment, url: '/exercise/clam' });
+    await advanceTime();
+
+    expect(environment.services.mediaCache.directory.fetchBytes.mock.calls).toEqual([['clam.mp4']]);
+    expect(getVideoPlayer()).toMatchObject({ playing: true, muted: true, loop: true });
+  });
+
   test('Settings removes the downloads', async () => {
     const environment = createTestEnvironment();
     serveMedia(environment.services);

@@ -11,6 +11,9 @@ import { sizes, spacing } from '@/theme';
 import { usePlayerLayout } from './usePlayerLayout';
 import { WorkoutProgress } from './WorkoutProgress';
 
+/** A longer title would take a second line from the video. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 function getTitle(segment: Segment, isComplete: boolean): string {
   switch (segment.kind) {
     case 'introduction':
@@ -34,6 +37,7 @@ export function PlayerHeader({ onClose }: { onClose: () => void }): ReactElement
   );
   const segment = usePlayerState((state) => state.segment);
   const { isCompact } = usePlayerLayout();
+  const title = getTitle(segment, isComplete);
   const exerciseIndex = exercises.findIndex(
     ({ exerciseId }) => exerciseId === segment.item?.exercise.id,
   );
@@ -51,8 +55,13 @@ export function PlayerHeader({ onClose }: { onClose: () => void }): ReactElement
           )
         }
       >
-        <Text variant="headline" role="heading" align="center" style={isCompact && styles.compact}>
-          {getTitle(segment, isComplete)}
+        <Text
+          variant="headline"
+          role="heading"
+          align="center"
+          style={(isCompact || title.length > MAX_LARGE_TITLE_LENGTH) && styles.compact}
+        >
+          {title}
         </Text>
       </TopBar>
       <WorkoutProgress />

@@ -20,15 +20,15 @@ interface PlayerReadoutProps {
 }
 
 function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
-  const { isLandscape, isCompact } = usePlayerLayout();
-  const variant = isCompact || isLandscape ? 'figure' : 'playerLabel';
+  const { isLandscape, isCompact, isNarrow } = usePlayerLayout();
+  const variant = isCompact || isLandscape || isNarrow ? 'figure' : 'playerLabel';
   const side = formatSide(segment);
   return (
     <View>
       <WorkCounter item={segment.item} />
-      <View style={styles.labels}>
+      <View style={isLandscape ? styles.stackedLabels : styles.labels}>
         {side && <Text variant={variant}>{side}</Text>}
-        {side && <View style={styles.divider} />}
+        {side && !isLandscape && <View style={styles.divider} />}
         <Text variant={variant} color="textMuted">
           {formatSet(segment)}
         </Text>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.sm,
   },
+  stackedLabels: { alignItems: 'center' },
   divider: { width: 2, height: 24, backgroundColor: colors.border },
   rest: { gap: spacing.sm },
   restRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
