@@ -71,6 +71,23 @@ test('refuses a form with a repeated field', async ({ api }) => {
   expect(response.body).toEqual(INVALID_REQUEST);
 });
 
+test.for([
+  ['a fragment', () => '/auth/code#fragment'],
+  ['an origin', (origin: string) => `${origin}/auth/code`],
+] as const)('refuses a wrong type when the request target has %s', async ([, getPath], { api }) => {
+  const origin = `http://127.0.0.1:${api.port}`;
+  const request = createRequest(origin, {
+    method: 'POST',
+    path: getPath(origin),
+    headers: { 'Content-Type': 'application/json' },
+  });
+
+  const [response] = await once(request.end('{"email":5}'), 'response');
+  response.resume();
+
+  expect(response.statusCode).toBe(400);
+});
+
 test('accepts a body of 16 KB and refuses one byte more', async ({ api }) => {
   const body = JSON.stringify({ email: EMAIL }).padEnd(16 * 1024);
   await api.http.post('/auth/code').type('json').send(body).expect(204);

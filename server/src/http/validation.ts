@@ -14,6 +14,7 @@ const MAX_BODY_BYTES = 16 * 1024;
 export function createValidation(validateResponses: boolean): RequestHandler[] {
   const parserOptions = { limit: MAX_BODY_BYTES, inflate: false };
   return [
+    rejectAmbiguousTarget,
     rejectOversizedBody,
     express.json(parserOptions),
     express.urlencoded(parserOptions),
@@ -28,6 +29,17 @@ export function createValidation(validateResponses: boolean): RequestHandler[] {
       fileUploader: false,
     }) as RequestHandler[]),
   ];
+}
+
+/**
+ * Express routes by the parsed path and the validator by the raw one, so a request target with an
+ * origin or a fragment would reach its route without validation.
+ */
+function rejectAmbiguousTarget(request: Request, _response: Response, next: NextFunction): void {
+  if (request.originalUrl.split('?')[0] !== request.path) {
+    throw new ApiError('invalid_request', 'The request target must be a path without a fragment');
+  }
+  next();
 }
 
 /** The parsers enforce the limit too, but only for their own types and after the upload ends. */
