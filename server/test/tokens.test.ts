@@ -75,17 +75,38 @@ describe('a refresh', () => {
     await api.refreshTokens(second.refreshToken).expect(200);
   });
 
-  test('case 21: a prompt retry after a lost response returns the same pair', async ({
+  test('case 21: a retry within 15 minutes of a lost response returns the same pair', async ({
     api,
     startInstance,
   }) => {
     const otherInstance = await startInstance();
     const { refreshToken } = await api.signIn();
     const { body: lostPair } = await api.refreshTokens(refreshToken).expect(200);
-    advanceTime(2 * MINUTE_MS - 1);
+    advanceTime(15 * MINUTE_MS - 1);
 
     await otherInstance.refreshTokens(refreshToken).expect(200, lostPair);
     await api.refreshTokens(lostPair.refreshToken).expect(200);
+  });
+
+  test('gives the access token of a late retry its full 15 minutes', async ({ api }) => {
+    const { refreshToken } = await api.signIn();
+    await api.refreshTokens(refreshToken).expect(200);
+    advanceTime(15 * MINUTE_MS - 1);
+    const { body: retriedPair } = await api.refreshTokens(refreshToken).expect(200);
+    advanceTime(15 * MINUTE_MS - 1);
+
+    await api.getMedia(retriedPair.accessToken).expect(200);
+  });
+
+  test('answers a delayed duplicate for 2 minutes, although the pair is in use', async ({
+    api,
+  }) => {
+    const first = await api.signIn();
+    const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+    await api.getMedia(second.accessToken).expect(200);
+    advanceTime(2 * MINUTE_MS - 1);
+
+    await api.refreshTokens(first.refreshToken).expect(200, second);
   });
 
   test('returns one pair to 20 parallel requests on two instances', async ({
@@ -109,6 +130,17 @@ describe('reuse of a refresh token', () => {
   test('revokes the family after the retry window', async ({ api }) => {
     const first = await api.signIn();
     const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+    advanceTime(15 * MINUTE_MS);
+
+    await api.refreshTokens(first.refreshToken).expect(401);
+
+    await api.refreshTokens(second.refreshToken).expect(401);
+  });
+
+  test('revokes the family after 2 minutes when the new access token was used', async ({ api }) => {
+    const first = await api.signIn();
+    const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
+    await api.getMedia(second.accessToken).expect(200);
     advanceTime(2 * MINUTE_MS);
 
     await api.refreshTokens(first.refreshToken).expect(401);
@@ -117,7 +149,17 @@ describe('reuse of a refresh token', () => {
     await api.getMedia(second.accessToken).expect(401);
   });
 
-  test('revokes the family at once when its successor was used', async ({ api }) => {
+  test('revokes the family 15 minutes after the rotation, despite a retry', async ({ api }) => {
+    const { refreshToken } = await api.signIn();
+    await api.refreshTokens(refreshToken).expect(200);
+    advanceTime(10 * MINUTE_MS);
+    await api.refreshTokens(refreshToken).expect(200);
+    advanceTime(5 * MINUTE_MS);
+
+    await api.refreshTokens(refreshToken).expect(401);
+  });
+
+  test('revokes the family at once when its successor was rotated', async ({ api }) => {
     const first = await api.signIn();
     const { body: second } = await api.refreshTokens(first.refreshToken).expect(200);
     const { body: third } = await api.refreshTokens(second.refreshToken).expect(200);
@@ -130,7 +172,7 @@ describe('reuse of a refresh token', () => {
   test('leaves the other devices of the account signed in', async ({ api }) => {
     const phone = await api.signIn();
     await api.refreshTokens(phone.refreshToken).expect(200);
-    advanceTime(2 * MINUTE_MS);
+    advanceTime(15 * MINUTE_MS);
     const tablet = await api.signIn();
 
     await api.refreshTokens(phone.refreshToken).expect(401);

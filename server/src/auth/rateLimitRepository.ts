@@ -12,7 +12,7 @@ export interface RateLimit {
 
 /**
  * Consumes a point from all `limits` or from none: a refusal rolls the transaction back, so
- * impatient retries do not use up a daily limit. The error carries the longest wait.
+ * early retries do not use up a daily limit. The error carries the longest wait.
  */
 export async function consumeLimits(database: Database, limits: RateLimit[]): Promise<void> {
   await database.runTransaction(async (transaction) => {

@@ -14,6 +14,12 @@ interface Rotation {
   now: Date;
 }
 
+interface StoredRotation {
+  salt: string;
+  rotatedAt: Date;
+  refreshTokenHash: Buffer;
+}
+
 export async function insertFamily(
   transaction: Queryable,
   accountId: string,
@@ -51,9 +57,10 @@ export async function findRotationSince(
   database: Queryable,
   familyKeyHash: Buffer,
   since: Date,
-): Promise<{ salt: string; refreshTokenHash: Buffer } | undefined> {
-  const { rows } = await database.query<{ salt: string; refreshTokenHash: Buffer }>({
-    text: `SELECT rotation_salt AS salt, refresh_token_hash AS "refreshTokenHash"
+): Promise<StoredRotation | undefined> {
+  const { rows } = await database.query<StoredRotation>({
+    text: `SELECT rotation_salt AS salt, rotated_at AS "rotatedAt",
+                  refresh_token_hash AS "refreshTokenHash"
            FROM token_families WHERE key_hash = $1 AND rotated_at > $2`,
     values: [familyKeyHash, since],
   });
@@ -68,15 +75,35 @@ export async function deleteFamily(database: Queryable, familyKeyHash: Buffer): 
   });
 }
 
-export async function hasAccessToken(
+export async function findAccessToken(
   database: Queryable,
   tokenHash: Buffer,
   now: Date,
+): Promise<{ isUsed: boolean } | undefined> {
+  const { rows } = await database.query<{ isUsed: boolean }>({
+    name: 'find-access-token',
+    text: 'SELECT is_used AS "isUsed" FROM access_tokens WHERE token_hash = $1 AND expires_at > $2',
+    values: [tokenHash, now],
+  });
+  return rows[0];
+}
+
+export async function markAccessTokenUsed(database: Queryable, tokenHash: Buffer): Promise<void> {
+  await database.query({
+    text: 'UPDATE access_tokens SET is_used = true WHERE token_hash = $1',
+    values: [tokenHash],
+  });
+}
+
+/** Returns false, and changes nothing, when the token has been used or revoked. */
+export async function renewUnusedAccessToken(
+  database: Queryable,
+  tokenHash: Buffer,
+  expiresAt: Date,
 ): Promise<boolean> {
   const { rowCount } = await database.query({
-    name: 'has-access-token',
-    text: 'SELECT FROM access_tokens WHERE token_hash = $1 AND expires_at > $2',
-    values: [tokenHash, now],
+    text: 'UPDATE access_tokens SET expires_at = $2 WHERE token_hash = $1 AND NOT is_used',
+    values: [tokenHash, expiresAt],
   });
   return rowCount === 1;
 }

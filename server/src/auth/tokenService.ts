@@ -7,9 +7,11 @@ import type { Config } from '../config.js';
 import { computeHmac, hashToken } from './hashing.js';
 import {
   deleteFamily,
+  findAccessToken,
   findRotationSince,
-  hasAccessToken,
   insertFamily,
+  markAccessTokenUsed,
+  renewUnusedAccessToken,
   rotateFamily,
   type StoredTokenPair,
 } from './tokenRepository.js';
@@ -17,7 +19,10 @@ import type { Queryable } from '../database/database.js';
 
 const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_TTL_MS = 90 * DAY_MS;
-const RETRY_WINDOW_MS = 2 * MINUTE_MS;
+/** How long after a rotation the previous token returns the new pair, while that is unused. */
+const RETRY_WINDOW_MS = ACCESS_TOKEN_TTL_MS;
+/** How long it returns a pair that is in use: a timed-out request can arrive after its retry. */
+const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;
 
 interface TokenPair {
   accessToken: string;
@@ -30,7 +35,8 @@ export interface TokenService {
   issueTokens(transaction: Queryable, email: string): Promise<TokenPair>;
   refreshTokens(refreshToken: string): Promise<TokenPair>;
   revokeFamily(refreshToken: string): Promise<void>;
-  assertAccessToken(accessToken: string): Promise<void>;
+  /** Throws unless `accessToken` is valid, and records its first use. */
+  authenticateToken(accessToken: string): Promise<void>;
 }
 
 export function createTokenService(
@@ -49,14 +55,20 @@ export function createTokenService(
     };
   }
 
-  /** Returns the current pair if `refreshToken` produced it within the retry window. */
+  /** Returns the current pair if `refreshToken` produced it and the request can be a retry. */
   async function findRetriedPair(refreshToken: string, now: Date): Promise<TokenPair | undefined> {
     const windowStart = addMilliseconds(now, -RETRY_WINDOW_MS);
     const rotation = await findRotationSince(database, hashFamilyKey(refreshToken), windowStart);
     if (!rotation) return undefined;
 
     const pair = deriveNextPair(refreshToken, rotation.salt);
-    return hashToken(pair.refreshToken).equals(rotation.refreshTokenHash) ? pair : undefined;
+    if (!hashToken(pair.refreshToken).equals(rotation.refreshTokenHash)) return undefined;
+    if (now < addMilliseconds(rotation.rotatedAt, DUPLICATE_WINDOW_MS)) return pair;
+
+    // Without the renewal, a late retry would receive an access token that is about to expire.
+    const { accessTokenHash, accessExpiresAt } = toStoredPair(pair, now);
+    const isRenewed = await renewUnusedAccessToken(database, accessTokenHash, accessExpiresAt);
+    return isRenewed ? pair : undefined;
   }
 
   async function revokeFamily(refreshToken: string): Promise<void> {
@@ -91,10 +103,11 @@ export function createTokenService(
       throw new ApiError('unauthorized', 'refreshToken is unknown, expired or already used');
     },
 
-    async assertAccessToken(accessToken) {
-      if (!(await hasAccessToken(database, hashToken(accessToken), clock.now()))) {
-        throw createAccessTokenError();
-      }
+    async authenticateToken(accessToken) {
+      const tokenHash = hashToken(accessToken);
+      const storedToken = await findAccessToken(database, tokenHash, clock.now());
+      if (!storedToken) throw createAccessTokenError();
+      if (!storedToken.isUsed) await markAccessTokenUsed(database, tokenHash);
     },
   };
 }

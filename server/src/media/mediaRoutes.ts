@@ -8,12 +8,12 @@ export function createMediaRoutes(mediaService: MediaService, tokenService: Toke
   const router = Router();
 
   router.get('/media/manifest', async (request, response) => {
-    await tokenService.assertAccessToken(getBearerToken(request));
+    await tokenService.authenticateToken(getBearerToken(request));
     response.set(createCacheHeaders(mediaService.manifestMd5)).json(mediaService.manifest);
   });
 
   router.get('/media/:key', async (request, response) => {
-    await tokenService.assertAccessToken(getBearerToken(request));
+    await tokenService.authenticateToken(getBearerToken(request));
     const { key, md5 } = mediaService.getFile(request.params.key);
     response.sendFile(key, {
       root: mediaService.directory,
