@@ -22,7 +22,7 @@ async function openWork(page: Page, switches?: Partial<Switches>) {
   await press(page, 'Start now');
 }
 
-function inLandscape(open: (page: Page) => Promise<void>) {
+function createLandscapeOpener(open: (page: Page) => Promise<void>) {
   return async (page: Page) => {
     await page.setViewportSize(LANDSCAPE);
     await open(page);
@@ -37,8 +37,8 @@ async function openDownloads(page: Page) {
 export const playerStates: ScreenState[] = [
   { name: 'player-rest', open: openRest },
   { name: 'player-work', open: openWork },
-  { name: 'player-rest-landscape', open: inLandscape(openRest) },
-  { name: 'player-work-landscape', open: inLandscape(openWork) },
+  { name: 'player-rest-landscape', open: createLandscapeOpener(openRest) },
+  { name: 'player-work-landscape', open: createLandscapeOpener(openWork) },
   { name: 'player-rest-offline', open: (page) => openRest(page, { networkType: 'none' }) },
   {
     name: 'player-paused-offline',

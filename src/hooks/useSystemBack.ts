@@ -4,13 +4,15 @@ import { BackHandler } from 'react-native';
 
 /** Calls `onBack` instead of navigating when Android's Back is used on the focused screen. */
 export function useSystemBack(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  const subscribeToBack = useCallback(() => {
+    function handleBackPress(): boolean {
+      onBack();
+      // True stops the event before it reaches the navigator.
+      return true;
+    }
+    const listener = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => listener.remove();
+  }, [onBack]);
+
+  useFocusEffect(subscribeToBack);
 }

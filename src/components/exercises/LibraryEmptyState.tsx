@@ -22,22 +22,22 @@ export function LibraryEmptyState({
   onClearSearch,
 }: LibraryEmptyStateProps): ReactElement {
   const matchCount = searchExercises({ text: searchText }, catalog).length;
-  const hasMatchElsewhere = matchCount > 0;
+  const hasMatchInOtherArea = matchCount > 0;
 
   return (
     <Card style={styles.card}>
       <Text variant="title" role="heading" align="center">
-        {hasMatchElsewhere ? 'None in this area' : 'No exercise by that name'}
+        {hasMatchInOtherArea ? 'None in this area' : 'No exercise by that name'}
       </Text>
       <Text variant="bodySmall" color="textMuted" align="center" style={styles.text}>
-        {hasMatchElsewhere
+        {hasMatchInOtherArea
           ? `We found ${formatCount(matchCount, 'exercise')} in other areas.`
           : 'Try one word, such as bridge or plank, or browse by area.'}
       </Text>
       <Button
-        title={hasMatchElsewhere ? 'Search all areas' : 'Clear search'}
+        title={hasMatchInOtherArea ? 'Search all areas' : 'Clear search'}
         variant="tonal"
-        onPress={hasMatchElsewhere ? onClearArea : onClearSearch}
+        onPress={hasMatchInOtherArea ? onClearArea : onClearSearch}
       />
     </Card>
   );

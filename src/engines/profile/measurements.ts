@@ -62,7 +62,7 @@ function parseFeetAndInches({ feet, inches }: MeasurementValues): number {
   return footCount * INCHES_PER_FOOT + inchCount;
 }
 
-function round(value: number, decimalCount: number): number {
+function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }
 
@@ -72,8 +72,8 @@ function checkRange(
   { min, max }: { min: number; max: number },
   error: string,
 ): ParsedMeasurement {
-  const isInRange = round(value, 1) >= min && round(value, 1) <= max;
-  return isInRange ? { value: Math.min(max, Math.max(min, round(value, 2))) } : { error };
+  const isInRange = roundToDecimals(value, 1) >= min && roundToDecimals(value, 1) <= max;
+  return isInRange ? { value: Math.min(max, Math.max(min, roundToDecimals(value, 2))) } : { error };
 }
 
 function getHeightText({ unitSystem, centimetres, feet, inches }: MeasurementValues): string {
@@ -112,7 +112,7 @@ export function parseMeasurements(values: MeasurementValues): Measurements {
 }
 
 function formatDecimal(value: number | undefined): string {
-  return value === undefined ? '' : String(round(value, 1));
+  return value === undefined ? '' : String(roundToDecimals(value, 1));
 }
 
 /** Rounds to half an inch. */

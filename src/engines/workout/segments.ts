@@ -36,7 +36,11 @@ export type Segment = ExerciseSegment | ClosingSegment;
 function appendSegments(segments: Segment[], item: TimelineExercise): void {
   const workSeconds = getWorkSeconds(item.exercise, item.amount);
   for (let setNumber = 1; setNumber <= item.sets; setNumber++) {
-    const append = (kind: ExerciseSegment['kind'], seconds: number, sideNumber: number): void => {
+    const appendSegment = (
+      kind: ExerciseSegment['kind'],
+      seconds: number,
+      sideNumber: number,
+    ): void => {
       const startSeconds = item.endSeconds;
       item.endSeconds += seconds;
       segments.push({
@@ -48,11 +52,11 @@ function appendSegments(segments: Segment[], item: TimelineExercise): void {
         endSeconds: item.endSeconds,
       });
     };
-    append(setNumber === 1 ? 'introduction' : 'rest', REST_SECONDS, 1);
-    append('work', workSeconds, 1);
+    appendSegment(setNumber === 1 ? 'introduction' : 'rest', REST_SECONDS, 1);
+    appendSegment('work', workSeconds, 1);
     if (item.exercise.sides === 2) {
-      append('sideSwitch', SIDE_SWITCH_SECONDS, 2);
-      append('work', workSeconds, 2);
+      appendSegment('sideSwitch', SIDE_SWITCH_SECONDS, 2);
+      appendSegment('work', workSeconds, 2);
     }
   }
 }

@@ -33,7 +33,7 @@ export function createHttpApi(
     return tokens;
   }
 
-  /** The server accepts a rotated token only briefly, so a lost response is retried at once. */
+  /** The server accepts a rotated token for 15 minutes, so a lost response is retried at once. */
   async function fetchRotatedTokens({ refreshToken }: TokenPair): Promise<TokenPair> {
     const data: Schemas['RefreshTokenRequest'] = { refreshToken };
     const request = { method: 'POST', url: '/auth/refresh', data };

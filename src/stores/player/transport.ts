@@ -23,7 +23,7 @@ export function createTransport(onChange: (status: TrackStatus) => void): Transp
   let seekTargetSeconds = 0;
   let pendingSeekCount = 0;
 
-  function update(changes: Partial<TrackStatus>): void {
+  function updateStatus(changes: Partial<TrackStatus>): void {
     status = { ...status, ...changes };
     onChange(status);
   }
@@ -32,7 +32,7 @@ export function createTransport(onChange: (status: TrackStatus) => void): Transp
     // A status from before a seek would undo it on screen, and could finish a skipped exercise.
     if (!track || pendingSeekCount > 0) return;
     // A player may round a seek down, which would land in the previous segment.
-    update({ positionSeconds: Math.max(positionSeconds, seekTargetSeconds), isPlaying });
+    updateStatus({ positionSeconds: Math.max(positionSeconds, seekTargetSeconds), isPlaying });
   }
 
   function refresh(): void {
@@ -43,15 +43,15 @@ export function createTransport(onChange: (status: TrackStatus) => void): Transp
     try {
       track?.play();
     } catch {
-      update({ isPlaying: false });
+      updateStatus({ isPlaying: false });
       return;
     }
-    update({ isPlaying: true });
+    updateStatus({ isPlaying: true });
   }
 
   function pause(): void {
     track?.pause();
-    update({ isPlaying: false });
+    updateStatus({ isPlaying: false });
   }
 
   function seek(positionSeconds: number): void {
@@ -64,7 +64,7 @@ export function createTransport(onChange: (status: TrackStatus) => void): Transp
       };
       track.seek(positionSeconds).then(settleSeek, settleSeek);
     }
-    update({ positionSeconds });
+    updateStatus({ positionSeconds });
   }
 
   return {

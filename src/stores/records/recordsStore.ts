@@ -57,7 +57,7 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
     };
   }
 
-  function commit(changes: RecordChanges): void {
+  function commitChanges(changes: RecordChanges): void {
     database.save(changes);
     const { weeks, pastEnrollments, ...records } = changes;
     const hasHistoryChanged = weeks !== undefined || pastEnrollments !== undefined;
@@ -70,18 +70,18 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
         updateSummary(total, database.history.getWeek(week.weekStart), week, catalog),
       store.getState().summary,
     );
-    commit(summary ? { ...changes, summary } : changes);
+    commitChanges(summary ? { ...changes, summary } : changes);
   }
 
   function replaceAll(snapshot: RecordSnapshot): void {
     // For a week that is listed twice, the later entry is the one saved.
     const weeks = [...database.history.listWeekStarts().map(createEmptyWeek), ...snapshot.weeks];
     const summary = summarizeWeeks(snapshot.weeks, catalog);
-    commit({ ...snapshot, weeks, summary, onboarding: undefined });
+    commitChanges({ ...snapshot, weeks, summary, onboarding: undefined });
   }
 
   function acknowledgeUnreadableRecords(): void {
-    commit({ summary: summarizeHistory(database.history) });
+    commitChanges({ summary: summarizeHistory(database.history) });
     store.setState({ hasUnreadableRecords: false });
   }
 

@@ -97,9 +97,9 @@ describe('acceptOffer', () => {
   });
 
   it('reverses a harder version through its easier offer', () => {
-    const struggling = createLimitContext('marching-bridge', 'minAmount', accepted.preferences);
+    const minimumContext = createLimitContext('marching-bridge', 'minAmount', accepted.preferences);
 
-    const { preferences } = acceptOffer(listDifficultyOffers(struggling)[0], struggling);
+    const { preferences } = acceptOffer(listDifficultyOffers(minimumContext)[0], minimumContext);
 
     expect(preferences.replacements).toEqual({ 'marching-bridge': 'bridge' });
   });

@@ -102,11 +102,14 @@ describe('an unreachable server', () => {
   });
 
   it('aborts a response that is never idle and never ends', async () => {
-    function streamForever(response) {
+    function streamEndlessBody(response) {
       const interval = setInterval(() => response.write(' '), 10);
       response.on('close', () => clearInterval(interval));
     }
-    const { api } = await startServer({ '/media/manifest': [streamForever] }, { timeoutMs: 200 });
+    const { api } = await startServer(
+      { '/media/manifest': [streamEndlessBody] },
+      { timeoutMs: 200 },
+    );
 
     await expect(api.getMediaManifest()).rejects.toMatchObject({ code: 'unreachable' });
   });

@@ -10,7 +10,7 @@ import { createTestRuntime } from '@/testing/testEnvironment';
 const TODAY = '2027-01-13';
 const KEY = 'bridge.mp4';
 
-const settle = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 function createMediaRuntime(options) {
   const environment = createTestRuntime(options);
@@ -38,7 +38,7 @@ describe('pre-fetch', () => {
     const [first, second] = records.activeEnrollments;
 
     startMediaSync(runtime);
-    await settle();
+    await advanceTimers();
 
     expect(listCachedKeys()).toEqual(
       listDraftKeys(
@@ -54,11 +54,11 @@ describe('pre-fetch', () => {
       switches: { networkType: 'cellular' },
     });
     startMediaSync(runtime);
-    await settle();
+    await advanceTimers();
     expect(services.api.getMediaManifest).not.toHaveBeenCalled();
 
     switches.setState({ networkType: 'wifi' });
-    await settle();
+    await advanceTimers();
 
     expect(listCachedKeys()).toEqual(
       listDraftKeys(getPlanDraft(runtime.records.getState(), TODAY)),
@@ -73,7 +73,7 @@ describe('pre-fetch', () => {
     });
 
     startMediaSync(runtime);
-    await settle();
+    await advanceTimers();
 
     expect(directory.fetchBytes.mock.calls.length).toBeLessThanOrEqual(3);
   });
@@ -81,11 +81,11 @@ describe('pre-fetch', () => {
   test('it runs again when the next workout changes', async () => {
     const { runtime, listCachedKeys } = createMediaRuntime();
     startMediaSync(runtime);
-    await settle();
+    await advanceTimers();
 
     const { plan } = runtime.records.getState();
     runtime.records.save({ plan: { ...plan, completedWorkoutCount: 1 } });
-    await settle();
+    await advanceTimers();
 
     const nextKeys = listDraftKeys(getPlanDraft(runtime.records.getState(), TODAY));
     expect(listCachedKeys()).toEqual(expect.arrayContaining(nextKeys));
@@ -95,11 +95,11 @@ describe('pre-fetch', () => {
     const { runtime, services, listCachedKeys } = createMediaRuntime();
     services.api.getMediaManifest.mockRejectedValueOnce(new ApiError('unauthorized'));
     startMediaSync(runtime);
-    await settle();
+    await advanceTimers();
     expect(listCachedKeys()).toEqual([]);
 
     runtime.records.save({ account: { email: 'ana@example.com' } });
-    await settle();
+    await advanceTimers();
 
     expect(listCachedKeys()).not.toEqual([]);
     expect(services.errorReporter.reportError).not.toHaveBeenCalled();
@@ -114,13 +114,13 @@ describe('pre-fetch', () => {
     const { runtime, switches, directory, servedFiles, listCachedKeys } = createMediaRuntime();
     directory.fetchBytes.mockImplementation((key) => respond(servedFiles.get(key)));
     startMediaSync(runtime);
-    await settle(600_000);
+    await advanceTimers(600_000);
     expect([...directory.files.keys(), ...listCachedKeys()]).toEqual([]);
 
     directory.fetchBytes.mockImplementation(async (key) => servedFiles.get(key));
     switches.setState({ networkType: 'none' });
     switches.setState({ networkType: 'wifi' });
-    await settle();
+    await advanceTimers();
 
     expect(listCachedKeys()).toEqual(
       listDraftKeys(getPlanDraft(runtime.records.getState(), TODAY)),
@@ -183,11 +183,11 @@ describe('cache', () => {
     await downloadMedia(runtime, [KEY]);
     directory.fetchBytes.mockClear().mockReturnValue(new Promise(() => {}));
     startMediaSync(runtime);
-    await settle();
+    await advanceTimers();
     const requestCount = directory.fetchBytes.mock.calls.length;
 
     await clearMedia(runtime);
-    await settle(600_000);
+    await advanceTimers(600_000);
 
     expect([...directory.files.keys(), ...listCachedKeys()]).toEqual([]);
     expect(directory.fetchBytes).toHaveBeenCalledTimes(requestCount);
