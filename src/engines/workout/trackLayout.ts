@@ -7,7 +7,7 @@ export interface TrackChunk {
   bytes: Uint8Array;
 }
 
-/** A WAV file as its non-silent parts, in order. Every byte between them is zero. */
+/** A WAV file as its non-silent parts. Every byte between them is zero. */
 export type TrackLayout = TrackChunk[];
 
 function getFileOffset(seconds: number): number {
@@ -35,8 +35,8 @@ export function layOutTrack(
   const fileByteCount = getFileOffset(timeline.durationSeconds);
   return [
     { offset: 0, bytes: createWavHeader(fileByteCount - WAV_HEADER_BYTES) },
-    ...timeline.cues.flatMap((cue) => listCueChunks(cue, samplesByClipId)),
-    // Writing the last sample gives a sparse file its full length.
+    // The last sample gives a sparse file its full length, so that no later write has to extend it.
     { offset: fileByteCount - BYTES_PER_SAMPLE, bytes: new Uint8Array(BYTES_PER_SAMPLE) },
+    ...timeline.cues.flatMap((cue) => listCueChunks(cue, samplesByClipId)),
   ];
 }
