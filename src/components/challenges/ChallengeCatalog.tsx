@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
@@ -19,6 +19,9 @@ import { CHALLENGE_DAY_COUNT, type Area, type Challenge } from '@/types/catalog'
 import { CardGrid } from './CardGrid';
 import { openChallenge } from './challengeLinks';
 import { useChallengeActions } from './useChallengeActions';
+
+/** As many as a phone shows without scrolling. The rest render right after the first frame. */
+const FIRST_FRAME_CARD_COUNT = 4;
 
 function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
   const { id, title, area, intensity, coverExerciseId } = challenge;
@@ -54,7 +57,10 @@ function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
 
 export function ChallengeCatalog(): ReactElement {
   const [area, setArea] = useState<Area>();
-  const challenges = catalog.challenges.filter((challenge) => !area || challenge.area === area);
+  const cardCount = useDeferredValue(catalog.challenges.length, FIRST_FRAME_CARD_COUNT);
+  const challenges = catalog.challenges
+    .filter((challenge) => !area || challenge.area === area)
+    .slice(0, cardCount);
   return (
     <View style={styles.section}>
       <SectionHeader title={`Find your next ${CHALLENGE_DAY_COUNT} days`} />

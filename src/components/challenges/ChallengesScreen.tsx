@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -41,8 +41,10 @@ function JoinedChallenges({ enrollments }: { enrollments: ChallengeEnrollment[] 
 
 export function ChallengesScreen(): ReactElement {
   const activeEnrollments = useRecords((records) => records.activeEnrollments);
+  // The finished challenges are below the catalogue, so the first frame does not wait to load them.
+  const isAfterFirstFrame = useDeferredValue(true, false);
   const finishedEnrollments = useRecords(
-    useShallow((records) => listFinishedEnrollments(records.history)),
+    useShallow((records) => (isAfterFirstFrame ? listFinishedEnrollments(records.history) : [])),
   );
 
   const header = (
