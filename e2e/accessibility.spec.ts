@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { allStates } from './screens/allStates';
+import { findSmallTargets } from './support/targetSizes';
 
 // Text that is still fading in would fail the contrast rule.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -26,6 +27,6 @@ for (const state of allStates) {
     const findings = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
-    expect(findings).toEqual([]);
+    expect([...findings, ...(await findSmallTargets(page))]).toEqual([]);
   });
 }

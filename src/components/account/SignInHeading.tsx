@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { CODE_LENGTH } from '@/engines/account/signInInput';
 import { colors, spacing } from '@/theme';
 
-/** On a shorter screen the picture would push the field behind the keyboard. */
+/** On a shorter screen, or with larger text, the picture would push the field behind the keyboard. */
 const MIN_WINDOW_HEIGHT_FOR_PICTURE = 760;
 
 function EnvelopePicture(): ReactElement {
@@ -33,10 +33,10 @@ interface SignInHeadingProps {
 }
 
 export function SignInHeading({ title, children }: SignInHeadingProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.heading}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_PICTURE && <EnvelopePicture />}
+      {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_PICTURE && <EnvelopePicture />}
       <Text variant="headline" role="heading" align="center">
         {title}
       </Text>

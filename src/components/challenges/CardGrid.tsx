@@ -1,10 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { spacing } from '@/theme';
 
-/** The screen width, in points of unscaled text, that keeps a title's words whole. */
-const MIN_TWO_COLUMN_WIDTH = 300;
 const HALF_GAP = spacing.sm / 2;
 
 interface CardGridProps {
@@ -16,8 +15,7 @@ interface CardGridProps {
 
 /** Two columns of cards, or one at large text sizes. */
 export function CardGrid({ fillsLastRow = false, children }: CardGridProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
+  const width = useHasLargeText() ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (card) => (

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { StagePicture } from '@/components/ui/StagePicture';
+import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
 
 /** The height that the rest of Challenge Detail needs to show its whole grid. */
 const CONTENT_HEIGHT = 676;
-const MIN_PICTURE_HEIGHT = 100;
 
 /** A short screen gets only the rounded edge of the panel. */
 export function ChallengeCover({ challenge }: { challenge: Challenge }): ReactElement {
-  const pictureHeight = useWindowDimensions().height - CONTENT_HEIGHT;
+  const pictureHeight = useSpareHeight(CONTENT_HEIGHT);
   return (
     <View style={styles.cover}>
-      {pictureHeight >= MIN_PICTURE_HEIGHT && (
+      {pictureHeight !== undefined && (
         <StagePicture maxHeight={pictureHeight}>
           <ExerciseStill exerciseId={challenge.coverExerciseId} />
         </StagePicture>

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
+import { WorkoutExerciseList } from '@/components/exercises/WorkoutExerciseList';
 import { Button } from '@/components/ui/Button';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -12,28 +12,14 @@ import { TopBar } from '@/components/ui/TopBar';
 import { formatDayLength, INTENSITY_LABELS } from '@/engines/challenges/challengeText';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import { getChallengeWorkout } from '@/engines/plan/challengeWorkout';
-import { formatSets } from '@/engines/text/format';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { getPlanContext } from '@/stores/plan/planSelectors';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
-import type { WorkoutExercise } from '@/types/workout';
 
 import { ChallengeCover } from './ChallengeCover';
 import { useChallengeActions } from './useChallengeActions';
-
-function ExerciseRow({ item }: { item: WorkoutExercise }): ReactElement {
-  const exercise = catalog.getExercise(item.exerciseId);
-  return (
-    <ListRow
-      title={exercise.name}
-      description={formatSets(exercise, item)}
-      leading={<ExerciseStill exerciseId={exercise.id} variant="thumbnail" />}
-      onPress={() => router.navigate(`/exercise/${exercise.id}`)}
-    />
-  );
-}
 
 /** Challenge Detail before joining. */
 export function ChallengePreview({ challenge }: { challenge: Challenge }): ReactElement {
@@ -67,11 +53,11 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
         <ListRow icon="time-outline" title="Each day" value={formatDayLength(days, catalog)} />
         <ListRow icon="calendar-outline" title="Missed days" value="Stay open" />
       </ListCard>
-      <ListCard title="Day 1">
-        {days[0]?.map((item) => (
-          <ExerciseRow key={item.exerciseId} item={item} />
-        ))}
-      </ListCard>
+      <WorkoutExerciseList
+        title="Day 1"
+        exercises={days[0] ?? []}
+        onPress={(exerciseId) => router.navigate(`/exercise/${exerciseId}`)}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatWorkoutSize } from '@/engines/text/format';
@@ -52,9 +52,7 @@ export function DayExercisesCard({
       <ListRow
         title={`Day ${dayNumber} exercises`}
         description={formatWorkoutSize(exercises, catalog)}
-        leading={
-          <ExerciseStill exerciseId={getCoverExerciseId(exercises, catalog)} variant="thumbnail" />
-        }
+        leading={<ExerciseThumbnail exerciseId={getCoverExerciseId(exercises, catalog)} />}
         onPress={() => {
           onNavigate?.();
           router.navigate(`/workout?challengeId=${enrollment.challengeId}&day=${dayNumber}`);

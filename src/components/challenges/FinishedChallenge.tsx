@@ -1,18 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Column';
-import { CompletionBadge } from '@/components/ui/CompletionBadge';
+import { CompletionHero } from '@/components/ui/CompletionHero';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { formatNextStep } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
-import { spacing } from '@/theme';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
@@ -43,16 +38,11 @@ export function FinishedChallenge({
       header={<TopBar />}
       heroColor="primary"
       hero={
-        <Column style={styles.hero}>
-          {isFocused && <StatusBar style="light" />}
-          <CompletionBadge isAnimated={isFocused} />
-          <Text variant="headline" role="heading" color="onPrimary" align="center">
-            {TITLE}
-          </Text>
-          <Text variant="bodySmall" color="onPrimaryMuted" align="center">
-            {formatNextStep(enrollment, today)}. You kept showing up.
-          </Text>
-        </Column>
+        <CompletionHero
+          title={TITLE}
+          text={`${formatNextStep(enrollment, today)}. You kept showing up.`}
+          isAnimated={isFocused}
+        />
       }
       footer={
         <>
@@ -68,5 +58,3 @@ export function FinishedChallenge({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ hero: { gap: 0, paddingBottom: spacing.lg } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatNextStep } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
@@ -20,7 +20,7 @@ export function FinishedChallengeRow({
     <ListRow
       title={title}
       description={formatNextStep(enrollment, today)}
-      leading={<ExerciseStill exerciseId={coverExerciseId} variant="thumbnail" />}
+      leading={<ExerciseThumbnail exerciseId={coverExerciseId} />}
       onPress={() => openFinishedEnrollment(enrollment)}
     />
   );

@@ -7,6 +7,7 @@ import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatNextStep } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
 import { radii, spacing } from '@/theme';
@@ -26,28 +27,27 @@ export function JoinedChallengeCard({
 }: JoinedChallengeCardProps): ReactElement {
   const { id, title, coverExerciseId } = catalog.getChallenge(enrollment.challengeId);
   const nextStep = formatNextStep(enrollment, useToday());
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={`${title}, ${formatTickCount(enrollment)}, ${nextStep}`}
       onPress={() => openChallenge(id)}
       style={[cardSurface, styles.card]}
     >
-      {hasPicture && (
+      {hasPicture && !hasLargeText && (
         <View style={styles.picture}>
           <ExerciseStill exerciseId={coverExerciseId} variant="fill" />
         </View>
       )}
       <View style={styles.body}>
         <View style={styles.texts}>
+          <Text variant={hasPicture ? 'label' : 'labelSmall'}>{title}</Text>
           <View style={styles.line}>
-            <Text variant={hasPicture ? 'label' : 'labelSmall'} style={styles.fill}>
-              {title}
+            <Text variant="caption" color="textMuted" style={styles.fill}>
+              {nextStep}
             </Text>
-            <Icon name="chevron-forward" size={18} color="textMuted" />
+            <Icon name="chevron-forward" size={16} color="textMuted" />
           </View>
-          <Text variant="caption" color="textMuted">
-            {nextStep}
-          </Text>
         </View>
         <View style={styles.line}>
           <View aria-hidden style={styles.fill}>
@@ -62,8 +62,14 @@ export function JoinedChallengeCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', padding: 6 },
-  picture: { width: '39%', maxWidth: 150, overflow: 'hidden', borderRadius: radii.option },
-  body: { flex: 1, gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.xs },
+  picture: {
+    width: '39%',
+    maxWidth: 150,
+    marginRight: spacing.xxs,
+    overflow: 'hidden',
+    borderRadius: radii.option,
+  },
+  body: { flex: 1, gap: spacing.xxs, padding: spacing.xs },
   texts: { flexGrow: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },

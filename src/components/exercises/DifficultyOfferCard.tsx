@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { DifficultyOffer } from '@/engines/plan/difficultyOffers';
 import { getCurrentAmount } from '@/engines/plan/rating';
 import { formatAmount } from '@/engines/text/format';
@@ -15,21 +16,22 @@ import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { answerOffer } from '@/stores/exercises/suggestionActions';
 import { attemptSave } from '@/stores/records/attemptSave';
-import { radii, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { SuggestionCard } from './SuggestionCard';
 
 function ExerciseTile({ exercise }: { exercise: Exercise }): ReactElement {
   const amount = useRecords(({ progression }) => getCurrentAmount(progression, exercise));
+  const hasLargeText = useHasLargeText();
   const amountText = formatAmount(exercise, amount);
   return (
     <Touchable
       label={`${exercise.name}, ${amountText}`}
       onPress={() => router.navigate(`/exercise/${exercise.id}`)}
-      style={styles.tile}
+      style={hasLargeText ? styles.stackedTile : styles.tile}
     >
-      <ExerciseStill exerciseId={exercise.id} style={styles.picture} />
+      {!hasLargeText && <ExerciseStill exerciseId={exercise.id} style={styles.picture} />}
       <Text variant="labelSmall">{exercise.name}</Text>
       <Text variant="micro" color="textMuted">
         {amountText}
@@ -47,6 +49,7 @@ export function DifficultyOfferCard({ offer, onAnswered }: DifficultyOfferCardPr
   const runtime = useRuntime();
   const current = catalog.getExercise(offer.exerciseId);
   const offered = catalog.getExercise(offer.offeredExerciseId);
+  const hasLargeText = useHasLargeText();
   const isHarder = offer.direction === 'harder';
 
   function handleAnswer(isAccepted: boolean): void {
@@ -67,17 +70,17 @@ export function DifficultyOfferCard({ offer, onAnswered }: DifficultyOfferCardPr
       title={isHarder ? 'Ready for a step up?' : 'Try something gentler?'}
       text={
         isHarder
-          ? `${current.name} is at its most, and your workouts still feel too easy.`
-          : `${current.name} is at its least, and your workouts still feel too hard.`
+          ? `You've mastered ${current.name}, and your workouts still feel too easy.`
+          : `${current.name} is as light as it goes, and your workouts still feel too hard.`
       }
       acceptTitle={`Switch to ${offered.name}`}
       declineTitle={`Keep ${current.name}`}
       onAnswer={handleAnswer}
     >
-      <View style={styles.comparison}>
+      <View style={[styles.comparison, hasLargeText && styles.stacked]}>
         <ExerciseTile exercise={current} />
-        <View style={styles.arrow}>
-          <Icon name="arrow-forward" size={20} color="accent" />
+        <View style={!hasLargeText && styles.arrow}>
+          <Icon name={hasLargeText ? 'arrow-down' : 'arrow-forward'} size={20} color="accent" />
         </View>
         <ExerciseTile exercise={offered} />
       </View>
@@ -87,7 +90,9 @@ export function DifficultyOfferCard({ offer, onAnswered }: DifficultyOfferCardPr
 
 const styles = StyleSheet.create({
   comparison: { flexDirection: 'row', gap: spacing.xs },
+  stacked: { flexDirection: 'column' },
   tile: { flex: 1 },
+  stackedTile: { minHeight: sizes.target },
   picture: { marginBottom: spacing.xs, borderRadius: radii.cell },
   // The bottom padding stands for the captions, so that the arrow lines up with the pictures.
   arrow: { justifyContent: 'center', paddingBottom: spacing.xxl + spacing.sm },

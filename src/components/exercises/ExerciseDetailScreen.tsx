@@ -9,6 +9,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { SplitRow } from '@/components/ui/SplitRow';
+import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { getExclusion } from '@/engines/plan/exclusion';
@@ -63,18 +65,22 @@ export function ExerciseDetailScreen({
           }
         />
       }
-      hero={<ExerciseDemo exerciseId={exercise.id} isPlaying={isPlaying && isFocused} />}
+      hero={
+        <StagePicture>
+          <ExerciseDemo exerciseId={exercise.id} isPlaying={isPlaying && isFocused} />
+        </StagePicture>
+      }
       footer={footer}
     >
       <View style={styles.heading}>
-        <View style={styles.titleLine}>
+        <SplitRow>
           <Text variant="headline" role="heading" style={styles.shrinkable}>
             {exercise.name}
           </Text>
           <Text variant="label" color="primary" style={styles.shrinkable}>
             {formatSets(exercise, amount)}
           </Text>
-        </View>
+        </SplitRow>
         <Text variant="overline">{formatExerciseAreas(exercise)}</Text>
       </View>
       {removalText && (
@@ -107,12 +113,5 @@ export function ExerciseDetailScreen({
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xxs, paddingBottom: spacing.xxs },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   shrinkable: { flexShrink: 1 },
 });

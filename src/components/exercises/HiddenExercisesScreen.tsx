@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,11 +30,7 @@ export function HiddenExercisesScreen(): ReactElement {
           title="Nothing hidden"
           text="An exercise that you hide or swap for good waits here, in case you want it back."
         >
-          <Button
-            title="Browse exercises"
-            variant="tonal"
-            onPress={() => router.navigate('/exercises')}
-          />
+          <Button title="Browse exercises" onPress={() => router.navigate('/exercises')} />
         </EmptyState>
       </Screen>
     );
@@ -50,7 +46,7 @@ export function HiddenExercisesScreen(): ReactElement {
             key={exercise.id}
             title={exercise.name}
             description={formatRemoval(getExclusion(exercise, preferences, catalog))}
-            leading={<ExerciseStill exerciseId={exercise.id} variant="thumbnail" />}
+            leading={<ExerciseThumbnail exerciseId={exercise.id} />}
             trailing={
               <IconButton
                 icon="arrow-undo"

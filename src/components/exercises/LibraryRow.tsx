@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { cardSurface } from '@/components/ui/Card';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -47,7 +47,7 @@ export const LibraryRow = memo(function LibraryRow({
       onPress={() => router.navigate(`/exercise/${exercise.id}`)}
       style={[cardSurface, styles.row]}
     >
-      <ExerciseStill exerciseId={exercise.id} variant="thumbnail" style={styles.picture} />
+      <ExerciseThumbnail exerciseId={exercise.id} width={96} />
       <View style={styles.texts}>
         <Text variant="label">{exercise.name}</Text>
         <Text variant="caption" color="textMuted">
@@ -66,11 +66,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.xs,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.option,
   },
-  picture: { width: 96 },
+
   texts: { flex: 1 },
   mark: { flexDirection: 'row', gap: spacing.xxs, paddingTop: spacing.xxs },
 });

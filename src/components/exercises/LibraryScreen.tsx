@@ -32,6 +32,7 @@ export function LibraryScreen(): ReactElement {
           <TextField
             label="Search exercises"
             placeholder="Search by name"
+            icon="search-outline"
             value={searchText}
             onChangeText={setSearchText}
             autoCapitalize="none"

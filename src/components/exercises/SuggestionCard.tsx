@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { spacing } from '@/theme';
 
 interface SuggestionCardProps {
@@ -25,14 +25,7 @@ export function SuggestionCard({
 }: SuggestionCardProps): ReactElement {
   return (
     <Card>
-      <View>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text variant="bodySmall" color="textMuted">
-          {text}
-        </Text>
-      </View>
+      <CardHeading title={title} text={text} />
       {children}
       <View style={styles.actions}>
         <Button title={acceptTitle} variant="tonal" onPress={() => onAnswer(true)} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { goBack } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
@@ -111,7 +111,7 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
               key={candidate.id}
               title={candidate.name}
               description={formatSets(candidate, option)}
-              leading={<ExerciseStill exerciseId={candidate.id} variant="thumbnail" />}
+              leading={<ExerciseThumbnail exerciseId={candidate.id} />}
               isSelected={option === selected}
               onPress={() => setSelectedId(candidate.id)}
             />

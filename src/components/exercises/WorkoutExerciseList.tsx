@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,7 +32,7 @@ export function WorkoutExerciseList({
             key={exercise.id}
             title={exercise.name}
             description={isFinished ? `Done · ${amount}` : amount}
-            leading={<ExerciseStill exerciseId={exercise.id} variant="thumbnail" />}
+            leading={<ExerciseThumbnail exerciseId={exercise.id} />}
             trailing={
               isFinished ? <Icon name="checkmark-circle" size={24} color="success" /> : undefined
             }

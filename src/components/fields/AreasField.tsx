@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { Choice } from '@/components/ui/Choice';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { spacing } from '@/theme';
 import { AREAS, type Area } from '@/types/catalog';
@@ -32,16 +32,16 @@ interface AreaTileProps {
 
 function AreaTile({ area, isSelected, onPress }: AreaTileProps): ReactElement {
   const exercise = catalog.getExercise(AREA_EXERCISE_IDS[area]);
+  const hasLargeText = useHasLargeText();
   return (
-    <Touchable
+    <Choice
       label={AREA_LABELS[area]}
       role="checkbox"
-      aria-checked={isSelected}
-      haptic="selection"
+      isSelected={isSelected}
       onPress={onPress}
-      style={[getChoiceSurface(isSelected), styles.tile]}
+      style={[styles.tile, hasLargeText && styles.fullWidth]}
     >
-      <ExerciseStill exerciseId={exercise.id} />
+      {!hasLargeText && <ExerciseStill exerciseId={exercise.id} />}
       <View style={styles.caption}>
         <View style={styles.texts}>
           <Text variant="label">{AREA_LABELS[area]}</Text>
@@ -51,7 +51,7 @@ function AreaTile({ area, isSelected, onPress }: AreaTileProps): ReactElement {
         </View>
         <SelectionMark shape="checkbox" isSelected={isSelected} />
       </View>
-    </Touchable>
+    </Choice>
   );
 }
 
@@ -82,6 +82,7 @@ export function AreasField(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: { flexGrow: 1, flexBasis: '40%', overflow: 'hidden' },
+  fullWidth: { flexBasis: '100%' },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { InlineError } from '@/components/ui/InlineError';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
 
@@ -21,14 +22,14 @@ export function LabelledField({
 }: LabelledFieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <View style={styles.labels}>
+      <SplitRow style={styles.labels}>
         <Text variant="label">{label}</Text>
         {isOptional && (
           <Text variant="caption" color="textMuted">
             Optional
           </Text>
         )}
-      </View>
+      </SplitRow>
       {children}
       {error && <InlineError message={error} />}
     </View>
@@ -37,10 +38,5 @@ export function LabelledField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs, paddingTop: spacing.xs },
-  labels: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xxs,
-  },
+  labels: { paddingHorizontal: spacing.xxs },
 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { Choice } from '@/components/ui/Choice';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { radii, spacing } from '@/theme';
 
 interface PictureChoiceProps {
@@ -16,23 +17,18 @@ interface PictureChoiceProps {
   onPress: () => void;
 }
 
-/** A radio row with a large picture. */
-export function PictureChoice({
-  title,
-  description,
-  exerciseId,
-  isSelected,
-  onPress,
-}: PictureChoiceProps): ReactElement {
+/** A radio row with a large picture, which gives way to large text. */
+export function PictureChoice({ exerciseId, ...choice }: PictureChoiceProps): ReactElement {
+  const { title, description, isSelected, onPress } = choice;
+  if (useHasLargeText()) return <ChoiceRow {...choice} />;
   return (
-    <Touchable
+    <Choice
       label={title}
       accessibilityHint={description}
       role="radio"
-      aria-checked={isSelected}
-      haptic="selection"
+      isSelected={isSelected}
       onPress={onPress}
-      style={[getChoiceSurface(isSelected), styles.row]}
+      style={styles.row}
     >
       <ExerciseStill exerciseId={exerciseId} style={styles.picture} />
       <View style={styles.texts}>
@@ -44,7 +40,7 @@ export function PictureChoice({
           {description}
         </Text>
       </View>
-    </Touchable>
+    </Choice>
   );
 }
 

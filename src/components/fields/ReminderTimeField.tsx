@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { ChoiceRow, getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { Choice } from '@/components/ui/Choice';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
 import { spacing } from '@/theme';
 import type { TimeOfDay } from '@/types/calendar';
@@ -35,21 +35,20 @@ export function ReminderTimeField(): ReactElement {
         {PRESETS.map(({ title, time, icon }) => {
           const isSelected = time === field.value;
           return (
-            <Touchable
+            <Choice
               key={time}
               label={`${title}, ${time}`}
               role="radio"
-              aria-checked={isSelected}
-              haptic="selection"
+              isSelected={isSelected}
               onPress={() => field.onChange(time)}
-              style={[getChoiceSurface(isSelected), styles.preset]}
+              style={styles.preset}
             >
               <Icon name={isSelected ? 'checkmark-circle' : icon} size={26} />
               <Text variant="labelSmall">{title}</Text>
               <Text variant="caption" color="textMuted">
                 {time}
               </Text>
-            </Touchable>
+            </Choice>
           );
         })}
       </FieldGroup>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { formatDate } from '@/engines/text/formatDate';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -15,13 +15,10 @@ export function GoalReachedCard(): ReactElement | null {
   if (today < plan.estimatedGoalDate) return null;
   return (
     <Card>
-      <Text variant="title" role="heading">
-        You've reached your goal date
-      </Text>
-      <Text variant="bodySmall" color="textMuted">
-        This plan began on {formatDate(plan.startDate, 'dayMonthYear')}. It carries on as it is, or
-        you can choose what to work on next.
-      </Text>
+      <CardHeading
+        title="You've reached your goal date"
+        text={`This plan began on ${formatDate(plan.startDate, 'dayMonthYear')}. It carries on as it is, or you can choose what to work on next.`}
+      />
       <Button
         title="Set a new goal"
         variant="tonal"

@@ -14,6 +14,7 @@ import { DoneHero } from './DoneHero';
 import { GoalReachedCard } from './GoalReachedCard';
 import { HomeShortcuts } from './HomeShortcuts';
 import { InProgressHero } from './InProgressHero';
+import { JustFinishedChallenges } from './JustFinishedChallenges';
 import { NextWorkoutRow } from './NextWorkoutRow';
 import { PlanSuggestions } from './PlanSuggestions';
 import { RatingResultCard } from './RatingResultCard';
@@ -50,7 +51,9 @@ export function HomeScreen(): ReactElement {
     <Screen
       hero={<Hero state={state} isJustDone={isJustDone} />}
       heroColor={isDone ? 'primary' : 'stage'}
+      overlapsHero={isDone}
     >
+      <JustFinishedChallenges />
       {ratingResult?.workout.rating && (
         <RatingResultCard rating={ratingResult.workout.rating} changes={ratingResult.changes} />
       )}

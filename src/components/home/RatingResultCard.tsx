@@ -5,7 +5,8 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { CardHeading } from '@/components/ui/CardHeading';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { Divider } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
@@ -30,7 +31,7 @@ function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: numbe
       entering={entrance}
       style={styles.row}
     >
-      <ExerciseStill exerciseId={exercise.id} variant="thumbnail" />
+      <ExerciseThumbnail exerciseId={exercise.id} />
       <View style={styles.name}>
         <Text variant="labelSmall">{exercise.name}</Text>
         <Text variant="micro" color="textMuted">
@@ -59,14 +60,7 @@ export function RatingResultCard({ rating, changes }: RatingResultCardProps): Re
 
   return (
     <Card>
-      <View>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text variant="bodySmall" color="textMuted">
-          {text}
-        </Text>
-      </View>
+      <CardHeading title={title} text={text} />
       {changes.length > 0 && (
         <View role="list" style={styles.rows}>
           {visibleChanges.map((change, rowIndex) => (

@@ -5,11 +5,13 @@ import { catalog } from '@/catalog/catalog';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatCount, formatSets } from '@/engines/text/format';
 import { colors, radii, sizes, spacing } from '@/theme';
 import type { WorkoutExercise } from '@/types/workout';
 
 export function FirstWorkout({ exercises }: { exercises: WorkoutExercise[] }): ReactElement {
+  const tileWidth = useHasLargeText() ? 240 : 152;
   return (
     <View style={styles.section}>
       <SectionHeader
@@ -26,7 +28,7 @@ export function FirstWorkout({ exercises }: { exercises: WorkoutExercise[] }): R
         {exercises.map((item) => {
           const exercise = catalog.getExercise(item.exerciseId);
           return (
-            <View key={exercise.id} accessible style={styles.tile}>
+            <View key={exercise.id} accessible style={[styles.tile, { width: tileWidth }]}>
               <ExerciseStill exerciseId={exercise.id} />
               <View style={styles.texts}>
                 <Text variant="labelSmall">{exercise.name}</Text>
@@ -47,7 +49,6 @@ const styles = StyleSheet.create({
   scroll: { marginHorizontal: -sizes.gutter },
   tiles: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
   tile: {
-    width: 152,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.option,

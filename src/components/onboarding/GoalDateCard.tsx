@@ -11,9 +11,15 @@ import type { CalendarDate } from '@/types/calendar';
 interface GoalDateCardProps {
   goalDate: CalendarDate;
   weekCount: number;
+  /** The date of the plan that this one replaces. */
+  previousGoalDate?: CalendarDate;
 }
 
-export function GoalDateCard({ goalDate, weekCount }: GoalDateCardProps): ReactElement {
+export function GoalDateCard({
+  goalDate,
+  weekCount,
+  previousGoalDate = goalDate,
+}: GoalDateCardProps): ReactElement {
   return (
     <Card accessible style={styles.card}>
       <Text variant="overline" color="onPrimaryMuted">
@@ -34,6 +40,8 @@ export function GoalDateCard({ goalDate, weekCount }: GoalDateCardProps): ReactE
       </View>
       <Text variant="caption" color="onPrimaryMuted">
         {formatCount(weekCount, 'week')} from today. An estimate, not a promise.
+        {previousGoalDate !== goalDate &&
+          ` It was ${formatDate(previousGoalDate, 'dayMonthYear')}.`}
       </Text>
     </Card>
   );

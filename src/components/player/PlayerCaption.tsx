@@ -25,7 +25,7 @@ export function PlayerCaption({ children }: { children?: ReactNode }): ReactElem
       {children ?? (
         <>
           <Icon name="volume-medium" size={24} color="accent" />
-          <Text variant={isCompact ? 'label' : 'cue'} align="center" style={styles.text}>
+          <Text variant={isCompact ? 'label' : 'cue'} style={styles.text}>
             {caption}
           </Text>
         </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { ExerciseSegment } from '@/engines/workout/segments';
 import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
 import { colors, sizes, spacing } from '@/theme';
@@ -22,13 +23,14 @@ interface PlayerReadoutProps {
 function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
   const { isLandscape, isCompact, isNarrow } = usePlayerLayout();
   const variant = isCompact || isLandscape || isNarrow ? 'figure' : 'playerLabel';
+  const isStacked = useHasLargeText() || isLandscape;
   const side = formatSide(segment);
   return (
     <View>
       <WorkCounter item={segment.item} />
-      <View style={isLandscape ? styles.stackedLabels : styles.labels}>
+      <View style={isStacked ? styles.stackedLabels : styles.labels}>
         {side && <Text variant={variant}>{side}</Text>}
-        {side && !isLandscape && <View style={styles.divider} />}
+        {side && !isStacked && <View style={styles.divider} />}
         <Text variant={variant} color="textMuted">
           {formatSet(segment)}
         </Text>

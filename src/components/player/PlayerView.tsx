@@ -93,7 +93,12 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
   row: { flexDirection: 'row' },
   resting: { backgroundColor: colors.successSurface },
-  stage: { flex: 1, backgroundColor: colors.stage, borderBottomRightRadius: radii.stage },
+  stage: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.stage,
+    borderBottomRightRadius: radii.stage,
+  },
   portraitStage: { borderBottomLeftRadius: radii.stage },
   landscapeStage: { borderTopRightRadius: radii.stage },
   restingStage: { backgroundColor: colors.successSurface },

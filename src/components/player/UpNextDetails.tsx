@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { formatAmount, formatCount } from '@/engines/text/format';
 import type { ExerciseSegment } from '@/engines/workout/segments';
@@ -20,20 +21,20 @@ export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactE
   const { isLandscape, isCompact } = usePlayerLayout();
   return (
     <View style={styles.details}>
-      <View style={styles.line}>
+      <SplitRow>
         <Text variant="overline">Up next</Text>
         <Text variant="caption" color="textMuted">
           {formatPosition(segment)}
         </Text>
-      </View>
-      <View style={styles.line}>
+      </SplitRow>
+      <SplitRow>
         <Text variant={isCompact ? 'label' : 'figure'} style={styles.text}>
           {exercise.name}
         </Text>
         <Text variant={isCompact ? 'label' : 'title'} color="primary" style={styles.text}>
           {formatAmount(exercise, amount)}
         </Text>
-      </View>
+      </SplitRow>
       <Text variant={isCompact || isLandscape ? 'caption' : 'bodySmall'} color="textMuted">
         {segment.kind === 'introduction' ? exercise.cueText : exercise.formTip}
       </Text>
@@ -43,12 +44,5 @@ export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactE
 
 const styles = StyleSheet.create({
   details: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   text: { flexShrink: 1 },
 });

@@ -1,14 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { isResting } from '@/engines/workout/playbackState';
 import type { Segment } from '@/engines/workout/segments';
 import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
-import { colors, radii, spacing } from '@/theme';
+import { colors, durationsMs, radii, spacing } from '@/theme';
 
 /** Returns the share of its exercise that lies before `segment`. */
 function getPlayedFraction({ item, startSeconds }: Segment): number {
   return item ? (startSeconds - item.startSeconds) / (item.endSeconds - item.startSeconds) : 0;
+}
+
+function CurrentFill({ fraction }: { fraction: number }): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      style={[
+        styles.fill,
+        {
+          width: `${fraction * 100}%`,
+          transitionProperty: 'width',
+          transitionDuration: isMotionReduced ? 0 : durationsMs.page,
+          transitionTimingFunction: 'ease-out',
+        },
+      ]}
+    />
+  );
 }
 
 /** One bar for each exercise of the whole workout. A skipped exercise stays empty. */
@@ -16,11 +34,6 @@ export function WorkoutProgress(): ReactElement {
   const { exercises } = usePlayerController().workout;
   const segment = usePlayerState((state) => state.segment);
   const finishedIds = usePlayerState((state) => state.finishedExerciseIds);
-
-  function getFraction(exerciseId: string): number {
-    if (exerciseId === segment.item?.exercise.id) return getPlayedFraction(segment);
-    return finishedIds.includes(exerciseId) ? 1 : 0;
-  }
 
   return (
     <View
@@ -34,7 +47,11 @@ export function WorkoutProgress(): ReactElement {
     >
       {exercises.map(({ exerciseId }) => (
         <View key={exerciseId} style={[styles.bar, isResting(segment) && styles.restingBar]}>
-          <View style={[styles.fill, { width: `${getFraction(exerciseId) * 100}%` }]} />
+          {exerciseId === segment.item?.exercise.id ? (
+            <CurrentFill fraction={getPlayedFraction(segment)} />
+          ) : (
+            finishedIds.includes(exerciseId) && <View style={styles.fill} />
+          )}
         </View>
       ))}
     </View>

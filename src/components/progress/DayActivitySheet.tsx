@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -24,7 +24,7 @@ function WorkoutCard({ workout }: { workout: Workout }): ReactElement {
       <ListRow
         title={workout.title}
         description={formatWorkoutOutcome(workout, catalog)}
-        leading={<ExerciseStill exerciseId={coverExerciseId} variant="thumbnail" />}
+        leading={<ExerciseThumbnail exerciseId={coverExerciseId} />}
       />
       {listFinishedExercises(workout).map((item) => {
         const exercise = catalog.getExercise(item.exerciseId);

@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { Column } from '@/components/ui/Column';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { ListCard } from '@/components/ui/ListCard';
@@ -94,12 +95,10 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
         </>
       ) : (
         <Card>
-          <Text variant="title" role="heading">
-            Nothing to chart yet
-          </Text>
-          <Text color="textMuted">
-            Finish this exercise in a workout or a challenge day, and its chart starts here.
-          </Text>
+          <CardHeading
+            title="Nothing to chart yet"
+            text="Finish this exercise in a workout or a challenge day, and its chart starts here."
+          />
         </Card>
       )}
     </Screen>

@@ -4,7 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { catalog } from '@/catalog/catalog';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { getSparklineRange, plotSeries, toLinePath } from '@/engines/progress/chartLayout';
@@ -48,7 +48,7 @@ export function ExerciseTrendRow({ trend }: { trend: ExerciseTrend }): ReactElem
     <ListRow
       title={exercise.name}
       description={formatTrend(exercise, trend)}
-      leading={hasPicture && <ExerciseStill exerciseId={exercise.id} variant="thumbnail" />}
+      leading={hasPicture && <ExerciseThumbnail exerciseId={exercise.id} />}
       trailing={
         <View aria-hidden style={styles.trailing}>
           <Sparkline series={trend.sparkline} />

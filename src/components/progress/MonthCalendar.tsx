@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { DAYS_PER_WEEK } from '@/engines/calendar/dates';
 import { addCalendarMonths, getMonthStart } from '@/engines/calendar/months';
 import { getMonthRange, listCalendarWeeks } from '@/engines/progress/monthCalendar';
 import { formatCount } from '@/engines/text/format';
@@ -31,6 +32,8 @@ export function MonthCalendar({ history }: { history: History }): ReactElement {
   const weeks = useMemo(() => listCalendarWeeks(history, month), [history, month]);
   const activeDayCount = weeks.flat().filter((day) => day.isActive).length;
   const title = formatDate(month, 'monthYear');
+  // On a narrow screen the card grows into the gutters, so that its days stay large enough to tap.
+  const minWidth = Math.min(useWindowDimensions().width, DAYS_PER_WEEK * sizes.target);
   useAnnouncement(selectedMonth && title);
 
   function selectMonth(nextMonth: CalendarDate): void {
@@ -39,7 +42,7 @@ export function MonthCalendar({ history }: { history: History }): ReactElement {
   }
 
   return (
-    <View style={[cardSurface, styles.card]}>
+    <View style={[cardSurface, styles.card, { minWidth }]}>
       <View style={styles.header}>
         <Touchable
           label={`${title}, ${formatCount(activeDayCount, 'active day')}`}
@@ -96,9 +99,9 @@ export function MonthCalendar({ history }: { history: History }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 6, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  card: { alignSelf: 'center', width: '100%', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
-  month: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingLeft: 14 },
+  month: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingLeft: spacing.lg },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   title: { flexShrink: 1 },
 });

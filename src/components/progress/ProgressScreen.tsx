@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { useFocusedRecords } from '@/hooks/useFocusedRecords';
@@ -22,7 +23,7 @@ import { WeekCard } from './WeekCard';
 function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElement {
   return (
     <>
-      <View style={styles.titleLine}>
+      <SplitRow>
         <Text variant="display" role="heading">
           Progress
         </Text>
@@ -34,7 +35,7 @@ function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElem
             </Text>
           </Text>
         )}
-      </View>
+      </SplitRow>
       <WeekCard
         title="This week"
         formatDetail={(weekCount) => (weekCount > 0 ? `${weekCount} active` : 'No active days yet')}
@@ -96,12 +97,5 @@ export function ProgressScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   exercises: { gap: spacing.xxs, paddingTop: spacing.xs },
 });

@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { Screen } from '@/components/ui/Screen';
 import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
+import { useSpareHeight } from '@/components/ui/useSpareHeight';
+import { formatRatingSubtitle } from '@/engines/home/ratingSummary';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
+import { useToday } from '@/hooks/useToday';
 import { attemptSave } from '@/stores/records/attemptSave';
 import { rateWorkout } from '@/stores/workout/workoutActions';
 import { LOW_POSE_ASPECT_RATIO, spacing } from '@/theme';
@@ -17,12 +20,13 @@ import { RATINGS, type Rating, type Workout } from '@/types/workout';
 import { RatingOption } from './RatingOption';
 
 /** The height that the question, its three options and Skip need. The picture gets the rest. */
-const CONTENT_HEIGHT = 640;
-const MIN_PICTURE_HEIGHT = 100;
+const CONTENT_HEIGHT = 660;
 
 export function RateScreen({ workout }: { workout: Workout }): ReactElement {
   const runtime = useRuntime();
-  const pictureHeight = useWindowDimensions().height - CONTENT_HEIGHT;
+  const today = useToday();
+  const pictureHeight = useSpareHeight(CONTENT_HEIGHT);
+  const isCompact = pictureHeight === undefined;
 
   function answer(rating: Rating | undefined): void {
     attemptSave(runtime, () => {
@@ -36,10 +40,12 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
   return (
     <Screen
       hero={
-        pictureHeight >= MIN_PICTURE_HEIGHT && (
-          <StagePicture maxHeight={pictureHeight} aspectRatio={LOW_POSE_ASPECT_RATIO}>
-            <ExerciseStill exerciseId="childs-pose" />
-          </StagePicture>
+        !isCompact && (
+          <View style={styles.picture}>
+            <StagePicture maxHeight={pictureHeight} aspectRatio={LOW_POSE_ASPECT_RATIO}>
+              <ExerciseStill exerciseId="childs-pose" />
+            </StagePicture>
+          </View>
         )
       }
       footer={<Button title="Skip" variant="link" onPress={() => answer(undefined)} />}
@@ -48,18 +54,26 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
         <Text variant="overline" align="center">
           {workout.status === 'completed' ? 'Workout complete' : 'Thanks for showing up'}
         </Text>
-        <Text variant="display" role="heading" align="center">
+        <Text variant={isCompact ? 'headline' : 'display'} role="heading" align="center">
           How did that feel?
         </Text>
-        <Text color="textMuted" align="center">
-          Your answer shapes your next workout.
+        <Text variant={isCompact ? 'bodySmall' : 'body'} color="textMuted" align="center">
+          {formatRatingSubtitle(workout, today)}
         </Text>
       </View>
       {RATINGS.map((rating) => (
-        <RatingOption key={rating} rating={rating} onPress={() => answer(rating)} />
+        <RatingOption
+          key={rating}
+          rating={rating}
+          isCompact={isCompact}
+          onPress={() => answer(rating)}
+        />
       ))}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.xxs, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  picture: { paddingBottom: spacing.lg },
+  heading: { gap: spacing.xxs, paddingVertical: spacing.xs },
+});

@@ -5,6 +5,7 @@ import { cardSurface } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { RATING_LABELS } from '@/engines/text/labels';
 import { colors, radii, sizes, spacing } from '@/theme';
 import type { Rating } from '@/types/workout';
@@ -20,24 +21,29 @@ const RATING_DETAILS: Record<Rating, { icon: IconName; description: string }> = 
 
 interface RatingOptionProps {
   rating: Rating;
+  /** Fits all three options on a short screen. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-export function RatingOption({ rating, onPress }: RatingOptionProps): ReactElement {
+export function RatingOption({ rating, isCompact, onPress }: RatingOptionProps): ReactElement {
   const { icon, description } = RATING_DETAILS[rating];
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={RATING_LABELS[rating]}
       accessibilityHint={description}
       haptic="selection"
       onPress={onPress}
-      style={[cardSurface, styles.option]}
+      style={[cardSurface, styles.option, isCompact && styles.compact]}
     >
-      <View style={styles.icon}>
-        <Icon name={icon} size={26} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={26} />
+        </View>
+      )}
       <View style={styles.texts}>
-        <Text variant="figure">{RATING_LABELS[rating]}</Text>
+        <Text variant={isCompact ? 'title' : 'figure'}>{RATING_LABELS[rating]}</Text>
         <Text variant="bodySmall" color="textMuted">
           {description}
         </Text>
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  compact: { padding: spacing.sm },
   icon: {
     width: sizes.button,
     height: sizes.button,

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/Card';
+import { GoalDateCard } from '@/components/onboarding/GoalDateCard';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { estimateGoalDate } from '@/engines/plan/schedule';
-import { formatDate } from '@/engines/text/formatDate';
+import { estimateGoalDate, getGoalWeekCount } from '@/engines/plan/schedule';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
@@ -25,8 +23,8 @@ interface PlanChangeSheetProps {
 
 function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactElement {
   const records = usePlanRecords();
-  const goalDate = estimateGoalDate(useToday(), getChangedProfile(records, changes));
-  const previousGoalDate = records.plan.estimatedGoalDate;
+  const profile = getChangedProfile(records, changes);
+  const goalDate = estimateGoalDate(useToday(), profile);
   return (
     <ConfirmationSheet
       {...handlers}
@@ -34,17 +32,11 @@ function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactE
       text="It begins today. Your history, your challenges and the reps and holds you've built up all stay."
       confirmTitle="Start new plan"
     >
-      <Card>
-        <Text variant="overline">Estimated goal date</Text>
-        <Text variant="headline" color="primary">
-          {formatDate(goalDate, 'dayMonthYear')}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {goalDate !== previousGoalDate &&
-            `It was ${formatDate(previousGoalDate, 'dayMonthYear')}. `}
-          An estimate from your schedule, not a promise.
-        </Text>
-      </Card>
+      <GoalDateCard
+        goalDate={goalDate}
+        weekCount={getGoalWeekCount(profile)}
+        previousGoalDate={records.plan.estimatedGoalDate}
+      />
     </ConfirmationSheet>
   );
 }

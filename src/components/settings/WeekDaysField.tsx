@@ -3,11 +3,10 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FieldGroup } from '@/components/fields/FieldGroup';
-import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { Choice } from '@/components/ui/Choice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { WEEK_DAYS } from '@/engines/calendar/dates';
 import { formatCount } from '@/engines/text/format';
 import { spacing } from '@/theme';
@@ -50,18 +49,17 @@ export function WeekDaysField(): ReactElement {
         {WEEK_DAYS.map((weekDay) => {
           const isSelected = field.value.includes(weekDay);
           return (
-            <Touchable
+            <Choice
               key={weekDay}
               label={getWeekDayName(weekDay)}
               role="checkbox"
-              aria-checked={isSelected}
-              haptic="selection"
+              isSelected={isSelected}
               onPress={() => toggleWeekDay(weekDay)}
-              style={[getChoiceSurface(isSelected), styles.day]}
+              style={styles.day}
             >
               <Text variant="label">{getShortWeekDayName(weekDay)}</Text>
               <SelectionMark shape="checkbox" isSelected={isSelected} />
-            </Touchable>
+            </Choice>
           );
         })}
       </FieldGroup>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -20,9 +20,13 @@ import { PaywallLinks } from './PaywallLinks';
 import { ProductOption } from './ProductOption';
 import { TransactionNotice } from './TransactionNotice';
 
+/** Leaves most of a short screen to the prices. */
+const PICTURE_HEIGHT_RATIO = 0.23;
+
 /** The parent replaces it once there is an entitlement. Inside a tab it has no `onClose`. */
 export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
   const runtime = useRuntime();
+  const { height } = useWindowDimensions();
   const { status, products, reload } = useProducts();
   const { pendingKind, result, purchase, restore } = useTransaction();
   const [selectedId, setSelectedId] = useState<string>();
@@ -41,7 +45,7 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
     <Screen
       hero={
         <Column>
-          <ExerciseStill exerciseId="bird-dog" style={styles.picture} />
+          <ExerciseStill exerciseId="bird-dog" maxHeight={height * PICTURE_HEIGHT_RATIO} />
           {onClose && (
             <View style={styles.close}>
               <IconButton icon="close" label="Close" onPress={onClose} />
@@ -109,9 +113,8 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '88%' },
   close: { position: 'absolute', left: spacing.lg },
-  offer: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  offer: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.xxs },
   offerAboveButton: { justifyContent: 'flex-end' },
   options: { gap: spacing.xs },
   actions: { marginBottom: -spacing.lg },

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getChoiceSurface } from '@/components/ui/ChoiceRow';
+import { Choice } from '@/components/ui/Choice';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import {
   describeProduct,
   formatPrice,
@@ -22,15 +22,15 @@ interface ProductOptionProps {
 export function ProductOption({ product, isSelected, onPress }: ProductOptionProps): ReactElement {
   const title = PERIOD_LABELS[product.period];
   const price = formatPrice(product);
+  const hasLargeText = useHasLargeText();
   return (
-    <Touchable
+    <Choice
       label={`${title}, ${price} a ${product.period}`}
       accessibilityHint={describeProduct(product)}
       role="radio"
-      aria-checked={isSelected}
-      haptic="selection"
+      isSelected={isSelected}
       onPress={onPress}
-      style={[getChoiceSurface(isSelected), styles.option]}
+      style={styles.option}
     >
       <SelectionMark shape="radio" isSelected={isSelected} />
       <View style={styles.texts}>
@@ -39,13 +39,13 @@ export function ProductOption({ product, isSelected, onPress }: ProductOptionPro
           {describeProduct(product)}
         </Text>
       </View>
-      <View style={styles.price}>
+      <View style={[styles.price, hasLargeText && styles.priceBelow]}>
         <Text variant="figure">{price}</Text>
         <Text variant="micro" color="textMuted">
           a {product.period}
         </Text>
       </View>
-    </Touchable>
+    </Choice>
   );
 }
 
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexBasis: 96 },
   price: { marginLeft: 'auto', alignItems: 'flex-end' },
+  priceBelow: { width: '100%' },
 });

@@ -1,35 +1,37 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const FILL_FADE = { transitionProperty: 'backgroundColor', transitionDuration: durationsMs.select };
+
 interface ChipProps {
   title: string;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ title, isSelected, onPress, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({ title, isSelected, onPress }: ChipProps): ReactElement {
   return (
     <Touchable
       label={title}
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <Animated.View style={[styles.chip, isSelected && styles.selected, FILL_FADE]}>
         {isSelected && <Icon name="checkmark" size={18} color="onPrimary" />}
         <Text variant="labelSmall" color={isSelected ? 'onPrimary' : 'text'}>
           {title}
         </Text>
-      </View>
+      </Animated.View>
     </Touchable>
   );
 }
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     minHeight: 40,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+import { Choice } from './Choice';
 import { SelectionMark } from './SelectionMark';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChoiceRowProps {
   title: string;
@@ -17,11 +17,6 @@ interface ChoiceRowProps {
   leading?: ReactNode;
 }
 
-/** Returns the border and fill of a choice of any shape. */
-export function getChoiceSurface(isSelected: boolean): StyleProp<ViewStyle> {
-  return [styles.surface, isSelected && styles.selected];
-}
-
 export function ChoiceRow({
   title,
   description,
@@ -31,14 +26,13 @@ export function ChoiceRow({
   leading,
 }: ChoiceRowProps): ReactElement {
   return (
-    <Touchable
+    <Choice
       label={title}
       accessibilityHint={description}
       role={role}
-      aria-checked={isSelected}
-      haptic="selection"
+      isSelected={isSelected}
       onPress={onPress}
-      style={[getChoiceSurface(isSelected), styles.row]}
+      style={styles.row}
     >
       {leading}
       <View style={styles.texts}>
@@ -50,18 +44,11 @@ export function ChoiceRow({
         )}
       </View>
       <SelectionMark shape={role} isSelected={isSelected} />
-    </Touchable>
+    </Choice>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: {
-    borderRadius: radii.option,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  selected: { borderColor: colors.primary, backgroundColor: colors.selected },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1 },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { radii, spacing } from '@/theme';
 
 import { ExerciseStill } from './ExerciseStill';
 import { Text } from './Text';
+
+/** Keeps the title and the button in view on a short screen. */
+const MAX_PICTURE_HEIGHT_RATIO = 0.28;
 
 interface EmptyStateProps {
   title: string;
@@ -20,9 +23,14 @@ export function EmptyState({
   pictureExerciseId = 'childs-pose',
   children,
 }: EmptyStateProps): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.state}>
-      <ExerciseStill exerciseId={pictureExerciseId} style={styles.picture} />
+      <ExerciseStill
+        exerciseId={pictureExerciseId}
+        maxHeight={height * MAX_PICTURE_HEIGHT_RATIO}
+        style={styles.picture}
+      />
       <Text variant="headline" role="heading" align="center">
         {title}
       </Text>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp } from 'react-native';
 
 import { stillAssets } from '@/catalog/stillAssets';
-import { PICTURE_ASPECT_RATIO, colors, radii, sizes } from '@/theme';
+import { PICTURE_ASPECT_RATIO, colors, sizes } from '@/theme';
 
 interface ExerciseStillProps {
   exerciseId: string;
-  variant?: 'full' | 'thumbnail' | 'fill';
+  variant?: 'full' | 'fill';
   /** Shrinks the whole picture to this height; it is never cropped. */
   maxHeight?: number;
   style?: StyleProp<ImageStyle>;
@@ -42,6 +42,5 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
   },
-  thumbnail: { aspectRatio: PICTURE_ASPECT_RATIO, width: 72, borderRadius: radii.thumbnail },
   fill: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -1,18 +1,19 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { durationsMs, playHaptic, spacing } from '@/theme';
+import { playHaptic, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { FADE_IN } from './useEntrance';
 
 export function InlineError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   useEffect(() => playHaptic('error'), [message]);
   return (
-    <Animated.View role="alert" entering={FadeIn.duration(durationsMs.select)} style={styles.row}>
+    <Animated.View role="alert" entering={FADE_IN} style={styles.row}>
       <Icon name="alert-circle" size={20} color="error" />
       <Text variant="labelSmall" color="error" style={styles.message}>
         {message}
@@ -22,6 +23,12 @@ export function InlineError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+  },
   message: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Easing, View } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -40,7 +40,7 @@ export function ProgressBar({
         unfilledColor={colors.track}
         animated={!isMotionReduced}
         animationType="timing"
-        animationConfig={{ duration: durationsMs.page }}
+        animationConfig={{ duration: durationsMs.page, easing: Easing.out(Easing.ease) }}
       />
     </View>
   );

@@ -2,10 +2,12 @@ import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing, type ColorName } from '@/theme';
+import { colors, radii, shadows, spacing, type ColorName } from '@/theme';
 
 import { Column } from './Column';
 import { TabBarPresenceContext } from './TabBarPresenceContext';
+
+const HERO_OVERLAP = 64;
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
@@ -13,7 +15,9 @@ interface ScreenProps {
   /** Full-width content on a rounded panel at the top. It scrolls with `children`. */
   hero?: ReactNode;
   heroColor?: ColorName;
-  /** Stays below the scrolling content and above the keyboard. */
+  /** Pulls the first card of `children` up over the edge of `hero`. */
+  overlapsHero?: boolean;
+  /** Stays below the scrolling content and above the keyboard. A tab has none. */
   footer?: ReactNode;
   /** Replaces the scroll view with a virtualized list, which applies `columnLayout` itself. */
   list?: ReactNode;
@@ -26,6 +30,7 @@ export function Screen({
   header,
   hero,
   heroColor = 'stage',
+  overlapsHero = false,
   footer,
   list,
   scrollRef,
@@ -46,12 +51,21 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scroll}
         >
-          {hero && <View style={[styles.hero, topBackground]}>{hero}</View>}
-          <Column style={[styles.content, !!hero && styles.contentAfterHero]}>{children}</Column>
+          {hero && (
+            <View style={[overlapsHero ? styles.overlappedHero : styles.hero, topBackground]}>
+              {hero}
+            </View>
+          )}
+          <Column style={[styles.content, !!hero && !overlapsHero && styles.contentAfterHero]}>
+            {children}
+          </Column>
         </ScrollView>
       )}
-      {footer && <Column style={styles.footer}>{footer}</Column>}
-      {!hasTabBar && <View style={{ height: insets.bottom }} />}
+      {!hasTabBar && (
+        <View style={[styles.bottomEdge, { paddingBottom: insets.bottom }]}>
+          {footer && <Column style={styles.footer}>{footer}</Column>}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -65,7 +79,9 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.stage,
     borderBottomRightRadius: radii.stage,
   },
+  overlappedHero: { marginBottom: -HERO_OVERLAP, paddingBottom: HERO_OVERLAP - spacing.xs },
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   contentAfterHero: { paddingTop: spacing.md },
+  bottomEdge: { backgroundColor: colors.page, boxShadow: shadows.scrollEdge },
   footer: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { spacing, type ColorName, type TextVariant } from '@/theme';
+import { type ColorName, type TextVariant } from '@/theme';
 
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
@@ -20,7 +21,7 @@ export function SectionHeader({
   detailColor = 'textMuted',
 }: SectionHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <SplitRow>
       <Text variant={variant} role="heading" style={styles.text}>
         {title}
       </Text>
@@ -33,17 +34,10 @@ export function SectionHeader({
           {detail}
         </Text>
       )}
-    </View>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   text: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { Text } from './Text';
 
@@ -60,11 +60,18 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxContentWidth,
+    overflow: 'hidden',
     paddingTop: spacing.xl,
     borderTopLeftRadius: radii.stage,
     borderTopRightRadius: radii.stage,
     backgroundColor: colors.page,
   },
   content: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
-  actions: { gap: spacing.xs, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.xs,
+    backgroundColor: colors.page,
+    boxShadow: shadows.scrollEdge,
+  },
 });

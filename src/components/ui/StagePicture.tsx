@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { PICTURE_ASPECT_RATIO, colors, sizes } from '@/theme';
 
@@ -10,6 +10,17 @@ interface StagePictureProps {
   aspectRatio?: number;
   /** A still or video that fills its parent. */
   children: ReactNode;
+}
+
+const FADE_WIDTH_RATIO = 0.04;
+
+function getEdgeFade(pictureWidth: number): ViewStyle {
+  const blur = Math.round(pictureWidth * FADE_WIDTH_RATIO);
+  return {
+    position: 'absolute',
+    inset: -blur,
+    boxShadow: `inset 0 0 ${blur}px ${blur * 1.5}px ${colors.stage}`,
+  };
 }
 
 /**
@@ -26,16 +37,11 @@ export function StagePicture({
   return (
     <View style={[styles.frame, { width, height: width / aspectRatio }]}>
       <View style={{ width, height: width / PICTURE_ASPECT_RATIO }}>{children}</View>
-      {width < windowWidth && <View style={styles.edgeFade} />}
+      {width < windowWidth && <View style={getEdgeFade(width)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', justifyContent: 'center', overflow: 'hidden' },
-  edgeFade: {
-    position: 'absolute',
-    inset: -12,
-    boxShadow: `inset 0 0 12px 18px ${colors.stage}`,
-  },
 });

@@ -17,6 +17,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   headline: 1.4,
   playerLabel: 1.4,
+  figure: 1.7,
+  cue: 1.7,
 };
 
 export function Text({

@@ -3,12 +3,15 @@ import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from
 
 import { colors, radii, sizes, spacing, textStyles } from '@/theme';
 
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   /** The accessibility label. The caller shows the visible label and the error message. */
   label: string;
   variant?: 'text' | 'figure';
+  /** Shown at the start of the field. */
+  icon?: IconName;
   /** Shown at the end of the field. */
   unit?: string;
   isInvalid?: boolean;
@@ -31,6 +34,7 @@ export function getFieldSurface(isFocused: boolean, isInvalid: boolean): ViewSty
 export function TextField({
   label,
   variant = 'text',
+  icon,
   unit,
   isInvalid = false,
   onBlur,
@@ -39,6 +43,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, getFieldSurface(isFocused, isInvalid)]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="textMuted" />
+        </View>
+      )}
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={variant === 'figure' ? 1.3 : 2}
@@ -72,6 +81,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  icon: { marginLeft: spacing.md, marginRight: -spacing.sm },
   inputBeforeUnit: { paddingRight: spacing.xxs },
   // No line height: iOS misplaces the text of an input that has one.
   text: { ...textStyles.body, lineHeight: undefined, minHeight: sizes.button },

@@ -33,7 +33,7 @@ export function TopBar({
       <View style={styles.center}>
         {children}
         {title && (
-          <Text variant="title" role="heading" align="center">
+          <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         )}

@@ -45,7 +45,12 @@ export function Touchable({
           opacity: isPressed ? 0.85 : 1,
           transform: [{ scale: isPressed && !isMotionReduced ? 0.98 : 1 }],
           transitionProperty: ['opacity', 'transform', 'backgroundColor', 'borderColor'],
-          transitionDuration: durationsMs.press,
+          transitionDuration: [
+            durationsMs.press,
+            durationsMs.press,
+            durationsMs.select,
+            durationsMs.select,
+          ],
         },
       ]}
       {...props}

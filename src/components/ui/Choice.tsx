@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii } from '@/theme';
+
+import { Touchable } from './Touchable';
+
+interface ChoiceProps {
+  label: string;
+  accessibilityHint?: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+  /** Includes a tick while `isSelected`, so that colour is not the only sign. */
+  children: ReactNode;
+}
+
+/** A radio button or checkbox of any shape: its state, haptic, border and fill. */
+export function Choice({ isSelected, style, ...props }: ChoiceProps): ReactElement {
+  return (
+    <Touchable
+      aria-checked={isSelected}
+      haptic="selection"
+      style={[styles.surface, isSelected && styles.selected, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: {
+    borderRadius: radii.option,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.selected },
+});

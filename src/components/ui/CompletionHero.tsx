@@ -1,0 +1,35 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Column } from './Column';
+import { CompletionBadge } from './CompletionBadge';
+import { Text } from './Text';
+
+interface CompletionHeroProps {
+  title: string;
+  text: string;
+  isAnimated: boolean;
+}
+
+/** The hero of a finished workout or challenge, for a `Screen` whose `heroColor` is primary. */
+export function CompletionHero({ title, text, isAnimated }: CompletionHeroProps): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <Column style={styles.hero}>
+      {isFocused && <StatusBar style="light" />}
+      <CompletionBadge isAnimated={isAnimated} />
+      <Text variant="display" role="heading" color="onPrimary" align="center">
+        {title}
+      </Text>
+      <Text color="onPrimaryMuted" align="center">
+        {text}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { gap: spacing.xxs, paddingBottom: spacing.xl } });
