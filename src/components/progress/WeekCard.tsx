@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
   circle: {
     width: '92%',
     maxWidth: 36,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: 36,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

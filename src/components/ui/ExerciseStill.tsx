@@ -20,7 +20,9 @@ export function ExerciseStill({
   maxHeight,
   style,
 }: ExerciseStillProps): ReactElement {
+  // Yoga derives the height from the width before it applies maxWidth, so both are limited.
   const heightLimit = maxHeight !== undefined && {
+    maxHeight: Math.min(maxHeight, sizes.maxContentWidth / PICTURE_ASPECT_RATIO),
     maxWidth: Math.min(maxHeight * PICTURE_ASPECT_RATIO, sizes.maxContentWidth),
   };
   return (

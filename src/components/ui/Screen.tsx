@@ -41,7 +41,12 @@ export function Screen({
   const topBackground = { backgroundColor: colors[hero ? heroColor : 'page'] };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise stay as a gap above it.
+      keyboardVerticalOffset={hasTabBar ? 0 : -insets.bottom}
+      style={styles.screen}
+    >
       <View style={[topBackground, { paddingTop: insets.top + spacing.xs }]}>
         {header && <Column style={styles.header}>{header}</Column>}
       </View>
