@@ -8,6 +8,8 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { waitForForeground } from '@/services/appState/waitForForeground';
+
 import type { TrackOptions, TrackPlayer, TrackStatus } from './coachAudio';
 
 const STATUS_INTERVAL_MS = 250;
@@ -38,6 +40,8 @@ export async function openAudioPlayer(uri: string, options: TrackOptions): Promi
     allowsRecording: false,
     interruptionMode: getInterruptionMode(options.keepsMusicPlaying),
   });
+  // Android 12 and later refuse to start the foreground service from the background.
+  if (Platform.OS === 'android') await waitForForeground();
   const player = createAudioPlayer(
     { uri },
     { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
@@ -53,12 +57,29 @@ export async function openAudioPlayer(uri: string, options: TrackOptions): Promi
   return player;
 }
 
+/**
+ * On Android, expo-audio abandons the audio focus whenever playback stops, also to buffer after a
+ * seek, and only `play` requests it. Without the focus, a call would not pause the track.
+ * Returns a status listener that requests it each time playback resumes.
+ */
+function createAudioFocusListener(player: AudioPlayer): (status: AudioStatus) => void {
+  let wasAudible = false;
+  return ({ isLoaded, playing }) => {
+    const isAudible = isLoaded && playing;
+    // `player.playing` is read too, because the status may be older than a pause.
+    if (isAudible && !wasAudible && player.playing) player.play();
+    wasAudible = isAudible;
+  };
+}
+
 export function createTrackPlayer(
   player: AudioPlayer,
   file: TrackFile,
   { onStatus, onError }: TrackOptions,
 ): TrackPlayer {
+  const restoreAudioFocus = createAudioFocusListener(player);
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (Platform.OS === 'android') restoreAudioFocus(status);
     if (status.error) onError(new Error(`track playback failed: ${status.error}`));
     // While it loads, Android reports `playing: false` even after a call to play.
     else if (status.isLoaded) onStatus(toTrackStatus(player, status));
@@ -74,6 +95,8 @@ export function createTrackPlayer(
       subscription.remove();
       player.pause();
       player.clearLockScreenControls();
+      // `release` alone leaves the player in Android's registry, which resumes it after a call.
+      player.remove();
       player.release();
       file.remove();
       // On Android this call would disable all later playback. On iOS it rejects while a video

@@ -1,5 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { createDeviceCoachAudio } from '@/services/coachAudio/deviceCoachAudio';
@@ -27,8 +27,10 @@ async function openTrack(overrides) {
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     setActiveForLockScreen: jest.fn(),
     seekTo: jest.fn(),
+    play: jest.fn(),
     pause: jest.fn(),
     clearLockScreenControls: jest.fn(),
+    remove: jest.fn(),
     release: jest.fn(),
   };
   createAudioPlayer.mockReturnValue(player);
@@ -46,6 +48,7 @@ async function openTrack(overrides) {
 beforeEach(() => {
   jest.clearAllMocks();
   files.clear();
+  AppState.currentState = 'active';
 });
 
 test('it reads a bundled clip through its local URI', async () => {
@@ -109,6 +112,43 @@ test('it activates the lock screen once on Android, and never on iOS', async () 
   expect(player.setActiveForLockScreen.mock.calls).toEqual(IS_IOS ? [] : [androidCall]);
 });
 
+test('in the background, Android creates no player until the app returns', async () => {
+  AppState.currentState = 'background';
+
+  const opening = openTrack();
+  await new Promise(setImmediate);
+
+  expect(createAudioPlayer).toHaveBeenCalledTimes(IS_IOS ? 1 : 0);
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+  await opening;
+  expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['a seek', { isLoaded: false, playing: true }],
+  ['a pause on the lock screen', { isLoaded: true, playing: false }],
+])('Android requests the audio focus once when playback resumes after %s', async (_, status) => {
+  const { player, emitStatus } = await openTrack();
+  player.playing = true;
+  emitStatus({ isLoaded: true, playing: true });
+  emitStatus(status);
+  player.play.mockClear();
+
+  emitStatus({ isLoaded: true, playing: true });
+  emitStatus({ isLoaded: true, playing: true });
+
+  expect(player.play).toHaveBeenCalledTimes(IS_IOS ? 0 : 1);
+});
+
+test('a status from before a pause does not resume the track', async () => {
+  const { player, emitStatus } = await openTrack();
+  player.playing = false;
+
+  emitStatus({ isLoaded: true, playing: true });
+
+  expect(player.play).not.toHaveBeenCalled();
+});
+
 test('it seeks with no tolerance', async () => {
   const { track, player } = await openTrack();
 
@@ -139,18 +179,20 @@ test('it passes on an error, and no status while the track is not loaded', async
   expect(options.onError).toHaveBeenCalledTimes(1);
 });
 
-test('release pauses, clears the lock screen, releases and deletes the track', async () => {
+test('release pauses, clears the lock screen, unregisters, releases and deletes the track', async () => {
   const { track, player } = await openTrack();
 
   track.release();
 
-  const [pauseOrder, clearOrder, releaseOrder] = [
+  const [pauseOrder, clearOrder, removeOrder, releaseOrder] = [
     player.pause,
     player.clearLockScreenControls,
+    player.remove,
     player.release,
   ].map((method) => method.mock.invocationCallOrder[0]);
   expect(pauseOrder).toBeLessThan(clearOrder);
-  expect(clearOrder).toBeLessThan(releaseOrder);
+  expect(clearOrder).toBeLessThan(removeOrder);
+  expect(removeOrder).toBeLessThan(releaseOrder);
   expect(files.size).toBe(0);
 });
 
