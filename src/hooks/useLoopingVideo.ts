@@ -1,5 +1,6 @@
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 
@@ -13,6 +14,8 @@ export interface LoopingVideoOptions {
 function configurePlayer(player: VideoPlayer): void {
   player.muted = true;
   player.loop = true;
+  // An endless loop would otherwise keep an exercise's detail from ever locking the phone.
+  player.keepScreenOnWhilePlaying = false;
   // Any other mode would take the audio session from the coach.
   player.audioMixingMode = 'mixWithOthers';
 }
@@ -60,6 +63,8 @@ export function useLoopingVideo({
 
   useEffect(() => {
     function synchronizePlayer(): void {
+      // Sets and exercises change while the phone is locked, and Android would decode their video.
+      if (AppState.currentState === 'background') return;
       if (isReady && getElapsedSeconds) alignPlayer(player, getElapsedSeconds());
       if (isReady && isPlaying) player.play();
       else if (isReady || !uri) player.pause();

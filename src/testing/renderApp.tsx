@@ -54,6 +54,7 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 export async function setAppState(state: 'active' | 'background') {
+  AppState.currentState = state;
   await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
   await advanceTime();
 }
