@@ -11,6 +11,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+/** The plugin fails a native build that has no Sentry account to upload its source maps to. */
+function listSentryPlugins({ SENTRY_ORG: organization, SENTRY_PROJECT: project }) {
+  return organization ? [['@sentry/react-native/expo', { organization, project }]] : [];
+}
+
 /** Returns the app's configuration with file paths relative to `projectRoot` (this one or dev/). */
 module.exports = function createConfig({ projectRoot }) {
   const resolvePath = (filePath) =>
@@ -40,7 +45,8 @@ module.exports = function createConfig({ projectRoot }) {
     plugins: [
       resolvePath('plugins/withoutPushEntitlement.js'),
       resolvePath('plugins/withAndroidBackupRules.js'),
-      'expo-router',
+      resolvePath('plugins/withoutRtlLayout.js'),
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         { image: resolvePath('assets/splash.png'), imageWidth: 120, backgroundColor: PAGE_COLOR },
@@ -56,11 +62,7 @@ module.exports = function createConfig({ projectRoot }) {
         'expo-notifications',
         { icon: resolvePath('assets/notification-icon.png'), color: PRIMARY_COLOR },
       ],
-      // A release build uploads its source maps with these and SENTRY_AUTH_TOKEN.
-      [
-        '@sentry/react-native/expo',
-        { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
-      ],
+      ...listSentryPlugins(process.env),
     ],
   };
 };

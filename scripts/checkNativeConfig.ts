@@ -16,7 +16,7 @@ interface IntrospectedConfig {
         manifest: {
           manifest: {
             'uses-permission': ManifestElement[];
-            application: { service?: ManifestElement[] }[];
+            application: (ManifestElement & { service?: ManifestElement[] })[];
           };
         };
       };
@@ -47,6 +47,9 @@ function checkRequirements(config: IntrospectedConfig): Record<string, boolean> 
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     ),
     'Android has no RECORD_AUDIO': !hasPermission('RECORD_AUDIO'),
+    'Android has supportsRtl false': manifest.application.every(
+      ({ $ }) => $['android:supportsRtl'] === 'false',
+    ),
   };
 }
 
