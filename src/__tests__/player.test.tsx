@@ -156,6 +156,18 @@ describe('interruptions', () => {
     expect(getVideoPlayer()).toMatchObject({ playing: true, currentTime: 1 });
   });
 
+  test('the video of the next exercise does not play while the phone is locked', async () => {
+    await openPlayer(TEN_EXERCISES);
+    await setAppState('background');
+    getVideoPlayer().pause();
+
+    await advanceTime((EXERCISE_SECONDS + 25) * 1000);
+
+    expect(getVideoPlayer().playing).toBe(false);
+    await setAppState('active');
+    expect(getVideoPlayer().playing).toBe(true);
+  });
+
   test('case 2: system Back pauses and asks, and Resume opens exercise 4 of 10', async () => {
     const { services } = await openPlayer(TEN_EXERCISES);
     await advanceTime((3 * EXERCISE_SECONDS + 25) * 1000);
