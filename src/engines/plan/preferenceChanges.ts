@@ -2,7 +2,7 @@ import type { CalendarDate } from '@/types/calendar';
 import type { Catalog, Exercise } from '@/types/catalog';
 import type { ExercisePreferences } from '@/types/plan';
 
-import { isHidden, MAX_DIFFICULTY } from './exercisePool';
+import { MAX_DIFFICULTY } from './exercisePool';
 import { isLoadedFlexion, isMain } from './workoutRules';
 
 const MIN_UNIVERSAL_EXERCISE_COUNT = 3;
@@ -26,16 +26,23 @@ function isUniversal(exercise: Exercise): boolean {
   );
 }
 
-/** Keeps enough universal exercises visible that no later choice can leave a workout empty. */
+/** Returns whether enough universal exercises are visible that no choice can empty a workout. */
+export function hasEnoughVisibleExercises(
+  hiddenExerciseIds: readonly string[],
+  catalog: Catalog,
+): boolean {
+  const visibleExercises = catalog.exercises.filter(
+    (exercise) => isUniversal(exercise) && !hiddenExerciseIds.includes(exercise.id),
+  );
+  return visibleExercises.length >= MIN_UNIVERSAL_EXERCISE_COUNT;
+}
+
 export function canHideExercise(
   preferences: ExercisePreferences,
   exerciseId: string,
   catalog: Catalog,
 ): boolean {
-  const visibleIds = catalog.exercises
-    .filter((exercise) => isUniversal(exercise) && !isHidden(exercise, preferences))
-    .map((exercise) => exercise.id);
-  return !visibleIds.includes(exerciseId) || visibleIds.length > MIN_UNIVERSAL_EXERCISE_COUNT;
+  return hasEnoughVisibleExercises([...preferences.hiddenExerciseIds, exerciseId], catalog);
 }
 
 /** Hides an exercise without naming a replacement; workouts get the most similar one, if any. */

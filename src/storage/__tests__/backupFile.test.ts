@@ -65,6 +65,22 @@ describe('parseBackup', () => {
     ['a missing record', (records) => delete records.plan],
     ['an unknown exercise', ({ plan }) => (plan.rotation[0][0].exerciseId = 'handstand')],
     ['an impossible date', ({ plan }) => (plan.startDate = '2027-02-30')],
+    ['a date whose next day has a five-digit year', ({ plan }) => (plan.startDate = '9999-12-31')],
+    ['a date with a three-digit year', ({ plan }) => (plan.startDate = '0999-01-04')],
+    ['a goal date on the start date', ({ plan }) => (plan.estimatedGoalDate = plan.startDate)],
+    ['one workout day a week', ({ plan }) => (plan.weekDays = [1])],
+    ['seven workout days a week', ({ plan }) => (plan.weekDays = [0, 1, 2, 3, 4, 5, 6])],
+    [
+      'every exercise hidden',
+      ({ preferences }) => (preferences.hiddenExerciseIds = catalog.exercises.map(({ id }) => id)),
+    ],
+    [
+      'replacements that leave no exercise available',
+      ({ preferences }) =>
+        (preferences.replacements = Object.fromEntries(
+          catalog.exercises.map(({ id }, index) => [id, catalog.exercises.at(index - 1).id]),
+        )),
+    ],
     ['a weight out of range', ({ profile }) => (profile.weightKg = 251)],
     ['a duplicate area', ({ profile }) => profile.areas.push(profile.areas[0])],
     ['a duplicate week day', ({ plan }) => plan.weekDays.push(plan.weekDays[0])],

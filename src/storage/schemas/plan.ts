@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { CAUTIONS } from '@/types/catalog';
 import type { ExercisePreferences, Plan, Progression } from '@/types/plan';
+import { SESSIONS_PER_WEEK_OPTIONS } from '@/types/profile';
 
 import {
   amountSchema,
@@ -22,7 +23,10 @@ export const planSchema: z.ZodType<Plan> = z.object({
   profileId: idSchema,
   startDate: calendarDateSchema,
   estimatedGoalDate: calendarDateSchema,
-  weekDays: z.array(weekDaySchema).min(1).max(7),
+  weekDays: z
+    .array(weekDaySchema)
+    .min(Math.min(...SESSIONS_PER_WEEK_OPTIONS))
+    .max(Math.max(...SESSIONS_PER_WEEK_OPTIONS)),
   rotation: z.array(planWorkoutSchema).min(1),
   completedWorkoutCount: countSchema,
   pinnedWorkout: z.object({ workoutNumber: countSchema, exercises: planWorkoutSchema }).optional(),

@@ -6,7 +6,11 @@ import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
 
 export const idSchema = z.string().min(1).max(64);
 export const countSchema = z.number().int().nonnegative();
-export const calendarDateSchema = z.string().date();
+/** The years 1900-2199: date arithmetic fails once a year has more or fewer than four digits. */
+export const calendarDateSchema = z
+  .string()
+  .date()
+  .regex(/^(19|20|21)/);
 export const timestampSchema = z.string().datetime();
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const weekDaySchema = z.number().int().min(0).max(6);
