@@ -62,3 +62,8 @@ export function createTestRuntime(options?: TestOptions) {
   const environment = createTestEnvironment(options);
   return { ...environment, runtime: createRuntime(environment.services) };
 }
+
+/** Returns the records as a relaunch would load them. */
+export function readRecords({ services }) {
+  return createRuntime(services).records.getState();
+}

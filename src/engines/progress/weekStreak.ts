@@ -6,17 +6,30 @@ import type { Plan } from '@/types/plan';
 
 import { getActiveDates } from './historyWeek';
 
+function countWorkoutDays(week: HistoryWeek, plan: Plan, firstDate = week.weekStart): number {
+  return listDates(week.weekStart, DAYS_PER_WEEK).filter(
+    (date) => date >= firstDate && isWorkoutDay(plan, date),
+  ).length;
+}
+
 /**
  * Returns how many active days `week` needs: as many as `plan` schedules in it, which is fewer in
- * the plan's first week. A week before the plan keeps the target that was stored with it.
+ * the plan's first week. A week that began before the plan keeps the target stored with it.
  */
 export function getWeeklyTarget(week: HistoryWeek, plan: Plan): number {
   if (week.weekStart >= plan.startDate) return plan.weekDays.length;
-  const workoutDates = listDates(week.weekStart, DAYS_PER_WEEK).filter((date) =>
-    isWorkoutDay(plan, date),
-  );
-  if (workoutDates.length > 0) return workoutDates.length;
-  return week.targetDayCount ?? plan.weekDays.length;
+  return week.targetDayCount ?? (countWorkoutDays(week, plan) || plan.weekDays.length);
+}
+
+/** Returns the week in which `newPlan` starts, with a target that counts each plan's own days. */
+export function adjustWeeklyTarget(week: HistoryWeek, oldPlan: Plan, newPlan: Plan): HistoryWeek {
+  // An empty week is not stored, so it has only the new plan's days.
+  if (week.targetDayCount === undefined) return week;
+  const dayCount =
+    getWeeklyTarget(week, oldPlan) -
+    countWorkoutDays(week, oldPlan, newPlan.startDate) +
+    countWorkoutDays(week, newPlan);
+  return { ...week, targetDayCount: Math.min(DAYS_PER_WEEK, Math.max(1, dayCount)) };
 }
 
 /** Returns `week` with its target, for saving. */

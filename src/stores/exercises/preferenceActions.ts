@@ -4,17 +4,19 @@ import * as preferenceChanges from '@/engines/plan/preferenceChanges';
 import { applySwap, type Swap } from '@/engines/plan/swap';
 import { getPlanContext, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
+import { getWeekWithoutUnplayedWorkouts } from '@/stores/workout/workoutActions';
 import { CAUTIONS, type Caution } from '@/types/catalog';
 import type { ExercisePreferences } from '@/types/plan';
 
 /** Saves `preferences` with a rotation that is chosen for them. Onboarding has no plan yet. */
 function saveWithNewRotation(runtime: Runtime, preferences: ExercisePreferences): void {
   const records = { ...runtime.records.getState(), preferences };
-  runtime.records.save(
-    hasPlan(records)
-      ? { preferences, plan: regenerateRotation(records.plan, getPlanContext(records)) }
-      : { preferences },
-  );
+  if (!hasPlan(records)) return runtime.records.save({ preferences });
+  runtime.records.save({
+    preferences,
+    plan: regenerateRotation(records.plan, getPlanContext(records)),
+    weeks: [getWeekWithoutUnplayedWorkouts(runtime)],
+  });
 }
 
 export function setCaution(runtime: Runtime, caution: Caution, isChosen: boolean): void {

@@ -1,9 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
 
 import { createPlan } from '@/engines/plan/createPlan';
+import { adjustWeeklyTarget } from '@/engines/progress/weekStreak';
 import { getPlanContext, requirePlan, type PlanRecords } from '@/stores/plan/planSelectors';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import type { Runtime } from '@/stores/runtime';
+import { getWeekWithoutUnplayedWorkouts } from '@/stores/workout/workoutActions';
 import type { TimeOfDay } from '@/types/calendar';
 import type { Plan } from '@/types/plan';
 import type { CoachSettings, PlanAnswers, Profile } from '@/types/profile';
@@ -31,7 +33,8 @@ export function changePlan(runtime: Runtime, changes: PlanChanges): void {
     },
     getPlanContext({ ...records, profile }),
   );
-  runtime.records.save({ profile, plan });
+  const week = adjustWeeklyTarget(getWeekWithoutUnplayedWorkouts(runtime), records.plan, plan);
+  runtime.records.save({ profile, plan, weeks: [week] });
 }
 
 /** Saves the parts of the profile that the plan does not depend on. */

@@ -110,6 +110,21 @@ export function expireWorkouts(runtime: WorkoutRuntime): void {
   }
 }
 
+/**
+ * Returns the current week, in which each workout that was left with no finished exercise is
+ * skipped. Saved with a new plan or new exclusions, it lets them apply to today's workouts.
+ */
+export function getWeekWithoutUnplayedWorkouts(runtime: WorkoutRuntime): HistoryWeek {
+  const week = runtime.records.getState().history.getWeek(runtime.services.clock.getToday());
+  const { playingWorkoutId } = runtime.workoutSession.getState();
+  const workouts = week.workouts.map((workout): Workout =>
+    workout.finishedExerciseIds.length === 0 && workout.id !== playingWorkoutId
+      ? { ...workout, status: 'skipped' }
+      : workout,
+  );
+  return { ...week, workouts };
+}
+
 /** Answers a pending rating, at most once. An undefined `rating` declines it. */
 export function rateWorkout(
   runtime: WorkoutRuntime,

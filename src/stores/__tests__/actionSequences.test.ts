@@ -1,0 +1,151 @@
+import fc from 'fast-check';
+
+import { catalog } from '@/catalog/catalog';
+import { findNextDayNumber } from '@/engines/challenges/enrollment';
+import { listDifficultyOffers } from '@/engines/plan/difficultyOffers';
+import { isAllowed } from '@/engines/plan/exercisePool';
+import { listSwapOptions } from '@/engines/plan/swap';
+import { summarizeWeeks } from '@/engines/progress/historySummary';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { parseBackup, serializeBackup } from '@/storage/backupFile';
+import { createSnapshot } from '@/stores/backup/backupActions';
+import {
+  joinChallenge,
+  leaveChallenge,
+  tickDay,
+  undoTick,
+} from '@/stores/challenges/challengeActions';
+import {
+  hideExercise,
+  restoreExercises,
+  setCaution,
+  swapExercise,
+} from '@/stores/exercises/preferenceActions';
+import { answerOffer, answerWelcomeBack } from '@/stores/exercises/suggestionActions';
+import { getWorkoutOverview, listSwapScopes } from '@/stores/exercises/workoutOverview';
+import { getPlanContext } from '@/stores/plan/planSelectors';
+import { changePlan } from '@/stores/settings/settingsActions';
+import { endWorkout, expireWorkouts, rateWorkout } from '@/stores/workout/workoutActions';
+import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
+import { getDayDraft } from '@/testing/challengeHelpers';
+import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
+import { getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
+import { AREAS, CAUTIONS } from '@/types/catalog';
+import { GOALS, LEVELS, SESSION_MINUTES_OPTIONS } from '@/types/profile';
+import { RATINGS } from '@/types/workout';
+
+const selectItem = (items, index) => items[index % items.length];
+
+function playDraft(runtime, draft, index) {
+  const { id } = playExercises(runtime, selectItem([0, 2, Infinity, Infinity], index), draft);
+  const reason = selectItem(['trackEnded', 'left', undefined], index);
+  if (reason) endWorkout(runtime, id, reason);
+}
+
+/** Each action takes the environment with its current state, and an index that selects its input. */
+const ACTIONS = {
+  changeDate({ runtime, switches }, index) {
+    const dayOffset = switches.getState().dayOffset + selectItem([1, 1, 1, 2, 15, -1], index);
+    switches.setState({ dayOffset });
+    expireWorkouts(runtime);
+  },
+  playPlanWorkout: ({ runtime }, index) => playDraft(runtime, getNextPlanDraft(runtime), index),
+  playChallengeDay({ runtime, enrollment, today }, index) {
+    if (!enrollment) return;
+    const dayNumber = findNextDayNumber(enrollment, today);
+    playDraft(runtime, getDayDraft(runtime, enrollment, dayNumber), index);
+  },
+  rateWorkout({ runtime, records }, index) {
+    rateWorkout(
+      runtime,
+      findWorkoutToRate(records)?.id,
+      selectItem([...RATINGS, undefined], index),
+    );
+  },
+  joinChallenge: ({ runtime }, index) =>
+    joinChallenge(runtime, selectItem(catalog.challenges, index).id),
+  leaveChallenge: ({ runtime, enrollment }) => leaveChallenge(runtime, enrollment?.id),
+  tickDay: ({ runtime, enrollment }, index) => tickDay(runtime, enrollment?.id, (index % 3) + 1),
+  undoTick: ({ runtime, enrollment }, index) => undoTick(runtime, enrollment?.id, (index % 3) + 1),
+  setCaution: ({ runtime }, index) =>
+    setCaution(runtime, selectItem(CAUTIONS, index), index % 5 > 0),
+  hideExercise: ({ runtime, exercises }, index) =>
+    hideExercise(runtime, selectItem(exercises, index).exerciseId),
+  restoreExercises: ({ runtime, records }) =>
+    restoreExercises(runtime, records.preferences.hiddenExerciseIds.slice(0, 1)),
+  swapExercise({ runtime, records, today }, index) {
+    const overview = getWorkoutOverview(records, { kind: 'plan' }, today);
+    const { exerciseId } = selectItem(overview.exercises, index);
+    const scopes = listSwapScopes(overview, exerciseId, records.preferences);
+    const [option] = listSwapOptions(
+      overview,
+      exerciseId,
+      scopes,
+      records.plan,
+      getPlanContext(records),
+    );
+    const scope = selectItem(scopes, index);
+    if (option) swapExercise(runtime, { exerciseId, replacementId: option.exerciseId, scope });
+  },
+  answerSuggestions({ runtime, records }, index) {
+    const [offer] = listDifficultyOffers(getPlanContext(records));
+    if (offer) answerOffer(runtime, offer, true);
+    answerWelcomeBack(runtime, index % 2 === 0);
+  },
+  changePlan: ({ runtime }, index) =>
+    changePlan(runtime, {
+      goal: selectItem(GOALS, index),
+      areas: AREAS.filter((_, areaIndex) => ((index % 63) + 1) & (1 << areaIndex)),
+      level: selectItem(LEVELS, index),
+      sessionMinutes: selectItem(SESSION_MINUTES_OPTIONS, index),
+      weekDays: [1, 2, 3, 4, 5, 6].slice(index % 5),
+    }),
+};
+
+const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(1000)), {
+  minLength: 60,
+  maxLength: 60,
+});
+
+function runSteps(scenario, steps) {
+  const environment = createTestRuntime({ scenario });
+  const { runtime, services } = environment;
+  for (const [name, index] of steps) {
+    const records = runtime.records.getState();
+    const { exercises } = getNextPlanDraft(runtime);
+    const enrollment = selectItem(records.activeEnrollments, index);
+    const today = services.clock.getToday();
+
+    expect(exercises.length).toBeGreaterThan(0);
+    expect(getWorkoutSeconds(exercises, catalog)).toBeLessThanOrEqual(
+      records.profile.sessionMinutes * 60,
+    );
+    expect(
+      exercises.filter(
+        ({ exerciseId }) => !isAllowed(catalog.getExercise(exerciseId), records.preferences),
+      ),
+    ).toEqual([]);
+    ACTIONS[name]({ ...environment, records, exercises, enrollment, today }, index);
+  }
+  return environment;
+}
+
+it.each(['subscribed', 'always-too-easy', 'always-too-hard'])(
+  'from %s, any sequence of actions leaves records that reload, add up and import',
+  (scenario) => {
+    const property = fc.property(stepsArbitrary, (steps) => {
+      const environment = runSteps(scenario, steps);
+
+      const records = environment.runtime.records.getState();
+      const snapshot = createSnapshot(records);
+      const backup = { exportedOn: '2027-01-13', records: snapshot };
+      const { openWeekStarts, ...totals } = summarizeWeeks(snapshot.weeks, catalog);
+      expect(createSnapshot(readRecords(environment))).toEqual(snapshot);
+      expect(records.summary).toMatchObject(totals);
+      expect([...records.summary.openWeekStarts].sort()).toEqual(openWeekStarts);
+      expect(parseBackup(serializeBackup(backup))).toEqual({ backup });
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 5, endOnFailure: true });
+  },
+);
