@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { BackupPreview } from '@/components/backup/BackupPreview';
 import { PROBLEM_MESSAGES } from '@/components/backup/problemMessages';
@@ -10,17 +10,22 @@ import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { TopBar } from '@/components/ui/TopBar';
 import { useBackupImport } from '@/hooks/useBackupImport';
+import { useRecords } from '@/hooks/useRecords';
+import { hasPlan } from '@/stores/plan/planSelectors';
 
 export default function ImportRoute(): ReactElement {
   const { result, isPicking, isImported, pickFile, importFile } = useBackupImport();
+  const [hadPlan] = useState(useRecords(hasPlan));
   const message = result?.problem && PROBLEM_MESSAGES[result.problem];
 
   // An effect, because on a new phone Home is a route only after the render that sees the plan.
   useEffect(() => {
     if (!isImported) return;
     showToast('Backup imported', 'Your plan and history are on this phone.');
+    // From another stack, dismissTo would open Home on top of Settings instead of popping to it.
+    if (hadPlan && router.canGoBack()) router.back();
     router.dismissTo('/');
-  }, [isImported]);
+  }, [isImported, hadPlan]);
 
   if (result?.backup) {
     return (

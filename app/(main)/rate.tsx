@@ -1,7 +1,7 @@
-import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { RateScreen } from '@/components/rating/RateScreen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { useRuntime } from '@/hooks/useRuntime';
 import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
@@ -9,5 +9,5 @@ export default function RateRoute(): ReactElement {
   const { records } = useRuntime();
   // Read once, so that the screen stays as it is while it closes after the answer.
   const [workout] = useState(() => findWorkoutToRate(records.getState()));
-  return workout ? <RateScreen workout={workout} /> : <Redirect href="/" />;
+  return workout ? <RateScreen workout={workout} /> : <NotFoundScreen subject="workout" />;
 }

@@ -1,14 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/api';
-import { createRecordsStore } from '@/stores/records/recordsStore';
 import { signInTestAccount, TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
 import { advanceTime, press, renderApp } from '@/testing/renderApp';
-import { createTestEnvironment } from '@/testing/testEnvironment';
-
-function readRecords({ services }) {
-  return createRecordsStore(services.recordStore).getState();
-}
+import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
 
 function renderLapsed(billingFault = 'none', url = '/') {
   return renderApp({ url, switches: { entitlement: 'lapsed', billingFault } });
@@ -59,6 +54,16 @@ describe('the entitlement', () => {
     await act(async () => switches.setState({ entitlement: 'lapsed' }));
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
+  it('stops waiting for a store that does not answer', async () => {
+    const environment = createTestEnvironment();
+    environment.services.billing.getEntitlement = () => new Promise(() => {});
+    await renderApp({ environment });
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
   });
 
   it('shows the days left of a trial in Settings', async () => {
@@ -163,6 +168,18 @@ describe('account deletion', () => {
     expect([account, profile, plan, tokenStore.get()].filter(Boolean)).toEqual([]);
     expect(clearMedia).toHaveBeenCalled();
     expect(reminders.calls.at(-1)).toEqual({ method: 'cancel' });
+  });
+
+  it('returns to Welcome while every tab is mounted', async () => {
+    const { services } = await renderApp({ scenario: 'workout-in-progress' });
+    for (const name of ['Challenges', 'Progress', 'Settings']) await press(name, 'tab');
+    await press('Delete account and data');
+
+    await press('Erase data on this phone');
+    await press('Erase for good');
+
+    expect(screen.getByRole('checkbox', { name: 'I understand' })).toBeOnTheScreen();
+    expect(services.errorReporter.reportError).not.toHaveBeenCalled();
   });
 
   it('case 21: keeps everything when the response is lost, and deletes on Retry', async () => {

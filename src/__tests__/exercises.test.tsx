@@ -2,20 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { formatSets } from '@/engines/text/format';
-import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
-import { createRuntime } from '@/stores/runtime';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { advanceTime, press, renderApp } from '@/testing/renderApp';
-import { createTestRuntime } from '@/testing/testEnvironment';
-import { completeWorkout, getNextPlanDraft } from '@/testing/workoutHelpers';
+import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
+import { getNextPlanDraft } from '@/testing/workoutHelpers';
 
 const CAUTION_NAMES = ['Neck', 'Wrists', 'Lower back', 'Knees', 'Shoulders', 'Bones'];
 const EXERCISE_ROW_NAME = /, .*(reps|sec)/;
-
-function readRecords({ services }) {
-  return createRuntime(services).records.getState();
-}
 
 function listExerciseNames() {
   return screen
@@ -257,65 +251,5 @@ describe('exclusions', () => {
 
     expect(screen.getByRole('button', { name: 'Go easy on my…, Knees' })).toBeOnTheScreen();
     expect(readRecords(environment).plan).toBeUndefined();
-  });
-});
-
-describe('suggestions on Home', () => {
-  it.each([
-    ['always-too-easy', 'Ready for a step up?'],
-    ['always-too-hard', 'Try something gentler?'],
-  ] as const)('replaces an exercise only after a tap, %s', async (scenario, title) => {
-    const environment = await renderApp({ scenario });
-    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-    expect(readRecords(environment).preferences.replacements).toEqual({});
-
-    await press(/^Switch to /);
-
-    expect(Object.keys(readRecords(environment).preferences.replacements)).toHaveLength(1);
-  });
-
-  it('changes no exercise when an offer is declined', async () => {
-    const environment = await renderApp({ scenario: 'always-too-easy' });
-
-    await press(/^Keep /);
-
-    expect(screen.queryByRole('button', { name: /^Keep / })).toBeNull();
-    expect(readRecords(environment).preferences.replacements).toEqual({});
-  });
-
-  it.each([
-    ['Restart gently', 6],
-    ['Carry on as before', undefined],
-  ])('welcomes back after 14 days until "%s" is pressed', async (answer, expectedAmount) => {
-    const environment = await renderApp({ switches: { dayOffset: 14 } });
-
-    await press(answer);
-
-    expect(screen.queryByText('Welcome back')).toBeNull();
-    expect(readRecords(environment).progression.amounts.bridge).toBe(expectedAmount);
-  });
-});
-
-describe('Short on time?', () => {
-  it("starts a version of today's plan workout of about 5 minutes", async () => {
-    const environment = await renderApp();
-    await press(/^Short on time\?/);
-
-    await press('Start short workout');
-
-    const [workout] = listOpenWorkouts(readRecords(environment));
-    expect(workout.source.kind).toBe('plan');
-    expect(getWorkoutSeconds(workout.exercises, catalog) / 60).toBeCloseTo(5, 0);
-  });
-
-  it("is not offered once today's workout is done", async () => {
-    const environment = createTestRuntime();
-    completeWorkout(environment.runtime);
-    await renderApp({ environment });
-
-    await press('Skip');
-
-    expect(screen.getByRole('button', { name: 'Browse exercises' })).toBeOnTheScreen();
-    expect(screen.queryByText('Short on time?')).toBeNull();
   });
 });

@@ -1,10 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { catalog } from '@/catalog/catalog';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { createRuntime } from '@/stores/runtime';
-import { rateWorkout } from '@/stores/workout/workoutActions';
+import { changePlan } from '@/stores/settings/settingsActions';
+import { endWorkout, rateWorkout } from '@/stores/workout/workoutActions';
+import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
+import { createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
 import { advanceTime, press, pressSystemBack, renderApp } from '@/testing/renderApp';
-import { createTestRuntime } from '@/testing/testEnvironment';
+import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
 import { completeWorkout, getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
 
 const MINUTE_MS = 60_000;
@@ -32,6 +37,21 @@ describe('Home', () => {
     await advanceTime(MINUTE_MS);
 
     expect(screen.getByRole('button', { name: 'Train anyway' })).toBeOnTheScreen();
+  });
+
+  it("case 9: offers Monday's workout after one that ran from Sunday into Monday", async () => {
+    const environment = createTestRuntime({ now: '2027-01-17T23:55' });
+    const { runtime } = environment;
+    changePlan(runtime, { weekDays: [1, 0] });
+    const { id } = playExercises(runtime, Infinity);
+    jest.setSystemTime(new Date('2027-01-18T00:10'));
+    endWorkout(runtime, id, 'trackEnded');
+    rateWorkout(runtime, id, undefined);
+
+    await renderApp({ environment });
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+    expect(screen.getByLabelText('Monday, planned')).toBeOnTheScreen();
   });
 
   it('says where a started workout resumes', async () => {
@@ -91,7 +111,7 @@ describe('rating', () => {
 
     await press('Too easy');
 
-    expect(createRuntime(services).records.getState().progression.amounts).toEqual(maxAmounts);
+    expect(readRecords({ services }).progression.amounts).toEqual(maxAmounts);
   });
 
   it('returns to Home with every change that it made', async () => {
@@ -111,6 +131,41 @@ describe('rating', () => {
     expect(screen.getByRole('heading', { name: 'Wednesday, done' })).toBeOnTheScreen();
   });
 
+  it('leaves no screen under Home after a reminder was tapped over it', async () => {
+    const { services } = await renderPendingRating();
+    act(() => services.reminders.simulateTap());
+    await advanceTime();
+
+    await press('Too easy');
+
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('names each workout of an earlier day that is still to be rated', async () => {
+    const environment = createTestRuntime();
+    const { runtime, switches } = environment;
+    playExercises(runtime, Infinity);
+    playExercises(runtime, Infinity, getDayDraft(runtime, createActiveEnrollment(runtime), 1));
+    switches.setState({ dayOffset: 1 });
+    await renderApp({ environment });
+
+    expect(screen.getByText('Core foundations, day 1 · Wednesday 13 January')).toBeOnTheScreen();
+    await press('Just right');
+
+    expect(screen.getByText('Glutes and thighs · Wednesday 13 January')).toBeOnTheScreen();
+  });
+
+  it('of a challenge day does not show a day with a due plan workout as done', async () => {
+    const environment = createTestRuntime();
+    const { runtime } = environment;
+    completeWorkout(runtime, getDayDraft(runtime, createActiveEnrollment(runtime), 1));
+    await renderApp({ environment });
+
+    await press('Just right');
+
+    expect(screen.getByRole('heading', { name: 'Day 1, done' })).toBeOnTheScreen();
+  });
+
   it('case 13: is applied by Retry after a full disk refused it', async () => {
     const { switches } = await renderPendingRating();
     switches.setState({ storageFault: 'diskFull' });
@@ -120,5 +175,65 @@ describe('rating', () => {
     await press('Retry');
 
     expect(screen.getByRole('heading', { name: 'A little more next time' })).toBeOnTheScreen();
+  });
+});
+
+describe('suggestions on Home', () => {
+  it.each([
+    ['always-too-easy', 'Ready for a step up?'],
+    ['always-too-hard', 'Try something gentler?'],
+  ] as const)('replaces an exercise only after a tap, %s', async (scenario, title) => {
+    const environment = await renderApp({ scenario });
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(readRecords(environment).preferences.replacements).toEqual({});
+
+    await press(/^Switch to /);
+
+    expect(Object.keys(readRecords(environment).preferences.replacements)).toHaveLength(1);
+  });
+
+  it('changes no exercise when an offer is declined', async () => {
+    const environment = await renderApp({ scenario: 'always-too-easy' });
+
+    await press(/^Keep /);
+
+    expect(screen.queryByRole('button', { name: /^Keep / })).toBeNull();
+    expect(readRecords(environment).preferences.replacements).toEqual({});
+  });
+
+  it.each([
+    ['Restart gently', 6],
+    ['Carry on as before', undefined],
+  ])('welcomes back after 14 days until "%s" is pressed', async (answer, expectedAmount) => {
+    const environment = await renderApp({ switches: { dayOffset: 14 } });
+
+    await press(answer);
+
+    expect(screen.queryByText('Welcome back')).toBeNull();
+    expect(readRecords(environment).progression.amounts.bridge).toBe(expectedAmount);
+  });
+});
+
+describe('Short on time?', () => {
+  it("starts a version of today's plan workout of about 5 minutes", async () => {
+    const environment = await renderApp();
+    await press(/^Short on time\?/);
+
+    await press('Start short workout');
+
+    const [workout] = listOpenWorkouts(readRecords(environment));
+    expect(workout.source.kind).toBe('plan');
+    expect(getWorkoutSeconds(workout.exercises, catalog) / 60).toBeCloseTo(5, 0);
+  });
+
+  it("is not offered once today's workout is done", async () => {
+    const environment = createTestRuntime();
+    completeWorkout(environment.runtime);
+    await renderApp({ environment });
+
+    await press('Skip');
+
+    expect(screen.getByRole('button', { name: 'Browse exercises' })).toBeOnTheScreen();
+    expect(screen.queryByText('Short on time?')).toBeNull();
   });
 });

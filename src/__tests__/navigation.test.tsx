@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { press, renderApp } from '@/testing/renderApp';
+import { advanceTime, press, renderApp } from '@/testing/renderApp';
 
 describe('navigation', () => {
   it('opens onboarding on first launch', async () => {
@@ -17,11 +18,44 @@ describe('navigation', () => {
     expect(screen).toHavePathname('/progress');
   });
 
-  it('offers a way back from an unknown link', async () => {
-    await renderApp({ url: '/no-such-page' });
+  it.each([
+    '/no-such-page',
+    '/rate',
+    '/player/unknown',
+    '/challenge/constructor',
+    '/exercise-progress/__proto__',
+    '/exercise/%E0%A4%A',
+    '/workout?challengeId=easy-arms&challengeId=easy-arms&day=1',
+  ])('offers a way back from %s', async (url) => {
+    await renderApp({ url });
 
     await press('Go back');
 
     expect(screen).toHavePathname('/');
+  });
+});
+
+it.each(['/challenges', '/challenge/easy-arms', '/workout?challengeId=wake-up-your-glutes&day=5'])(
+  'shows the paywall at %s without an entitlement',
+  async (url) => {
+    await renderApp({ scenario: 'lapsed', url });
+
+    expect(screen.getByText('Your subscription has ended')).toBeOnTheScreen();
+  },
+);
+
+describe('a link during a workout', () => {
+  it.each(['/', '/workout'])('to %s never leads to a second coach', async (path) => {
+    const { coachAudio } = (await renderApp()).services;
+    await press('Start');
+    const firstTrack = coachAudio.track;
+    act(() => router.navigate(path));
+    await advanceTime();
+
+    await press('Resume');
+
+    expect(
+      [...new Set([firstTrack, coachAudio.track])].filter((track) => track.isPlaying),
+    ).toHaveLength(1);
   });
 });

@@ -4,7 +4,7 @@ import { ApiError } from '@/services/api/api';
 import { createRecordsStore } from '@/stores/records/recordsStore';
 import { TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
 import { advanceTime, press, pressSystemBack, relaunchApp, renderApp } from '@/testing/renderApp';
-import { createTestEnvironment } from '@/testing/testEnvironment';
+import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
 
 const ANSWERS = {
   safetyAcknowledgedAt: '2027-01-13T08:00:00.000Z',
@@ -15,10 +15,6 @@ const ANSWERS = {
   sessionMinutes: 10,
   reminderTime: '18:00',
 };
-
-function readRecords({ services }) {
-  return createRecordsStore(services.recordStore).getState();
-}
 
 /** Launches the app on a draft that was left at `step`. */
 function renderStep(step, { answers = {}, switches = {}, url = '/' } = {}) {

@@ -13,6 +13,7 @@ import {
 } from '@/testing/playerFixtures';
 import { advanceTime, press, pressSystemBack, renderApp, setAppState } from '@/testing/renderApp';
 import { createTestEnvironment, createTestRuntime } from '@/testing/testEnvironment';
+import { playExercises } from '@/testing/workoutHelpers';
 
 const OFFLINE_BANNER = 'Media unavailable offline';
 const PORTRAIT = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -235,6 +236,26 @@ describe('screen', () => {
     await advanceTime(56_000);
 
     expect(screen).toHavePathname('/rate');
+  });
+
+  test('a workout that was killed after its last exercise ends on Resume', async () => {
+    const environment = createTestRuntime();
+    playExercises(environment.runtime, Infinity);
+    await renderApp({ environment });
+
+    await press('Resume');
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Workout complete')).toBeOnTheScreen();
+  });
+
+  test('leaving after midnight does not promise that the workout can be resumed', async () => {
+    await openPlayer(TEN_EXERCISES, { now: '2027-01-13T23:59' });
+    await advanceTime(2 * EXERCISE_SECONDS * 1000);
+
+    await pressSystemBack();
+
+    expect(screen.getByText(/It's a new day, so you can't come back to it/)).toBeOnTheScreen();
   });
 
   test('an unknown workout is not found', async () => {

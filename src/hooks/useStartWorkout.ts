@@ -11,8 +11,10 @@ export function useStartWorkout(): (draft: WorkoutDraft) => void {
   const runtime = useRuntime();
   return (draft) =>
     attemptSave(runtime, () => {
-      const workout = startWorkout(runtime, draft);
+      const href = `/player/${startWorkout(runtime, draft).id}` as const;
+      // A link can open this screen over the player, and a second player would add a second voice.
+      if (runtime.workoutSession.getState().playingWorkoutId) router.dismissTo(href);
       // Unlike push, navigate opens one player after a double tap.
-      router.navigate(`/player/${workout.id}`);
+      else router.navigate(href);
     });
 }

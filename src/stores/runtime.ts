@@ -8,7 +8,7 @@ import { startAccountSync } from './account/accountSync';
 import { startCalendarSync } from './calendar/calendarSync';
 import { createMediaStore } from './media/mediaStore';
 import { startMediaSync } from './media/mediaSync';
-import type { SaveFailureState } from './records/attemptSave';
+import { NO_SAVE_FAILURE, type SaveFailureState } from './records/attemptSave';
 import { createRecordsStore, type RecordsStore } from './records/recordsStore';
 import { createReminderStore } from './reminders/reminderStore';
 import { startReminderSync } from './reminders/reminderSync';
@@ -34,7 +34,7 @@ export function createRuntime(services: Services): Runtime {
   return {
     services,
     records: createRecordsStore(services.recordStore),
-    saveFailure: createStore<SaveFailureState>(() => ({})),
+    saveFailure: createStore(() => NO_SAVE_FAILURE),
     calendar: createStore(() => ({ today: services.clock.getToday() })),
     workoutSession: createStore<WorkoutSessionState>(() => ({})),
     account: createAccountStore(services),

@@ -1,15 +1,13 @@
-import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { EntitlementGate } from '@/components/subscription/EntitlementGate';
-import { useRecords } from '@/hooks/useRecords';
-import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
+import { useRatingPrompt } from '@/hooks/useRatingPrompt';
 
-export default function HomeRoute(): ReactElement {
-  const isRatingPending = useRecords((records) => findWorkoutToRate(records) !== undefined);
+export default function HomeRoute(): ReactElement | null {
+  const isRatingPending = useRatingPrompt();
 
-  if (isRatingPending) return <Redirect href="/rate" />;
+  if (isRatingPending) return null;
   return (
     <EntitlementGate>
       <HomeScreen />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSaveRetry } from '@/hooks/useSaveRetry';
 import { attemptSave } from '@/stores/records/attemptSave';
 import { spacing } from '@/theme';
 
@@ -15,7 +15,7 @@ import { spacing } from '@/theme';
 export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
-  const retry = useStore(runtime.saveFailure, (state) => state.retry);
+  const retry = useSaveRetry();
   const hasUnreadableRecords = useRecords((records) => records.hasUnreadableRecords);
 
   function dismissSaveFailure(): void {

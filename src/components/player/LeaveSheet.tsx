@@ -5,29 +5,33 @@ import { Sheet } from '@/components/ui/Sheet';
 import { formatCount } from '@/engines/text/format';
 import { hasReachedCompletion } from '@/engines/workout/workout';
 import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
+import { useToday } from '@/hooks/useToday';
+import type { CalendarDate } from '@/types/calendar';
 import type { Workout } from '@/types/workout';
 
-function formatConsequence(workout: Workout): string {
+function formatConsequence(workout: Workout, today: CalendarDate): string {
   const finishedCount = workout.finishedExerciseIds.length;
-  if (finishedCount === 0) return 'You can come back to it any time today.';
   const progress = `You've finished ${finishedCount} of ${formatCount(workout.exercises.length, 'exercise')}.`;
-  return hasReachedCompletion(workout)
-    ? `${progress} That's enough to count as a full workout.`
+  if (hasReachedCompletion(workout)) return `${progress} That's enough to count as a full workout.`;
+  if (workout.date < today) return `${progress} It's a new day, so you can't come back to it.`;
+  return finishedCount === 0
+    ? 'You can come back to it any time today.'
     : `${progress} We'll keep your place until the end of today.`;
 }
 
 export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
   const controller = usePlayerController();
+  const today = useToday();
   const finishedExerciseIds = usePlayerState((state) => state.finishedExerciseIds);
   const workout = { ...controller.workout, finishedExerciseIds };
   const isComplete = hasReachedCompletion(workout);
 
-  function keepGoing(): void {
+  function resumeWorkout(): void {
     onClose();
     controller.play();
   }
 
-  function leave(): void {
+  function leaveWorkout(): void {
     onClose();
     controller.leave();
   }
@@ -35,15 +39,15 @@ export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet
       title={isComplete ? 'Finish here?' : 'Leave this workout?'}
-      text={formatConsequence(workout)}
+      text={formatConsequence(workout, today)}
       onClose={onClose}
       actions={
         <>
-          <Button title="Keep going" onPress={keepGoing} />
+          <Button title="Keep going" onPress={resumeWorkout} />
           <Button
             title={isComplete ? 'Finish workout' : 'Leave workout'}
             variant="link"
-            onPress={leave}
+            onPress={leaveWorkout}
           />
         </>
       }

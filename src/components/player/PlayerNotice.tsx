@@ -19,14 +19,14 @@ const FAILURES = {
 };
 
 function VoiceDownload(): ReactElement {
-  const { timeline, startAnyway } = usePlayerController();
+  const { timeline, skipVoiceWait } = usePlayerController();
   const voiceKeys = listVoiceKeys(timeline);
   const arrivedCount = useMedia(({ files }) => voiceKeys.filter((key) => files[key]).length);
   return (
     <Card>
       <Text variant="label">Downloading your coach</Text>
       <ProgressBar label="Download" value={arrivedCount} max={voiceKeys.length} />
-      <Button title="Start anyway" variant="tonal" onPress={startAnyway} />
+      <Button title="Start anyway" variant="tonal" onPress={skipVoiceWait} />
     </Card>
   );
 }
@@ -55,7 +55,7 @@ export function PlayerNotice({ kind }: { kind: PlayerNoticeKind }): ReactElement
     case 'failed':
       return (
         <Banner tone="error" {...FAILURES[kind]}>
-          <Button title="Try again" variant="link" onPress={play} />
+          <Button title="Retry" variant="link" onPress={play} />
         </Banner>
       );
   }

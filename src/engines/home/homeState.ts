@@ -1,5 +1,6 @@
 import { getNextWorkoutDate, isWorkoutDay } from '@/engines/plan/schedule';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
+import { formatDate } from '@/engines/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
 import type { Plan } from '@/types/plan';
@@ -36,4 +37,10 @@ export function formatResumePosition({ exercises, finishedExerciseIds }: Workout
   const index = exercises.findIndex((item) => !finishedExerciseIds.includes(item.exerciseId));
   const position = index === -1 ? exercises.length : index + 1;
   return `Pick up at exercise ${position} of ${exercises.length}`;
+}
+
+/** Returns "Wednesday, done", or "Day 3, done" for a challenge, since the plan may still be due. */
+export function formatDoneTitle({ source, date }: Workout): string {
+  const day = source.kind === 'plan' ? formatDate(date, 'weekday') : `Day ${source.dayNumber}`;
+  return `${day}, done`;
 }

@@ -1,4 +1,6 @@
-import type { Rating } from '@/types/workout';
+import { formatPastDate } from '@/engines/text/formatDate';
+import type { CalendarDate } from '@/types/calendar';
+import type { Rating, Workout } from '@/types/workout';
 
 export interface RatingSummary {
   title: string;
@@ -25,4 +27,10 @@ const UNCHANGED_SUMMARIES: Record<Rating, RatingSummary> = {
 
 export function getRatingSummary(rating: Rating, changeCount: number): RatingSummary {
   return (changeCount > 0 ? CHANGED_SUMMARIES : UNCHANGED_SUMMARIES)[rating];
+}
+
+/** Names a workout of an earlier day, since several of those can await their ratings. */
+export function formatRatingSubtitle({ title, date }: Workout, today: CalendarDate): string {
+  if (date === today) return 'Your answer shapes your next workout.';
+  return `${title} · ${formatPastDate(date, today, 'weekdayDayMonth')}`;
 }

@@ -5,7 +5,7 @@ import {
   type BackupResult,
 } from '@/storage/backupFile';
 import { requirePlan } from '@/stores/plan/planSelectors';
-import { attemptSave } from '@/stores/records/attemptSave';
+import { enqueueSave, NO_SAVE_FAILURE } from '@/stores/records/attemptSave';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import type { Runtime } from '@/stores/runtime';
@@ -53,8 +53,9 @@ export async function pickBackup({ services }: Runtime): Promise<BackupResult | 
 export function importBackup(runtime: Runtime, snapshot: RecordSnapshot): void {
   runtime.records.replaceAll(snapshot);
   runtime.workoutSession.setState({ ratingResult: undefined });
+  runtime.saveFailure.setState(NO_SAVE_FAILURE);
   // The backup may hold a workout that was in progress on the day of the export.
-  attemptSave(runtime, () => expireWorkouts(runtime));
+  enqueueSave(runtime, () => expireWorkouts(runtime));
   // A new phone has not been asked yet.
   if (snapshot.profile.reminderTime) void requestReminderPermission(runtime);
 }

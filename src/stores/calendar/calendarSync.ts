@@ -1,4 +1,4 @@
-import { attemptSave } from '@/stores/records/attemptSave';
+import { enqueueSave } from '@/stores/records/attemptSave';
 import type { Runtime } from '@/stores/runtime';
 import { expireWorkouts } from '@/stores/workout/workoutActions';
 
@@ -7,7 +7,7 @@ export function startCalendarSync(runtime: Runtime): () => void {
   const { calendar, services, workoutSession } = runtime;
 
   function expireEarlierWorkouts(): void {
-    attemptSave(runtime, () => expireWorkouts(runtime));
+    enqueueSave(runtime, () => expireWorkouts(runtime));
   }
 
   expireEarlierWorkouts();

@@ -15,7 +15,7 @@ import {
 } from '@/engines/workout/workout';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { TrackWriteError, type TrackStatus } from '@/services/coachAudio/coachAudio';
-import { attemptSave } from '@/stores/records/attemptSave';
+import { enqueueSave } from '@/stores/records/attemptSave';
 import type { Runtime } from '@/stores/runtime';
 import { endWorkout, finishExercises } from '@/stores/workout/workoutActions';
 import type { Workout } from '@/types/workout';
@@ -42,7 +42,7 @@ export interface PlayerController {
   goToPrevious(): void;
   endRest(): void;
   /** Stops waiting for voice clips. */
-  startAnyway(): void;
+  skipVoiceWait(): void;
   leave(): void;
   /** Returns the time since the current segment started, read from the track itself. */
   getSegmentSeconds(): number;
@@ -64,9 +64,8 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
   let mediaFetch: WorkoutMediaFetch | undefined;
   let hasSavedEnd = false;
 
-  /** Saves every finished exercise each time, so that a later save makes up for a failed one. */
   function saveProgress(endReason?: WorkoutEndReason): void {
-    attemptSave(runtime, () => {
+    enqueueSave(runtime, () => {
       finishExercises(runtime, workout.id, store.getState().finishedExerciseIds);
       if (endReason) endWorkout(runtime, workout.id, endReason);
     });
@@ -89,16 +88,16 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
     } else if (hasFinishedMore) {
       saveProgress();
     }
-    if (positionSeconds >= timeline.durationSeconds - END_TOLERANCE_SECONDS) end();
+    if (positionSeconds >= timeline.durationSeconds - END_TOLERANCE_SECONDS) endPlayback();
   }
 
-  function end(): void {
+  function endPlayback(): void {
     session.abort();
     transport.detach();
     store.setState({ phase: 'ended', isPlaying: false });
   }
 
-  function fail(error: unknown): void {
+  function handleFailure(error: unknown): void {
     const isDiskFull = error instanceof TrackWriteError;
     if (!isDiskFull) runtime.services.errorReporter.reportError(error);
     transport.detach();
@@ -116,13 +115,13 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
         title: workout.title,
         keepsMusicPlaying: coach.keepsMusicPlaying,
         onStatus: transport.receiveStatus,
-        onError: fail,
+        onError: handleFailure,
       });
       if (signal.aborted) return track.release();
       store.setState({ phase: 'ready' });
       transport.attach(track);
     } catch (error) {
-      if (!signal.aborted) fail(error);
+      if (!signal.aborted) handleFailure(error);
     }
   }
 
@@ -175,7 +174,7 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
   function leave(): void {
     transport.refresh();
     saveProgress(hasSavedEnd ? 'trackEnded' : 'left');
-    end();
+    endPlayback();
   }
 
   return {
@@ -188,7 +187,7 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
     skip,
     goToPrevious,
     endRest,
-    startAnyway: () => mediaFetch?.stopWaiting(),
+    skipVoiceWait: () => mediaFetch?.stopWaiting(),
     leave,
     getSegmentSeconds() {
       transport.refresh();

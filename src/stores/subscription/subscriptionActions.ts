@@ -7,6 +7,8 @@ import type { Entitlement } from '@/types/subscription';
 import { readCachedEntitlement, writeCachedEntitlement } from './entitlementCache';
 import type { SubscriptionState, TransactionKind } from './subscriptionStore';
 
+const STORE_ANSWER_TIMEOUT_MS = 10_000;
+
 /** `inactive`: the purchase was cancelled, or there was nothing to restore. */
 export type TransactionOutcome = 'entitled' | 'inactive' | 'failed';
 
@@ -40,13 +42,20 @@ function incrementRequestCount({ subscription }: Runtime): number {
   return requestCount;
 }
 
-/** Asks the store, and falls back on its last answer. Never rejects. */
+/** Asks the store, and uses its last answer after a failure or while it is late. Never rejects. */
 export async function refreshEntitlement(runtime: Runtime): Promise<void> {
   const requestNumber = incrementRequestCount(runtime);
+
+  function applyAnswer(entitlement?: Entitlement): void {
+    if (requestNumber !== runtime.subscription.getState().requestCount) return;
+    if (entitlement) applyStoreAnswer(runtime, entitlement);
+    else applyCachedAnswer(runtime);
+  }
+
+  const timeout = setTimeout(() => applyAnswer(undefined), STORE_ANSWER_TIMEOUT_MS);
   const entitlement = await runtime.services.billing.getEntitlement().catch(() => undefined);
-  if (requestNumber !== runtime.subscription.getState().requestCount) return;
-  if (entitlement) applyStoreAnswer(runtime, entitlement);
-  else applyCachedAnswer(runtime);
+  clearTimeout(timeout);
+  applyAnswer(entitlement);
 }
 
 /** Resolves to undefined, without calling `request`, while another transaction is in flight. */
