@@ -1,4 +1,4 @@
-import { createPlan } from '../createPlan';
+import { createPlan, regenerateRotation } from '../createPlan';
 import { createContext, createTestPlan, TODAY } from './planFixtures';
 
 describe('createPlan', () => {
@@ -24,5 +24,20 @@ describe('createPlan', () => {
 
   it('returns equal plans for equal inputs', () => {
     expect(createTestPlan(createContext())).toEqual(createTestPlan(createContext()));
+  });
+});
+
+describe('regenerateRotation', () => {
+  const context = createContext();
+  const plan = { ...createTestPlan(context), completedWorkoutCount: 4 };
+
+  it('keeps the position in the rotation', () => {
+    expect(regenerateRotation(plan, context).completedWorkoutCount).toBe(4);
+  });
+
+  it('discards the pinned workout', () => {
+    const pinnedWorkout = { workoutNumber: 4, exercises: plan.rotation[4] };
+
+    expect(regenerateRotation({ ...plan, pinnedWorkout }, context).pinnedWorkout).toBeUndefined();
   });
 });

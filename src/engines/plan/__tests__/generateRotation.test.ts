@@ -49,6 +49,20 @@ function listMainExercises(answers: Partial<PlanAnswers>) {
 }
 
 describe('generateRotation', () => {
+  it('returns six workouts', () => {
+    expect(generateRotation(createContext())).toHaveLength(6);
+  });
+
+  it.each(GOALS)('covers every area with exercises of all six workouts, for goal %s', (goal) => {
+    const rotation = generateRotation(createContext({ goal, areas: [...AREAS] })).map(getExercises);
+
+    const coreExercises = rotation[0].filter((exercise) =>
+      rotation.every((workout) => workout.includes(exercise)),
+    );
+
+    expect(new Set(coreExercises.flatMap((exercise) => exercise.areas))).toEqual(new Set(AREAS));
+  });
+
   it('meets every rule for all 63 area sets, 2 levels and 3 session lengths', () => {
     const violations = ANSWERS_WITH_ONE_GOAL.flatMap((answers) =>
       listUnrestrictedViolations(createContext(answers)),

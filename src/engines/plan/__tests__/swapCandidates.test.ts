@@ -45,6 +45,24 @@ describe('listSwapCandidates', () => {
     expect(listIds(candidates).sort()).toEqual(expected.map(({ id }) => id).sort());
   });
 
+  it('offers only warm-ups for a warm-up', () => {
+    const candidates = listSwapCandidates(
+      createWorkout(['bent-knee-fall-out', 'bridge', 'knee-folds']),
+      'bent-knee-fall-out',
+      createContext({ areas: ['belly'] }),
+    );
+
+    expect(listIds(candidates)).toEqual(['pelvic-tilts']);
+  });
+
+  it('omits an exercise that would leave a chosen area uncovered', () => {
+    const candidates = listSwapCandidates(workout, 'bridge', createContext());
+
+    expect(new Set(getExercises(candidates).map(({ areas }) => areas.includes('thighs')))).toEqual(
+      new Set([true]),
+    );
+  });
+
   it('lists an exercise in the same position first', () => {
     const candidates = listSwapCandidates(workout, 'clam', createContext());
 
