@@ -24,7 +24,23 @@ export const homeStates: ScreenState[] = [
   { name: 'home-workout-day', open: (page) => openScenario(page, 'history-six-weeks') },
   { name: 'home-rest-day', open: (page) => openDaysLater(page, '1', 1) },
   { name: 'home-in-progress', open: (page) => openScenario(page, 'workout-in-progress') },
-  { name: 'home-goal-reached', open: (page) => openScenario(page, 'history-ten-years') },
+  {
+    name: 'home-goal-reached',
+    async open(page) {
+      await openScenario(page, 'history-ten-years');
+      await page.getByRole('button', { name: 'Set a new goal' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'home-challenge-finished',
+    async open(page) {
+      await openScenario(page, 'history-six-weeks', { path: '/challenge/wake-up-your-glutes' });
+      for (const step of ['15', '1', '1']) await setSwitch(page, /^Add days/, step);
+      for (let dayCount = 9; dayCount < 28; dayCount++) await press(page, /^Already done\?/);
+      await press(page, 'Back');
+      await expect(page.getByRole('button', { name: /^You finished/ })).toBeVisible();
+    },
+  },
   { name: 'home-rate', open: openRating },
   { name: 'home-completion', open: (page) => openCompletion(page, 'Too easy') },
   { name: 'home-done', open: (page) => openCompletion(page, 'Skip') },

@@ -40,7 +40,7 @@ export function FinishedChallenge({
       hero={
         <CompletionHero
           title={TITLE}
-          text={`${formatNextStep(enrollment, today)}. You kept showing up.`}
+          text={formatNextStep(enrollment, today)}
           isAnimated={isFocused}
         />
       }

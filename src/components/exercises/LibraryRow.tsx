@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
 
   texts: { flex: 1 },
-  mark: { flexDirection: 'row', gap: spacing.xxs, paddingTop: spacing.xxs },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.xxs },
 });

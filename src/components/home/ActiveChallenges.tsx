@@ -41,5 +41,5 @@ export function ActiveChallenges(): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  title: { marginBottom: -spacing.xxs, paddingTop: spacing.xs, paddingHorizontal: spacing.xxs },
+  title: { marginBottom: -spacing.xxs, paddingHorizontal: spacing.xxs },
 });

@@ -55,6 +55,6 @@ export function HeroLayout({
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  hero: { paddingTop: spacing.xxs, paddingBottom: spacing.md },
   heading: { gap: spacing.xxs },
 });

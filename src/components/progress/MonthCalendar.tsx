@@ -75,10 +75,12 @@ export function MonthCalendar({ history }: { history: History }): ReactElement {
           onPress={() => selectMonth(addCalendarMonths(month, 1))}
         />
       </View>
-      <WeekdayInitials days={weeks[0] ?? []} />
-      {weeks.map((days) => (
-        <CalendarWeek key={days[0]?.date} days={days} onDayPress={setSelectedDate} />
-      ))}
+      <View style={[styles.days, { minWidth }]}>
+        <WeekdayInitials days={weeks[0] ?? []} />
+        {weeks.map((days) => (
+          <CalendarWeek key={days[0]?.date} days={days} onDayPress={setSelectedDate} />
+        ))}
+      </View>
       {isMonthSheetOpen && (
         <MonthSheet
           month={month}
@@ -100,6 +102,7 @@ export function MonthCalendar({ history }: { history: History }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignSelf: 'center', width: '100%', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  days: { alignSelf: 'center', width: '96%' },
   header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
   month: { flex: 1, justifyContent: 'center', minHeight: sizes.target, paddingLeft: spacing.lg },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

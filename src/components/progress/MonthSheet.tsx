@@ -47,7 +47,7 @@ export function MonthSheet({ month, range, onSelect, onClose }: MonthSheetProps)
           <Button
             key={option}
             title={formatDate(option, 'shortMonth')}
-            label={formatDate(option, 'monthYear')}
+            label={`${formatDate(option, 'monthYear')}${option === month ? ', selected' : ''}`}
             variant={isInRange(option) ? 'tonal' : 'link'}
             icon={option === month ? 'checkmark' : undefined}
             isDisabled={!isInRange(option)}

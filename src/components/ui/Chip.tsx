@@ -37,7 +37,7 @@ export function Chip({ title, isSelected, onPress }: ChipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.target, justifyContent: 'center' },
+  target: { minHeight: sizes.target, paddingVertical: spacing.xxs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

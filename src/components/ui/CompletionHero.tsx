@@ -32,4 +32,4 @@ export function CompletionHero({ title, text, isAnimated }: CompletionHeroProps)
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: spacing.xxs, paddingBottom: spacing.xl } });
+const styles = StyleSheet.create({ hero: { gap: spacing.xxs, paddingBottom: spacing.lg } });

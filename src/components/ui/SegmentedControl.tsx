@@ -6,6 +6,7 @@ import { colors, radii, sizes, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -20,6 +21,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  // Large text needs each segment to be as wide as its own title.
+  const flexBasis = useHasLargeText() ? 'auto' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -32,7 +35,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             {isSelected && <Icon name="checkmark" size={18} />}
             <Text
@@ -58,7 +61,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,7 +19,7 @@ function getEdgeFade(pictureWidth: number): ViewStyle {
   return {
     position: 'absolute',
     inset: -blur,
-    boxShadow: `inset 0 0 ${blur}px ${blur * 1.5}px ${colors.stage}`,
+    boxShadow: `inset 0 0 ${blur}px ${blur * 1.8}px ${colors.stage}`,
   };
 }
 

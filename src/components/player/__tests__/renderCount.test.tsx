@@ -1,5 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Dimensions } from 'react-native';
 
 import { PlayerView } from '@/components/player/PlayerView';
 import * as textModule from '@/components/ui/Text';
@@ -17,6 +18,9 @@ jest.mock(
 );
 
 const STATUS_INTERVAL_MS = 250;
+
+// Jest's default window has a `fontScale` of 2, which selects the compact layout.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 /** Every part of the player shows a text, so the texts that render name the parts that do. */
 const textSpy = jest.spyOn(textModule, 'Text');
