@@ -239,6 +239,17 @@ describe('exclusions', () => {
     expect(screen.getByText('Your workouts need this one')).toBeOnTheScreen();
   });
 
+  it('brings back one exercise for a double tap, though the next row moves up', async () => {
+    const environment = createTestRuntime();
+    for (const id of ['bridge', 'clam']) hideExercise(environment.runtime, id);
+    await renderApp({ environment, url: '/settings/hidden-exercises' });
+
+    await press('Bring back Bridge');
+    await press('Bring back Clam');
+
+    expect(readRecords(environment).preferences.hiddenExerciseIds).toEqual(['clam']);
+  });
+
   it('saves a caution on Plan Preview, before there is a plan', async () => {
     const environment = createTestRuntime({ scenario: 'first-launch' });
     const { profile } = createTestRuntime().runtime.records.getState();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useShownEnrollment } from '@/hooks/useChallenge';
 import type { Challenge } from '@/types/catalog';
 
 import { ActiveChallenge } from './ActiveChallenge';
 import { ChallengePreview } from './ChallengePreview';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { FinishedChallenge } from './FinishedChallenge';
 
 interface ChallengeDetailScreenProps {

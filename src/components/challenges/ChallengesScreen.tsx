@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,6 @@ import { spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { ChallengeCatalog } from './ChallengeCatalog';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { FinishedChallengeRow } from './FinishedChallengeRow';
 import { JoinedChallengeCard } from './JoinedChallengeCard';
 
