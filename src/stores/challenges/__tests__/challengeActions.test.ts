@@ -5,9 +5,10 @@ import {
 } from '@/engines/challenges/finishedChallenges';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
 import { createRuntime } from '@/stores/runtime';
+import { endWorkout } from '@/stores/workout/workoutActions';
 import { advanceToLastDay, createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
 import { createTestRuntime } from '@/testing/testEnvironment';
-import { completeWorkout } from '@/testing/workoutHelpers';
+import { completeWorkout, playExercises } from '@/testing/workoutHelpers';
 
 import { joinChallenge, leaveChallenge, tickDay, undoTick } from '../challengeActions';
 
@@ -216,4 +217,14 @@ describe('the stored weekly target', () => {
 
     expect(countWeekStreak(history, plan, '2027-01-18')).toBe(1);
   });
+});
+
+it('credits a day that is played past midnight to the date on which it started', () => {
+  const draft = getDayDraft(runtime, createActiveEnrollment(runtime), 1);
+  const workout = playExercises(runtime, draft.exercises.length, draft);
+  environment.switches.setState({ dayOffset: 1 });
+
+  endWorkout(runtime, workout.id, 'trackEnded');
+
+  expect(getRecords().activeEnrollments[0].ticks).toEqual([{ dayNumber: 1, date: '2027-01-13' }]);
 });
