@@ -28,14 +28,14 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
   const pictureHeight = useSpareHeight(CONTENT_HEIGHT);
   const isCompact = pictureHeight === undefined;
 
-  function answer(rating: Rating | undefined): void {
+  function submitRating(rating: Rating | undefined): void {
     attemptSave(runtime, () => {
       rateWorkout(runtime, workout.id, rating);
       router.dismissTo('/');
     });
   }
 
-  useSystemBack(() => answer(undefined));
+  useSystemBack(() => submitRating(undefined));
 
   return (
     <Screen
@@ -48,7 +48,7 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
           </View>
         )
       }
-      footer={<Button title="Skip" variant="link" onPress={() => answer(undefined)} />}
+      footer={<Button title="Skip" variant="link" onPress={() => submitRating(undefined)} />}
     >
       <View style={styles.heading}>
         <Text variant="overline" align="center">
@@ -66,7 +66,7 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
           key={rating}
           rating={rating}
           isCompact={isCompact}
-          onPress={() => answer(rating)}
+          onPress={() => submitRating(rating)}
         />
       ))}
     </Screen>
