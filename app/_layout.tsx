@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
-import { StorageNotices } from '@/components/app/StorageNotices';
+import { StorageNoticeHost } from '@/components/app/StorageNoticeHost';
 import { useStackOptions } from '@/components/app/useStackOptions';
 import { iconFontAssets } from '@/components/ui/Icon';
 import { ToastHost } from '@/components/ui/Toast';
@@ -26,7 +26,7 @@ export default function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <>
+    <StorageNoticeHost>
       <StatusBar style="dark" />
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isOnboarded}>
@@ -36,8 +36,7 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      <StorageNotices />
       <ToastHost />
-    </>
+    </StorageNoticeHost>
   );
 }

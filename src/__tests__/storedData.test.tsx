@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Modal } from 'react-native';
 
 import sampleBackup from '@/storage/__tests__/samples/backup-v1.json';
 import { createPickedFile } from '@/testing/fakeBackupFileStore';
@@ -143,6 +144,22 @@ describe('the Retry of a failed save', () => {
     await press('Settings', 'tab');
 
     expect(screen.queryByText("Couldn't save")).toBeNull();
+  });
+
+  it('can be reached above an open sheet', async () => {
+    const environment = createTestRuntime();
+    const { id } = startTestWorkout(environment.runtime, [
+      BRIDGE,
+      { ...BRIDGE, exerciseId: 'clam' },
+    ]);
+    await renderApp({ environment, url: `/player/${id}` });
+    environment.switches.setState({ storageFault: 'diskFull' });
+    await advanceTime(50_000);
+
+    await press('Close');
+
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it('keeps a played workout when another action fails after it', async () => {

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSaveRetry } from '@/hooks/useSaveRetry';
 import { attemptSave } from '@/stores/records/attemptSave';
 import { spacing } from '@/theme';
 
-/** Tells the user, over any screen, about a failed save or a record that could not be read. */
+/** Tells the user about a failed save or a record that could not be read. */
 export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
-  const retry = useSaveRetry();
+  const retry = useStore(runtime.saveFailure, (state) => state.retry);
   const hasUnreadableRecords = useRecords((records) => records.hasUnreadableRecords);
 
   function dismissSaveFailure(): void {

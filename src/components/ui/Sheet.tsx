@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
+import { SheetOverlayContext } from './SheetOverlayContext';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -18,6 +19,7 @@ interface SheetProps {
 /** A bottom sheet, open for as long as it is rendered. The scrim and Android Back close it. */
 export function Sheet({ title, text, onClose, actions, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const overlay = use(SheetOverlayContext);
   return (
     <Modal
       transparent
@@ -49,6 +51,7 @@ export function Sheet({ title, text, onClose, actions, children }: SheetProps): 
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
       </View>
+      {overlay}
     </Modal>
   );
 }

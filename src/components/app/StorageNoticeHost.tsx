@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { SheetOverlayContext } from '@/components/ui/SheetOverlayContext';
+import { useSaveRetryExpiry } from '@/hooks/useSaveRetryExpiry';
+
+import { StorageNotices } from './StorageNotices';
+
+const NOTICES = <StorageNotices />;
+
+/** Shows the storage notices above `children`, and above any sheet that they open. */
+export function StorageNoticeHost({ children }: { children: ReactNode }): ReactElement {
+  useSaveRetryExpiry();
+  return (
+    <SheetOverlayContext value={NOTICES}>
+      {children}
+      {NOTICES}
+    </SheetOverlayContext>
+  );
+}
