@@ -18,6 +18,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: '100%',
   // The first test of a file includes the Babel transform of every screen.
   testTimeout: 120_000,
 };

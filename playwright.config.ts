@@ -3,6 +3,12 @@ import which from 'which';
 
 import { API_PORT, PREVIEW_PORT, USES_DEV_SERVERS } from './e2e/support/addresses';
 
+// Playwright's own build cannot decode H.264. The headless shell runs the tests a third faster.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -22,8 +28,7 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 30_000,
     launchOptions: {
-      // Playwright's own Chromium build cannot decode H.264.
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: chromiumPath,
       args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu'],
     },
   },
@@ -38,7 +43,7 @@ export default defineConfig({
           gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
         },
         {
-          command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://localhost:${PREVIEW_PORT}`,
+          command: `serve dev/dist --single --no-compression --no-clipboard --no-request-logging --listen tcp://localhost:${PREVIEW_PORT}`,
           env: { NO_UPDATE_CHECK: '1' },
           port: PREVIEW_PORT,
         },

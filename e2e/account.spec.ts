@@ -1,11 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { openScenario, press } from './support/fixtures';
+import { openScenario, pressControl } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding';
 
 async function confirmDeletion(page: Page) {
-  await press(page, 'Delete account and data');
-  await press(page, 'Delete for good');
+  await pressControl(page, 'Delete account and data');
+  await pressControl(page, 'Delete for good');
 }
 
 async function expectFreshInstall(page: Page) {
@@ -17,8 +17,8 @@ async function expectFreshInstall(page: Page) {
 
 test('deleting a new account returns to Welcome', async ({ page }) => {
   await completeOnboarding(page);
-  await press(page, 'Settings', 'tab');
-  await press(page, /^Delete account/);
+  await pressControl(page, 'Settings', 'tab');
+  await pressControl(page, /^Delete account/);
   const deletion = page.waitForResponse((response) => response.request().method() === 'DELETE');
 
   await confirmDeletion(page);
@@ -40,7 +40,7 @@ test('case 21: a deletion whose response is lost succeeds on Retry', async ({ pa
 
   await confirmDeletion(page);
   await expect(page.getByText(/your account and data are kept/)).toBeVisible();
-  await press(page, 'Retry');
+  await pressControl(page, 'Retry');
 
   await expectFreshInstall(page);
 });

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { openScenario, press } from './support/fixtures';
+import { openScenario, pressControl } from './support/fixtures';
 
 function getExerciseRows(page: Page) {
   return page.getByRole('button', { name: /, .*(reps|sec)/ });
@@ -16,12 +16,12 @@ async function listExerciseNames(page: Page) {
 
 test('the library finds an exercise by area and name, and opens it', async ({ page }) => {
   await openScenario(page, 'subscribed');
-  await press(page, 'Browse exercises');
-  await press(page, 'Arms', 'radio');
+  await pressControl(page, 'Browse exercises');
+  await pressControl(page, 'Arms', 'radio');
   await page.getByRole('textbox', { name: 'Search exercises' }).fill(' BRIDGES ');
-  await press(page, 'Search all areas');
+  await pressControl(page, 'Search all areas');
 
-  await press(page, /^Frog bridge,/);
+  await pressControl(page, /^Frog bridge,/);
 
   await expect(page.getByRole('heading', { name: 'Frog bridge' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Easier version' })).toBeVisible();
@@ -31,12 +31,12 @@ test('a swap for good changes one exercise and survives a reload', async ({ page
   await openScenario(page, 'history-six-weeks', { path: '/workout' });
   const names = await listExerciseNames(page);
   await getExerciseRows(page).nth(1).click();
-  await press(page, 'Swap exercise');
+  await pressControl(page, 'Swap exercise');
   const option = page.getByRole('radio').last();
   const replacementName = await option.getAttribute('aria-label');
   await option.click();
 
-  await press(page, 'Swap for good');
+  await pressControl(page, 'Swap for good');
   await expect(page).toHaveURL(/\/workout/);
   await page.reload();
 

@@ -1,15 +1,15 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { press } from './support/fixtures';
+import { pressControl } from './support/fixtures';
 import { completeOnboarding } from './support/onboarding';
 
 /** Returns the amount of each exercise in the next workout's overview, by exercise name. */
 async function readOverviewAmounts(page: Page, openButtonName: string | RegExp) {
-  await press(page, openButtonName);
+  await pressControl(page, openButtonName);
   const rows = page.getByRole('button', { name: /\d+ (reps|sec)/ });
   await expect(rows.first()).toBeVisible();
   const labels = await rows.evaluateAll((elements) => elements.map((row) => row.ariaLabel ?? ''));
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   return new Map(
     labels.map((label) => [label.split(',')[0], Number(/(\d+) (reps|sec)/.exec(label)[1])]),
   );
@@ -21,10 +21,10 @@ test('a new user goes from Welcome through a whole coached workout to a changed 
   await completeOnboarding(page, { playbackRate: 16 });
   const amountsBefore = await readOverviewAmounts(page, 'See the exercises');
 
-  await press(page, 'Start');
+  await pressControl(page, 'Start');
   await expect(page.getByRole('img', { name: /^Video of/ })).toBeVisible({ timeout: 60_000 });
   await expect(page.getByText('Workout complete')).toBeVisible({ timeout: 120_000 });
-  await press(page, 'Too easy');
+  await pressControl(page, 'Too easy');
   await expect(page.getByRole('heading', { name: /, done$/ })).toBeVisible();
 
   const amountsAfter = await readOverviewAmounts(page, /^Next: /);

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { openScenario, press, setSwitch } from './support/fixtures';
+import { openScenario, pressControl, setSwitch } from './support/fixtures';
 import { startWorkout, waitForPlayback } from './support/player';
 
 const FILES_PER_EXERCISE = 3;
@@ -49,7 +49,7 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
 }) => {
   await page.addInitScript(recordPlayingAudio);
   const pendingRequests = trackPendingRequests(page);
-  await openScenario(page, 'subscribed');
+  await openScenario(page, 'subscribed', { switches: { networkType: 'wifi' } });
   const summary = await page
     .getByText(/\d+ exercises/)
     .first()
@@ -66,9 +66,9 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
   await expect.poll(() => pendingRequests.size).toBe(0);
   await context.setOffline(true);
 
-  await press(page, /^Start/);
+  await pressControl(page, /^Start/);
   await waitForPlayback(page);
-  await press(page, 'Start now');
+  await pressControl(page, 'Start now');
 
   await expect(page.getByRole('img', { name: /^Video of/ })).toBeVisible();
   const frameCount = await getVideoFrameCount(page);
@@ -82,7 +82,7 @@ test('case 4: rotation keeps the same track playing', async ({ page }) => {
   await page.addInitScript(recordPlayingAudio);
   await startWorkout(page);
   await waitForPlayback(page);
-  await press(page, 'Start now');
+  await pressControl(page, 'Start now');
   const audioSeconds = await getAudioSeconds(page);
   const trackUri = await page.evaluate('window.playingAudio.src');
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openScenario, press } from './support/fixtures';
+import { openScenario, pressControl } from './support/fixtures';
 
 test.use({ timezoneId: 'Europe/London' });
 
@@ -15,10 +15,10 @@ test('acceptance check 9: a workout on Tuesday ticks Tuesday and adds one active
   await expect(page.getByRole('img', { name: 'Tuesday, planned' })).toBeVisible();
   await expect(page.getByText('23 active days').filter({ visible: true }).first()).toBeVisible();
 
-  await press(page, 'Home', 'tab');
-  await press(page, /^Start/);
+  await pressControl(page, 'Home', 'tab');
+  await pressControl(page, /^Start/);
   await page.getByRole('button', { name: /^Just right/ }).click({ timeout: 150_000 });
-  await press(page, 'Progress', 'tab');
+  await pressControl(page, 'Progress', 'tab');
 
   await expect(page.getByRole('img', { name: 'Tuesday, active' })).toBeVisible();
   await expect(page.getByText('24 active days').filter({ visible: true }).last()).toBeVisible();

@@ -1,14 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { chooseBackupFile } from './support/backupFiles';
-import { openScenario, press } from './support/fixtures';
+import { openScenario, pressControl } from './support/fixtures';
 
 test('acceptance check 12: a denied permission shows the reminder as off, with a hint', async ({
   page,
 }) => {
   await openScenario(page, 'subscribed', { switches: { reminderPermission: 'denied' } });
 
-  await press(page, 'Settings', 'tab');
+  await pressControl(page, 'Settings', 'tab');
 
   await expect(page.getByRole('switch', { name: 'Reminder' })).not.toBeChecked();
   await expect(page.getByText('Allow notifications to get your reminder.')).toBeVisible();
@@ -18,15 +18,15 @@ test('acceptance check 12: a denied permission shows the reminder as off, with a
 test('an exported file brings the history to a new phone', async ({ page }) => {
   await openScenario(page, 'history-six-weeks', { path: '/settings/backup' });
   const download = page.waitForEvent('download');
-  await press(page, 'Export a backup');
+  await pressControl(page, 'Export a backup');
   const filePath = await (await download).path();
 
   await openScenario(page, 'first-launch');
-  await press(page, /backup/i);
+  await pressControl(page, /backup/i);
   await chooseBackupFile(page, filePath);
-  await press(page, 'Import this backup');
+  await pressControl(page, 'Import this backup');
 
-  await press(page, 'Settings', 'tab');
-  await press(page, 'Backup');
+  await pressControl(page, 'Settings', 'tab');
+  await pressControl(page, 'Backup');
   await expect(page.getByText('18 workouts', { exact: true })).toBeVisible();
 });

@@ -1,14 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, press } from '../support/fixtures';
+import { openScenario, pressControl } from '../support/fixtures';
 
 const JOINED_PATH = '/challenge/wake-up-your-glutes';
 
 async function openFiveChallenges(page: Page) {
   await openScenario(page, 'history-six-weeks', { path: '/challenges' });
   for (const title of ['Core foundations', 'Stronger core', 'Glute power']) {
-    await press(page, `Join ${title}`);
+    await pressControl(page, `Join ${title}`);
   }
 }
 
@@ -18,7 +18,7 @@ function createDetailState(name: string, buttonName: string, expectedText: strin
     name,
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: JOINED_PATH });
-      await press(page, buttonName);
+      await pressControl(page, buttonName);
       await expect(page.getByText(expectedText)).toBeVisible();
     },
   };
@@ -37,7 +37,7 @@ export const challengesStates: ScreenState[] = [
     name: 'challenges-sixth-refused',
     async open(page) {
       await openFiveChallenges(page);
-      await press(page, 'Join Steady legs');
+      await pressControl(page, 'Join Steady legs');
       await expect(page.getByText('You already have 5 challenges')).toBeVisible();
     },
   },
@@ -45,7 +45,7 @@ export const challengesStates: ScreenState[] = [
     name: 'challenges-five-on-home',
     async open(page) {
       await openFiveChallenges(page);
-      await press(page, 'Home', 'tab');
+      await pressControl(page, 'Home', 'tab');
       await page.getByRole('button', { name: /^Glute power, 0 of 28/ }).scrollIntoViewIfNeeded();
     },
   },
@@ -61,7 +61,7 @@ export const challengesStates: ScreenState[] = [
     name: 'challenges-caught-up',
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: '/challenge/stand-taller' });
-      await press(page, 'Already done? Tick today');
+      await pressControl(page, 'Already done? Tick today');
     },
   },
   createDetailState('challenges-open-day', 'Day 5, open', 'Tick day 5'),

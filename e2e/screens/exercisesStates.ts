@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
-import { openScenario, press, setSwitch } from '../support/fixtures';
+import { openScenario, pressControl, setSwitch } from '../support/fixtures';
 import { openOnboardingStep } from '../support/onboarding';
 
 function openPath(scenario: ScenarioName, path: string) {
@@ -34,7 +34,7 @@ async function openFirstMainExercise(page: Page) {
 
 async function openSwapSheet(page: Page) {
   await openFirstMainExercise(page);
-  await press(page, 'Swap exercise');
+  await pressControl(page, 'Swap exercise');
   await expect(page.getByRole('dialog')).toBeVisible();
 }
 
@@ -47,7 +47,7 @@ const OPENERS: Record<string, ScreenState['open']> = {
     openOverview(page, 'history-six-weeks', 'challengeId=wake-up-your-glutes&day=20'),
   async quick(page) {
     await openScenario(page, 'subscribed');
-    await press(page, /^Short on time\?/);
+    await pressControl(page, /^Short on time\?/);
     await showText(page, 'Start short workout');
   },
   async detail(page) {
@@ -57,7 +57,7 @@ const OPENERS: Record<string, ScreenState['open']> = {
   'detail-excluded': openPath('all-cautions', '/exercise/side-lying-triceps-press'),
   async 'detail-hide'(page) {
     await openScenario(page, 'subscribed', { path: '/exercise/clam' });
-    await press(page, 'Hide from my workouts');
+    await pressControl(page, 'Hide from my workouts');
   },
   async swap(page) {
     await openScenario(page, 'subscribed', { path: '/workout' });
@@ -85,8 +85,8 @@ const OPENERS: Record<string, ScreenState['open']> = {
   },
   async 'cautions-preview'(page) {
     await openOnboardingStep(page, 'preview');
-    await press(page, /^Go easy on my/);
-    await press(page, 'Wrists', 'checkbox');
+    await pressControl(page, /^Go easy on my/);
+    await pressControl(page, 'Wrists', 'checkbox');
   },
   hidden: openPath('all-cautions', '/settings/hidden-exercises'),
   'hidden-empty': openPath('subscribed', '/settings/hidden-exercises'),

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, press, setSwitch } from '../support/fixtures';
+import { openScenario, pressControl, setSwitch } from '../support/fixtures';
 
 async function openRating(page: Page) {
   await openScenario(page, 'rating-pending');
@@ -10,7 +10,7 @@ async function openRating(page: Page) {
 
 async function openCompletion(page: Page, answer: string) {
   await openRating(page);
-  await press(page, answer);
+  await pressControl(page, answer);
   await expect(page.getByRole('heading', { name: /, done$/ })).toBeVisible();
 }
 
@@ -36,8 +36,8 @@ export const homeStates: ScreenState[] = [
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: '/challenge/wake-up-your-glutes' });
       for (const step of ['15', '1', '1']) await setSwitch(page, /^Add days/, step);
-      for (let dayCount = 9; dayCount < 28; dayCount++) await press(page, /^Already done\?/);
-      await press(page, 'Back');
+      for (let dayCount = 9; dayCount < 28; dayCount++) await pressControl(page, /^Already done\?/);
+      await pressControl(page, 'Back');
       await expect(page.getByRole('button', { name: /^You finished/ })).toBeVisible();
     },
   },
@@ -49,7 +49,7 @@ export const homeStates: ScreenState[] = [
     async open(page) {
       await openScenario(page, 'subscribed');
       await setSwitch(page, 'Storage fault', 'diskFull');
-      await press(page, 'Start');
+      await pressControl(page, 'Start');
       await expect(page.getByText("Couldn't save")).toBeVisible();
     },
   },

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { ScreenState } from './screenState';
 import type { Switches } from '../../dev/switches';
 import { blockApiPath, expireSignIn, refuseApiPath } from '../support/apiFaults';
-import { openScenario, press } from '../support/fixtures';
+import { openScenario, pressControl } from '../support/fixtures';
 import { createEmail, enterCode, openOnboardingStep, requestCode } from '../support/onboarding';
 
 async function expectText(page: Page, text: string | RegExp) {
@@ -34,8 +34,8 @@ function openAccount(page: Page) {
 
 async function signOut(page: Page) {
   await openAccount(page);
-  await press(page, 'Sign out');
-  await press(page, 'Yes, sign out');
+  await pressControl(page, 'Sign out');
+  await pressControl(page, 'Yes, sign out');
   await expectText(page, "You're not signed in");
 }
 
@@ -47,16 +47,16 @@ const OPENERS: Record<string, ScreenState['open']> = {
   welcome: (page) => openOnboardingStep(page, 'welcome'),
   async goal(page) {
     await openOnboardingStep(page, 'goal');
-    await press(page, 'A flatter belly', 'radio');
+    await pressControl(page, 'A flatter belly', 'radio');
   },
   async areas(page) {
     await openOnboardingStep(page, 'areas');
-    await press(page, 'Glutes', 'checkbox');
-    await press(page, 'Thighs', 'checkbox');
+    await pressControl(page, 'Glutes', 'checkbox');
+    await pressControl(page, 'Thighs', 'checkbox');
   },
   async 'areas-error'(page) {
     await openOnboardingStep(page, 'areas');
-    await press(page, 'Next');
+    await pressControl(page, 'Next');
     await expectText(page, 'Choose at least one area');
   },
   level: (page) => openOnboardingStep(page, 'level'),
@@ -66,14 +66,14 @@ const OPENERS: Record<string, ScreenState['open']> = {
     await openOnboardingStep(page, 'measurements');
     await fillField(page, 'Height', '168');
     await fillField(page, 'Weight', '640');
-    await press(page, 'Next');
+    await pressControl(page, 'Next');
     await expectText(page, 'Enter a weight from 30 to 250 kg');
   },
   async 'measurements-imperial'(page) {
     await openOnboardingStep(page, 'measurements');
     await fillField(page, 'Height', '181.5');
     await fillField(page, 'Weight', '62,5');
-    await press(page, 'Imperial', 'radio');
+    await pressControl(page, 'Imperial', 'radio');
   },
   reminder: (page) => openOnboardingStep(page, 'reminder'),
   preview: (page) => openOnboardingStep(page, 'preview'),
@@ -88,12 +88,12 @@ const OPENERS: Record<string, ScreenState['open']> = {
   },
   async 'paywall-purchase-failed'(page) {
     await openLapsedHome(page, 'failingPurchase');
-    await press(page, 'Subscribe');
+    await pressControl(page, 'Subscribe');
     await expectText(page, "The purchase didn't go through");
   },
   async 'paywall-nothing-to-restore'(page) {
     await openLapsedHome(page);
-    await press(page, 'Restore purchases');
+    await pressControl(page, 'Restore purchases');
     await expectText(page, 'Nothing to restore');
   },
   async 'paywall-store-unreachable'(page) {
@@ -142,14 +142,14 @@ const OPENERS: Record<string, ScreenState['open']> = {
   deletion: openDeletion,
   async 'deletion-confirmation'(page) {
     await openDeletion(page);
-    await press(page, 'Delete account and data');
+    await pressControl(page, 'Delete account and data');
     await expectText(page, 'Delete your account?');
   },
   async 'deletion-failed'(page) {
     await openDeletion(page);
     await blockApiPath(page, '/account');
-    await press(page, 'Delete account and data');
-    await press(page, 'Delete for good');
+    await pressControl(page, 'Delete account and data');
+    await pressControl(page, 'Delete for good');
     await expectText(page, "Can't reach the server");
   },
   async 'deletion-signed-out'(page) {

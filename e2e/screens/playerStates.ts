@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
 import type { Switches } from '../../dev/switches';
-import { openScenario, press, setSwitch } from '../support/fixtures';
+import { openScenario, pressControl, setSwitch } from '../support/fixtures';
 import { startWorkout, waitForPlayback } from '../support/player';
 
 const LANDSCAPE = { width: 844, height: 390 };
@@ -19,7 +19,7 @@ async function openRest(page: Page, switches?: Partial<Switches>) {
 
 async function openWork(page: Page, switches?: Partial<Switches>) {
   await openRest(page, switches);
-  await press(page, 'Start now');
+  await pressControl(page, 'Start now');
 }
 
 function createLandscapeOpener(open: (page: Page) => Promise<void>) {
@@ -30,7 +30,10 @@ function createLandscapeOpener(open: (page: Page) => Promise<void>) {
 }
 
 async function openDownloads(page: Page) {
-  await openScenario(page, 'subscribed', { path: '/settings/media' });
+  await openScenario(page, 'subscribed', {
+    path: '/settings/media',
+    switches: { networkType: 'wifi' },
+  });
   await expect(page.getByRole('button', { name: 'Remove downloads' })).toBeVisible();
 }
 
@@ -44,7 +47,7 @@ export const playerStates: ScreenState[] = [
     name: 'player-paused-offline',
     async open(page) {
       await openWork(page, { networkType: 'none' });
-      await press(page, 'Pause');
+      await pressControl(page, 'Pause');
       await expect(page.getByRole('button', { name: 'How to do it' })).toBeVisible();
     },
   },
@@ -52,7 +55,7 @@ export const playerStates: ScreenState[] = [
     name: 'player-downloading',
     async open(page) {
       await page.route(MEDIA_FILE_URL, () => undefined);
-      await startWorkout(page, { networkType: 'cellular' });
+      await startWorkout(page);
       await expect(page.getByRole('button', { name: 'Start anyway' })).toBeVisible();
     },
   },
@@ -60,9 +63,9 @@ export const playerStates: ScreenState[] = [
     name: 'player-disk-full',
     async open(page) {
       await page.route(MEDIA_FILE_URL, () => undefined);
-      await startWorkout(page, { networkType: 'cellular' });
+      await startWorkout(page);
       await setSwitch(page, /storage/i, 'diskFull');
-      await press(page, 'Start anyway');
+      await pressControl(page, 'Start anyway');
       await expect(page.getByText('Your phone is out of space')).toBeVisible();
     },
   },
@@ -71,7 +74,7 @@ export const playerStates: ScreenState[] = [
     async open(page) {
       await startWorkout(page, { networkType: 'none' });
       await waitForPlayback(page);
-      await press(page, 'Close');
+      await pressControl(page, 'Close');
     },
   },
   {
@@ -85,17 +88,13 @@ export const playerStates: ScreenState[] = [
   { name: 'player-downloads', open: openDownloads },
   {
     name: 'player-downloads-empty',
-    open: (page) =>
-      openScenario(page, 'subscribed', {
-        path: '/settings/media',
-        switches: { networkType: 'cellular' },
-      }),
+    open: (page) => openScenario(page, 'subscribed', { path: '/settings/media' }),
   },
   {
     name: 'player-downloads-remove-sheet',
     async open(page) {
       await openDownloads(page);
-      await press(page, 'Remove downloads');
+      await pressControl(page, 'Remove downloads');
     },
   },
 ];

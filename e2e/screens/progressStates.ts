@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, press } from '../support/fixtures';
+import { openScenario, pressControl } from '../support/fixtures';
 
 const MONTH_BUTTON_NAME = /^\w+ \d{4}, \d+ active days?$/;
 
@@ -35,7 +35,7 @@ export const progressStates: ScreenState[] = [
     name: 'progress-day',
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: '/progress' });
-      await press(page, 'Previous month');
+      await pressControl(page, 'Previous month');
       await page
         .getByRole('button', { name: /, active$/ })
         .last()
@@ -47,7 +47,7 @@ export const progressStates: ScreenState[] = [
     name: 'progress-month-picker',
     async open(page) {
       await openScenario(page, 'history-ten-years', { path: '/progress' });
-      await press(page, MONTH_BUTTON_NAME);
+      await pressControl(page, MONTH_BUTTON_NAME);
       await expect(page.getByRole('dialog')).toBeVisible();
     },
   },

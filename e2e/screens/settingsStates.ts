@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
 import { chooseBackupFile, SAMPLE_BACKUP_PATH } from '../support/backupFiles';
-import { openScenario, press } from '../support/fixtures';
+import { openScenario, pressControl } from '../support/fixtures';
 
 const SUBJECTS = ['goal', 'areas', 'level', 'schedule', 'measurements', 'reminder', 'coach'];
 const OPEN_PAGES = ['safety', 'terms', 'privacy', 'credits', 'import'];
@@ -13,7 +13,7 @@ function openPath(page: Page, path: string) {
 
 async function editGoal(page: Page) {
   await openPath(page, '/settings/goal');
-  await press(page, 'Better posture', 'radio');
+  await pressControl(page, 'Better posture', 'radio');
 }
 
 async function previewBackup(page: Page) {
@@ -50,7 +50,7 @@ export const settingsStates: ScreenState[] = [
       const chosenDays = page.getByRole('checkbox', { checked: true });
       await chosenDays.first().click();
       await chosenDays.first().click();
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
       await expect(page.getByText('Choose at least 2 days')).toBeVisible();
     },
   },
@@ -58,7 +58,7 @@ export const settingsStates: ScreenState[] = [
     name: 'settings-plan-confirmation',
     async open(page) {
       await editGoal(page);
-      await press(page, 'Save');
+      await pressControl(page, 'Save');
       await expect(page.getByText('Start a new plan?')).toBeVisible();
     },
   },
@@ -66,7 +66,7 @@ export const settingsStates: ScreenState[] = [
     name: 'settings-discard-confirmation',
     async open(page) {
       await editGoal(page);
-      await press(page, 'Back');
+      await pressControl(page, 'Back');
       await expect(page.getByText('Discard your changes?')).toBeVisible();
     },
   },
@@ -92,7 +92,7 @@ export const settingsStates: ScreenState[] = [
       await openPath(page, '/settings');
       // The backup screen formats its counts with this method while it renders.
       await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
-      await press(page, 'Backup');
+      await pressControl(page, 'Backup');
       await expect(page.getByText('Something went wrong')).toBeVisible();
     },
   },
@@ -101,7 +101,7 @@ export const settingsStates: ScreenState[] = [
     name: 'settings-import-confirmation',
     async open(page) {
       await previewBackup(page);
-      await press(page, 'Import this backup');
+      await pressControl(page, 'Import this backup');
       await expect(page.getByText("Replace what's on this phone?")).toBeVisible();
     },
   },

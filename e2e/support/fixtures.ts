@@ -9,19 +9,27 @@ interface OpenOptions {
   switches?: Partial<Switches>;
 }
 
-/** Opens the preview on a scenario. Every scenario but `first-launch` is signed in. */
+/**
+ * Opens the preview on a scenario. Every scenario but `first-launch` is signed in. The network is
+ * reported as cellular, so that only the tests that ask for Wi-Fi spend time on pre-fetching.
+ */
 export async function openScenario(
   page: Page,
   scenario: ScenarioName,
   { path = '/', switches }: OpenOptions = {},
 ) {
-  const parameters = Object.entries({ scenario, apiPort: API_PORT, ...switches });
+  const parameters = Object.entries({
+    scenario,
+    apiPort: API_PORT,
+    networkType: 'cellular',
+    ...switches,
+  });
   const query = new URLSearchParams(parameters.map(([name, value]) => [name, String(value)]));
   await page.goto(`${path}?${query}`);
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
 }
 
-export async function press(
+export async function pressControl(
   page: Page,
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
@@ -31,10 +39,10 @@ export async function press(
 
 /** Sets a switch in the dev panel while the app runs. */
 export async function setSwitch(page: Page, groupName: string | RegExp, option: string) {
-  await press(page, 'Open dev panel');
+  await pressControl(page, 'Open dev panel');
   const group = page.getByRole('radiogroup', { name: groupName });
   await group.getByRole('radio', { name: option, exact: true }).click();
-  await press(page, 'Done');
+  await pressControl(page, 'Done');
 }
 
 /** Returns the code in the latest mail that the server's SMTP receiver got for `email`. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { openScenario, press, readMailedCode } from './fixtures';
+import { openScenario, pressControl, readMailedCode } from './fixtures';
 import type { Switches } from '../../dev/switches';
 import { ONBOARDING_STEPS, type OnboardingStep } from '../../src/types/profile';
 
@@ -12,24 +12,24 @@ export function createEmail() {
 }
 
 async function answerQuestion(page: Page, role: 'radio' | 'checkbox', ...names: string[]) {
-  for (const name of names) await press(page, name, role);
-  await press(page, 'Next');
+  for (const name of names) await pressControl(page, name, role);
+  await pressControl(page, 'Next');
 }
 
 const STEP_ACTIONS: Partial<Record<OnboardingStep, (page: Page) => Promise<void>>> = {
   async welcome(page) {
-    await press(page, 'I understand', 'checkbox');
-    await press(page, 'Continue');
+    await pressControl(page, 'I understand', 'checkbox');
+    await pressControl(page, 'Continue');
   },
   goal: (page) => answerQuestion(page, 'radio', 'Toned glutes'),
   areas: (page) => answerQuestion(page, 'checkbox', 'Glutes', 'Thighs'),
   level: (page) => answerQuestion(page, 'radio', 'Returning to exercise'),
   frequency: (page) => answerQuestion(page, 'radio', '3 days a week'),
   length: (page) => answerQuestion(page, 'radio', '10 minutes'),
-  measurements: (page) => press(page, 'Skip this step'),
-  reminder: (page) => press(page, 'Next'),
-  preview: (page) => press(page, 'Continue'),
-  paywall: (page) => press(page, 'Start free trial'),
+  measurements: (page) => pressControl(page, 'Skip this step'),
+  reminder: (page) => pressControl(page, 'Next'),
+  preview: (page) => pressControl(page, 'Continue'),
+  paywall: (page) => pressControl(page, 'Start free trial'),
 };
 
 /** Opens a fresh install, and completes every page before `targetStep`. */
@@ -48,12 +48,12 @@ export async function openOnboardingStep(
 
 export async function requestCode(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await press(page, 'Send code');
+  await pressControl(page, 'Send code');
 }
 
 export async function enterCode(page: Page, code: string, submitName = 'Sign in') {
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
-  await press(page, submitName);
+  await pressControl(page, submitName);
 }
 
 /**

@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openScenario, press } from './fixtures';
+import { openScenario, pressControl } from './fixtures';
 import type { Switches } from '../../dev/switches';
 
 /** Opens the `subscribed` scenario and starts today's workout. */
 export async function startWorkout(page: Page, switches?: Partial<Switches>) {
   await openScenario(page, 'subscribed', { switches });
-  await press(page, /^Start/);
+  await pressControl(page, /^Start/);
   await expect(page.getByRole('heading', { name: 'Get ready' })).toBeVisible();
 }
 

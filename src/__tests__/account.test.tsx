@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/api';
 import { signInTestAccount, TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
-import { advanceTime, press, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
 import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
 
 function renderLapsed(billingFault = 'none', url = '/') {
@@ -17,8 +17,8 @@ async function renderSignedIn(url, { hasExpired = false } = {}) {
 }
 
 async function confirmDeletion() {
-  await press('Delete account and data');
-  await press('Delete for good');
+  await pressControl('Delete account and data');
+  await pressControl('Delete for good');
 }
 
 describe('the entitlement', () => {
@@ -32,7 +32,7 @@ describe('the entitlement', () => {
     jest.setSystemTime(new Date('2027-01-16T09:00'));
     await advanceTime(60_000);
     expect(screen.getByText('Your free trial has ended')).toBeVisible();
-    await press('Progress', 'tab');
+    await pressControl('Progress', 'tab');
 
     expect(screen.getByText(`${activeDayCount} active days`)).toBeVisible();
   });
@@ -41,7 +41,7 @@ describe('the entitlement', () => {
     const environment = await renderApp({ scenario: 'lapsed' });
     const { plan, progression, summary } = readRecords(environment);
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expect(screen.queryByText('Your subscription has ended')).toBeNull();
     expect(readRecords(environment)).toMatchObject({ plan, progression, summary });
@@ -49,7 +49,7 @@ describe('the entitlement', () => {
 
   it('lets a workout that is playing go on after a lapse', async () => {
     const { switches } = await renderApp();
-    await press(/^Start/);
+    await pressControl(/^Start/);
 
     await act(async () => switches.setState({ entitlement: 'lapsed' }));
 
@@ -86,7 +86,7 @@ describe('the entitlement', () => {
   ])('stays on the paywall with fault %s after %s', async (billingFault, buttonName, message) => {
     await renderLapsed(billingFault);
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(screen.getByText(message)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
@@ -95,9 +95,9 @@ describe('the entitlement', () => {
   it('retries a failed purchase', async () => {
     const { services, switches } = await renderLapsed();
     jest.spyOn(services.billing, 'purchase').mockRejectedValueOnce(new Error('store failure'));
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(switches.getState().entitlement).toBe('active');
   });
@@ -105,7 +105,7 @@ describe('the entitlement', () => {
   it('unlocks Home after a restore', async () => {
     await renderApp({ switches: { entitlement: 'restorable' } });
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.queryByText('Unlock your plan')).toBeNull();
   });
@@ -125,8 +125,8 @@ describe('the account', () => {
   it('keeps the plan on sign-out', async () => {
     const environment = await renderSignedIn('/settings/account');
 
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
 
     expect(screen.getByText("You're not signed in")).toBeVisible();
     expect(environment.services.tokenStore.get()).toBeUndefined();
@@ -137,10 +137,10 @@ describe('the account', () => {
     await renderSignedIn('/settings/account', { hasExpired: true });
     expect(screen.getByText('Your sign-in has expired')).toBeVisible();
 
-    await press('Sign in');
-    await press('Send code');
+    await pressControl('Sign in');
+    await pressControl('Send code');
     fireEvent.changeText(screen.getByLabelText('Code'), TEST_CODE);
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(screen.getByText("You're signed in")).toBeVisible();
   });
@@ -172,11 +172,11 @@ describe('account deletion', () => {
 
   it('returns to Welcome while every tab is mounted', async () => {
     const { services } = await renderApp({ scenario: 'workout-in-progress' });
-    for (const name of ['Challenges', 'Progress', 'Settings']) await press(name, 'tab');
-    await press('Delete account and data');
+    for (const name of ['Challenges', 'Progress', 'Settings']) await pressControl(name, 'tab');
+    await pressControl('Delete account and data');
 
-    await press('Erase data on this phone');
-    await press('Erase for good');
+    await pressControl('Erase data on this phone');
+    await pressControl('Erase for good');
 
     expect(screen.getByRole('checkbox', { name: 'I understand' })).toBeOnTheScreen();
     expect(services.errorReporter.reportError).not.toHaveBeenCalled();
@@ -189,7 +189,7 @@ describe('account deletion', () => {
     await confirmDeletion();
     expect(screen.getByText(/your account and data are kept/)).toBeVisible();
     expect(readRecords(environment).plan).toBeDefined();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen).toHavePathname('/onboarding');
   });
@@ -202,7 +202,7 @@ describe('account deletion', () => {
     expect(screen.queryByRole('button', { name: 'Change e-mail' })).toBeNull();
     expect(readRecords(environment).plan).toBeDefined();
     fireEvent.changeText(screen.getByLabelText('Code'), TEST_CODE);
-    await press('Delete account and data');
+    await pressControl('Delete account and data');
 
     expect(screen).toHavePathname('/onboarding');
   });
@@ -211,8 +211,8 @@ describe('account deletion', () => {
     const { services } = await renderApp({ url: '/settings/delete-account' });
     expect(screen.getByText(/it will remain. Sign in first/)).toBeVisible();
 
-    await press('Erase data on this phone');
-    await press('Erase for good');
+    await pressControl('Erase data on this phone');
+    await pressControl('Erase for good');
 
     expect(screen).toHavePathname('/onboarding');
     expect(services.api.deleteAccount).not.toHaveBeenCalled();

@@ -5,7 +5,7 @@ import * as progressData from '@/engines/progress/progressData';
 import { joinChallenge } from '@/stores/challenges/challengeActions';
 import { rateWorkout } from '@/stores/workout/workoutActions';
 import { advanceToLastDay, createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
-import { advanceTime, press, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
 import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@/testing/workoutHelpers';
 
@@ -14,7 +14,7 @@ const TAP_INTERVAL_MS = 500;
 
 /** Presses and then waits for longer than a double tap. */
 async function pressAndWait(name) {
-  await press(name);
+  await pressControl(name);
   await advanceTime(TAP_INTERVAL_MS);
 }
 
@@ -34,14 +34,14 @@ describe('Challenges', () => {
 
     for (const title of ['Core foundations', 'Easy arms']) {
       await pressAndWait(`Join ${title}`);
-      await press(new RegExp(`^${title}, 0 of 28`));
-      await press('Day 1, today');
+      await pressControl(new RegExp(`^${title}, 0 of 28`));
+      await pressControl('Day 1, today');
       await pressAndWait('Tick day 1');
-      await press('Back');
+      await pressControl('Back');
     }
     expect(screen.getAllByText('1/28')).toHaveLength(2);
 
-    await press('Home', 'tab');
+    await pressControl('Home', 'tab');
     expect(getButton(/^Core foundations, 1 of 28/)).toHaveTextContent(/1\/28/);
     expect(getButton(/^Easy arms, 1 of 28/)).toHaveTextContent(/1\/28/);
   });
@@ -51,7 +51,7 @@ describe('Challenges', () => {
     catalog.challenges.slice(0, 5).forEach(({ id }) => joinChallenge(environment.runtime, id));
     await renderApp({ environment, url: '/challenges' });
 
-    await press('Join Easy arms');
+    await pressControl('Join Easy arms');
 
     expect(screen.getByText('You already have 5 challenges')).toBeOnTheScreen();
     expect(screen.getByText('5 active, up to 5')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('Challenges', () => {
     await renderApp({ url: '/challenges' });
     await pressAndWait('Join Easy arms');
 
-    await press('Joined Easy arms');
+    await pressControl('Joined Easy arms');
 
     expect(screen.getByText("You've already joined this challenge")).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('Challenges', () => {
   it('filters the catalogue by area', async () => {
     await renderApp({ url: '/challenges' });
 
-    await press('Arms', 'radio');
+    await pressControl('Arms', 'radio');
 
     expect(screen.getAllByRole('button', { name: /^Join / })).toHaveLength(2);
   });
@@ -79,7 +79,7 @@ describe('Challenge Detail', () => {
   it('acceptance check 8: keeps day 2 locked on the first day, and says when it opens', async () => {
     await renderJoinedChallenge();
 
-    await press('Day 2, locked');
+    await pressControl('Day 2, locked');
 
     expect(screen.getByText('Day 2 opens tomorrow')).toBeOnTheScreen();
     expect(screen.getByText('0/28')).toBeOnTheScreen();
@@ -88,8 +88,8 @@ describe('Challenge Detail', () => {
   it('case 20: ignores the second tap on the button that replaces Join', async () => {
     const environment = await renderApp({ url: DETAIL_URL });
 
-    await press('Join');
-    await press('Already done? Tick today');
+    await pressControl('Join');
+    await pressControl('Already done? Tick today');
 
     expect(readRecords(environment).activeEnrollments).toMatchObject([{ ticks: [] }]);
   });
@@ -98,7 +98,7 @@ describe('Challenge Detail', () => {
     await renderJoinedChallenge();
     await pressAndWait('Already done? Tick today');
 
-    await press('Day 1, ticked');
+    await pressControl('Day 1, ticked');
     await pressAndWait('Undo tick');
 
     expect(getButton('Day 1, today')).toBeOnTheScreen();
@@ -115,10 +115,10 @@ describe('Challenge Detail', () => {
   it('leaves only after the confirmation', async () => {
     const environment = await renderJoinedChallenge();
 
-    await press('Leave');
+    await pressControl('Leave');
     expect(readRecords(environment).activeEnrollments).toHaveLength(1);
 
-    await press('Leave challenge');
+    await pressControl('Leave challenge');
     expect(readRecords(environment).activeEnrollments).toHaveLength(0);
   });
 
@@ -134,7 +134,7 @@ describe('Challenge Detail', () => {
       await tickLastDay();
       expect(screen.getByRole('heading', { name: 'All 28 days, done' })).toBeOnTheScreen();
 
-      await press('Find your next challenge');
+      await pressControl('Find your next challenge');
       expect(getButton('Core foundations, Finished 9 February')).toBeOnTheScreen();
     });
 
@@ -153,7 +153,7 @@ describe('Challenge Detail', () => {
       rateWorkout(runtime, completeWorkout(runtime, draft).id, 'justRight');
       await renderApp({ environment });
 
-      await press(/^You finished Core foundations/);
+      await pressControl(/^You finished Core foundations/);
 
       expect(screen.getByRole('heading', { name: 'All 28 days, done' })).toBeOnTheScreen();
     });
@@ -183,7 +183,7 @@ describe('Progress', () => {
   it('shows what was done on a tapped day', async () => {
     await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
 
-    await press('Sunday 10 January, active');
+    await pressControl('Sunday 10 January, active');
 
     expect(screen.getByText('Day 8 ticked')).toBeOnTheScreen();
     expect(screen.getByText('Glutes and thighs')).toBeOnTheScreen();
@@ -192,9 +192,9 @@ describe('Progress', () => {
   it('jumps to the first month of the history, and no further back', async () => {
     await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
 
-    await press(/^January 2027, /);
-    await press('2026', 'radio');
-    await press('December 2026');
+    await pressControl(/^January 2027, /);
+    await pressControl('2026', 'radio');
+    await pressControl('December 2026');
 
     expect(getButton('Wednesday 2 December 2026, active')).toBeOnTheScreen();
     expect(getButton('Previous month')).toBeDisabled();
@@ -204,13 +204,13 @@ describe('Progress', () => {
     await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
     const getProgressData = jest.spyOn(progressData, 'getProgressData');
 
-    await press('Challenges', 'tab');
-    await press(/^Stand taller, 2 of 28/);
+    await pressControl('Challenges', 'tab');
+    await pressControl(/^Stand taller, 2 of 28/);
     await pressAndWait('Already done? Tick today');
-    await press('Back');
+    await pressControl('Back');
     expect(getProgressData).not.toHaveBeenCalled();
 
-    await press('Progress', 'tab');
+    await pressControl('Progress', 'tab');
     expect(getProgressData).toHaveBeenCalledTimes(1);
   });
 
@@ -240,7 +240,7 @@ describe('Progress', () => {
     await renderApp({ environment, url: `/exercise-progress/${exercises[0].exerciseId}` });
     expect(screen.getByLabelText(/^Chart of 1 workout/)).toBeOnTheScreen();
 
-    await press('Month', 'radio');
+    await pressControl('Month', 'radio');
 
     expect(screen.getByText(/You haven't done this exercise lately/)).toBeOnTheScreen();
   });
@@ -253,7 +253,7 @@ it.each([
   await renderApp({ url });
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 
-  await press('Go back');
+  await pressControl('Go back');
 
   expect(screen).toHavePathname('/');
 });

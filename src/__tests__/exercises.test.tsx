@@ -4,7 +4,7 @@ import { catalog } from '@/catalog/catalog';
 import { formatSets } from '@/engines/text/format';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
-import { advanceTime, press, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
 import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
 import { getNextPlanDraft } from '@/testing/workoutHelpers';
 
@@ -29,14 +29,14 @@ async function reopenApp(environment, url) {
 /** Opens the overview's first main exercise and returns its name. */
 async function openMainExercise() {
   const name = listExerciseNames()[1];
-  await press(new RegExp(`^${name},`));
+  await pressControl(new RegExp(`^${name},`));
   return name;
 }
 
 async function swapMainExercise(action) {
   const name = await openMainExercise();
-  await press('Swap exercise');
-  await press(action);
+  await pressControl('Swap exercise');
+  await pressControl(action);
   return name;
 }
 
@@ -50,7 +50,7 @@ describe('workout overview', () => {
     const environment = createTestRuntime();
     await renderApp({ environment });
 
-    await press('See the exercises');
+    await pressControl('See the exercises');
 
     for (const item of getNextPlanDraft(environment.runtime).exercises) {
       const exercise = catalog.getExercise(item.exerciseId);
@@ -70,7 +70,7 @@ describe('workout overview', () => {
     const url = '/workout?challengeId=wake-up-your-glutes&day=5';
     const environment = await renderApp({ scenario: 'history-six-weeks', url });
 
-    await press('Start');
+    await pressControl('Start');
 
     expect(listOpenWorkouts(readRecords(environment))).toMatchObject([
       { source: { dayNumber: 5 } },
@@ -119,9 +119,9 @@ describe('exercise detail', () => {
 describe('library', () => {
   it('opens from Home and filters by area and name', async () => {
     await renderApp();
-    await press('Browse exercises');
+    await pressControl('Browse exercises');
 
-    await press('Belly', 'radio');
+    await pressControl('Belly', 'radio');
     await searchLibrary(' BRIDGES ');
 
     expect(screen.getByText('1 exercise')).toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('library', () => {
     await renderApp({ url: '/exercises' });
     await searchLibrary('burpee');
 
-    await press('Clear search');
+    await pressControl('Clear search');
 
     expect(screen.getByText(`${catalog.exercises.length} exercises`)).toBeOnTheScreen();
   });
@@ -164,7 +164,7 @@ describe('swap', () => {
     expect(listExerciseNames()).not.toContain(name);
 
     await reopenApp(environment, '/settings/hidden-exercises');
-    await press(`Bring back ${name}`);
+    await pressControl(`Bring back ${name}`);
 
     await reopenApp(environment, '/workout');
     expect(listExerciseNames()).toContain(name);
@@ -174,7 +174,7 @@ describe('swap', () => {
     await renderApp({ url: '/workout', switches: { dayOffset: 1 } });
     await openMainExercise();
 
-    await press('Swap exercise');
+    await pressControl('Swap exercise');
 
     expect(screen.getByRole('button', { name: 'Swap for good' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Swap for today only' })).toBeNull();
@@ -192,9 +192,9 @@ describe('swap', () => {
   it('offers to hide an exercise that has no replacement', async () => {
     await renderApp({ scenario: 'all-cautions', url: '/workout' });
     const name = await openMainExercise();
-    await press('Swap exercise');
+    await pressControl('Swap exercise');
 
-    await press('Hide exercise');
+    await pressControl('Hide exercise');
 
     expect(listExerciseNames()).not.toContain(name);
   });
@@ -204,7 +204,7 @@ describe('exclusions', () => {
   it('keeps a playable workout without cautioned exercises for all six cautions', async () => {
     const environment = await renderApp({ url: '/settings/cautions' });
 
-    for (const name of CAUTION_NAMES) await press(name, 'checkbox');
+    for (const name of CAUTION_NAMES) await pressControl(name, 'checkbox');
 
     expect(screen.getByText(/^\d+ of \d+ exercises suit you$/)).toBeOnTheScreen();
     await reopenApp(environment, '/workout');
@@ -234,7 +234,7 @@ describe('exclusions', () => {
     for (const { id } of catalog.exercises) hideExercise(environment.runtime, id);
     await renderApp({ environment, url: '/exercise/seated-chest-expansion' });
 
-    await press('Hide from my workouts');
+    await pressControl('Hide from my workouts');
 
     expect(screen.getByText('Your workouts need this one')).toBeOnTheScreen();
   });
@@ -244,8 +244,8 @@ describe('exclusions', () => {
     for (const id of ['bridge', 'clam']) hideExercise(environment.runtime, id);
     await renderApp({ environment, url: '/settings/hidden-exercises' });
 
-    await press('Bring back Bridge');
-    await press('Bring back Clam');
+    await pressControl('Bring back Bridge');
+    await pressControl('Bring back Clam');
 
     expect(readRecords(environment).preferences.hiddenExerciseIds).toEqual(['clam']);
   });
@@ -256,9 +256,9 @@ describe('exclusions', () => {
     environment.runtime.records.save({ onboarding: { ...profile, step: 'preview' } });
     await renderApp({ environment });
 
-    await press(/^Go easy on my/);
-    await press('Knees', 'checkbox');
-    await press('Done');
+    await pressControl(/^Go easy on my/);
+    await pressControl('Knees', 'checkbox');
+    await pressControl('Done');
 
     expect(screen.getByRole('button', { name: 'Go easy on my…, Knees' })).toBeOnTheScreen();
     expect(readRecords(environment).plan).toBeUndefined();

@@ -8,7 +8,7 @@ import { changePlan } from '@/stores/settings/settingsActions';
 import { endWorkout, rateWorkout } from '@/stores/workout/workoutActions';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
-import { advanceTime, press, pressSystemBack, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, pressSystemBack, renderApp } from '@/testing/renderApp';
 import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
 import { completeWorkout, getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
 
@@ -75,7 +75,7 @@ describe('Home', () => {
   it('offers a new goal from the goal date on', async () => {
     await renderApp({ switches: { dayOffset: 63 } });
 
-    await press('Set a new goal');
+    await pressControl('Set a new goal');
 
     expect(screen).toHavePathname('/settings/goal');
   });
@@ -91,7 +91,7 @@ describe('rating', () => {
   it('acceptance check 4: Too easy raises every matching amount by 15%, rounded up', async () => {
     const { services, workout } = await renderPendingRating();
 
-    await press('Too easy');
+    await pressControl('Too easy');
 
     const amountsBefore = new Map(workout.exercises.map((item) => [item.exerciseId, item.amount]));
     const matching = getNextPlanDraft(createRuntime(services)).exercises.filter((item) =>
@@ -109,7 +109,7 @@ describe('rating', () => {
     );
     const { services } = await renderPendingRating(maxAmounts);
 
-    await press('Too easy');
+    await pressControl('Too easy');
 
     expect(readRecords({ services }).progression.amounts).toEqual(maxAmounts);
   });
@@ -117,8 +117,8 @@ describe('rating', () => {
   it('returns to Home with every change that it made', async () => {
     const { workout } = await renderPendingRating();
 
-    await press('Too hard');
-    await press(/^See all/);
+    await pressControl('Too hard');
+    await pressControl(/^See all/);
 
     expect(screen.getAllByLabelText(/, from \d+ to /)).toHaveLength(workout.exercises.length);
   });
@@ -136,7 +136,7 @@ describe('rating', () => {
     act(() => services.reminders.simulateTap());
     await advanceTime();
 
-    await press('Too easy');
+    await pressControl('Too easy');
 
     expect(router.canDismiss()).toBe(false);
   });
@@ -150,7 +150,7 @@ describe('rating', () => {
     await renderApp({ environment });
 
     expect(screen.getByText('Core foundations, day 1 · Wednesday 13 January')).toBeOnTheScreen();
-    await press('Just right');
+    await pressControl('Just right');
 
     expect(screen.getByText('Glutes and thighs · Wednesday 13 January')).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('rating', () => {
     completeWorkout(runtime, getDayDraft(runtime, createActiveEnrollment(runtime), 1));
     await renderApp({ environment });
 
-    await press('Just right');
+    await pressControl('Just right');
 
     expect(screen.getByRole('heading', { name: 'Day 1, done' })).toBeOnTheScreen();
   });
@@ -169,10 +169,10 @@ describe('rating', () => {
   it('case 13: is applied by Retry after a full disk refused it', async () => {
     const { switches } = await renderPendingRating();
     switches.setState({ storageFault: 'diskFull' });
-    await press('Too easy');
+    await pressControl('Too easy');
 
     switches.setState({ storageFault: 'none' });
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('heading', { name: 'A little more next time' })).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('suggestions on Home', () => {
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     expect(readRecords(environment).preferences.replacements).toEqual({});
 
-    await press(/^Switch to /);
+    await pressControl(/^Switch to /);
 
     expect(Object.keys(readRecords(environment).preferences.replacements)).toHaveLength(1);
   });
@@ -195,7 +195,7 @@ describe('suggestions on Home', () => {
   it('changes no exercise when an offer is declined', async () => {
     const environment = await renderApp({ scenario: 'always-too-easy' });
 
-    await press(/^Keep /);
+    await pressControl(/^Keep /);
 
     expect(screen.queryByRole('button', { name: /^Keep / })).toBeNull();
     expect(readRecords(environment).preferences.replacements).toEqual({});
@@ -207,7 +207,7 @@ describe('suggestions on Home', () => {
   ])('welcomes back after 14 days until "%s" is pressed', async (answer, expectedAmount) => {
     const environment = await renderApp({ switches: { dayOffset: 14 } });
 
-    await press(answer);
+    await pressControl(answer);
 
     expect(screen.queryByText('Welcome back')).toBeNull();
     expect(readRecords(environment).progression.amounts.bridge).toBe(expectedAmount);
@@ -217,9 +217,9 @@ describe('suggestions on Home', () => {
 describe('Short on time?', () => {
   it("starts a version of today's plan workout of about 5 minutes", async () => {
     const environment = await renderApp();
-    await press(/^Short on time\?/);
+    await pressControl(/^Short on time\?/);
 
-    await press('Start short workout');
+    await pressControl('Start short workout');
 
     const [workout] = listOpenWorkouts(readRecords(environment));
     expect(workout.source.kind).toBe('plan');
@@ -231,7 +231,7 @@ describe('Short on time?', () => {
     completeWorkout(environment.runtime);
     await renderApp({ environment });
 
-    await press('Skip');
+    await pressControl('Skip');
 
     expect(screen.getByRole('button', { name: 'Browse exercises' })).toBeOnTheScreen();
     expect(screen.queryByText('Short on time?')).toBeNull();

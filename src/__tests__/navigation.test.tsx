@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, press, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
 
 describe('navigation', () => {
   it('opens onboarding on first launch', async () => {
@@ -13,7 +13,7 @@ describe('navigation', () => {
   it('opens a tab from the tab bar', async () => {
     await renderApp();
 
-    await press('Progress', 'tab');
+    await pressControl('Progress', 'tab');
 
     expect(screen).toHavePathname('/progress');
   });
@@ -29,7 +29,7 @@ describe('navigation', () => {
   ])('offers a way back from %s', async (url) => {
     await renderApp({ url });
 
-    await press('Go back');
+    await pressControl('Go back');
 
     expect(screen).toHavePathname('/');
   });
@@ -47,12 +47,12 @@ it.each(['/challenges', '/challenge/easy-arms', '/workout?challengeId=wake-up-yo
 describe('a link during a workout', () => {
   it.each(['/', '/workout'])('to %s never leads to a second coach', async (path) => {
     const { coachAudio } = (await renderApp()).services;
-    await press('Start');
+    await pressControl('Start');
     const firstTrack = coachAudio.track;
     act(() => router.navigate(path));
     await advanceTime();
 
-    await press('Resume');
+    await pressControl('Resume');
 
     expect(
       [...new Set([firstTrack, coachAudio.track])].filter((track) => track.isPlaying),

@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '@/services/api/api';
 import { createRecordsStore } from '@/stores/records/recordsStore';
 import { TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
-import { advanceTime, press, pressSystemBack, relaunchApp, renderApp } from '@/testing/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  pressSystemBack,
+  relaunchApp,
+  renderApp,
+} from '@/testing/renderApp';
 import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
 
 const ANSWERS = {
@@ -34,33 +40,33 @@ async function typeText(label, text) {
 }
 
 async function answerQuestion(role, ...names) {
-  for (const name of names) await press(name, role);
-  await press('Next');
+  for (const name of names) await pressControl(name, role);
+  await pressControl('Next');
 }
 
 async function requestCode(email = TEST_EMAIL) {
   await typeText('E-mail', email);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 async function enterCode(code) {
   await typeText('Code', code);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 describe('the questions', () => {
   it('acceptance check 1: previews a goal date 9 weeks after today', async () => {
     await renderApp({ scenario: 'first-launch', now: '2027-01-13T09:00' });
-    await press('I understand', 'checkbox');
-    await press('Continue');
+    await pressControl('I understand', 'checkbox');
+    await pressControl('Continue');
 
     await answerQuestion('radio', 'Toned glutes');
     await answerQuestion('checkbox', 'Glutes', 'Thighs');
     await answerQuestion('radio', 'Returning to exercise');
     await answerQuestion('radio', '3 days a week');
     await answerQuestion('radio', '15 minutes');
-    await press('Skip this step');
-    await press('Next');
+    await pressControl('Skip this step');
+    await pressControl('Next');
 
     expect(screen.getByText('17 March 2027')).toBeVisible();
   });
@@ -68,7 +74,7 @@ describe('the questions', () => {
   it('acceptance check 2: blocks Next without an area', async () => {
     await renderStep('areas', { answers: { areas: undefined } });
 
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getByText('Choose at least one area')).toBeVisible();
     expect(screen).toHavePathname('/onboarding/areas');
@@ -77,7 +83,7 @@ describe('the questions', () => {
   it('acceptance check 3: disables Continue until the safety box is ticked', async () => {
     await renderApp({ scenario: 'first-launch' });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
     expect(screen).toHavePathname('/onboarding');
@@ -85,8 +91,8 @@ describe('the questions', () => {
 
   it('resumes on the same page, with its answer, after a restart', async () => {
     const environment = await renderStep('goal');
-    await press('Next');
-    await press('Arms', 'checkbox');
+    await pressControl('Next');
+    await pressControl('Arms', 'checkbox');
 
     await relaunchApp(environment);
 
@@ -96,7 +102,7 @@ describe('the questions', () => {
   it('goes back to Welcome through the saved answers after a restart', async () => {
     await renderStep('areas');
 
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByRole('radio', { name: 'Toned glutes' })).toBeChecked();
     await pressSystemBack();
 
@@ -120,7 +126,7 @@ describe('the questions', () => {
     createRecordsStore(environment.services.recordStore).save({ plan: undefined });
     await renderApp({ environment });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByRole('radio', { name: 'Toned glutes' })).toBeChecked();
   });
@@ -131,7 +137,7 @@ describe('the measurements', () => {
     const environment = await renderStep('measurements');
 
     await typeText('Weight', '62,5');
-    await press('Next');
+    await pressControl('Next');
 
     const { heightCm, weightKg } = readRecords(environment).onboarding;
     expect({ heightCm, weightKg }).toEqual({ heightCm: undefined, weightKg: 62.5 });
@@ -144,7 +150,7 @@ describe('the measurements', () => {
     await renderStep('measurements');
 
     await typeText(label, text);
-    await press('Next');
+    await pressControl('Next');
 
     expect(screen.getByText(message)).toBeVisible();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
@@ -153,7 +159,7 @@ describe('the measurements', () => {
   it('accepts a refused height once its unit is selected', async () => {
     const environment = await renderStep('measurements');
     await typeText('Height', "5'6");
-    await press('Next');
+    await pressControl('Next');
 
     await answerQuestion('radio', 'Imperial');
 
@@ -163,7 +169,7 @@ describe('the measurements', () => {
 
   it('case 17: shows 5 ft 6 in again after a restart', async () => {
     const environment = await renderStep('measurements');
-    await press('Imperial', 'radio');
+    await pressControl('Imperial', 'radio');
     await typeText('Height, feet', '5');
     await typeText('Height, inches', '6');
 
@@ -180,9 +186,9 @@ describe('the reminder', () => {
       switches: { reminderPermission: 'denied' },
     });
 
-    await press('One hour later');
-    await press('Five minutes earlier');
-    await press('Next');
+    await pressControl('One hour later');
+    await pressControl('Five minutes earlier');
+    await pressControl('Next');
 
     expect(environment.services.reminders.calls).toContainEqual({ method: 'requestPermission' });
     expect(readRecords(environment).onboarding).toMatchObject({
@@ -207,7 +213,7 @@ describe('the paywall', () => {
   it('case 20: makes one purchase for a double tap, and opens sign-in', async () => {
     const { services } = await renderStep('paywall');
     const purchase = jest.spyOn(services.billing, 'purchase');
-    await press(/Monthly/, 'radio');
+    await pressControl(/Monthly/, 'radio');
     const button = screen.getByRole('button', { name: 'Start free trial' });
 
     await act(async () => {
@@ -223,7 +229,7 @@ describe('the paywall', () => {
   it('returns to the preview when it is closed', async () => {
     await renderStep('paywall');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen).toHavePathname('/onboarding/preview');
   });
@@ -231,7 +237,7 @@ describe('the paywall', () => {
   it('is skipped by someone who is already subscribed', async () => {
     await renderStep('preview', { switches: { entitlement: 'active' } });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(screen).toHavePathname('/onboarding/sign-in');
   });
@@ -288,7 +294,7 @@ describe('sign-in', () => {
 
     await requestCode();
     expect(screen.getByText('Try again in 25 seconds.')).toBeVisible();
-    await press('I have a code');
+    await pressControl('I have a code');
     await enterCode(TEST_CODE);
 
     expect(screen).toHavePathname('/');
@@ -303,7 +309,7 @@ describe('sign-in', () => {
 
     await requestCode();
     expect(screen.getByText(message)).toBeVisible();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Check your e-mail')).toBeVisible();
   });
@@ -313,7 +319,7 @@ describe('sign-in', () => {
     environment.services.api.requestCode.mockRejectedValueOnce(new ApiError('unreachable'));
     await requestCode();
 
-    await press('Continue offline');
+    await pressControl('Continue offline');
 
     expect(screen).toHavePathname('/');
     expect(readRecords(environment).account).toBeUndefined();

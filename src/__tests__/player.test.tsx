@@ -11,7 +11,13 @@ import {
   TEN_EXERCISES,
   TWO_SIDED_HOLD,
 } from '@/testing/playerFixtures';
-import { advanceTime, press, pressSystemBack, renderApp, setAppState } from '@/testing/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  pressSystemBack,
+  renderApp,
+  setAppState,
+} from '@/testing/renderApp';
 import { createTestEnvironment, createTestRuntime } from '@/testing/testEnvironment';
 import { playExercises } from '@/testing/workoutHelpers';
 
@@ -47,7 +53,7 @@ describe('media', () => {
     switches.setState({ networkType: 'none' });
     services.mediaCache.directory.fetchBytes.mockRejectedValue(new Error('offline'));
 
-    await press('Start');
+    await pressControl('Start');
     await advanceTime(21_000);
 
     const { uri, playing } = getVideoPlayer();
@@ -114,7 +120,7 @@ describe('media', () => {
         mediaCache.directory.fetchBytes.mockReturnValue(new Promise(() => {})),
     });
 
-    await press('Start anyway');
+    await pressControl('Start anyway');
 
     expect(services.coachAudio.track.isPlaying).toBe(true);
   });
@@ -135,8 +141,8 @@ describe('media', () => {
     serveMedia(environment.services);
     await renderApp({ environment, url: '/settings/media' });
 
-    await press('Remove downloads');
-    await press('Remove');
+    await pressControl('Remove downloads');
+    await pressControl('Remove');
 
     expect(screen.getByText('0 MB')).toBeOnTheScreen();
     expect(environment.services.mediaCache.directory.files.size).toBe(0);
@@ -175,9 +181,9 @@ describe('interruptions', () => {
 
     await pressSystemBack();
     expect(services.coachAudio.track.isPlaying).toBe(false);
-    await press('Leave workout');
+    await pressControl('Leave workout');
     expect(screen).toHavePathname('/');
-    await press(/^Resume/);
+    await pressControl(/^Resume/);
 
     expect(screen.getByRole('heading', { name: 'Get ready' })).toBeOnTheScreen();
     expect(screen.getByText('4 of 10')).toBeOnTheScreen();
@@ -224,8 +230,8 @@ describe('screen', () => {
   test('the paused player opens the exercise', async () => {
     await openPlayer([BRIDGE]);
 
-    await press('Pause');
-    await press('How to do it');
+    await pressControl('Pause');
+    await pressControl('How to do it');
 
     expect(screen).toHavePathname('/exercise/bridge');
   });
@@ -243,7 +249,7 @@ describe('screen', () => {
     playExercises(environment.runtime, Infinity);
     await renderApp({ environment });
 
-    await press('Resume');
+    await pressControl('Resume');
     await advanceTime(10_000);
 
     expect(screen.getByText('Workout complete')).toBeOnTheScreen();

@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
-import { advanceTime, press, renderApp, setAppState } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp, setAppState } from '@/testing/renderApp';
 import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
 
 /** Opens a sub-screen the way a user does, from its row in Settings. */
 async function openSubject(rowName: RegExp, options = {}) {
   const environment = await renderApp({ url: '/settings', ...options });
-  await press(rowName);
+  await pressControl(rowName);
   return environment;
 }
 
@@ -24,7 +24,7 @@ describe('the reminder', () => {
 
     expect(screen.getByRole('switch', { name: 'Reminder' })).not.toBeChecked();
     expect(screen.getByText('Allow notifications to get your reminder.')).toBeOnTheScreen();
-    await press(/Open phone settings/);
+    await pressControl(/Open phone settings/);
     expect(openSettingsSpy).toHaveBeenCalled();
   });
 
@@ -45,7 +45,7 @@ describe('the reminder', () => {
     jest.spyOn(environment.services.reminders, 'getPermission').mockResolvedValue('undetermined');
     await renderApp({ url: '/settings', environment });
 
-    await press(/Allow notifications$/);
+    await pressControl(/Allow notifications$/);
 
     expect(screen.getByRole('switch', { name: 'Reminder' })).toBeChecked();
   });
@@ -53,7 +53,7 @@ describe('the reminder', () => {
   it('is cancelled by its switch', async () => {
     const { services } = await renderApp({ url: '/settings' });
 
-    await press('Reminder', 'switch');
+    await pressControl('Reminder', 'switch');
 
     expect(services.reminders.calls.at(-1)).toEqual({ method: 'cancel' });
   });
@@ -61,8 +61,8 @@ describe('the reminder', () => {
   it('moves to a new time without a confirmation', async () => {
     const { services } = await openSubject(/^Reminder time/);
 
-    await press(/^Morning/, 'radio');
-    await press('Save');
+    await pressControl(/^Morning/, 'radio');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: 'Reminder time, 07:30' })).toBeOnTheScreen();
     expect(services.reminders.calls).toContainEqual(expect.objectContaining({ time: '07:30' }));
@@ -80,7 +80,7 @@ describe('the reminder', () => {
 
   it('does not interrupt a playing workout', async () => {
     const environment = await renderApp();
-    await press(/^Start/);
+    await pressControl(/^Start/);
 
     await tapReminder(environment);
 
@@ -92,11 +92,11 @@ describe('a plan change', () => {
   it('shows the new goal date, and saves only once it is confirmed', async () => {
     const environment = await openSubject(/^Schedule/);
 
-    await press('Monday', 'checkbox');
-    await press('Save');
+    await pressControl('Monday', 'checkbox');
+    await pressControl('Save');
     expect(screen.getByText('3 March 2027')).toBeOnTheScreen();
     expect(readRecords(environment).plan.weekDays).toEqual([3, 5, 0]);
-    await press('Start new plan');
+    await pressControl('Start new plan');
 
     expect(screen.getByText('Mon, Wed, Fri, Sun · 10 min')).toBeOnTheScreen();
     expect(screen).toHavePathname('/settings');
@@ -107,9 +107,9 @@ describe('a plan change', () => {
     ['Choose up to 6 days, and keep one for rest', ['Monday', 'Tuesday', 'Thursday', 'Saturday']],
   ])('is blocked with "%s"', async (message, toggledDays) => {
     await openSubject(/^Schedule/);
-    for (const day of toggledDays) await press(day, 'checkbox');
+    for (const day of toggledDays) await pressControl(day, 'checkbox');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.queryByText('Start a new plan?')).toBeNull();
@@ -124,28 +124,28 @@ describe('a plan change', () => {
   it('can keep the same goal after the goal date', async () => {
     const environment = await openSubject(/^Goal/, { switches: { dayOffset: 63 } });
 
-    await press('Set this goal');
-    await press('Start new plan');
+    await pressControl('Set this goal');
+    await pressControl('Start new plan');
 
     expect(readRecords(environment).plan.startDate).toBe('2027-03-17');
   });
 
   it('stays on the form after "Keep editing"', async () => {
     await openSubject(/^Goal/);
-    await press('Better posture', 'radio');
+    await pressControl('Better posture', 'radio');
 
-    await press('Back');
-    await press('Keep editing');
+    await pressControl('Back');
+    await pressControl('Keep editing');
 
     expect(screen.getByRole('radio', { name: 'Better posture' })).toBeChecked();
   });
 
   it('changes nothing after "Discard changes"', async () => {
     await openSubject(/^Goal/);
-    await press('Better posture', 'radio');
+    await pressControl('Better posture', 'radio');
 
-    await press('Back');
-    await press('Discard changes');
+    await pressControl('Back');
+    await pressControl('Discard changes');
 
     expect(screen.getByRole('button', { name: 'Goal, Toned glutes' })).toBeOnTheScreen();
   });
@@ -158,7 +158,7 @@ describe('height and weight', () => {
     fireEvent.changeText(screen.getByLabelText('Height'), ' 168 cm');
     fireEvent.changeText(screen.getByLabelText('Weight'), '62,5');
     await advanceTime();
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('168 cm · 62.5 kg')).toBeOnTheScreen();
   });
@@ -166,8 +166,8 @@ describe('height and weight', () => {
   it('can be saved after a change of units alone', async () => {
     const environment = await openSubject(/^Height and weight/);
 
-    await press('Imperial', 'radio');
-    await press('Save');
+    await pressControl('Imperial', 'radio');
+    await pressControl('Save');
 
     expect(readRecords(environment).profile.unitSystem).toBe('imperial');
   });
@@ -177,7 +177,7 @@ describe('the coach', () => {
   it('can be set to names and counts only', async () => {
     const environment = await openSubject(/^Coach/);
 
-    await press('Names and counts only', 'radio');
+    await pressControl('Names and counts only', 'radio');
 
     expect(readRecords(environment).coach.mode).toBe('countsOnly');
   });
@@ -204,7 +204,7 @@ describe('a failure', () => {
     formatSpy.mockRestore();
     consoleSpy.mockRestore();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(services.errorReporter.reportError.mock.calls).toEqual([[error]]);
     expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();

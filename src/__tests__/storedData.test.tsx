@@ -5,34 +5,34 @@ import { Modal } from 'react-native';
 import sampleBackup from '@/storage/__tests__/samples/backup-v1.json';
 import { createPickedFile } from '@/testing/fakeBackupFileStore';
 import { BRIDGE, startTestWorkout } from '@/testing/playerFixtures';
-import { advanceTime, press, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
 import { createTestEnvironment, createTestRuntime, readRecords } from '@/testing/testEnvironment';
 
 const SAMPLE_TEXT = JSON.stringify(sampleBackup);
 
 async function openBackupSettings(options = {}) {
   const environment = await renderApp({ url: '/settings', ...options });
-  await press(/^Backup/);
+  await pressControl(/^Backup/);
   return environment;
 }
 
 async function chooseFile({ services }, text: string) {
   services.backupFileStore.pickFile.mockResolvedValue(createPickedFile(text));
-  await press('Choose a file');
+  await pressControl('Choose a file');
 }
 
 describe('backup', () => {
   it('moves the history to a new phone', async () => {
     const oldPhone = await openBackupSettings({ scenario: 'history-six-weeks' });
-    await press('Export a backup');
+    await pressControl('Export a backup');
     const [fileName, text] = oldPhone.services.backupFileStore.shareFile.mock.lastCall;
     screen.unmount();
     const newPhone = await renderApp({ scenario: 'first-launch' });
 
-    await press(/backup/i);
+    await pressControl(/backup/i);
     await chooseFile(newPhone, text);
     expect(screen.getByText('18 workouts')).toBeOnTheScreen();
-    await press('Import this backup');
+    await pressControl('Import this backup');
 
     expect(fileName).toBe('matwell-backup-2027-01-13.json');
     expect(screen).toHavePathname('/');
@@ -41,12 +41,12 @@ describe('backup', () => {
 
   it('asks before it replaces the records on this phone', async () => {
     const environment = await openBackupSettings({ scenario: 'history-six-weeks' });
-    await press('Import a backup');
+    await pressControl('Import a backup');
     await chooseFile(environment, SAMPLE_TEXT);
 
-    await press('Import this backup');
+    await pressControl('Import this backup');
     expect(readRecords(environment).summary.completedWorkoutCount).toBe(18);
-    await press('Replace with backup');
+    await pressControl('Replace with backup');
 
     expect(readRecords(environment).summary.completedWorkoutCount).toBe(2);
     expect(screen).toHavePathname('/');
@@ -54,11 +54,11 @@ describe('backup', () => {
 
   it('leaves no screen of the replaced records under Home', async () => {
     const environment = await openBackupSettings();
-    await press('Import a backup');
+    await pressControl('Import a backup');
     await chooseFile(environment, SAMPLE_TEXT);
-    await press('Import this backup');
+    await pressControl('Import this backup');
 
-    await press('Replace with backup');
+    await pressControl('Replace with backup');
 
     expect(router.canGoBack()).toBe(false);
   });
@@ -75,7 +75,7 @@ describe('backup', () => {
     const { services } = await openBackupSettings();
     services.backupFileStore.shareFile.mockRejectedValue(new Error('no space left'));
 
-    await press('Export a backup');
+    await pressControl('Export a backup');
 
     expect(screen.getByText("Couldn't export your backup")).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('an unreadable value', () => {
 
     await renderApp({ url: '/settings', environment });
     expect(screen.getByText("Some saved data couldn't be read")).toBeOnTheScreen();
-    await press('OK');
+    await pressControl('OK');
 
     expect(screen.getByRole('button', { name: 'Goal, Toned glutes' })).toBeOnTheScreen();
     expect(recordStore.listKeys().map(recordStore.get)).toContain(rawValue);
@@ -113,7 +113,7 @@ describe('an unreadable value', () => {
     environment.services.recordStore.set(key, '{"version":1,"da');
 
     await renderApp({ url: '/challenges', environment });
-    await press('OK');
+    await pressControl('OK');
 
     expect(screen.queryByText("Some saved data couldn't be read")).toBeNull();
     expect(environment.services.errorReporter.reportError).not.toHaveBeenCalled();
@@ -123,7 +123,7 @@ describe('an unreadable value', () => {
 describe('the Retry of a failed save', () => {
   async function pressOnFullDisk({ switches }, name, role) {
     switches.setState({ storageFault: 'diskFull' });
-    await press(name, role);
+    await pressControl(name, role);
     switches.setState({ storageFault: 'none' });
     expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
   }
@@ -132,7 +132,7 @@ describe('the Retry of a failed save', () => {
     const environment = await renderApp({ url: '/settings/cautions' });
     await pressOnFullDisk(environment, 'Neck', 'checkbox');
 
-    await press('Neck', 'checkbox');
+    await pressControl('Neck', 'checkbox');
 
     expect(screen.queryByText("Couldn't save")).toBeNull();
   });
@@ -141,7 +141,7 @@ describe('the Retry of a failed save', () => {
     const environment = await renderApp();
     await pressOnFullDisk(environment, 'Start');
 
-    await press('Settings', 'tab');
+    await pressControl('Settings', 'tab');
 
     expect(screen.queryByText("Couldn't save")).toBeNull();
   });
@@ -156,7 +156,7 @@ describe('the Retry of a failed save', () => {
     environment.switches.setState({ storageFault: 'diskFull' });
     await advanceTime(50_000);
 
-    await press('Close');
+    await pressControl('Close');
 
     const sheet = within(screen.UNSAFE_getByType(Modal));
     expect(sheet.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
@@ -168,10 +168,10 @@ describe('the Retry of a failed save', () => {
     await renderApp({ environment, url: `/player/${id}` });
     environment.switches.setState({ storageFault: 'diskFull' });
     await advanceTime(60_000);
-    await press('Challenges', 'tab');
+    await pressControl('Challenges', 'tab');
     await pressOnFullDisk(environment, 'Join Easy arms');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(readRecords(environment).summary.completedWorkoutCount).toBe(1);
   });

@@ -48,7 +48,7 @@ export async function relaunchApp(environment: TestEnvironment) {
 }
 
 /** Presses the control that a user would find by this name. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
