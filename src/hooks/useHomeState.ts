@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getDueDate, getHomeState, type HomeState } from '@/engines/home/homeState';
 import type { CalendarDate } from '@/types/calendar';
 
@@ -7,7 +9,8 @@ import { useToday } from './useToday';
 export function useHomeState(): HomeState {
   const today = useToday();
   const week = useRecords((records) => records.history.getWeek(today));
-  return getHomeState(usePlanRecords().plan, week, today);
+  const { plan } = usePlanRecords();
+  return useMemo(() => getHomeState(plan, week, today), [plan, week, today]);
 }
 
 /** Returns the date on which the next plan workout is due. */

@@ -6,8 +6,6 @@ export type PlayerNoticeKind = 'downloading' | 'diskFull' | 'failed' | 'noVideo'
 /** Returns why the workout is waiting, or what the current exercise is playing without. */
 export function usePlayerNotice(): PlayerNoticeKind | undefined {
   const { clipIds } = usePlayerController().timeline;
-  const phase = usePlayerState((state) => state.phase);
-  const isFetchingMedia = usePlayerState((state) => state.isFetchingMedia);
   const exercise = usePlayerState((state) => state.segment.item?.exercise);
   const missingMedia = useMedia(({ files }) => {
     if (!exercise) return undefined;
@@ -16,6 +14,8 @@ export function usePlayerNotice(): PlayerNoticeKind | undefined {
     return voiceKeys.some((key) => clipIds.includes(key) && !files[key]) ? 'noVoice' : undefined;
   });
 
-  if (phase === 'downloading' || phase === 'diskFull' || phase === 'failed') return phase;
-  return isFetchingMedia ? undefined : missingMedia;
+  return usePlayerState(({ phase, isFetchingMedia }) => {
+    if (phase === 'downloading' || phase === 'diskFull' || phase === 'failed') return phase;
+    return isFetchingMedia ? undefined : missingMedia;
+  });
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { WeekCard } from '@/components/progress/WeekCard';
 import { ListCard } from '@/components/ui/ListCard';
@@ -37,8 +37,7 @@ function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }):
   }
 }
 
-export function HomeScreen(): ReactElement {
-  const planState = useHomeState();
+function HomeContent({ planState }: { planState: HomeState }): ReactElement {
   const ratingResult = useRatingResult();
   const activeDayCount = useRecords((records) => records.summary.activeDayCount);
 
@@ -76,4 +75,10 @@ export function HomeScreen(): ReactElement {
       <HomeShortcuts />
     </Screen>
   );
+}
+
+export function HomeScreen(): ReactElement {
+  // Starting a workout changes the state. Deferring it lets the player's first frame come first.
+  const planState = useDeferredValue(useHomeState());
+  return useMemo(() => <HomeContent planState={planState} />, [planState]);
 }

@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { goBack } from '@/components/ui/navigation';
@@ -27,6 +27,9 @@ export function Player({ workout }: { workout: Workout }): ReactElement {
   }, [controller]);
   useSystemBack(requestLeave);
 
+  // Memoised, because the navigation hooks render this component again as the screen opens.
+  const view = useMemo(() => <PlayerView onClose={requestLeave} />, [requestLeave]);
+
   // Waits for focus, since the track can end while an exercise's detail is open above the player.
   useFocusEffect(
     useCallback(() => {
@@ -38,7 +41,7 @@ export function Player({ workout }: { workout: Workout }): ReactElement {
 
   return (
     <PlayerContext value={controller}>
-      <PlayerView onClose={requestLeave} />
+      {view}
       {isLeaveSheetOpen && !hasEnded && <LeaveSheet onClose={() => setIsLeaveSheetOpen(false)} />}
     </PlayerContext>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -57,6 +57,9 @@ function WeekDay({ date, status, isToday }: WeekStripDay & { isToday: boolean })
   );
 }
 
+/** The week changes at every checkpoint of a workout, while a day's status rarely does. */
+const MemoizedWeekDay = memo(WeekDay);
+
 interface WeekCardProps {
   title: string;
   /** Returns the text beside the title for this week's count of active days. */
@@ -81,7 +84,7 @@ export function WeekCard({ title, formatDetail }: WeekCardProps): ReactElement {
       />
       <View style={styles.days}>
         {days.map((day) => (
-          <WeekDay key={day.date} {...day} isToday={day.date === today} />
+          <MemoizedWeekDay key={day.date} {...day} isToday={day.date === today} />
         ))}
       </View>
     </Card>

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@/engines/calendar/dates';
+import { addCalendarDays, countDaysBetween } from '@/engines/calendar/dates';
 import type { ExerciseLog } from '@/types/workout';
 
 export type SeriesPoint = Pick<ExerciseLog, 'date' | 'amountDone'>;
@@ -38,9 +38,13 @@ export function reduceSeries(series: Series, maxPointCount: number): Series {
   const { first, last } = summary;
   const bucketCount = maxPointCount - 2;
   const bucketDayCount = (countDaysBetween(first.date, last.date) + 1) / bucketCount;
-  const buckets = Array.from({ length: bucketCount }, (): SeriesPoint[] => []);
+  const buckets = Array.from({ length: bucketCount }, (_, bucketIndex) => ({
+    startDate: addCalendarDays(first.date, Math.ceil(bucketIndex * bucketDayCount)),
+    points: [] as SeriesPoint[],
+  }));
+  // Comparing date strings costs far less than counting days for each of thousands of points.
   for (const point of series.slice(1, -1)) {
-    buckets[Math.floor(countDaysBetween(first.date, point.date) / bucketDayCount)]?.push(point);
+    buckets.findLast(({ startDate }) => startDate <= point.date)?.points.push(point);
   }
-  return [first, ...buckets.flatMap((points) => averagePoints(points) ?? []), last];
+  return [first, ...buckets.flatMap(({ points }) => averagePoints(points) ?? []), last];
 }
