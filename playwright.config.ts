@@ -29,7 +29,11 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: chromiumPath,
-      args: ['--autoplay-policy=no-user-gesture-required', '--disable-gpu'],
+      args: [
+        '--autoplay-policy=no-user-gesture-required',
+        '--disable-gpu',
+        '--font-render-hinting=none',
+      ],
     },
   },
   webServer: USES_DEV_SERVERS
