@@ -4,7 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const TEST_FILES = [
   '**/__tests__/**',
   '**/*.test.ts',
-  'src/testing/**',
+  'dev/testing/**',
   'server/test/**',
   'e2e/**',
 ];
@@ -34,7 +34,7 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: { project: './tsconfig.json' } },
-      'import/internal-regex': '^@(assets)?/',
+      'import/internal-regex': '^@(assets|dev)?/',
       // dev/ has its own package.json but uses the root's packages.
       'import/external-module-folders': ['node_modules', `${__dirname}/node_modules`],
     },
@@ -76,7 +76,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: ['index.tsx', 'src'], from: ['dev', 'src/testing'] }] },
+        { zones: [...layerZones, { target: ['index.tsx', 'src'], from: 'dev' }] },
       ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
     },

@@ -1,23 +1,31 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-/** Returns the Jest project that runs every app test under the preset of `platform`. */
-function createProject(platform) {
+/** Returns the Jest project that runs the tests of `testMatch` under the preset of `platform`. */
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
-    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    testMatch,
     transformIgnorePatterns,
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
+      '^@dev/(.*)$': '<rootDir>/dev/$1',
     },
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setupTests.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupTests.ts'],
   };
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/__tests__/**/*.test.ts?(x)']),
+    // Only device adapters and the subjects of `*.platform.test` files depend on the platform.
+    createProject('android', [
+      '**/services/**/__tests__/device*.test.ts',
+      '**/__tests__/**/*.platform.test.ts?(x)',
+    ]),
+  ],
   maxWorkers: '100%',
   // The first test of a file includes the Babel transform of every screen.
   testTimeout: 120_000,

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/api';
-import { signInTestAccount, TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
-import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
-import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
+import { signInTestAccount, TEST_CODE, TEST_EMAIL } from '@dev/testing/fakeApi';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { createTestEnvironment, readRecords } from '@dev/testing/testEnvironment';
 
 function renderLapsed(billingFault = 'none', url = '/') {
   return renderApp({ url, switches: { entitlement: 'lapsed', billingFault } });

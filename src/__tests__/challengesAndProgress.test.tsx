@@ -4,10 +4,14 @@ import { catalog } from '@/catalog/catalog';
 import * as progressData from '@/engines/progress/progressData';
 import { joinChallenge } from '@/stores/challenges/challengeActions';
 import { rateWorkout } from '@/stores/workout/workoutActions';
-import { advanceToLastDay, createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
-import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
-import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
-import { completeWorkout, playExercises } from '@/testing/workoutHelpers';
+import {
+  advanceToLastDay,
+  createActiveEnrollment,
+  getDayDraft,
+} from '@dev/testing/challengeHelpers';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 const DETAIL_URL = '/challenge/core-foundations';
 const TAP_INTERVAL_MS = 500;

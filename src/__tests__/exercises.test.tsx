@@ -4,9 +4,9 @@ import { catalog } from '@/catalog/catalog';
 import { formatSets } from '@/engines/text/format';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
-import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
-import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
-import { getNextPlanDraft } from '@/testing/workoutHelpers';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
+import { getNextPlanDraft } from '@dev/testing/workoutHelpers';
 
 const CAUTION_NAMES = ['Neck', 'Wrists', 'Lower back', 'Knees', 'Shoulders', 'Bones'];
 const EXERCISE_ROW_NAME = /, .*(reps|sec)/;

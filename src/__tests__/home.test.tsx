@@ -7,10 +7,10 @@ import { createRuntime } from '@/stores/runtime';
 import { changePlan } from '@/stores/settings/settingsActions';
 import { endWorkout, rateWorkout } from '@/stores/workout/workoutActions';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
-import { createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
-import { advanceTime, pressControl, pressSystemBack, renderApp } from '@/testing/renderApp';
-import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
-import { completeWorkout, getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
+import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
+import { advanceTime, pressControl, pressSystemBack, renderApp } from '@dev/testing/renderApp';
+import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
+import { completeWorkout, getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
 
 describe('navigation', () => {
   it('opens onboarding on first launch', async () => {

@@ -2,15 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/api';
 import { createRecordsStore } from '@/stores/records/recordsStore';
-import { TEST_CODE, TEST_EMAIL } from '@/testing/fakeApi';
+import { TEST_CODE, TEST_EMAIL } from '@dev/testing/fakeApi';
 import {
   advanceTime,
   pressControl,
   pressSystemBack,
   relaunchApp,
   renderApp,
-} from '@/testing/renderApp';
-import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
+} from '@dev/testing/renderApp';
+import { createTestEnvironment, readRecords } from '@dev/testing/testEnvironment';
 
 const ANSWERS = {
   safetyAcknowledgedAt: '2027-01-13T08:00:00.000Z',

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { ApiError } from '@/services/api/api';
-import { readClipFile, serveMedia } from '@/testing/fakeMediaServices';
+import { readClipFile, serveMedia } from '@dev/testing/fakeMediaServices';
 import {
   BRIDGE,
   EXERCISE_SECONDS,
@@ -10,16 +10,16 @@ import {
   startTestWorkout,
   TEN_EXERCISES,
   TWO_SIDED_HOLD,
-} from '@/testing/playerFixtures';
+} from '@dev/testing/playerFixtures';
 import {
   advanceTime,
   pressControl,
   pressSystemBack,
   renderApp,
   setAppState,
-} from '@/testing/renderApp';
-import { createTestEnvironment, createTestRuntime } from '@/testing/testEnvironment';
-import { playExercises } from '@/testing/workoutHelpers';
+} from '@dev/testing/renderApp';
+import { createTestEnvironment, createTestRuntime } from '@dev/testing/testEnvironment';
+import { playExercises } from '@dev/testing/workoutHelpers';
 
 const OFFLINE_BANNER = 'Media unavailable offline';
 const PORTRAIT = { width: 390, height: 844, scale: 3, fontScale: 1 };

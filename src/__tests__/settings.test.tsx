@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
-import { advanceTime, pressControl, renderApp, setAppState } from '@/testing/renderApp';
-import { createTestEnvironment, readRecords } from '@/testing/testEnvironment';
+import { advanceTime, pressControl, renderApp, setAppState } from '@dev/testing/renderApp';
+import { createTestEnvironment, readRecords } from '@dev/testing/testEnvironment';
 
 /** Opens a sub-screen the way a user does, from its row in Settings. */
 async function openSubject(rowName: RegExp, options = {}) {

@@ -3,10 +3,14 @@ import { router } from 'expo-router';
 import { Modal } from 'react-native';
 
 import sampleBackup from '@/storage/__tests__/samples/backup-v1.json';
-import { createPickedFile } from '@/testing/fakeBackupFileStore';
-import { BRIDGE, startTestWorkout } from '@/testing/playerFixtures';
-import { advanceTime, pressControl, renderApp } from '@/testing/renderApp';
-import { createTestEnvironment, createTestRuntime, readRecords } from '@/testing/testEnvironment';
+import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
+import { BRIDGE, startTestWorkout } from '@dev/testing/playerFixtures';
+import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import {
+  createTestEnvironment,
+  createTestRuntime,
+  readRecords,
+} from '@dev/testing/testEnvironment';
 
 const SAMPLE_TEXT = JSON.stringify(sampleBackup);
 

@@ -27,12 +27,12 @@ import { getPlanContext } from '@/stores/plan/planSelectors';
 import { changePlan } from '@/stores/settings/settingsActions';
 import { endWorkout, expireWorkouts, rateWorkout } from '@/stores/workout/workoutActions';
 import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
-import { getDayDraft } from '@/testing/challengeHelpers';
-import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
-import { getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
 import { AREAS, CAUTIONS } from '@/types/catalog';
 import { GOALS, LEVELS, SESSION_MINUTES_OPTIONS } from '@/types/profile';
 import { RATINGS } from '@/types/workout';
+import { getDayDraft } from '@dev/testing/challengeHelpers';
+import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
+import { getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
 const selectItem = (items, index) => items[index % items.length];
 

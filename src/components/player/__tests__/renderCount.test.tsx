@@ -7,9 +7,9 @@ import * as textModule from '@/components/ui/Text';
 import { PlayerContext } from '@/hooks/usePlayer';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { createPlayerController } from '@/stores/player/playerController';
-import { serveMedia } from '@/testing/fakeMediaServices';
-import { BRIDGE, startTestWorkout } from '@/testing/playerFixtures';
-import { createTestRuntime } from '@/testing/testEnvironment';
+import { serveMedia } from '@dev/testing/fakeMediaServices';
+import { BRIDGE, startTestWorkout } from '@dev/testing/playerFixtures';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 jest.mock('expo-router', () => ({}));
 jest.mock(

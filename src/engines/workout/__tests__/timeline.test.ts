@@ -2,7 +2,7 @@ import { catalog } from '@/catalog/catalog';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { getPlaybackState } from '@/engines/workout/playbackState';
 import { buildTimeline } from '@/engines/workout/timeline';
-import { BRIDGE, HOLD, TWO_SIDED_HOLD } from '@/testing/playerFixtures';
+import { BRIDGE, HOLD, TWO_SIDED_HOLD } from '@dev/testing/playerFixtures';
 
 function listSpokenCues(exercises, mode = 'full') {
   return buildTimeline(exercises, catalog, mode).cues.map(

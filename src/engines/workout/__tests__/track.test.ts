@@ -2,8 +2,8 @@ import { catalog } from '@/catalog/catalog';
 import { buildTimeline } from '@/engines/workout/timeline';
 import { layOutTrack } from '@/engines/workout/trackLayout';
 import { findWavSamples } from '@/engines/workout/wav';
-import { readClipFile } from '@/testing/fakeMediaServices';
-import { BRIDGE } from '@/testing/playerFixtures';
+import { readClipFile } from '@dev/testing/fakeMediaServices';
+import { BRIDGE } from '@dev/testing/playerFixtures';
 
 import { joinTrackChunks } from '../../../../dev/joinTrackChunks';
 

@@ -3,9 +3,9 @@ import { AppState, Platform } from 'react-native';
 
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { createDeviceCoachAudio } from '@/services/coachAudio/deviceCoachAudio';
-import { files, File, writeBytes } from '@/testing/expoFileSystemMock';
+import { files, File, writeBytes } from '@dev/testing/expoFileSystemMock';
 
-jest.mock('expo-file-system', () => require('@/testing/expoFileSystemMock'));
+jest.mock('expo-file-system', () => require('@dev/testing/expoFileSystemMock'));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'bundle/1.wav' }) }) },
 }));

@@ -1,7 +1,7 @@
 import { createDeviceMediaCache } from '@/services/mediaCache/deviceMediaCache';
-import { File, files } from '@/testing/expoFileSystemMock';
+import { File, files } from '@dev/testing/expoFileSystemMock';
 
-jest.mock('expo-file-system', () => require('@/testing/expoFileSystemMock'));
+jest.mock('expo-file-system', () => require('@dev/testing/expoFileSystemMock'));
 
 const FILE = { key: 'bridge.mp4', size: 3, md5: '900150983cd24fb0d6963f7d28e17f72' };
 const URI = `documents/media/${FILE.md5}-bridge.mp4`;

@@ -2,8 +2,8 @@ import { MAX_BACKUP_BYTES } from '@/storage/backupFile';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import { startWorkout } from '@/stores/workout/workoutActions';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
-import { createPickedFile } from '@/testing/fakeBackupFileStore';
-import { createTestRuntime } from '@/testing/testEnvironment';
+import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 import { createSnapshot, exportBackup, importBackup, pickBackup } from '../backupActions';
 

@@ -6,9 +6,13 @@ import {
 import { countWeekStreak } from '@/engines/progress/weekStreak';
 import { createRuntime } from '@/stores/runtime';
 import { endWorkout } from '@/stores/workout/workoutActions';
-import { advanceToLastDay, createActiveEnrollment, getDayDraft } from '@/testing/challengeHelpers';
-import { createTestRuntime } from '@/testing/testEnvironment';
-import { completeWorkout, playExercises } from '@/testing/workoutHelpers';
+import {
+  advanceToLastDay,
+  createActiveEnrollment,
+  getDayDraft,
+} from '@dev/testing/challengeHelpers';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { joinChallenge, leaveChallenge, tickDay, undoTick } from '../challengeActions';
 

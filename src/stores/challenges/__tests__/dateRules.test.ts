@@ -16,8 +16,8 @@ import {
   HOUR_MS,
   instantArbitrary,
   timeZoneArbitrary,
-} from '@/testing/timeZones';
-import { completeWorkout, playExercises } from '@/testing/workoutHelpers';
+} from '@dev/testing/timeZones';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { joinChallenge, leaveChallenge, tickDay, undoTick } from '../challengeActions';
 

@@ -7,9 +7,9 @@ import { createSnapshot } from '@/stores/backup/backupActions';
 import { getPlanContext } from '@/stores/plan/planSelectors';
 import { createRuntime } from '@/stores/runtime';
 import { endWorkout, rateWorkout } from '@/stores/workout/workoutActions';
-import { createTestRuntime } from '@/testing/testEnvironment';
-import { completeWorkout, getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
 import { CAUTIONS } from '@/types/catalog';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
+import { completeWorkout, getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
 import { hideExercise, restoreExercises, setCaution, swapExercise } from '../preferenceActions';
 import { answerOffer, answerWelcomeBack, isWelcomeBackDue } from '../suggestionActions';

@@ -4,8 +4,8 @@ import { clearMedia, downloadMedia, loadMediaFiles } from '@/stores/media/mediaA
 import { startMediaSync } from '@/stores/media/mediaSync';
 import { createRuntime } from '@/stores/runtime';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
-import { serveMedia } from '@/testing/fakeMediaServices';
-import { createTestRuntime } from '@/testing/testEnvironment';
+import { serveMedia } from '@dev/testing/fakeMediaServices';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 const TODAY = '2027-01-13';
 const KEY = 'bridge.mp4';

@@ -12,8 +12,8 @@ import {
   startTestWorkout,
   TEN_EXERCISES,
   TWO_SIDED_HOLD,
-} from '@/testing/playerFixtures';
-import { createTestRuntime } from '@/testing/testEnvironment';
+} from '@dev/testing/playerFixtures';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 

@@ -5,7 +5,7 @@ import { changePlan, setReminderTime } from '@/stores/settings/settingsActions';
 import { refreshEntitlement } from '@/stores/subscription/subscriptionActions';
 import { endWorkout, finishExercises, startWorkout } from '@/stores/workout/workoutActions';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
-import { createTestRuntime } from '@/testing/testEnvironment';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 import { startReminderSync } from '../reminderSync';
 

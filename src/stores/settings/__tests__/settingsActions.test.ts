@@ -3,8 +3,8 @@ import { countWeekStreak, getWeeklyTarget } from '@/engines/progress/weekStreak'
 import { createSnapshot } from '@/stores/backup/backupActions';
 import { setCaution } from '@/stores/exercises/preferenceActions';
 import { createRuntime } from '@/stores/runtime';
-import { createTestRuntime, readRecords } from '@/testing/testEnvironment';
-import { completeWorkout, playExercises } from '@/testing/workoutHelpers';
+import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { changePlan, setReminderTime } from '../settingsActions';
 

@@ -2,7 +2,7 @@ import { NO_ENTITLEMENT } from '@/services/billing/billing';
 import { createRuntime } from '@/stores/runtime';
 import { purchaseProduct, refreshEntitlement } from '@/stores/subscription/subscriptionActions';
 import { isEntitled } from '@/stores/subscription/subscriptionSelectors';
-import { createTestRuntime } from '@/testing/testEnvironment';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 async function createRefreshedRuntime(entitlement) {
   const environment = createTestRuntime({

@@ -1,6 +1,6 @@
 import { createRuntime, startRuntime } from '@/stores/runtime';
-import { createTestRuntime } from '@/testing/testEnvironment';
-import { getNextPlanDraft, playExercises } from '@/testing/workoutHelpers';
+import { createTestRuntime } from '@dev/testing/testEnvironment';
+import { getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
 import { endWorkout, finishExercises, rateWorkout, startWorkout } from '../workoutActions';
 import { findWorkoutToRate } from '../workoutSelectors';

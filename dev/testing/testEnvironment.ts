@@ -4,17 +4,17 @@ import { createRuntime } from '@/stores/runtime';
 import { createFakeApi } from './fakeApi';
 import { createFakeBackupFileStore } from './fakeBackupFileStore';
 import { createFakeMediaServices } from './fakeMediaServices';
-import { createFakeBilling } from '../../dev/fakeBilling';
-import { createFakeNetwork } from '../../dev/fakeNetwork';
+import { createFakeBilling } from '../fakeBilling';
+import { createFakeNetwork } from '../fakeNetwork';
 import {
   addStorageFault,
   createFakeSecureStore,
   createMemoryRecordStore,
-} from '../../dev/fakeRecordStores';
-import { createFakeReminders } from '../../dev/fakeReminders';
-import { SCENARIOS, writeScenarioRecords, type ScenarioName } from '../../dev/scenarios/scenarios';
-import { createShiftedClock } from '../../dev/shiftedClock';
-import { createSwitchesStore, type Switches } from '../../dev/switches';
+} from '../fakeRecordStores';
+import { createFakeReminders } from '../fakeReminders';
+import { SCENARIOS, writeScenarioRecords, type ScenarioName } from '../scenarios/scenarios';
+import { createShiftedClock } from '../shiftedClock';
+import { createSwitchesStore, type Switches } from '../switches';
 
 export interface TestOptions {
   scenario?: ScenarioName;
