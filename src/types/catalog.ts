@@ -24,6 +24,10 @@ export interface Exercise {
   difficulty: number;
   position: BodyPosition;
   sides: 1 | 2;
+  /** The two sides take turns within a set, the left one first, with no pause to switch. */
+  isAlternating: boolean;
+  /** The duration of one repetition on one side. Absent for a hold. */
+  secondsPerRep?: 3 | 6;
   spine: SpineAction;
   role: ExerciseRole;
   cautions: Caution[];
@@ -31,6 +35,10 @@ export interface Exercise {
   breathing: string;
   easierVersion: string;
   harderExerciseId?: string;
+  /** Every main exercise is one step of one progression. Both are absent for the other roles. */
+  progressionId?: string;
+  /** 0 for the easiest step. */
+  stepIndex?: number;
   /** Spoken during the preceding rest: how to get into position, and one form cue. */
   cueText: string;
   /** A short form reminder, shown under the video during the work. */

@@ -6,6 +6,10 @@ export type Rating = (typeof RATINGS)[number];
 export const WORKOUT_STATUSES = ['inProgress', 'completed', 'skipped'] as const;
 export type WorkoutStatus = (typeof WORKOUT_STATUSES)[number];
 
+/** Sets the rest between two sets of an exercise. */
+export const PACES = ['normal', 'relaxed'] as const;
+export type Pace = (typeof PACES)[number];
+
 export interface WorkoutExercise {
   exerciseId: string;
   /** Repetitions or seconds, per side and set. */

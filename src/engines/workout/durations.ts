@@ -1,26 +1,48 @@
 import type { Catalog, Exercise } from '@/types/catalog';
-import type { WorkoutExercise } from '@/types/workout';
+import type { Pace, WorkoutExercise } from '@/types/workout';
 
 export const REP_SECONDS = 3;
-/** The length of the get-ready segment and of each rest between sets and exercises. */
-export const REST_SECONDS = 20;
+/** The rest before each exercise, the first included, in which the coach introduces it. */
+export const INTRODUCTION_SECONDS = 20;
+export const SET_REST_SECONDS: Record<Pace, number> = { normal: 10, relaxed: 20 };
 export const SIDE_SWITCH_SECONDS = 8;
 export const CLOSING_SECONDS = 6;
 
-/** Returns the duration of one side of one set. */
-export function getWorkSeconds(exercise: Exercise, amount: number): number {
-  return exercise.mode === 'reps' ? amount * REP_SECONDS : amount;
+/** Returns whether a set plays one whole side, pauses, and then plays the other. */
+export function hasSideSwitch(exercise: Exercise): boolean {
+  return exercise.sides === 2 && !exercise.isAlternating;
 }
 
-/** Returns the duration of all sets of an exercise, each with the rest that precedes it. */
-export function getExerciseSeconds(item: WorkoutExercise, catalog: Catalog): number {
-  const exercise = catalog.getExercise(item.exerciseId);
-  const workSeconds = exercise.sides * getWorkSeconds(exercise, item.amount);
-  const switchSeconds = (exercise.sides - 1) * SIDE_SWITCH_SECONDS;
-  return item.sets * (REST_SECONDS + workSeconds + switchSeconds);
+/** Returns the moving time of one side of one set. A hold's amount is in seconds already. */
+export function getSideSeconds(exercise: Exercise, amount: number): number {
+  return amount * (exercise.secondsPerRep ?? 1);
+}
+
+/** Returns the moving time of one set, on all its sides. */
+export function getSetSeconds(exercise: Exercise, amount: number): number {
+  return exercise.sides * getSideSeconds(exercise, amount);
+}
+
+/** Returns the time from the start of an exercise's introduction to the end of its last set. */
+export function getExerciseSeconds(
+  { exerciseId, amount, sets }: WorkoutExercise,
+  catalog: Catalog,
+  pace: Pace = 'normal',
+): number {
+  const exercise = catalog.getExercise(exerciseId);
+  const switchSeconds = hasSideSwitch(exercise) ? SIDE_SWITCH_SECONDS : 0;
+  const restSeconds = INTRODUCTION_SECONDS + (sets - 1) * SET_REST_SECONDS[pace];
+  return restSeconds + sets * (getSetSeconds(exercise, amount) + switchSeconds);
 }
 
 /** Returns the duration of the whole track, equal to that of the timeline of `exercises`. */
-export function getWorkoutSeconds(exercises: readonly WorkoutExercise[], catalog: Catalog): number {
-  return exercises.reduce((sum, item) => sum + getExerciseSeconds(item, catalog), CLOSING_SECONDS);
+export function getWorkoutSeconds(
+  exercises: readonly WorkoutExercise[],
+  catalog: Catalog,
+  pace: Pace = 'normal',
+): number {
+  return exercises.reduce(
+    (sum, item) => sum + getExerciseSeconds(item, catalog, pace),
+    CLOSING_SECONDS,
+  );
 }

@@ -1,7 +1,15 @@
 import type { Catalog, Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
-import { CLOSING_SECONDS, getWorkSeconds, REST_SECONDS, SIDE_SWITCH_SECONDS } from './durations';
+import {
+  CLOSING_SECONDS,
+  getSetSeconds,
+  getSideSeconds,
+  hasSideSwitch,
+  INTRODUCTION_SECONDS,
+  SET_REST_SECONDS,
+  SIDE_SWITCH_SECONDS,
+} from './durations';
 
 /** A span of the track. It includes its start and excludes its end. */
 export interface Interval {
@@ -34,6 +42,7 @@ export type Segment = ExerciseSegment | ClosingSegment;
 
 /** Appends the exercise's segments to `segments`, and extends `item` to their end. */
 function appendSegments(segments: Segment[], item: TimelineExercise): void {
+  const getWorkSeconds = hasSideSwitch(item.exercise) ? getSideSeconds : getSetSeconds;
   const workSeconds = getWorkSeconds(item.exercise, item.amount);
   for (let setNumber = 1; setNumber <= item.sets; setNumber++) {
     const appendSegment = (
@@ -52,9 +61,10 @@ function appendSegments(segments: Segment[], item: TimelineExercise): void {
         endSeconds: item.endSeconds,
       });
     };
-    appendSegment(setNumber === 1 ? 'introduction' : 'rest', REST_SECONDS, 1);
+    if (setNumber === 1) appendSegment('introduction', INTRODUCTION_SECONDS, 1);
+    else appendSegment('rest', SET_REST_SECONDS.normal, 1);
     appendSegment('work', workSeconds, 1);
-    if (item.exercise.sides === 2) {
+    if (hasSideSwitch(item.exercise)) {
       appendSegment('sideSwitch', SIDE_SWITCH_SECONDS, 2);
       appendSegment('work', workSeconds, 2);
     }
