@@ -27,7 +27,7 @@ export default function RootLayout(): ReactElement | null {
   if (!isReady) return null;
   return (
     <StorageNoticeHost>
-      <StatusBar style="dark" />
+      <StatusBar style="auto" />
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(main)" />

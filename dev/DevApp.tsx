@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
-import { colors } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 import type { DevEnvironment } from './devEnvironment';
 import { DevHandle } from './panel/DevHandle';
@@ -32,6 +31,7 @@ function getLaunchRequest({
 
 /** The app with the dev panel. The app is unmounted while a scenario replaces its records. */
 export function DevApp({ environment }: { environment: DevEnvironment }): ReactElement {
+  const styles = useStyles();
   const [scenarioRequest, setScenarioRequest] = useState(() => getLaunchRequest(environment));
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
@@ -62,4 +62,4 @@ export function DevApp({ environment }: { environment: DevEnvironment }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ root: { backgroundColor: colors.page } });
+const useStyles = createThemedStyles(({ colors }) => ({ root: { backgroundColor: colors.page } }));

@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
+import { ThemeProvider } from '@/components/app/ThemeProvider';
 import type { Services } from '@/services/services';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
@@ -13,7 +14,9 @@ void preventAutoHideAsync();
 export function App({ services }: { services: Services }): ReactElement {
   return (
     <RuntimeProvider services={services}>
-      <ExpoRoot context={routeContext} />
+      <ThemeProvider>
+        <ExpoRoot context={routeContext} />
+      </ThemeProvider>
     </RuntimeProvider>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, sizes } from '@/theme';
+import { createThemedStyles, radii, sizes } from '@/theme';
 
 /** Sits inside the right gutter, where no screen has content. */
 export function DevHandle({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable label="Open dev panel" testID="dev-handle" onPress={onPress} style={styles.target}>
       <View style={styles.bar} />
@@ -13,7 +14,7 @@ export function DevHandle({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   target: {
     position: 'absolute',
     top: '62%',
@@ -24,4 +25,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   bar: { width: 4, height: 28, borderRadius: radii.pill, backgroundColor: colors.decoration },
-});
+}));

@@ -1,7 +1,7 @@
-export const colors = {
+export const LIGHT_COLORS = {
   page: '#F7F3ED',
   card: '#FFFDFB',
-  /** The exact background colour of every still and video. */
+  /** The exact background colour of the theme's stills and videos. */
   stage: '#F3EAE6',
   selected: '#F0E0E0',
   successSurface: '#E4EBDE',
@@ -23,6 +23,43 @@ export const colors = {
   error: '#A03A3C',
   onPrimary: '#FFFDFB',
   onPrimaryMuted: '#E9CDCF',
-} as const;
 
-export type ColorName = keyof typeof colors;
+  /** Large plum areas. `primary` is pale in the dark theme and would glare as a large fill. */
+  primarySurface: '#4A3048',
+  onPrimarySurface: '#FFFDFB',
+  onPrimarySurfaceMuted: '#E9CDCF',
+  /** Dividers, tracks and buttons on `primarySurface`. */
+  primarySurfaceOverlay: 'rgba(255, 253, 251, 0.18)',
+};
+
+export type ColorName = keyof typeof LIGHT_COLORS;
+export type Colors = Readonly<Record<ColorName, string>>;
+
+export const DARK_COLORS: Colors = {
+  page: '#181318',
+  card: '#251E25',
+  stage: '#322833',
+  selected: '#4A3646',
+  successSurface: '#212B21',
+  track: '#4A3F49',
+  border: '#3A313A',
+  activeBand: '#465B42',
+  decoration: '#B9808A',
+  controlBorder: '#9C8D97',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  transparent: 'transparent',
+
+  text: '#F6EEEA',
+  textMuted: '#C5B8BF',
+  primary: '#EBCBDD',
+  accent: '#E8AEB4',
+  success: '#ABC7A1',
+  error: '#F5A5A0',
+  onPrimary: '#271D25',
+  onPrimaryMuted: '#5A3F56',
+
+  primarySurface: LIGHT_COLORS.primarySurface,
+  onPrimarySurface: LIGHT_COLORS.onPrimarySurface,
+  onPrimarySurfaceMuted: LIGHT_COLORS.onPrimarySurfaceMuted,
+  primarySurfaceOverlay: LIGHT_COLORS.primarySurfaceOverlay,
+};

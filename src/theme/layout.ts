@@ -1,5 +1,3 @@
-import { colors } from './colors';
-
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 
 export const radii = {
@@ -25,10 +23,3 @@ export const sizes = {
 export const PICTURE_ASPECT_RATIO = 3 / 2;
 /** The widest crop of a picture that still shows all of a low pose, such as child's pose. */
 export const LOW_POSE_ASPECT_RATIO = 2.2;
-
-export const shadows = {
-  card: '0 4px 16px rgba(74, 48, 72, 0.06)',
-  button: '0 6px 16px rgba(74, 48, 72, 0.18)',
-  /** Fades scrolling content into the page colour above a fixed footer. */
-  scrollEdge: `0 -2px 8px 4px ${colors.page}`,
-} as const;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +14,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus, type SignInStatus } from '@/hooks/useSignInStatus';
 import { signOut } from '@/stores/account/accountActions';
 import { attemptSave } from '@/stores/records/attemptSave';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 const STATUS_CONTENTS: Record<SignInStatus, { icon: IconName; title: string; text: string }> = {
   signedIn: {
@@ -35,6 +35,7 @@ const STATUS_CONTENTS: Record<SignInStatus, { icon: IconName; title: string; tex
 };
 
 export default function AccountRoute(): ReactElement {
+  const styles = useStyles();
   const runtime = useRuntime();
   const status = useSignInStatus();
   const email = useRecords((records) => records.account?.email);
@@ -93,7 +94,7 @@ export default function AccountRoute(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingVertical: spacing.xl },
   avatar: {
     alignSelf: 'center',
@@ -104,4 +105,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.selected,
   },
-});
+}));

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { getFieldSurface } from '@/components/ui/TextField';
 import { CODE_LENGTH, parseCodeInput } from '@/engines/account/signInInput';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 
 interface CodeInputProps {
   code: string;
@@ -15,6 +15,8 @@ interface CodeInputProps {
 
 /** One invisible input over six boxes, so that autofill, paste and screen readers see one field. */
 export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : -1;
 
@@ -24,7 +26,7 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
         {Array.from({ length: CODE_LENGTH }, (_, digitIndex) => (
           <View
             key={digitIndex}
-            style={[styles.box, getFieldSurface(digitIndex === activeIndex, isInvalid)]}
+            style={[styles.box, getFieldSurface(colors, digitIndex === activeIndex, isInvalid)]}
           >
             {digitIndex === activeIndex && digitIndex === code.length ? (
               <View style={styles.caret} />
@@ -52,7 +54,7 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   field: { alignSelf: 'center', width: '100%', maxWidth: 400, marginTop: spacing.sm },
   boxes: { flexDirection: 'row', gap: spacing.xs },
   box: {
@@ -65,4 +67,4 @@ const styles = StyleSheet.create({
   caret: { width: 2, height: 28, backgroundColor: colors.primary },
   // iOS sends no touch to a view whose opacity is below 0.01.
   input: { color: colors.transparent, opacity: 0.02 },
-});
+}));

@@ -4,12 +4,13 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { CODE_LENGTH } from '@/engines/account/signInInput';
-import { colors, spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 /** On a shorter screen, or with larger text, the picture would push the field behind the keyboard. */
 const MIN_WINDOW_HEIGHT_FOR_PICTURE = 760;
 
 function EnvelopePicture(): ReactElement {
+  const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.picture}>
       <Svg width={101} height={90} viewBox="0 0 112 100">

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { columnLayout } from '@/components/ui/Column';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 const TABS: { routeName: string; title: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', title: 'Home', icon: 'home-outline', selectedIcon: 'home' },
@@ -21,6 +21,7 @@ const TABS: { routeName: string; title: string; icon: IconName; selectedIcon: Ic
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -51,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: sizes.tabBar },
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   selectedPill: { backgroundColor: colors.selected },
-});
+}));

@@ -1,10 +1,11 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 /** Returns the screen options that every stack navigator shares. */
 export function useStackOptions(): NativeStackNavigationOptions {
+  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return {
     headerShown: false,

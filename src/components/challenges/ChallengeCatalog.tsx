@@ -1,10 +1,9 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { AreaFilter } from '@/components/ui/AreaFilter';
 import { Button } from '@/components/ui/Button';
-import { cardSurface } from '@/components/ui/Card';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { INTENSITY_LABELS } from '@/engines/challenges/challengeText';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 import { CHALLENGE_DAY_COUNT, type Area, type Challenge } from '@/types/catalog';
 
 import { CardGrid } from './CardGrid';
@@ -24,6 +23,8 @@ import { useChallengeActions } from './useChallengeActions';
 const FIRST_FRAME_CARD_COUNT = 4;
 
 function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
+  const { cardSurface } = useTheme();
+  const styles = useStyles();
   const { id, title, area, intensity, coverExerciseId } = challenge;
   const { join } = useChallengeActions();
   const isJoined = useRecords((records) =>
@@ -56,6 +57,7 @@ function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
 }
 
 export function ChallengeCatalog(): ReactElement {
+  const styles = useStyles();
   const [area, setArea] = useState<Area>();
   const cardCount = useDeferredValue(catalog.challenges.length, FIRST_FRAME_CARD_COUNT);
   const challenges = catalog.challenges
@@ -74,11 +76,11 @@ export function ChallengeCatalog(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.xs, paddingTop: spacing.sm },
   card: { flexGrow: 1 },
   picture: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   texts: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   button: { margin: spacing.sm, paddingHorizontal: spacing.xs },
   joined: { backgroundColor: colors.successSurface },
-});
+}));

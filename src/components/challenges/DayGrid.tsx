@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,7 +12,7 @@ import {
   type ChallengeDayStatus,
 } from '@/engines/challenges/enrollment';
 import { useToday } from '@/hooks/useToday';
-import { colors, durationsMs, radii, spacing, type ColorName } from '@/theme';
+import { createThemedStyles, durationsMs, radii, spacing, type ColorName } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 /** On a narrower screen, seven cells in a row are too small to tap. */
@@ -37,6 +37,7 @@ interface DayCellProps {
 }
 
 function DayCell({ dayNumber, status, columnCount, onPress }: DayCellProps): ReactElement {
+  const styles = useStyles();
   const [initialStatus] = useState(status);
   const entrance = useEntrance(ZoomIn.springify(durationsMs.page));
   const color = status === 'today' ? 'onPrimary' : STATUS_STYLES[status].color;
@@ -69,6 +70,7 @@ interface DayGridProps {
 }
 
 export function DayGrid({ enrollment, onDayPress }: DayGridProps): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const { width } = useWindowDimensions();
   return (
@@ -88,6 +90,7 @@ export function DayGrid({ enrollment, onDayPress }: DayGridProps): ReactElement 
 
 /** Hidden from screen readers, which hear the status with each cell. */
 export function DayGridLegend(): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.legend}>
       {Object.values(STATUS_STYLES).map(({ icon, color, legend }) => (
@@ -102,7 +105,7 @@ export function DayGridLegend(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -HALF_GAP },
   target: { padding: HALF_GAP },
   cell: {
@@ -129,4 +132,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-});
+}));

@@ -36,7 +36,7 @@ export function FinishedChallenge({
   return (
     <Screen
       header={<TopBar />}
-      heroColor="primary"
+      heroColor="primarySurface"
       hero={
         <CompletionHero
           title={TITLE}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { cardSurface } from '@/components/ui/Card';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatNextStep } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { openChallenge } from './challengeLinks';
@@ -25,6 +24,7 @@ export function JoinedChallengeCard({
   enrollment,
   hasPicture = false,
 }: JoinedChallengeCardProps): ReactElement {
+  const { cardSurface } = useTheme();
   const { id, title, coverExerciseId } = catalog.getChallenge(enrollment.challengeId);
   const nextStep = formatNextStep(enrollment, useToday());
   const hasLargeText = useHasLargeText();

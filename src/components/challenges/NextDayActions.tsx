@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { formatUnlockDate } from '@/engines/challenges/challengeText';
 import { getDayStatus } from '@/engines/challenges/enrollment';
 import { useToday } from '@/hooks/useToday';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { StartDayButton } from './DayControls';
@@ -19,6 +19,7 @@ interface NextDayActionsProps {
 }
 
 export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const { tick } = useChallengeActions();
   const status = getDayStatus(enrollment, dayNumber, today);
@@ -45,7 +46,7 @@ export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,4 +59,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.successSurface,
   },
   text: { flexShrink: 1 },
-});
+}));

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { formatCautions } from '@/engines/plan/planText';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 const STOP_ADVICE = 'Stop if you feel sharp pain.';
@@ -19,6 +19,7 @@ function Note({
   title: string;
   text: string;
 }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.note}>
       <Icon name={icon} color="accent" />
@@ -43,6 +44,7 @@ function formatCautionAdvice({ cautions }: Exercise): string {
 }
 
 export function ExerciseInstructions({ exercise }: { exercise: Exercise }): ReactElement {
+  const styles = useStyles();
   return (
     <>
       <View role="list" style={styles.steps}>
@@ -70,7 +72,7 @@ export function ExerciseInstructions({ exercise }: { exercise: Exercise }): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   steps: { gap: spacing.sm, paddingBottom: spacing.xxs },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   stepNumber: {
@@ -89,4 +91,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
-});
+}));

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { cardSurface } from '@/components/ui/Card';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +14,7 @@ import {
   formatRemoval,
 } from '@/engines/plan/planText';
 import { useRecords } from '@/hooks/useRecords';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 function Mark({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -35,6 +34,7 @@ export const LibraryRow = memo(function LibraryRow({
 }: {
   exercise: Exercise;
 }): ReactElement {
+  const { cardSurface } = useTheme();
   const preferences = useRecords((records) => records.preferences);
   const exclusion = getExclusion(exercise, preferences, catalog);
   const areasText = formatExerciseAreas(exercise);

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, sizes } from '@/theme';
+import { createThemedStyles, radii, sizes } from '@/theme';
 
 /** The tile at the start of a choice row, which holds an icon or a number. */
 export function ChoiceBadge({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return <View style={styles.badge}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     minWidth: sizes.target,
     minHeight: sizes.target,
@@ -17,4 +18,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.cell,
     backgroundColor: colors.stage,
   },
-});
+}));

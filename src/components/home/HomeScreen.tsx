@@ -49,7 +49,7 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
   return (
     <Screen
       hero={<Hero state={state} isJustDone={isJustDone} />}
-      heroColor={isDone ? 'primary' : 'stage'}
+      heroColor={isDone ? 'primarySurface' : 'stage'}
       overlapsHero={isDone}
     >
       <JustFinishedChallenges />

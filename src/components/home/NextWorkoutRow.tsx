@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,9 +10,10 @@ import { formatDate, formatUpcomingDay } from '@/engines/text/formatDate';
 import { useDueDate } from '@/hooks/useHomeState';
 import { useToday } from '@/hooks/useToday';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 export function NextWorkoutRow(): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const dueDate = useDueDate();
   const { title, exercises } = usePlanDraft(dueDate);
@@ -33,7 +34,7 @@ export function NextWorkoutRow(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   date: {
     minWidth: sizes.row,
     alignItems: 'center',
@@ -43,4 +44,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-});
+}));

@@ -1,11 +1,11 @@
 import { VideoView } from 'expo-video';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
 import { useLoopingVideo, type LoopingVideoOptions } from '@/hooks/useLoopingVideo';
 import { useMedia } from '@/hooks/useMedia';
-import { colors } from '@/theme';
+import { createThemedStyles } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { SideFades } from './SideFades';
@@ -27,6 +27,7 @@ export function ExerciseVideo({
   style,
   ...playback
 }: ExerciseVideoProps): ReactElement {
+  const styles = useStyles();
   const uri = useMedia(({ files }) => files[exercise.demoVideoKey]?.uri);
   const { player, isReady, markReady } = useLoopingVideo({ uri, ...playback });
   return (
@@ -53,8 +54,8 @@ export function ExerciseVideo({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.stage },
   mirrored: { transform: [{ scaleX: -1 }] },
   layer: { position: 'absolute', width: '100%', height: '100%' },
-});
+}));

@@ -2,7 +2,7 @@ import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { colors, PICTURE_ASPECT_RATIO } from '@/theme';
+import { PICTURE_ASPECT_RATIO, useTheme } from '@/theme';
 
 const FADE_FRACTION = 0.05;
 /** Pairs of a horizontal offset and the opacity of the stage colour there. */
@@ -15,6 +15,7 @@ const GRADIENT_STOPS = [
 
 /** Softens the cropped ends of the mat when a 3:2 picture is narrower than the frame around it. */
 export function SideFades(): ReactElement {
+  const { colors } = useTheme();
   const gradientId = useId();
   const [hasSideGaps, setHasSideGaps] = useState(false);
 

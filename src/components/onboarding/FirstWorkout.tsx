@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { ExerciseStill } from '@/components/ui/ExerciseStill';
@@ -7,10 +7,11 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatCount, formatSets } from '@/engines/text/format';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { WorkoutExercise } from '@/types/workout';
 
 export function FirstWorkout({ exercises }: { exercises: WorkoutExercise[] }): ReactElement {
+  const styles = useStyles();
   const tileWidth = useHasLargeText() ? 240 : 152;
   return (
     <View style={styles.section}>
@@ -44,7 +45,7 @@ export function FirstWorkout({ exercises }: { exercises: WorkoutExercise[] }): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.sm, paddingTop: spacing.xs },
   scroll: { marginHorizontal: -sizes.gutter },
   tiles: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
@@ -56,4 +57,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   texts: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-});
+}));

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 
 interface GoalDateCardProps {
@@ -20,12 +20,13 @@ export function GoalDateCard({
   weekCount,
   previousGoalDate = goalDate,
 }: GoalDateCardProps): ReactElement {
+  const styles = useStyles();
   return (
     <Card accessible style={styles.card}>
-      <Text variant="overline" color="onPrimaryMuted">
+      <Text variant="overline" color="onPrimarySurfaceMuted">
         Estimated goal date
       </Text>
-      <Text variant="headline" color="onPrimary">
+      <Text variant="headline" color="onPrimarySurface">
         {formatDate(goalDate, 'dayMonthYear')}
       </Text>
       <View style={styles.weeks}>
@@ -38,7 +39,7 @@ export function GoalDateCard({
           <View style={styles.week} />
         </View>
       </View>
-      <Text variant="caption" color="onPrimaryMuted">
+      <Text variant="caption" color="onPrimarySurfaceMuted">
         {formatCount(weekCount, 'week')} from today. An estimate, not a promise.
         {previousGoalDate !== goalDate &&
           ` It was ${formatDate(previousGoalDate, 'dayMonthYear')}.`}
@@ -47,8 +48,8 @@ export function GoalDateCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.xxs, backgroundColor: colors.primary },
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.xxs, backgroundColor: colors.primarySurface },
   weeks: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,13 +64,18 @@ const styles = StyleSheet.create({
     opacity: 0.5,
     backgroundColor: colors.decoration,
   },
-  start: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
+  start: {
+    width: 12,
+    height: 12,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onPrimarySurface,
+  },
   week: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.decoration },
   goal: {
     padding: 6,
     borderWidth: 2,
     borderRadius: radii.pill,
     borderColor: colors.decoration,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.primarySurface,
   },
-});
+}));

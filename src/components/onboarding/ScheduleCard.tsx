@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { DAYS_PER_WEEK, getWeekDay, getWeekStart, listDates } from '@/engines/calendar/dates';
 import { formatCount } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Plan } from '@/types/plan';
 
 interface ScheduleCardProps {
@@ -16,6 +16,7 @@ interface ScheduleCardProps {
 }
 
 export function ScheduleCard({ plan, sessionMinutes }: ScheduleCardProps): ReactElement {
+  const styles = useStyles();
   return (
     <Card>
       <SectionHeader
@@ -50,7 +51,7 @@ export function ScheduleCard({ plan, sessionMinutes }: ScheduleCardProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: 'row', gap: 2, marginHorizontal: -spacing.xxs },
   day: {
     flex: 1,
@@ -68,4 +69,4 @@ const styles = StyleSheet.create({
     marginVertical: spacing.xxs,
     backgroundColor: colors.controlBorder,
   },
-});
+}));

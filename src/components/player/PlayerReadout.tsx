@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { ExerciseSegment } from '@/engines/workout/segments';
 import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
-import { colors, sizes, spacing } from '@/theme';
+import { createThemedStyles, sizes, spacing } from '@/theme';
 
 import { RestRing } from './RestRing';
 import { formatSet, formatSide } from './segmentLabels';
@@ -21,6 +21,7 @@ interface PlayerReadoutProps {
 }
 
 function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
+  const styles = useStyles();
   const { isLandscape, isCompact, isNarrow } = usePlayerLayout();
   const variant = isCompact || isLandscape || isNarrow ? 'figure' : 'playerLabel';
   const isStacked = useHasLargeText() || isLandscape;
@@ -40,6 +41,7 @@ function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
 }
 
 function RestReadout({ hasRing }: PlayerReadoutProps): ReactElement {
+  const styles = useStyles();
   const { endRest } = usePlayerController();
   const isDownloading = usePlayerState((state) => state.phase === 'downloading');
   const { isLandscape, isCompact } = usePlayerLayout();
@@ -59,6 +61,7 @@ function RestReadout({ hasRing }: PlayerReadoutProps): ReactElement {
 }
 
 function ClosingReadout(): ReactElement {
+  const styles = useStyles();
   const exerciseCount = usePlayerController().workout.exercises.length;
   const finishedCount = usePlayerState((state) => state.finishedExerciseIds.length);
   return (
@@ -83,7 +86,7 @@ export function PlayerReadout({ hasRing }: PlayerReadoutProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -97,4 +100,4 @@ const styles = StyleSheet.create({
   restRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   startButton: { flexGrow: 1, flexShrink: 1, minHeight: sizes.target },
   closing: { paddingVertical: spacing.xl },
-});
+}));

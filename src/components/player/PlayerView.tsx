@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,7 @@ import { columnLayout } from '@/components/ui/Column';
 import { isResting } from '@/engines/workout/playbackState';
 import { usePlayerState } from '@/hooks/usePlayer';
 import { usePlayerNotice } from '@/hooks/usePlayerNotice';
-import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { PlayerControls } from './PlayerControls';
 import { PlayerDemo } from './PlayerDemo';
@@ -23,6 +23,7 @@ const CROSSFADE = { transitionProperty: 'backgroundColor', transitionDuration: d
 
 /** One tree serves every segment and orientation, so that the video is never remounted. */
 export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
+  const styles = useStyles();
   const isRest = usePlayerState((state) => isResting(state.segment));
   const noticeKind = usePlayerNotice();
   const { isLandscape, isCompact } = usePlayerLayout();
@@ -89,7 +90,7 @@ export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   row: { flexDirection: 'row' },
   resting: { backgroundColor: colors.successSurface },
@@ -110,4 +111,4 @@ const styles = StyleSheet.create({
   tallPanelContent: { gap: spacing.md, paddingTop: spacing.xxs },
   landscapePanelContent: { flex: 1, maxHeight: 480, paddingHorizontal: spacing.md },
   readout: { flexGrow: 1, justifyContent: 'center' },
-});
+}));

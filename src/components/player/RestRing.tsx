@@ -12,7 +12,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/engines/text/format';
 import { usePlayerState } from '@/hooks/usePlayer';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -25,6 +25,7 @@ const SECOND_MS = 1000;
 
 /** The seconds left in a rest, inside a ring that empties. */
 export function RestRing({ size }: { size: number }): ReactElement {
+  const { colors } = useTheme();
   const count = usePlayerState((state) => state.count);
   const totalSeconds = usePlayerState(({ segment }) => segment.endSeconds - segment.startSeconds);
   const isRunning = usePlayerState((state) => state.isPlaying && state.phase === 'ready');

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { isResting } from '@/engines/workout/playbackState';
 import type { Segment } from '@/engines/workout/segments';
 import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
-import { colors, durationsMs, radii, spacing } from '@/theme';
+import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
 
 /** Returns the share of its exercise that lies before `segment`. */
 function getPlayedFraction({ item, startSeconds }: Segment): number {
@@ -13,6 +13,7 @@ function getPlayedFraction({ item, startSeconds }: Segment): number {
 }
 
 function CurrentFill({ fraction }: { fraction: number }): ReactElement {
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
@@ -31,6 +32,7 @@ function CurrentFill({ fraction }: { fraction: number }): ReactElement {
 
 /** One bar for each exercise of the whole workout. A skipped exercise stays empty. */
 export function WorkoutProgress(): ReactElement {
+  const styles = useStyles();
   const { exercises } = usePlayerController().workout;
   const segment = usePlayerState((state) => state.segment);
   const finishedIds = usePlayerState((state) => state.finishedExerciseIds);
@@ -58,7 +60,7 @@ export function WorkoutProgress(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.xxs },
   bar: {
     flex: 1,
@@ -69,4 +71,4 @@ const styles = StyleSheet.create({
   },
   restingBar: { backgroundColor: colors.card },
   fill: { height: '100%', backgroundColor: colors.primary },
-});
+}));

@@ -14,7 +14,7 @@ import {
 } from '@/engines/progress/chartLayout';
 import { reduceSeries, type Series, type SeriesSummary } from '@/engines/progress/series';
 import { formatDate } from '@/engines/text/formatDate';
-import { colors, textStyles } from '@/theme';
+import { textStyles, useTheme } from '@/theme';
 
 export const MAX_CHART_POINT_COUNT = 48;
 
@@ -28,29 +28,34 @@ const MAX_DOTTED_POINT_COUNT = 18;
 const MAX_DAY_LABEL_DAY_COUNT = 300;
 
 const LABEL_STYLE = {
-  fill: colors.textMuted,
   fontFamily: textStyles.micro.fontFamily,
   fontSize: textStyles.micro.fontSize,
 };
 
 const LINE_STYLE = {
   fill: 'none',
-  stroke: colors.primary,
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
 } as const;
 
 /** A solid line, dotted across long breaks, with the latest point emphasised. */
 function SeriesLine({ points }: { points: PlotPoint[] }): ReactElement {
+  const { colors } = useTheme();
   const lastPoint = points.at(-1);
   const isIsolated = (point: PlotPoint, index: number): boolean =>
     (index === 0 || point.isAfterGap) && points[index + 1]?.isAfterGap === true;
   const dots = points.length <= MAX_DOTTED_POINT_COUNT ? points : points.filter(isIsolated);
   return (
     <G>
-      <Path {...LINE_STYLE} d={toLinePath(points, (end) => !end.isAfterGap)} strokeWidth={2.5} />
       <Path
         {...LINE_STYLE}
+        stroke={colors.primary}
+        d={toLinePath(points, (end) => !end.isAfterGap)}
+        strokeWidth={2.5}
+      />
+      <Path
+        {...LINE_STYLE}
+        stroke={colors.primary}
         d={toLinePath(points, (end) => end.isAfterGap)}
         strokeWidth={2}
         strokeDasharray="1 6"
@@ -59,6 +64,7 @@ function SeriesLine({ points }: { points: PlotPoint[] }): ReactElement {
         <Circle
           key={index}
           {...LINE_STYLE}
+          stroke={colors.primary}
           cx={x}
           cy={y}
           r={3.5}
@@ -88,6 +94,7 @@ interface AmountChartProps {
 }
 
 export function AmountChart({ series, summary, label }: AmountChartProps): ReactElement {
+  const { colors } = useTheme();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const area = {
     left: AXIS_WIDTH + PLOT_INSET,
@@ -117,14 +124,27 @@ export function AmountChart({ series, summary, label }: AmountChartProps): React
           return (
             <G key={amount}>
               <Line x1={AXIS_WIDTH} x2={width} y1={y} y2={y} stroke={colors.track} />
-              <SvgText {...LABEL_STYLE} x={AXIS_WIDTH - 8} y={y + 4} textAnchor="end">
+              <SvgText
+                {...LABEL_STYLE}
+                fill={colors.textMuted}
+                x={AXIS_WIDTH - 8}
+                y={y + 4}
+                textAnchor="end"
+              >
                 {amount}
               </SvgText>
             </G>
           );
         })}
         {listAxisDates(summary.first.date, summary.last.date, area).map(({ date, x }) => (
-          <SvgText key={date} {...LABEL_STYLE} x={x} y={HEIGHT - 5} textAnchor="middle">
+          <SvgText
+            key={date}
+            {...LABEL_STYLE}
+            fill={colors.textMuted}
+            x={x}
+            y={HEIGHT - 5}
+            textAnchor="middle"
+          >
             {formatDate(date, datePattern)}
           </SvgText>
         ))}

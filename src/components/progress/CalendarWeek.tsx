@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarDay } from '@/engines/progress/monthCalendar';
 import { formatDate, formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
-import { colors, radii, sizes } from '@/theme';
+import { createThemedStyles, radii, sizes } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 
 /** Seven columns share the width, so their text scales less than body text. */
@@ -20,6 +20,7 @@ interface DayProps extends CalendarDay {
 }
 
 function Day({ date, isActive, joinsPrevious, joinsNext, onPress }: DayProps): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const isToday = date === today;
   const label = [
@@ -56,6 +57,7 @@ interface CalendarWeekProps {
 
 /** One row of the month. Consecutive active days join into a band. */
 export function CalendarWeek({ days, onDayPress }: CalendarWeekProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.week}>
       {days.map((day, dayIndex) =>
@@ -77,6 +79,7 @@ export function CalendarWeek({ days, onDayPress }: CalendarWeekProps): ReactElem
 
 /** Hidden from screen readers, which hear the weekday with each day. */
 export function WeekdayInitials({ days }: { days: CalendarDay[] }): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.week}>
       {days.map(({ date }) => (
@@ -90,7 +93,7 @@ export function WeekdayInitials({ days }: { days: CalendarDay[] }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   target: { minHeight: sizes.target },
@@ -107,4 +110,4 @@ const styles = StyleSheet.create({
   },
   active: { backgroundColor: colors.activeBand },
   today: { borderWidth: 2, borderColor: colors.primary },
-});
+}));

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,7 +14,7 @@ import {
 import { summarizeSeries, type Series, type SeriesSummary } from '@/engines/progress/series';
 import { formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { AmountChart, MAX_CHART_POINT_COUNT } from './AmountChart';
@@ -27,6 +27,7 @@ const RANGE_OPTIONS = [
 ];
 
 function ChangeBadge({ summary: { change, first } }: { summary: SeriesSummary }): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const color = change > 0 ? 'success' : 'textMuted';
   return (
@@ -47,6 +48,7 @@ interface ChartCardProps {
 }
 
 function RangeChart({ exercise, series }: ChartCardProps): ReactElement {
+  const styles = useStyles();
   const summary = summarizeSeries(series);
   if (!summary) {
     return (
@@ -101,7 +103,7 @@ export function ChartCard({ exercise, series }: ChartCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -122,4 +124,4 @@ const styles = StyleSheet.create({
   increase: { backgroundColor: colors.successSurface },
   badgeText: { flexShrink: 1 },
   empty: { paddingVertical: 116 },
-});
+}));

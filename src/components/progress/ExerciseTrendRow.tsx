@@ -11,7 +11,7 @@ import { getSparklineRange, plotSeries, toLinePath } from '@/engines/progress/ch
 import type { ExerciseTrend } from '@/engines/progress/progressData';
 import { formatTrend } from '@/engines/progress/progressText';
 import type { Series } from '@/engines/progress/series';
-import { colors, spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 const WIDTH = 56;
 const HEIGHT = 28;
@@ -21,6 +21,7 @@ const AREA = { left: 2, right: WIDTH - DOT_RADIUS, top: DOT_RADIUS, bottom: HEIG
 const MIN_WIDTH_WITH_PICTURE = 360;
 
 function Sparkline({ series }: { series: Series }): ReactElement {
+  const { colors } = useTheme();
   const points = plotSeries(series, getSparklineRange(series), AREA);
   const lastPoint = points.at(-1);
   return (

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { cardSurface } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +12,7 @@ import { getMonthRange, listCalendarWeeks } from '@/engines/progress/monthCalend
 import { formatCount } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 import type { History } from '@/types/history';
 
@@ -22,6 +21,7 @@ import { DayActivitySheet } from './DayActivitySheet';
 import { MonthSheet } from './MonthSheet';
 
 export function MonthCalendar({ history }: { history: History }): ReactElement {
+  const { cardSurface } = useTheme();
   const today = useToday();
   const [selectedMonth, setSelectedMonth] = useState<CalendarDate>();
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();

@@ -11,7 +11,7 @@ import { useProgressData } from '@/hooks/useProgressData';
 import { useToday } from '@/hooks/useToday';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
-import { colors, spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
@@ -45,6 +45,7 @@ function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElem
 }
 
 function ProgressList({ records }: { records: RecordsState }): ReactElement {
+  const { colors } = useTheme();
   const today = useToday();
   const { history, plan, summary } = requirePlan(records);
   const data = useProgressData(history, plan);

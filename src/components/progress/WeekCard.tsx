@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,12 +9,13 @@ import { listWeekStripDays, type WeekStripDay } from '@/engines/progress/weekStr
 import { formatDate } from '@/engines/text/formatDate';
 import { usePlanRecords, useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 /** Seven columns share the width, so their text scales less than body text. */
 const MAX_FONT_SCALE = 1.2;
 
 function WeekDay({ date, status, isToday }: WeekStripDay & { isToday: boolean }): ReactElement {
+  const styles = useStyles();
   const isPlanned = status === 'planned';
   return (
     <View
@@ -68,6 +69,7 @@ interface WeekCardProps {
 
 /** The current week, Monday to Sunday, with a tick on each active day. */
 export function WeekCard({ title, formatDetail }: WeekCardProps): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const { plan } = usePlanRecords();
   const week = useRecords((records) => records.history.getWeek(today));
@@ -91,7 +93,7 @@ export function WeekCard({ title, formatDetail }: WeekCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   days: { flexDirection: 'row', marginHorizontal: -spacing.xs },
   day: { flex: 1, alignItems: 'center', gap: spacing.xxs },
   dayName: { width: 52 },
@@ -108,4 +110,4 @@ const styles = StyleSheet.create({
   planned: { borderWidth: 1, borderColor: colors.controlBorder },
   today: { borderWidth: 0, backgroundColor: colors.primary },
   active: { backgroundColor: colors.success },
-});
+}));

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { cardSurface } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { RATING_LABELS } from '@/engines/text/labels';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 import type { Rating } from '@/types/workout';
 
 const RATING_DETAILS: Record<Rating, { icon: IconName; description: string }> = {
@@ -27,6 +26,8 @@ interface RatingOptionProps {
 }
 
 export function RatingOption({ rating, isCompact, onPress }: RatingOptionProps): ReactElement {
+  const { cardSurface } = useTheme();
+  const styles = useStyles();
   const { icon, description } = RATING_DETAILS[rating];
   const hasLargeText = useHasLargeText();
   return (
@@ -53,7 +54,7 @@ export function RatingOption({ rating, isCompact, onPress }: RatingOptionProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.selected,
   },
   texts: { flex: 1 },
-});
+}));

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
@@ -14,7 +14,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { attemptSave } from '@/stores/records/attemptSave';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import { setReminderTime } from '@/stores/settings/settingsActions';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { LinkRow } from './LinkRow';
 
@@ -26,6 +26,7 @@ interface PermissionHintProps {
 }
 
 function PermissionHint({ canPrompt, onPress }: PermissionHintProps): ReactElement {
+  const styles = useStyles();
   const actionTitle = canPrompt ? 'Allow notifications' : 'Open phone settings';
   return (
     <Touchable label={`${HINT_TEXT} ${actionTitle}`} onPress={onPress} style={styles.hint}>
@@ -89,7 +90,7 @@ export function ReminderRows(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   hint: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -101,4 +102,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.stage,
   },
   hintTexts: { flex: 1, gap: 2 },
-});
+}));

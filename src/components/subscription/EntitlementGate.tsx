@@ -7,12 +7,13 @@ import { Screen } from '@/components/ui/Screen';
 import { TabBarPresenceContext } from '@/components/ui/TabBarPresenceContext';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useRuntime } from '@/hooks/useRuntime';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { Paywall } from './Paywall';
 
 /** Renders `children` with an entitlement or while a workout plays, and the paywall otherwise. */
 export function EntitlementGate({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
   const { subscription, workoutSession } = useRuntime();
   const { active } = useEntitlement();
   const isPending = useStore(subscription, (state) => state.source === 'pending');

@@ -13,7 +13,7 @@ import { useProducts } from '@/hooks/useProducts';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTransaction } from '@/hooks/useTransaction';
 import { refreshEntitlement } from '@/stores/subscription/subscriptionActions';
-import { colors, spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { PaywallIntroduction } from './PaywallIntroduction';
 import { PaywallLinks } from './PaywallLinks';
@@ -25,6 +25,7 @@ const PICTURE_HEIGHT_RATIO = 0.23;
 
 /** The parent replaces it once there is an entitlement. Inside a tab it has no `onClose`. */
 export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
+  const { colors } = useTheme();
   const runtime = useRuntime();
   const { height } = useWindowDimensions();
   const { status, products, reload } = useProducts();

@@ -12,12 +12,13 @@ import { useProducts } from '@/hooks/useProducts';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
 import { useTransaction } from '@/hooks/useTransaction';
-import { colors } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { openSubscriptionManagement } from './subscriptionManagement';
 import { TransactionNotice } from './TransactionNotice';
 
 export function SubscriptionSection(): ReactElement {
+  const { colors } = useTheme();
   const entitlement = useEntitlement();
   const source = useStore(useRuntime().subscription, (state) => state.source);
   const { products } = useProducts();

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatPrice, getTrialDates } from '@/engines/subscription/subscriptionText';
 import { formatDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Product } from '@/types/subscription';
 
 export function TrialTimeline({ product }: { product: Product }): ReactElement {
+  const styles = useStyles();
   const { cancelDate, billingDate } = getTrialDates(product, useToday());
   const events: { icon: IconName; title: string; text: string }[] = [
     { icon: 'lock-open', title: 'Today', text: 'Your plan and all challenges unlock.' },
@@ -51,7 +52,7 @@ export function TrialTimeline({ product }: { product: Product }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   event: { flexDirection: 'row', gap: spacing.sm },
   track: { alignItems: 'center' },
   marker: {
@@ -66,4 +67,4 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2, backgroundColor: colors.selected },
   texts: { flex: 1 },
   textsBeforeNext: { paddingBottom: spacing.xs },
-});
+}));

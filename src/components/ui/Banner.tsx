@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,6 +23,7 @@ export function Banner({
   icon = tone === 'error' ? 'alert-circle' : 'information-circle-outline',
   children,
 }: BannerProps): ReactElement {
+  const styles = useStyles();
   const isError = tone === 'error';
   useAnnouncement(text ? `${title}. ${text}` : title);
   return (
@@ -43,7 +44,7 @@ export function Banner({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -62,4 +63,4 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
     marginRight: -spacing.xs,
   },
-});
+}));

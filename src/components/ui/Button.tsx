@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, shadows, sizes, spacing, type ColorName } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -40,6 +40,8 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const color = isDisabled ? 'textMuted' : CONTENT_COLORS[variant];
   const isCompact = variant === 'link' || variant === 'tonal';
   return (
@@ -70,7 +72,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   base: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -88,4 +90,4 @@ const styles = StyleSheet.create({
   link: { minHeight: sizes.target, minWidth: sizes.target, paddingHorizontal: spacing.sm },
   destructive: { backgroundColor: colors.error },
   disabled: { backgroundColor: colors.track, borderWidth: 0, boxShadow: [] },
-});
+}));

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { colors, durationsMs, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,6 +16,7 @@ interface ChipProps {
 }
 
 export function Chip({ title, isSelected, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       label={title}
@@ -36,7 +36,7 @@ export function Chip({ title, isSelected, onPress }: ChipProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   target: { minHeight: sizes.target, paddingVertical: spacing.xxs },
   chip: {
     flexDirection: 'row',
@@ -51,4 +51,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii } from '@/theme';
+import { createThemedStyles, radii } from '@/theme';
 
 import { Touchable } from './Touchable';
 
@@ -18,6 +18,7 @@ interface ChoiceProps {
 
 /** A radio button or checkbox of any shape: its state, haptic, border and fill. */
 export function Choice({ isSelected, style, ...props }: ChoiceProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       aria-checked={isSelected}
@@ -28,7 +29,7 @@ export function Choice({ isSelected, style, ...props }: ChoiceProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
     borderRadius: radii.option,
     borderWidth: 2,
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.selected },
-});
+}));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
-import { colors, durationsMs, playHaptic } from '@/theme';
+import { durationsMs, playHaptic, useTheme } from '@/theme';
 
 import { useEntrance } from './useEntrance';
 
@@ -13,6 +13,7 @@ const RAY_ANGLES = [0, 60, 120, 180, 240, 300];
 
 /** A tick in a burst of rays. With `isAnimated` it pops in with a success haptic. */
 export function CompletionBadge({ isAnimated }: { isAnimated: boolean }): ReactElement {
+  const { colors } = useTheme();
   const tickEntrance = useEntrance(ZoomIn.duration(durationsMs.completionTick));
   const raysEntrance = useEntrance(
     ZoomIn.duration(durationsMs.completionRays).delay(durationsMs.completionTick / 2),

@@ -15,17 +15,17 @@ interface CompletionHeroProps {
   isAnimated: boolean;
 }
 
-/** The hero of a finished workout or challenge, for a `Screen` whose `heroColor` is primary. */
+/** The hero of a finished workout or challenge, for a `Screen` whose `heroColor` is `primarySurface`. */
 export function CompletionHero({ title, text, isAnimated }: CompletionHeroProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     <Column style={styles.hero}>
       {isFocused && <StatusBar style="light" />}
       <CompletionBadge isAnimated={isAnimated} />
-      <Text variant="display" role="heading" color="onPrimary" align="center">
+      <Text variant="display" role="heading" color="onPrimarySurface" align="center">
         {title}
       </Text>
-      <Text color="onPrimaryMuted" align="center">
+      <Text color="onPrimarySurfaceMuted" align="center">
         {text}
       </Text>
     </Column>

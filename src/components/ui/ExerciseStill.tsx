@@ -1,9 +1,9 @@
 import { Image, type ImageStyle } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp } from 'react-native';
+import { type StyleProp } from 'react-native';
 
 import { stillAssets } from '@/catalog/stillAssets';
-import { PICTURE_ASPECT_RATIO, colors, sizes } from '@/theme';
+import { PICTURE_ASPECT_RATIO, createThemedStyles, sizes } from '@/theme';
 
 interface ExerciseStillProps {
   exerciseId: string;
@@ -20,6 +20,7 @@ export function ExerciseStill({
   maxHeight,
   style,
 }: ExerciseStillProps): ReactElement {
+  const styles = useStyles();
   // Yoga derives the height from the width before it applies maxWidth, so both are limited.
   const heightLimit = maxHeight !== undefined && {
     maxHeight: Math.min(maxHeight, sizes.maxContentWidth / PICTURE_ASPECT_RATIO),
@@ -36,7 +37,7 @@ export function ExerciseStill({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   still: { backgroundColor: colors.stage },
   full: {
     aspectRatio: PICTURE_ASPECT_RATIO,
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
   },
   fill: { position: 'absolute', width: '100%', height: '100%' },
-});
+}));

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { colors, type ColorName } from '@/theme';
+import { useTheme, type ColorName } from '@/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
@@ -15,5 +15,6 @@ interface IconProps {
 
 /** A decorative icon. The surrounding control or text carries its meaning. */
 export function Icon({ name, size = 22, color = 'primary' }: IconProps): ReactElement {
+  const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }

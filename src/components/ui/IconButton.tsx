@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { colors, radii, shadows, sizes } from '@/theme';
+import { createThemedStyles, radii, sizes } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -25,6 +24,7 @@ export function IconButton({
   size = sizes.target,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
+  const styles = useStyles();
   const enabledColor = variant === 'primary' ? 'onPrimary' : 'primary';
   return (
     <Touchable
@@ -42,10 +42,10 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   base: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   card: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   tonal: { backgroundColor: colors.selected },
   primary: { backgroundColor: colors.primary, boxShadow: shadows.button },
   plain: { backgroundColor: colors.transparent },
-});
+}));

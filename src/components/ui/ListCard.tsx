@@ -1,9 +1,8 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, spacing } from '@/theme';
+import { createThemedStyles, spacing, useTheme } from '@/theme';
 
-import { cardSurface } from './Card';
 import { Text } from './Text';
 
 interface ListCardProps {
@@ -12,11 +11,14 @@ interface ListCardProps {
 }
 
 export function Divider(): ReactElement {
+  const styles = useStyles();
   return <View style={styles.divider} />;
 }
 
 /** A card of rows with a divider between each two, under an optional overline. */
 export function ListCard({ title, children }: ListCardProps): ReactElement {
+  const { cardSurface } = useTheme();
+  const styles = useStyles();
   return (
     <View style={styles.section}>
       {title && (
@@ -36,9 +38,9 @@ export function ListCard({ title, children }: ListCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.xs },
   title: { paddingTop: spacing.xs, paddingHorizontal: spacing.xxs },
   card: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
   divider: { height: 1, backgroundColor: colors.border },
-});
+}));

@@ -3,7 +3,7 @@ import { Easing, View } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, durationsMs, type ColorName } from '@/theme';
+import { durationsMs, useTheme, type ColorName } from '@/theme';
 
 interface ProgressBarProps {
   label: string;
@@ -20,6 +20,7 @@ export function ProgressBar({
   max,
   color = 'primary',
 }: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
     <View

@@ -1,8 +1,8 @@
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, shadows, spacing, type ColorName } from '@/theme';
+import { createThemedStyles, radii, spacing, useTheme, type ColorName } from '@/theme';
 
 import { Column } from './Column';
 import { TabBarPresenceContext } from './TabBarPresenceContext';
@@ -36,6 +36,8 @@ export function Screen({
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(TabBarPresenceContext);
   const topBackground = { backgroundColor: colors[hero ? heroColor : 'page'] };
@@ -75,7 +77,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { paddingBottom: spacing.xs },
   scroll: { flexGrow: 1 },
@@ -89,4 +91,4 @@ const styles = StyleSheet.create({
   contentAfterHero: { paddingTop: spacing.md },
   bottomEdge: { backgroundColor: colors.page, boxShadow: shadows.scrollEdge },
   footer: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});
+}));

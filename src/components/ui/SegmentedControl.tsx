@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,6 +21,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
   // Large text needs each segment to be as wide as its own title.
   const flexBasis = useHasLargeText() ? 'auto' : 0;
   return (
@@ -53,7 +54,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     padding: spacing.xxs,
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.card },
   title: { flexShrink: 1 },
-});
+}));

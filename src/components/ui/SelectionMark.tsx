@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, radii } from '@/theme';
+import { createThemedStyles, radii } from '@/theme';
 
 import { Icon } from './Icon';
 
@@ -12,6 +12,7 @@ interface SelectionMarkProps {
 
 /** The visual state of a choice. The surrounding control carries the role and `aria-checked`. */
 export function SelectionMark({ shape, isSelected }: SelectionMarkProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.mark, styles[shape], isSelected && styles.selected]}>
       {isSelected && <Icon name="checkmark" size={18} color="onPrimary" />}
@@ -19,7 +20,7 @@ export function SelectionMark({ shape, isSelected }: SelectionMarkProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   mark: {
     width: 24,
     height: 24,
@@ -32,4 +33,4 @@ const styles = StyleSheet.create({
   radio: { borderRadius: radii.pill },
   checkbox: { borderRadius: radii.checkbox },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-});
+}));

@@ -2,7 +2,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, shadows, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { SheetOverlayContext } from './SheetOverlayContext';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ interface SheetProps {
 
 /** A bottom sheet, open for as long as it is rendered. The scrim and Android Back close it. */
 export function Sheet({ title, text, onClose, actions, children }: SheetProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const overlay = use(SheetOverlayContext);
   return (
@@ -56,7 +57,7 @@ export function Sheet({ title, text, onClose, actions, children }: SheetProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
@@ -77,4 +78,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     boxShadow: shadows.scrollEdge,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions, type ViewStyle } from 'react-native';
 
-import { PICTURE_ASPECT_RATIO, colors, sizes } from '@/theme';
+import { PICTURE_ASPECT_RATIO, sizes, useTheme } from '@/theme';
 
 interface StagePictureProps {
   /** Shrinks the whole picture to this height. */
@@ -14,12 +14,12 @@ interface StagePictureProps {
 
 const FADE_WIDTH_RATIO = 0.04;
 
-function getEdgeFade(pictureWidth: number): ViewStyle {
+function getEdgeFade(pictureWidth: number, color: string): ViewStyle {
   const blur = Math.round(pictureWidth * FADE_WIDTH_RATIO);
   return {
     position: 'absolute',
     inset: -blur,
-    boxShadow: `inset 0 0 ${blur}px ${blur * 1.8}px ${colors.stage}`,
+    boxShadow: `inset 0 0 ${blur}px ${blur * 1.8}px ${color}`,
   };
 }
 
@@ -32,12 +32,13 @@ export function StagePicture({
   aspectRatio = PICTURE_ASPECT_RATIO,
   children,
 }: StagePictureProps): ReactElement {
+  const { colors } = useTheme();
   const windowWidth = useWindowDimensions().width;
   const width = Math.min(windowWidth, sizes.maxContentWidth, maxHeight * aspectRatio);
   return (
     <View style={[styles.frame, { width, height: width / aspectRatio }]}>
       <View style={{ width, height: width / PICTURE_ASPECT_RATIO }}>{children}</View>
-      {width < windowWidth && <View style={getEdgeFade(width)} />}
+      {width < windowWidth && <View style={getEdgeFade(width, colors.stage)} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { colors, durationsMs, radii, spacing } from '@/theme';
+import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -27,6 +27,7 @@ export function SwitchRow({
   isOn,
   onChange,
 }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const thumbPosition = {
     transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
@@ -58,7 +59,7 @@ export function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     padding: spacing.xxs - 1,
     paddingRight: spacing.xxs - 1 + THUMB_TRAVEL,
@@ -75,4 +76,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlBorder,
   },
   thumbOn: { backgroundColor: colors.onPrimary },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
+import { textStyles, useTheme, type ColorName, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,6 +28,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}

@@ -1,7 +1,15 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing, textStyles } from '@/theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+  useTheme,
+  type Colors,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,7 +27,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
 }
 
 /** Returns the border and fill of an input of any shape. */
-export function getFieldSurface(isFocused: boolean, isInvalid: boolean): ViewStyle {
+export function getFieldSurface(colors: Colors, isFocused: boolean, isInvalid: boolean): ViewStyle {
   const focusColor = isFocused ? colors.primary : colors.controlBorder;
   const borderWidth = isFocused || isInvalid ? 2 : 1;
   return {
@@ -40,9 +48,11 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.field, getFieldSurface(isFocused, isInvalid)]}>
+    <View style={[styles.field, getFieldSurface(colors, isFocused, isInvalid)]}>
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} color="textMuted" />
@@ -70,7 +80,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   field: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.option },
   input: {
     flex: 1,
@@ -87,4 +97,4 @@ const styles = StyleSheet.create({
   text: { ...textStyles.body, lineHeight: undefined, minHeight: sizes.button },
   figure: { ...textStyles.figureLarge, lineHeight: undefined, minHeight: 84 },
   unit: { paddingRight: spacing.lg },
-});
+}));

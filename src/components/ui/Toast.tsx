@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, shadows, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { Banner } from './Banner';
 import { Column } from './Column';
@@ -17,6 +16,7 @@ export function showToast(title: string, text?: string): void {
 }
 
 function Toast({ message }: MessageComponentProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Column style={{ paddingTop: insets.top + spacing.xs }}>
@@ -39,6 +39,6 @@ export function ToastHost(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ shadows }) => ({
   toast: { paddingHorizontal: 0, borderRadius: radii.cell, boxShadow: shadows.button },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { columnLayout } from './Column';
 import { Divider } from './ListCard';
@@ -23,6 +23,7 @@ export function VirtualizedListCard<Item>({
   getKey,
   renderRow,
 }: VirtualizedListCardProps<Item>): ReactElement {
+  const styles = useStyles();
   return (
     <FlatList
       data={items}
@@ -46,7 +47,7 @@ export function VirtualizedListCard<Item>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   header: { gap: spacing.sm, paddingBottom: spacing.xs },
   row: { paddingHorizontal: spacing.md, backgroundColor: colors.card },
@@ -60,4 +61,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-});
+}));
