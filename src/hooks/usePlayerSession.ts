@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 
-import { COUNTDOWN_SECONDS } from '@/engines/workout/cues';
+import { COUNTDOWN_SECONDS } from '@/engines/script/cue';
 import { isCountingRepetitions } from '@/engines/workout/playbackState';
 import { createPlayerController, type PlayerController } from '@/stores/player/playerController';
 import type { PlayerState } from '@/stores/player/playerState';

@@ -66,7 +66,7 @@ export interface OnboardingDraft extends Partial<ProfileAnswers> {
   step?: OnboardingStep;
 }
 
-export const COACH_MODES = ['full', 'countsOnly'] as const;
+export const COACH_MODES = ['full', 'brief', 'countsOnly'] as const;
 export type CoachMode = (typeof COACH_MODES)[number];
 
 export interface CoachSettings {

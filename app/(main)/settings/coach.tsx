@@ -19,6 +19,7 @@ import { COACH_MODES, type CoachMode, type CoachSettings } from '@/types/profile
 
 const MODE_OPTIONS: Record<CoachMode, { description: string; icon: IconName }> = {
   full: { description: 'Talks you into each position, then counts', icon: 'chatbubbles-outline' },
+  brief: { description: 'Names, short set-ups, counts and one tip.', icon: 'chatbubble-outline' },
   countsOnly: { description: 'Quieter, for when you know the exercises', icon: 'timer-outline' },
 };
 

@@ -5,14 +5,13 @@ import { voiceCueTexts } from '@/catalog/voiceCues';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePlayerState } from '@/hooks/usePlayer';
-import { isBundledClip } from '@/stores/player/composeTrack';
 import type { PlayerState } from '@/stores/player/playerState';
 import { sizes, spacing } from '@/theme';
 
 import { usePlayerLayout } from './usePlayerLayout';
 
-function getCaption({ captionClipId, segment }: PlayerState): string {
-  if (captionClipId && isBundledClip(captionClipId)) return voiceCueTexts[captionClipId];
+function getCaption({ captionCue, segment }: PlayerState): string {
+  if (captionCue) return captionCue.text;
   return segment.item?.exercise.formTip ?? voiceCueTexts.closing;
 }
 

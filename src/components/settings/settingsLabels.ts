@@ -15,6 +15,7 @@ const WEEK_DAY_NAMES = [
 
 export const COACH_MODE_LABELS: Record<CoachMode, string> = {
   full: 'Full coaching',
+  brief: 'Brief',
   countsOnly: 'Names and counts only',
 };
 

@@ -1,17 +1,9 @@
+import { COUNTDOWN_SECONDS, type Cue } from '@/engines/script/cue';
 import type { CoachMode } from '@/types/profile';
 
 import { REP_SECONDS } from './durations';
 import type { ExerciseSegment, Interval, Segment, TimelineExercise } from './segments';
 
-/** A slot of the track. Its clips play back to back from its start, and are cut at its end. */
-export interface Cue extends Interval {
-  /** Each is the id of a bundled clip or the media key of a downloaded one. */
-  clipIds: string[];
-  /** The bundled clip whose text is shown while the cue plays. */
-  captionClipId?: string;
-}
-
-export const COUNTDOWN_SECONDS = 3;
 const PHRASE_SECONDS = 3;
 const CLOSING_PHRASE_SECONDS = 4;
 const MAX_SINGLE_CLIP_NUMBER = 20;
@@ -22,11 +14,17 @@ const REST_OFFSETS = { name: 0.25, instruction: 3.75, setNumber: 10.75, amount: 
 const SET_CLIP_IDS: Record<number, string[]> = { 2: ['set-two'], 3: ['set-three'] };
 
 function createCue(startSeconds: number, slotSeconds: number, clipIds: string[]): Cue {
-  return { startSeconds, endSeconds: startSeconds + slotSeconds, clipIds };
+  return {
+    startSeconds,
+    endSeconds: startSeconds + slotSeconds,
+    clipIds,
+    kind: 'count',
+    text: clipIds.join(' '),
+  };
 }
 
 function createPhraseCue(startSeconds: number, clipId: string): Cue {
-  return { ...createCue(startSeconds, PHRASE_SECONDS, [clipId]), captionClipId: clipId };
+  return { ...createCue(startSeconds, PHRASE_SECONDS, [clipId]), kind: 'progress' };
 }
 
 /** Returns ['20', '4'] for 24. */
@@ -95,7 +93,7 @@ function listRepetitionCues({ startSeconds, item }: ExerciseSegment, mode: Coach
       ...listNumberClipIds(repIndex + 1),
       ...(saysLastOne ? ['last-one'] : []),
     ]);
-    return saysLastOne ? { ...cue, captionClipId: 'last-one' } : cue;
+    return saysLastOne ? { ...cue, kind: 'progress' } : cue;
   });
 }
 

@@ -1,13 +1,26 @@
-import { REP_SECONDS } from './durations';
+import type { Cue } from '@/engines/script/cue';
+import type { Side } from '@/types/coach';
+
+import type { Breath } from './breaths';
+import { getRepetitionAt, getSegmentSide } from './repetitions';
 import type { ExerciseSegment, Segment, TimelineExercise } from './segments';
 import type { Timeline } from './timeline';
 
+/** A caption stays this long after its speech, so that a short one can be read. */
+const CAPTION_HOLD_SECONDS = 1.5;
+
 export interface PlaybackState {
   segment: Segment;
-  /** The current repetition, from 1, when repetitions are counted; otherwise the seconds left. */
+  /** The current repetition of this side, from 1, when they are counted; else the seconds left. */
   count: number;
-  /** The bundled clip whose text is the current caption. */
-  captionClipId?: string;
+  /** The side that works, or that works next. Absent for a one-sided exercise. */
+  side?: Side;
+  /** The video shows the left side, so it is mirrored for the right unless the sides alternate. */
+  isMirrored: boolean;
+  /** Present during work only. */
+  breath?: Breath;
+  /** The cue that is being spoken. Counts and tones have no caption. */
+  captionCue?: Cue;
 }
 
 export function isCountingRepetitions(segment: Segment): boolean {
@@ -19,18 +32,33 @@ export function isResting(segment: Segment): boolean {
   return segment.kind !== 'work' && segment.kind !== 'closing';
 }
 
+export function findCaptionCue(cues: readonly Cue[], positionSeconds: number): Cue | undefined {
+  const cue = cues.findLast(
+    ({ kind, startSeconds }) =>
+      startSeconds <= positionSeconds && kind !== 'count' && kind !== 'tone',
+  );
+  return cue && positionSeconds < cue.endSeconds + CAPTION_HOLD_SECONDS ? cue : undefined;
+}
+
 export function getPlaybackState(timeline: Timeline, positionSeconds: number): PlaybackState {
   const segment = timeline.segments.findLast(({ startSeconds }) => startSeconds <= positionSeconds);
   if (!segment) throw new Error(`positionSeconds must be at least 0, received ${positionSeconds}`);
 
-  const count = isCountingRepetitions(segment)
-    ? Math.floor((positionSeconds - segment.startSeconds) / REP_SECONDS) + 1
-    : Math.max(0, Math.ceil(segment.endSeconds - positionSeconds));
-  const cue = timeline.cues.find(
-    ({ startSeconds, endSeconds }) =>
-      startSeconds <= positionSeconds && positionSeconds < endSeconds,
-  );
-  return { segment, count, captionClipId: cue?.captionClipId };
+  const repetition =
+    segment.item && isCountingRepetitions(segment)
+      ? getRepetitionAt(segment, positionSeconds)
+      : undefined;
+  return {
+    segment,
+    count: repetition?.count ?? Math.max(0, Math.ceil(segment.endSeconds - positionSeconds)),
+    side: repetition?.side ?? (segment.item && getSegmentSide(segment)),
+    isMirrored: segment.kind !== 'closing' && segment.sideNumber === 2,
+    breath: timeline.breaths.find(
+      ({ startSeconds, endSeconds }) =>
+        startSeconds <= positionSeconds && positionSeconds < endSeconds,
+    ),
+    captionCue: findCaptionCue(timeline.cues, positionSeconds),
+  };
 }
 
 /** Returns the ids of the exercises that end at or before `positionSeconds`. */

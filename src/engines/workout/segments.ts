@@ -1,5 +1,5 @@
 import type { Catalog, Exercise } from '@/types/catalog';
-import type { WorkoutExercise } from '@/types/workout';
+import type { Pace, WorkoutExercise } from '@/types/workout';
 
 import {
   CLOSING_SECONDS,
@@ -40,8 +40,14 @@ interface ClosingSegment extends Interval {
 
 export type Segment = ExerciseSegment | ClosingSegment;
 
+interface SegmentRequest {
+  exercises: readonly WorkoutExercise[];
+  pace: Pace;
+  stillnessSeconds?: number;
+}
+
 /** Appends the exercise's segments to `segments`, and extends `item` to their end. */
-function appendSegments(segments: Segment[], item: TimelineExercise): void {
+function appendSegments(segments: Segment[], item: TimelineExercise, pace: Pace): void {
   const getWorkSeconds = hasSideSwitch(item.exercise) ? getSideSeconds : getSetSeconds;
   const workSeconds = getWorkSeconds(item.exercise, item.amount);
   for (let setNumber = 1; setNumber <= item.sets; setNumber++) {
@@ -62,7 +68,7 @@ function appendSegments(segments: Segment[], item: TimelineExercise): void {
       });
     };
     if (setNumber === 1) appendSegment('introduction', INTRODUCTION_SECONDS, 1);
-    else appendSegment('rest', SET_REST_SECONDS.normal, 1);
+    else appendSegment('rest', SET_REST_SECONDS[pace], 1);
     appendSegment('work', workSeconds, 1);
     if (hasSideSwitch(item.exercise)) {
       appendSegment('sideSwitch', SIDE_SWITCH_SECONDS, 2);
@@ -72,15 +78,19 @@ function appendSegments(segments: Segment[], item: TimelineExercise): void {
 }
 
 /** Returns contiguous segments from 0 s. The last one is always the closing segment. */
-export function listSegments(exercises: readonly WorkoutExercise[], catalog: Catalog): Segment[] {
+export function listSegments(
+  { exercises, pace, stillnessSeconds = 0 }: SegmentRequest,
+  catalog: Catalog,
+): Segment[] {
   const segments: Segment[] = [];
   let startSeconds = 0;
   for (const { exerciseId, amount, sets } of exercises) {
     const exercise = catalog.getExercise(exerciseId);
     const item = { exercise, amount, sets, startSeconds, endSeconds: startSeconds };
-    appendSegments(segments, item);
+    appendSegments(segments, item, pace);
     startSeconds = item.endSeconds;
   }
-  segments.push({ kind: 'closing', startSeconds, endSeconds: startSeconds + CLOSING_SECONDS });
+  const endSeconds = startSeconds + CLOSING_SECONDS + stillnessSeconds;
+  segments.push({ kind: 'closing', startSeconds, endSeconds });
   return segments;
 }

@@ -1,32 +1,38 @@
+import type { Cue } from '@/engines/script/cue';
+import type { TimelineRequest } from '@/engines/script/request';
 import type { Catalog } from '@/types/catalog';
-import type { CoachMode } from '@/types/profile';
-import type { WorkoutExercise } from '@/types/workout';
+import type { CoachVoice } from '@/types/coach';
 
-import { listCues, type Cue } from './cues';
-import { getWorkoutSeconds } from './durations';
+import type { Breath } from './breaths';
+import { listCues } from './cues';
 import { listSegments, type Segment, type TimelineExercise } from './segments';
 
-export interface Timeline {
-  items: TimelineExercise[];
-  segments: Segment[];
+/** What a track is composed from. */
+export interface Script {
+  voice: CoachVoice;
+  /** In order of time. No two overlap. */
   cues: Cue[];
   /** Every clip that a cue plays, once, in order of first use. */
   clipIds: string[];
   durationSeconds: number;
 }
 
-export function buildTimeline(
-  exercises: readonly WorkoutExercise[],
-  catalog: Catalog,
-  coachMode: CoachMode,
-): Timeline {
-  const segments = listSegments(exercises, catalog);
-  const cues = segments.flatMap((segment) => listCues(segment, coachMode));
+export interface Timeline extends Script {
+  items: TimelineExercise[];
+  segments: Segment[];
+  breaths: Breath[];
+}
+
+export function buildTimeline(request: TimelineRequest, catalog: Catalog): Timeline {
+  const segments = listSegments(request, catalog);
+  const cues = segments.flatMap((segment) => listCues(segment, request.mode));
   return {
+    voice: request.voice,
     items: segments.flatMap((segment) => (segment.kind === 'introduction' ? [segment.item] : [])),
     segments,
+    breaths: [],
     cues,
     clipIds: [...new Set(cues.flatMap((cue) => cue.clipIds))],
-    durationSeconds: getWorkoutSeconds(exercises, catalog),
+    durationSeconds: Math.max(...segments.map(({ endSeconds }) => endSeconds)),
   };
 }

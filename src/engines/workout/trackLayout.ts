@@ -1,4 +1,5 @@
-import type { Cue } from './cues';
+import type { Cue } from '@/engines/script/cue';
+
 import type { Timeline } from './timeline';
 import { BYTES_PER_SAMPLE, createWavHeader, getAudioByteCount, WAV_HEADER_BYTES } from './wav';
 

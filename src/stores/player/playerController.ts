@@ -50,7 +50,18 @@ export interface PlayerController {
 
 export function createPlayerController(runtime: Runtime, workout: Workout): PlayerController {
   const { coach } = runtime.records.getState();
-  const timeline = buildTimeline(listUnfinishedExercises(workout), catalog, coach.mode);
+  const timeline = buildTimeline(
+    {
+      exercises: listUnfinishedExercises(workout),
+      pace: 'normal',
+      mode: coach.mode,
+      voice: 'female',
+      history: {},
+      opening: { kind: 'resume' },
+      shortfallCount: 0,
+    },
+    catalog,
+  );
   const store = createStore<PlayerState>(() => ({
     ...getPlaybackState(timeline, 0),
     phase: 'preparing',
