@@ -28,7 +28,7 @@ export function ExerciseStill({
   };
   return (
     <Image
-      source={stillAssets[exerciseId]}
+      source={stillAssets.light[exerciseId]}
       contentFit="contain"
       accessibilityLabel=""
       aria-hidden

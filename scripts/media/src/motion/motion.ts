@@ -1,8 +1,6 @@
 /** The authoring format. Angles are degrees from standing upright, arms down, palms facing the thighs. */
 
 export const FRAME_RATE = 24;
-/** The loop length of every move that is counted in repetitions. */
-export const REPETITION_SECONDS = 3;
 
 export const AXIAL_JOINTS = {
   /** pitch: 90 prone, -90 supine. roll: about the spine, toward her left. side: lean toward her left. */
@@ -86,21 +84,56 @@ export interface Keyframe {
   contacts?: Contacts;
 }
 
+/** A joint that a close-up or an indicator refers to. */
+export type Landmark =
+  | 'head'
+  | 'chest'
+  | 'waist'
+  | 'pelvis'
+  | `${'shoulder' | 'elbow' | 'hand' | 'knee' | 'foot' | 'toes'}${'L' | 'R'}`;
+
+/** Centimetres. x: along the mat, to the right at azimuth 0. y: up. z: toward the camera at azimuth 0. */
+export type Offset = [x: number, y: number, z: number];
+
 /** Degrees. Azimuth 0 faces the long edge of the mat on her right; 180 the edge on her left. */
-export interface CameraAngle {
+export interface Camera {
   azimuth: number;
   elevation: number;
+  /** Shows only `width` centimetres around `at`; the rest of the body leaves the image at the sides. */
+  closeUp?: { at: Landmark; width: number };
+}
+
+interface TimedIndicator {
+  at: Landmark;
+  /** The fractions of the loop between which it is visible. */
+  during: [start: number, end: number];
+}
+/** Grows along a smooth `path` of offsets from where `at` is in the first keyframe. */
+export interface Arrow extends TimedIndicator {
+  path: Offset[];
+}
+/** A ring of `radius` centimetres around the working muscle; it follows `at`. */
+export interface Marker extends TimedIndicator {
+  offset: Offset;
+  radius: number;
 }
 
 export interface Motion {
   /** The exercise id in the catalogue. */
   id: string;
-  loopSeconds: number;
+  /** Only for a timed move. A counted move takes its length from the catalogue. */
+  loopSeconds?: number;
   /** Fraction of the loop that the still image shows; default 0.5. */
   peakTime?: number;
-  camera: CameraAngle;
+  camera: Camera;
   /** Angles can be approximate: the solver makes the smallest correction that satisfies `contacts`. */
   pose: Pose;
   contacts: Contacts;
+  /** An alternating move defines its left repetition only; all its times are fractions of that. */
   keyframes: Keyframe[];
+  arrows?: Arrow[];
+  markers?: Marker[];
 }
+
+/** A motion as its video shows it: with its length, and with both sides if it alternates. */
+export type Loop = Required<Motion>;

@@ -6,7 +6,7 @@ import { type ChannelValues, flattenPoses } from './channels';
 import { type Constraint, isOnMat, solveContacts } from './contactSolver';
 import { interpolateFrames } from './interpolation';
 import { type BoneTransform, computeTransforms } from './kinematics';
-import { type ContactMode, FRAME_RATE, type Motion } from './motion';
+import { type ContactMode, FRAME_RATE, type Loop } from './motion';
 import { resolveContact } from './regions';
 import type { Rig } from './rig';
 
@@ -32,7 +32,7 @@ function isStationary(mode: ContactMode): boolean {
 }
 
 /** A stationary region is anchored where it is in the first keyframe that makes it stationary. */
-function solveKeyframes(rig: Rig, motion: Motion): SolvedPose[] {
+function solveKeyframes(rig: Rig, motion: Loop): SolvedPose[] {
   const solved: SolvedPose[] = [];
   const anchors: (BoneTransform | undefined)[] = [];
   for (const { pose = {}, contacts = {} } of motion.keyframes) {
@@ -68,7 +68,7 @@ function intersectConstraints(from: Constraint, to: Constraint): Constraint {
   return { mode: isOnMat(from.mode) && isOnMat(to.mode) ? 'rest' : 'free' };
 }
 
-export function buildTimeline(rig: Rig, motion: Motion): Timeline {
+export function buildTimeline(rig: Rig, motion: Loop): Timeline {
   const keyframes = solveKeyframes(rig, motion);
   const frames = interpolateFrames(
     motion.keyframes.map((keyframe, index) => ({ ...keyframe, values: keyframes[index].values })),
@@ -102,6 +102,6 @@ export function solveAllFrames(timeline: Timeline): SolvedPose[] {
   return Array.from({ length: timeline.frameCount }, (_, index) => timeline.solveFrame(index));
 }
 
-export function getPeakFrameIndex(motion: Motion, { frameCount }: Timeline): number {
-  return Math.round((motion.peakTime ?? 0.5) * frameCount) % frameCount;
+export function getPeakFrameIndex(motion: Loop, { frameCount }: Timeline): number {
+  return Math.round(motion.peakTime * frameCount) % frameCount;
 }

@@ -12,7 +12,7 @@ import { type Surface, poseSurface } from './surface';
 import { computeNormals, triangulateQuads } from '../geometry/topology';
 import type { ChannelValues } from '../motion/channels';
 import { createDeformer } from '../motion/deformation';
-import type { CameraAngle } from '../motion/motion';
+import type { Camera } from '../motion/motion';
 import type { Rig } from '../motion/rig';
 import { poseFigure } from '../motion/skinning';
 import type { Timeline } from '../motion/timeline';
@@ -43,7 +43,7 @@ export function createShot(
   rig: Rig,
   surface: Surface,
   timeline: Timeline,
-  angle: CameraAngle,
+  angle: Camera,
   size: Size,
 ): PoseRenderer {
   const { figure, adjacency } = rig;

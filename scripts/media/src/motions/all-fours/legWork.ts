@@ -1,10 +1,9 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { createOutAndBack } from '../authoring';
 import { ALL_FOURS_CONTACTS, ALL_FOURS_POSE } from './basePoses';
 
 const birdDog: Motion = {
   id: 'bird-dog',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 157, elevation: 11 },
   pose: ALL_FOURS_POSE,
   contacts: ALL_FOURS_CONTACTS,
@@ -25,7 +24,6 @@ const birdDog: Motion = {
 
 const donkeyKick: Motion = {
   id: 'donkey-kick',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 172, elevation: 10 },
   pose: ALL_FOURS_POSE,
   contacts: ALL_FOURS_CONTACTS,
@@ -37,7 +35,6 @@ const donkeyKick: Motion = {
 
 const fireHydrant: Motion = {
   id: 'fire-hydrant',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 120, elevation: 13 },
   pose: ALL_FOURS_POSE,
   contacts: ALL_FOURS_CONTACTS,

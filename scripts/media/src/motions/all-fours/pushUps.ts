@@ -1,4 +1,4 @@
-import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion, Pose } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import { ALL_FOURS_CONTACTS, ALL_FOURS_POSE } from './basePoses';
 
@@ -10,7 +10,6 @@ const WIDE_HANDS: Pose = {
 
 const shoulderBladePushUp: Motion = {
   id: 'shoulder-blade-push-up',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0,
   camera: { azimuth: 152, elevation: 20 },
   pose: mergePoses(ALL_FOURS_POSE, {
@@ -36,7 +35,6 @@ const shoulderBladePushUp: Motion = {
 
 const boxPushUp: Motion = {
   id: 'box-push-up',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 152, elevation: 12 },
   pose: mergePoses(ALL_FOURS_POSE, WIDE_HANDS, { shoulder: { flex: 76 } }),
   contacts: ALL_FOURS_CONTACTS,
@@ -56,7 +54,6 @@ const boxPushUp: Motion = {
 
 const kneePushUp: Motion = {
   id: 'knee-push-up',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0.32,
   camera: { azimuth: 160, elevation: 11 },
   pose: mergePoses(ALL_FOURS_POSE, WIDE_HANDS, {

@@ -1,4 +1,4 @@
-import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion, Pose } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import { CHEST_LIFTED_CONTACTS, PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
@@ -12,7 +12,6 @@ const CHEST_HOVER: Pose = {
 
 const proneWLift: Motion = {
   id: 'prone-w-lift',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 57, elevation: 23 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 29, abduct: 51, rotate: 60 },
@@ -32,7 +31,6 @@ const proneWLift: Motion = {
 
 const proneTLift: Motion = {
   id: 'prone-t-lift',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 52, elevation: 22 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 90, abduct: 78 },
@@ -47,7 +45,6 @@ const proneTLift: Motion = {
 
 const slowSwimming: Motion = {
   id: 'slow-swimming',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 154, elevation: 15 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 166, abduct: 8, rotate: -40 },

@@ -1,10 +1,9 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
 import { CHEST_LIFTED_CONTACTS, PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
 const babySwan: Motion = {
   id: 'baby-swan',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 30, elevation: 13 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 30, abduct: 50, rotate: 42 },
@@ -29,7 +28,6 @@ const babySwan: Motion = {
 
 const dart: Motion = {
   id: 'dart',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 24, elevation: 13 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 8, abduct: 13 },
@@ -55,7 +53,6 @@ const dart: Motion = {
 
 const swanPress: Motion = {
   id: 'swan-press',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 22, elevation: 11 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 0, abduct: 17, rotate: 27 },

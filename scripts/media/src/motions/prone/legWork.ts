@@ -1,4 +1,4 @@
-import { type Contacts, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Contacts, Motion } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import { PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
@@ -24,7 +24,6 @@ const FOREHEAD_ON_HANDS_CONTACTS: Contacts = {
 
 const proneHeelSqueeze: Motion = {
   id: 'prone-heel-squeeze',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 52, elevation: 17 },
   pose: mergePoses(FOREHEAD_ON_HANDS_POSE, {
     hip: { abduct: 11, rotate: 6 },
@@ -45,7 +44,6 @@ const proneHeelSqueeze: Motion = {
 
 const proneLegLift: Motion = {
   id: 'prone-leg-lift',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 156, elevation: 14 },
   pose: FOREHEAD_ON_HANDS_POSE,
   contacts: FOREHEAD_ON_HANDS_CONTACTS,

@@ -1,4 +1,4 @@
-import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion, Pose } from '../../motion/motion';
 import { BREATH_SECONDS, createBreathingHold, mergePoses } from '../authoring';
 import { BENT_KNEE_SITTING_CONTACTS, BENT_KNEE_SITTING_POSE } from './basePoses';
 
@@ -13,7 +13,6 @@ const ARMS_BESIDE_HIPS: Pose = {
 
 const seatedChestExpansion: Motion = {
   id: 'seated-chest-expansion',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 8, elevation: 10 },
   pose: mergePoses(BENT_KNEE_SITTING_POSE, {
     shoulder: { flex: 50, abduct: 24 },

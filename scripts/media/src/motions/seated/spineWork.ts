@@ -1,4 +1,4 @@
-import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion, Pose } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import {
   ARMS_FORWARD,
@@ -10,7 +10,6 @@ import {
 
 const spineTwist: Motion = {
   id: 'spine-twist',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 142, elevation: 10 },
   pose: mergePoses(LONG_SITTING_POSE, {
     shoulder: { abduct: 86, rotate: 10 },
@@ -62,7 +61,6 @@ const spineStretchForward: Motion = {
 
 const halfRollBack: Motion = {
   id: 'half-roll-back',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 10, elevation: 10 },
   pose: mergePoses(BENT_KNEE_SITTING_POSE, ARMS_FORWARD, { shoulder: { abduct: 7 } }),
   contacts: { ...BENT_KNEE_SITTING_CONTACTS, pelvis: 'rest' },

@@ -1,10 +1,9 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import { SIDE_LYING_CONTACTS, SIDE_LYING_POSE, STACKED_FEET } from './basePoses';
 
 const sideLyingArmRotation: Motion = {
   id: 'side-lying-arm-rotation',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: -16, elevation: 15 },
   pose: mergePoses(SIDE_LYING_POSE, {
     shoulderL: { flex: 10, abduct: -3, rotate: -52 },
@@ -19,7 +18,6 @@ const sideLyingArmRotation: Motion = {
 
 const sideLyingTricepsPress: Motion = {
   id: 'side-lying-triceps-press',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: -22, elevation: 15 },
   pose: mergePoses(SIDE_LYING_POSE, {
     thoracic: { side: -2, twist: -8 },

@@ -1,4 +1,4 @@
-import { type Contacts, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Contacts, Motion } from '../../motion/motion';
 import { ON_HIP, createCircle, createOutAndBack, mergePoses } from '../authoring';
 import {
   PROPPED_CONTACTS,
@@ -29,7 +29,6 @@ const CIRCLE_RADIUS_DEGREES = 12;
 
 const clam: Motion = {
   id: 'clam',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 24, elevation: 14 },
   pose: PROPPED_POSE,
   contacts: { ...PROPPED_CONTACTS, ...STACKED_FEET, handL: ON_HIP },
@@ -40,7 +39,6 @@ const clam: Motion = {
 
 const sideLyingLegLift: Motion = {
   id: 'side-lying-leg-lift',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 3, elevation: 16 },
   pose: mergePoses(TOP_LEG_EXTENDED_POSE, { hipL: { abduct: -4 }, ankleL: { point: 5 } }),
   contacts: HAND_SUPPORT_CONTACTS,
@@ -49,7 +47,6 @@ const sideLyingLegLift: Motion = {
 
 const innerThighLift: Motion = {
   id: 'inner-thigh-lift',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 7, elevation: 17 },
   pose: mergePoses(HAND_SUPPORT_POSE, {
     hipL: { flex: 78, abduct: -27, rotate: -2 },
@@ -65,7 +62,6 @@ const innerThighLift: Motion = {
 
 const sideLyingLegCircles: Motion = {
   id: 'side-lying-leg-circles',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0.375,
   camera: { azimuth: 36, elevation: 17 },
   pose: TOP_LEG_EXTENDED_POSE,
@@ -81,7 +77,6 @@ const sideLyingLegCircles: Motion = {
 
 const sideKickFrontAndBack: Motion = {
   id: 'side-kick-front-and-back',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 18, elevation: 50 },
   pose: mergePoses(TOP_LEG_EXTENDED_POSE, { hipL: { flex: -14 }, ankleL: { point: 60 } }),
   contacts: HAND_SUPPORT_CONTACTS,

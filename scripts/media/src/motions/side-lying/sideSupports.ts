@@ -1,4 +1,4 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import {
   BREATH_SECONDS,
   ON_HIP,
@@ -39,7 +39,6 @@ const sidePlankOnKnees: Motion = {
 
 const sideBend: Motion = {
   id: 'side-bend',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 3, elevation: 11 },
   pose: {
     pelvis: { pitch: -90, roll: -90, side: 48 },

@@ -1,4 +1,4 @@
-import { type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Keyframe, Motion } from '../../motion/motion';
 import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
 import { ARMS_VERTICAL, SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
@@ -22,7 +22,6 @@ const lateralRibBreathing: Motion = {
 
 const overheadArmReach: Motion = {
   id: 'overhead-arm-reach',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 12, elevation: 26 },
   pose: mergePoses(SUPINE_POSE, ARMS_VERTICAL),
   contacts: { ...SUPINE_CONTACTS, hand: 'free' },
@@ -31,7 +30,6 @@ const overheadArmReach: Motion = {
 
 const shoulderBladeReach: Motion = {
   id: 'shoulder-blade-reach',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 16, elevation: 12 },
   pose: mergePoses(SUPINE_POSE, ARMS_VERTICAL, { scapula: { protract: -12 } }),
   contacts: { ...SUPINE_CONTACTS, head: 'pin', hand: 'free' },
@@ -44,7 +42,6 @@ function createArmKeyframe(time: number, flex: number, abduct: number, pronate: 
 
 const lyingArmCircles: Motion = {
   id: 'lying-arm-circles',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0.6,
   camera: { azimuth: 18, elevation: 34 },
   pose: SUPINE_POSE,
@@ -63,7 +60,6 @@ const lyingArmCircles: Motion = {
 
 const tricepsFloorPress: Motion = {
   id: 'triceps-floor-press',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0,
   camera: { azimuth: 12, elevation: 20 },
   pose: mergePoses(SUPINE_POSE, { shoulder: { flex: -12 }, elbow: { flex: 98, pronate: 0 } }),

@@ -1,4 +1,4 @@
-import { type Contacts, type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import type { Contacts, Motion, Pose } from '../../motion/motion';
 import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
 import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
@@ -16,7 +16,6 @@ const BRIDGE_CONTACTS: Contacts = { ...SUPINE_CONTACTS, head: 'pin', pelvis: 're
 
 const bridge: Motion = {
   id: 'bridge',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 10, elevation: 14 },
   pose: SUPINE_POSE,
   contacts: BRIDGE_CONTACTS,
@@ -63,7 +62,6 @@ const pelvicCurl: Motion = {
 
 const frogBridge: Motion = {
   id: 'frog-bridge',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 24, elevation: 26 },
   pose: mergePoses(SUPINE_POSE, {
     shoulder: { abduct: 18 },
@@ -84,7 +82,6 @@ const frogBridge: Motion = {
 
 const marchingBridge: Motion = {
   id: 'marching-bridge',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 170, elevation: 12 },
   pose: mergePoses(SUPINE_POSE, HIPS_LIFTED),
   contacts: { ...BRIDGE_CONTACTS, pelvis: 'fixed' },
@@ -96,7 +93,6 @@ const marchingBridge: Motion = {
 
 const singleLegBridge: Motion = {
   id: 'single-leg-bridge',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 170, elevation: 12 },
   // The left leg works by supporting the body; the right leg is lifted.
   pose: mergePoses(SUPINE_POSE, { kneeR: { flex: 0 }, ankleR: { point: 42 } }),

@@ -1,4 +1,4 @@
-import { type Motion, type Pose, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion, Pose } from '../../motion/motion';
 import { BEHIND_HEAD, createOutAndBack, mergePoses } from '../authoring';
 import {
   CURLED_CONTACTS,
@@ -17,7 +17,6 @@ const TRUNK_TURNED: Pose = {
 
 const chestLift: Motion = {
   id: 'chest-lift',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 18, elevation: 20 },
   pose: HEAD_IN_HANDS_POSE,
   contacts: HEAD_IN_HANDS_CONTACTS,
@@ -29,7 +28,6 @@ const chestLift: Motion = {
 
 const obliqueCurl: Motion = {
   id: 'oblique-curl',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 18, elevation: 20 },
   pose: HEAD_IN_HANDS_POSE,
   contacts: HEAD_IN_HANDS_CONTACTS,
@@ -41,7 +39,6 @@ const obliqueCurl: Motion = {
 
 const crissCross: Motion = {
   id: 'criss-cross',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 14, elevation: 18 },
   pose: mergePoses(HEAD_IN_HANDS_POSE, CURLED_TRUNK, LEGS_IN_TABLETOP, { hip: { flex: 77 } }),
   contacts: { ...CURLED_CONTACTS, hand: BEHIND_HEAD },

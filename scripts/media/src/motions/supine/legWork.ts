@@ -1,4 +1,4 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { createCircle, createOutAndBack, mergePoses } from '../authoring';
 import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
@@ -6,7 +6,6 @@ const CIRCLE_RADIUS_DEGREES = 12;
 
 const heelSlides: Motion = {
   id: 'heel-slides',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0.4,
   camera: { azimuth: 168, elevation: 16 },
   pose: SUPINE_POSE,
@@ -18,7 +17,6 @@ const heelSlides: Motion = {
 
 const kneeFolds: Motion = {
   id: 'knee-folds',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 170, elevation: 14 },
   pose: SUPINE_POSE,
   contacts: SUPINE_CONTACTS,
@@ -30,7 +28,6 @@ const kneeFolds: Motion = {
 
 const straightLegRaise: Motion = {
   id: 'straight-leg-raise',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 168, elevation: 14 },
   pose: mergePoses(SUPINE_POSE, {
     hipL: { flex: -8, abduct: 0 },
@@ -43,7 +40,6 @@ const straightLegRaise: Motion = {
 
 const singleLegCircles: Motion = {
   id: 'single-leg-circles',
-  loopSeconds: REPETITION_SECONDS,
   peakTime: 0.9,
   camera: { azimuth: 154, elevation: 28 },
   pose: mergePoses(SUPINE_POSE, { kneeL: { flex: 0 }, ankleL: { point: 48 } }),

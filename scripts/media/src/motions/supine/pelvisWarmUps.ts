@@ -1,4 +1,4 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import {
   HEAD_IN_HANDS_CONTACTS,
@@ -9,7 +9,6 @@ import {
 
 const pelvicTilts: Motion = {
   id: 'pelvic-tilts',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 5, elevation: 6 },
   // Arms on the mat would occlude the gap under the lower back.
   pose: mergePoses(HEAD_IN_HANDS_POSE, {
@@ -34,7 +33,6 @@ const pelvicTilts: Motion = {
 
 const gluteSqueeze: Motion = {
   id: 'glute-squeeze',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 158, elevation: 14 },
   pose: mergePoses(SUPINE_POSE, {
     breath: { inhale: 0.7 },
@@ -67,7 +65,6 @@ const gluteSqueeze: Motion = {
 
 const bentKneeFallOut: Motion = {
   id: 'bent-knee-fall-out',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 124, elevation: 28 },
   pose: mergePoses(SUPINE_POSE, {
     shoulder: { flex: -14, abduct: 40, rotate: -55 },
@@ -86,7 +83,6 @@ const bentKneeFallOut: Motion = {
 
 const kneeSways: Motion = {
   id: 'knee-sways',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 64, elevation: 28 },
   pose: mergePoses(SUPINE_POSE, {
     shoulder: { flex: -12, abduct: 72, rotate: 90 },

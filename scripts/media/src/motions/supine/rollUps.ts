@@ -1,4 +1,4 @@
-import { type Keyframe, type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Keyframe, Motion } from '../../motion/motion';
 import { mergePoses } from '../authoring';
 import { ARMS_VERTICAL, CURLED_TRUNK, SUPINE_POSE } from './basePoses';
 
@@ -70,7 +70,6 @@ const TEASER_CURL: Phase = {
 
 const teaser: Motion = {
   id: 'teaser',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 10, elevation: 10 },
   pose: mergePoses(STRAIGHT_BODY_POSE, { hip: { flex: 38 }, ankle: { point: 52 } }),
   contacts: { pelvis: 'pin' },

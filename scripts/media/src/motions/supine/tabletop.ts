@@ -1,4 +1,4 @@
-import { type Motion, REPETITION_SECONDS } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { createOutAndBack, mergePoses } from '../authoring';
 import {
   ARMS_VERTICAL,
@@ -13,7 +13,6 @@ const TABLETOP_POSE = mergePoses(SUPINE_POSE, LEGS_IN_TABLETOP);
 
 const toeTaps: Motion = {
   id: 'toe-taps',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 170, elevation: 14 },
   pose: TABLETOP_POSE,
   contacts: { ...SUPINE_CONTACTS, foot: 'free' },
@@ -25,7 +24,6 @@ const toeTaps: Motion = {
 
 const deadBug: Motion = {
   id: 'dead-bug',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 166, elevation: 18 },
   pose: mergePoses(TABLETOP_POSE, ARMS_VERTICAL),
   contacts: { ...SUPINE_CONTACTS, hand: 'free', foot: 'free' },
@@ -36,7 +34,6 @@ const deadBug: Motion = {
 
 const singleLegStretch: Motion = {
   id: 'single-leg-stretch',
-  loopSeconds: REPETITION_SECONDS,
   camera: { azimuth: 12, elevation: 14 },
   pose: mergePoses(TABLETOP_POSE, CURLED_TRUNK, {
     scapula: { protract: 10 },
