@@ -59,6 +59,8 @@ export interface Challenge {
   area: Area;
   intensity: 'gentle' | 'stronger';
   coverExerciseId: string;
+  /** One name for each of the four weeks. */
+  weekNames: string[];
   /** One list for each of the 28 days. */
   dailyExerciseIds: string[][];
 }

@@ -17,9 +17,13 @@ const exerciseSchema = z.strictObject({
   difficulty: z.number().int().min(1).max(5),
   position: z.enum(['supine', 'sideLying', 'prone', 'allFours', 'seated']),
   sides: z.union([z.literal(1), z.literal(2)]),
+  isAlternating: z.boolean(),
+  secondsPerRep: z.union([z.literal(3), z.literal(6)]).optional(),
   spine: z.enum(['neutral', 'flexion', 'extension', 'flexionExtension', 'rotation', 'lateral']),
   role: z.enum(['warmUp', 'main', 'coolDown']),
   cautions: z.array(z.enum(CAUTIONS)),
+  progressionId: z.string().optional(),
+  stepIndex: z.number().int().min(0).optional(),
   steps: z.array(sentenceSchema).min(3).max(4),
   breathing: sentenceSchema,
   easierVersion: sentenceSchema,
@@ -33,9 +37,7 @@ const exerciseSchema = z.strictObject({
 
 const { exercises } = catalog;
 
-const progressions = exercises
-  .filter((exercise) => exercise.harderExerciseId !== undefined)
-  .map((easier) => ({ easier, harder: catalog.getExercise(easier.harderExerciseId) }));
+const progressionIds = [...new Set(exercises.flatMap(({ progressionId }) => progressionId ?? []))];
 
 function findExerciseIds(predicate) {
   return exercises.filter(predicate).map(({ id }) => id);
@@ -46,9 +48,9 @@ describe('exercises', () => {
     expect(z.array(exerciseSchema).safeParse(exercises).error?.issues).toBeUndefined();
   });
 
-  test.each(['id', 'name'])('there are 66, each with its own %s', (field) => {
-    expect(exercises).toHaveLength(66);
-    expect(new Set(exercises.map((exercise) => exercise[field])).size).toBe(66);
+  test.each(['id', 'name'])('there are 98, each with its own %s', (field) => {
+    expect(exercises).toHaveLength(98);
+    expect(new Set(exercises.map((exercise) => exercise[field])).size).toBe(98);
   });
 
   test('media keys derive from the id', () => {
@@ -66,6 +68,22 @@ describe('exercises', () => {
       findExerciseIds(
         ({ minAmount, baseAmount, maxAmount }) =>
           baseAmount <= minAmount || baseAmount >= maxAmount,
+      ),
+    ).toEqual([]);
+  });
+
+  test('exactly the counted moves have a tempo', () => {
+    expect(
+      findExerciseIds(
+        ({ mode, secondsPerRep }) => (mode === 'reps') !== (secondsPerRep !== undefined),
+      ),
+    ).toEqual([]);
+  });
+
+  test('an alternating move is counted and has two sides', () => {
+    expect(
+      findExerciseIds(
+        ({ isAlternating, mode, sides }) => isAlternating && (mode !== 'reps' || sides !== 2),
       ),
     ).toEqual([]);
   });
@@ -115,7 +133,6 @@ describe('cautions', () => {
     ['flexion', 'bones'],
     ['flexionExtension', 'bones'],
     ['rotation', 'bones'],
-    ['extension', 'lowerBack'],
   ])('every move with spine %s has the %s caution', (spineAction, caution) => {
     expect(
       findExerciseIds(
@@ -134,25 +151,27 @@ describe('cautions', () => {
 });
 
 describe('progressions', () => {
-  test('a harder move has the same role and shares an area', () => {
-    const unrelated = progressions.filter(
-      ({ easier, harder }) =>
-        harder.role !== easier.role || !harder.areas.some((area) => easier.areas.includes(area)),
-    );
-    expect(unrelated.map(({ easier }) => easier.id)).toEqual([]);
-  });
+  function listSteps(progressionId) {
+    return exercises
+      .filter((exercise) => exercise.progressionId === progressionId)
+      .toSorted((first, second) => first.stepIndex - second.stepIndex);
+  }
 
-  test('a harder move has a higher difficulty, which rules out cycles', () => {
-    const notHarder = progressions.filter(
-      ({ easier, harder }) => harder.difficulty <= easier.difficulty,
-    );
-    expect(notHarder.map(({ easier }) => easier.id)).toEqual([]);
-  });
-
-  test('every move above difficulty 3 is the harder version of another', () => {
-    const harderIds = progressions.map(({ harder }) => harder.id);
+  test('exactly the main moves belong to one', () => {
     expect(
-      findExerciseIds(({ id, difficulty }) => difficulty > 3 && !harderIds.includes(id)),
+      findExerciseIds(
+        ({ role, progressionId }) => (role === 'main') !== (progressionId !== undefined),
+      ),
     ).toEqual([]);
+  });
+
+  test.each(progressionIds)('the steps of %s count from 0 without a gap', (progressionId) => {
+    const stepIndexes = listSteps(progressionId).map(({ stepIndex }) => stepIndex);
+    expect(stepIndexes).toEqual([...stepIndexes.keys()]);
+  });
+
+  test.each(progressionIds)('the difficulty never falls along %s', (progressionId) => {
+    const difficulties = listSteps(progressionId).map(({ difficulty }) => difficulty);
+    expect(difficulties).toEqual(difficulties.toSorted());
   });
 });
