@@ -22,3 +22,17 @@ export const ALL_FOURS_POSE: Pose = {
   ankle: { point: 68 },
 };
 export const ALL_FOURS_CONTACTS: Contacts = { hand: 'pin', knee: 'pin', toes: 'rest' };
+
+/** The left leg and the right arm are level with the trunk. */
+export const BIRD_DOG_REACH: Pose = {
+  shoulderR: { flex: 168, abduct: 6, rotate: -35 },
+  elbowR: { pronate: 20 },
+  wristR: { flex: 0 },
+  fingersR: { curl: 5 },
+  hipL: { flex: -30 },
+  kneeL: { flex: 0 },
+  ankleL: { point: 68 },
+  toesL: { curl: 12 },
+};
+/** Overrides `ALL_FOURS_CONTACTS` for the lifted limbs. */
+export const BIRD_DOG_CONTACTS: Contacts = { handR: 'free', kneeL: 'free', toesL: 'free' };

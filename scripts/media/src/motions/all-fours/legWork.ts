@@ -1,25 +1,13 @@
 import type { Motion } from '../../motion/motion';
 import { createOutAndBack } from '../authoring';
-import { ALL_FOURS_CONTACTS, ALL_FOURS_POSE } from './basePoses';
+import { ALL_FOURS_CONTACTS, ALL_FOURS_POSE, BIRD_DOG_CONTACTS, BIRD_DOG_REACH } from './basePoses';
 
 const birdDog: Motion = {
   id: 'bird-dog',
   camera: { azimuth: 157, elevation: 11 },
   pose: ALL_FOURS_POSE,
   contacts: ALL_FOURS_CONTACTS,
-  keyframes: createOutAndBack({
-    contacts: { handR: 'free', kneeL: 'free', toesL: 'free' },
-    pose: {
-      shoulderR: { flex: 168, abduct: 6, rotate: -35 },
-      elbowR: { pronate: 20 },
-      wristR: { flex: 0 },
-      fingersR: { curl: 5 },
-      hipL: { flex: -30 },
-      kneeL: { flex: 0 },
-      ankleL: { point: 68 },
-      toesL: { curl: 12 },
-    },
-  }),
+  keyframes: createOutAndBack({ contacts: BIRD_DOG_CONTACTS, pose: BIRD_DOG_REACH }),
 };
 
 const donkeyKick: Motion = {

@@ -1,6 +1,12 @@
 import type { Motion } from '../../motion/motion';
 import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
-import { CHEST_LIFTED_CONTACTS, PRONE_CONTACTS, PRONE_POSE } from './basePoses';
+import {
+  CHEST_LIFTED_CONTACTS,
+  PRONE_CONTACTS,
+  PRONE_POSE,
+  SPHINX_CONTACTS,
+  SPHINX_POSE,
+} from './basePoses';
 
 const babySwan: Motion = {
   id: 'baby-swan',
@@ -83,19 +89,8 @@ const sphinxStretch: Motion = {
   id: 'sphinx-stretch',
   loopSeconds: BREATH_SECONDS,
   camera: { azimuth: 26, elevation: 12 },
-  pose: mergePoses(PRONE_POSE, {
-    pelvis: { pitch: 74 },
-    lumbar: { flex: -1 },
-    thoracic: { flex: -14 },
-    upperThoracic: { flex: -8 },
-    neck: { flex: 0 },
-    head: { flex: 4 },
-    scapula: { elevate: -4, protract: 2 },
-    shoulder: { flex: 49, abduct: 3 },
-    elbow: { flex: 84, pronate: 88 },
-    hip: { flex: -14, abduct: 1 },
-  }),
-  contacts: { ...PRONE_CONTACTS, ...CHEST_LIFTED_CONTACTS, elbow: 'pin', hand: 'pin' },
+  pose: SPHINX_POSE,
+  contacts: SPHINX_CONTACTS,
   keyframes: createBreathingHold({ upperThoracic: { flex: -11 } }),
 };
 

@@ -1,4 +1,5 @@
 import type { Contacts, Pose } from '../../motion/motion';
+import { mergePoses } from '../authoring';
 
 /** On the right side, head on the folded right arm, knees bent and stacked. */
 export const SIDE_LYING_POSE: Pose = {
@@ -54,3 +55,13 @@ export const PROPPED_CONTACTS: Contacts = {
   kneeR: 'pin',
   footR: 'rest',
 };
+
+/** The top hand is flat on the mat in front of the chest. */
+export const HAND_SUPPORT_POSE = mergePoses(SIDE_LYING_POSE, {
+  scapulaL: { elevate: -14, protract: 10 },
+  shoulderL: { flex: 46, abduct: -20, rotate: -66 },
+  elbowL: { flex: 69, pronate: 18 },
+  wristL: { flex: -60, deviate: 11 },
+  fingersL: { curl: 0 },
+});
+export const HAND_SUPPORT_CONTACTS: Contacts = { ...SIDE_LYING_CONTACTS, handL: 'pin' };

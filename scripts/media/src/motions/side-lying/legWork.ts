@@ -1,22 +1,12 @@
-import type { Contacts, Motion } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
 import { ON_HIP, createCircle, createOutAndBack, mergePoses } from '../authoring';
 import {
+  HAND_SUPPORT_CONTACTS,
+  HAND_SUPPORT_POSE,
   PROPPED_CONTACTS,
   PROPPED_POSE,
-  SIDE_LYING_CONTACTS,
-  SIDE_LYING_POSE,
   STACKED_FEET,
 } from './basePoses';
-
-/** The top hand is flat on the mat in front of the chest. */
-const HAND_SUPPORT_POSE = mergePoses(SIDE_LYING_POSE, {
-  scapulaL: { elevate: -14, protract: 10 },
-  shoulderL: { flex: 46, abduct: -20, rotate: -66 },
-  elbowL: { flex: 69, pronate: 18 },
-  wristL: { flex: -60, deviate: 11 },
-  fingersL: { curl: 0 },
-});
-const HAND_SUPPORT_CONTACTS: Contacts = { ...SIDE_LYING_CONTACTS, handL: 'pin' };
 
 /** The top leg is straight and at hip height. */
 const TOP_LEG_EXTENDED_POSE = mergePoses(HAND_SUPPORT_POSE, {

@@ -59,3 +59,15 @@ export const CURLED_TRUNK: Pose = {
   head: { flex: 7 },
 };
 export const CURLED_CONTACTS: Contacts = { waist: 'rest', pelvis: 'pin' };
+
+/** Shoulders, hips and knees in one line. */
+export const HIPS_LIFTED: Pose = {
+  pelvis: { pitch: -130 },
+  thoracic: { flex: 2 },
+  upperThoracic: { flex: 8 },
+  neck: { flex: 36 },
+  shoulder: { flex: -26 },
+  hip: { flex: -10 },
+  knee: { flex: 105 },
+};
+export const BRIDGE_CONTACTS: Contacts = { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest' };

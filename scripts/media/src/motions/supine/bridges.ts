@@ -1,18 +1,6 @@
-import type { Contacts, Motion, Pose } from '../../motion/motion';
+import type { Motion, Pose } from '../../motion/motion';
 import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
-import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
-
-/** Shoulders, hips and knees in one line. */
-const HIPS_LIFTED: Pose = {
-  pelvis: { pitch: -130 },
-  thoracic: { flex: 2 },
-  upperThoracic: { flex: 8 },
-  neck: { flex: 36 },
-  shoulder: { flex: -26 },
-  hip: { flex: -10 },
-  knee: { flex: 105 },
-};
-const BRIDGE_CONTACTS: Contacts = { ...SUPINE_CONTACTS, head: 'pin', pelvis: 'rest' };
+import { BRIDGE_CONTACTS, HIPS_LIFTED, SUPINE_POSE } from './basePoses';
 
 const bridge: Motion = {
   id: 'bridge',
