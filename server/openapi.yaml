@@ -101,7 +101,7 @@ paths:
       security: [{ accessToken: [] }]
       responses:
         '200':
-          description: Every file, ordered by key.
+          description: Every file, ordered by key. Compressed if the client accepts gzip.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/MediaManifest' }
@@ -113,14 +113,14 @@ paths:
   /media/{key}:
     get:
       operationId: getMediaFile
-      summary: Download a demo video or voice clip
+      summary: Download a demo video, voice clip or music loop
       description: Supports Range, If-Range and If-None-Match. The ETag is the quoted `md5`.
       security: [{ accessToken: [] }]
       parameters:
         - name: key
           in: path
           required: true
-          description: '`<exercise id>.mp4`, `<exercise id>.name.wav` or `<exercise id>.cue.wav`'
+          description: A key of the manifest.
           schema: { type: string }
       responses:
         '200': { $ref: '#/components/responses/Media' }
@@ -296,7 +296,9 @@ components:
       content:
         video/mp4:
           schema: { type: string, format: binary }
-        audio/wav:
+        audio/mp4:
+          schema: { type: string, format: binary }
+        audio/mpeg:
           schema: { type: string, format: binary }
     Page:
       description: An HTML page.

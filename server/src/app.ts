@@ -53,10 +53,11 @@ export async function createApp({
   app.disable('etag');
   app.use(createRequestLog(logger));
   app.use(createSecurityHeaders());
+  // Before the validation: these routes take no body, and look their key up in the manifest.
+  app.use(createMediaRoutes(mediaService, tokenService));
   app.use(createValidation(validateResponses));
 
   app.use(createAuthRoutes(codeService, tokenService));
-  app.use(createMediaRoutes(mediaService, tokenService));
   app.use(createAccountRoutes(accountService));
   app.use(createHealthRoutes(database));
   app.use(createLegalRoutes());

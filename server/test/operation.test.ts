@@ -40,7 +40,7 @@ describe('configuration', () => {
 
 describe('logs', () => {
   test('describe each request as JSON', async ({ api }) => {
-    await api.getMedia('unknown-token', 'glute-bridge.mp4');
+    await api.getMedia('unknown-token', 'sample.mp4');
 
     await expect
       .poll(() => api.logLines.map((line) => JSON.parse(line)))

@@ -1,10 +1,11 @@
-import { hash } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { StartupError } from '../startupError.js';
 
-const KEY_PATTERN = /^[a-z0-9-]+\.(mp4|name\.wav|cue\.wav)$/;
+const KEY_PATTERN = /^[a-z0-9][a-z0-9._-]*\.(mp4|mp3|m4a|wav)$/i;
+const READ_BUFFER_BYTES = 256 * 1024;
 
 export interface MediaFile {
   key: string;
@@ -22,10 +23,28 @@ export async function readMediaFiles(mediaDirectory: string): Promise<MediaFile[
     .map((entry) => entry.name)
     .sort();
 
+  // With a buffer for each file, resident memory would grow with the size of the directory.
+  const readBuffer = Buffer.alloc(READ_BUFFER_BYTES);
   const files: MediaFile[] = [];
   for (const key of keys) {
-    const content = await readFile(join(mediaDirectory, key));
-    files.push({ key, size: content.length, md5: hash('md5', content) });
+    files.push({ key, ...(await hashFile(join(mediaDirectory, key), readBuffer)) });
   }
   return files;
+}
+
+async function hashFile(filePath: string, readBuffer: Buffer): Promise<Omit<MediaFile, 'key'>> {
+  const file = await open(filePath);
+  try {
+    const hash = createHash('md5');
+    let size = 0;
+    let bytesRead: number;
+    do {
+      ({ bytesRead } = await file.read(readBuffer));
+      hash.update(readBuffer.subarray(0, bytesRead));
+      size += bytesRead;
+    } while (bytesRead > 0);
+    return { size, md5: hash.digest('hex') };
+  } finally {
+    await file.close();
+  }
 }

@@ -9,7 +9,10 @@ export function createMediaRoutes(mediaService: MediaService, tokenService: Toke
 
   router.get('/media/manifest', async (request, response) => {
     await tokenService.authenticateToken(getBearerToken(request));
-    response.set(createCacheHeaders(mediaService.manifestMd5)).json(mediaService.manifest);
+    const acceptsGzip = request.acceptsEncodings('gzip') === 'gzip';
+    const { body, md5 } = mediaService.manifest[acceptsGzip ? 'gzip' : 'identity'];
+    if (acceptsGzip) response.set('Content-Encoding', 'gzip');
+    response.set(createCacheHeaders(md5)).vary('Accept-Encoding').type('json').send(body);
   });
 
   router.get('/media/:key', async (request, response) => {

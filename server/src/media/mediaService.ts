@@ -1,12 +1,18 @@
 import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 
 import { ApiError } from '../apiError.js';
 import { readMediaFiles, type MediaFile } from './mediaRepository.js';
 
+/** One content coding of the manifest's JSON. */
+interface EncodedManifest {
+  body: Buffer;
+  md5: string;
+}
+
 export interface MediaService {
   directory: string;
-  manifest: { files: MediaFile[] };
-  manifestMd5: string;
+  manifest: { identity: EncodedManifest; gzip: EncodedManifest };
   getFile(key: string): MediaFile;
 }
 
@@ -14,11 +20,11 @@ export interface MediaService {
 export async function createMediaService(directory: string): Promise<MediaService> {
   const files = await readMediaFiles(directory);
   const filesByKey = new Map(files.map((file) => [file.key, file]));
+  const manifestJson = Buffer.from(JSON.stringify({ files }));
 
   return {
     directory,
-    manifest: { files },
-    manifestMd5: hash('md5', JSON.stringify(files)),
+    manifest: { identity: addMd5(manifestJson), gzip: addMd5(gzipSync(manifestJson)) },
 
     getFile(key) {
       const file = filesByKey.get(key);
@@ -26,4 +32,8 @@ export async function createMediaService(directory: string): Promise<MediaServic
       return file;
     },
   };
+}
+
+function addMd5(body: Buffer): EncodedManifest {
+  return { body, md5: hash('md5', body) };
 }

@@ -14,9 +14,10 @@ import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 
 export const MEDIA_CONTENT = {
-  'glute-bridge.cue.wav': 'cue audio',
-  'glute-bridge.mp4': '0123456789',
-  'glute-bridge.name.wav': 'name audio',
+  'sample.dark.mp4': 'dark video',
+  'sample.mp4': '0123456789',
+  'sample.music.m4a': 'music',
+  'sample.tip-1.female.mp3': 'speech',
 };
 
 type Settings = Record<string, string>;
