@@ -19,7 +19,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus } from '@/hooks/useSignInStatus';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { finishOnboarding } from '@/stores/onboarding/onboardingActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { spacing } from '@/theme';
 
@@ -36,7 +35,7 @@ export default function PlanPreviewRoute(): ReactElement {
   function openNextPage(): void {
     if (!entitlement.active) goForward();
     else if (signInStatus !== 'signedIn') router.navigate(getStepHref('sign-in'));
-    else attemptSave(runtime, () => finishOnboarding(runtime));
+    else finishOnboarding(runtime);
   }
 
   return (

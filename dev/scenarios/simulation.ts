@@ -9,7 +9,7 @@ import { isWorkoutDay } from '@/engines/plan/schedule';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { requirePlan } from '@/stores/plan/planSelectors';
-import { createRecordsStore, DEFAULT_RECORDS } from '@/stores/records/recordsStore';
+import { createRecordsStore } from '@/stores/records/recordsStore';
 import {
   endWorkout,
   finishExercises,
@@ -20,6 +20,7 @@ import {
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import type { CalendarDate } from '@/types/calendar';
 import type { PlanAnswers } from '@/types/profile';
+import { DEFAULT_RECORDS } from '@/types/records';
 import type { Rating } from '@/types/workout';
 
 /** A runtime on its own clock, in which the app's actions can be run on past dates. */

@@ -1,5 +1,5 @@
 import { createTokenStore } from '@/services/tokenStore/tokenStore';
-import { createRuntime } from '@/stores/runtime';
+import { createRuntime } from '@/stores/createRuntime';
 
 import { createFakeApi } from './fakeApi';
 import { createFakeBackupFileStore } from './fakeBackupFileStore';

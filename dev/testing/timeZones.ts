@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { getLocalDate } from '@/services/clock/deviceClock';
-import { createRuntime } from '@/stores/runtime';
+import { createRuntime } from '@/stores/createRuntime';
 
 import { createTestEnvironment } from './testEnvironment';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { catalog } from '@/catalog/catalog';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
-import { createRuntime } from '@/stores/runtime';
+import { createRuntime } from '@/stores/createRuntime';
 import { changePlan } from '@/stores/settings/settingsActions';
 import { endWorkout, rateWorkout } from '@/stores/workout/workoutActions';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';

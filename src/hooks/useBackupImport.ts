@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import type { BackupResult } from '@/storage/backupFile';
 import { importBackup, pickBackup } from '@/stores/backup/backupActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 
 import { useExclusiveTask } from './useExclusiveTask';
 import { useRuntime } from './useRuntime';
@@ -33,10 +32,8 @@ export function useBackupImport(): BackupImport {
   function importFile(): void {
     const backup = result?.backup;
     if (!backup) return;
-    attemptSave(runtime, () => {
-      importBackup(runtime, backup.records);
-      setIsImported(true);
-    });
+    importBackup(runtime, backup.records);
+    setIsImported(true);
   }
 
   return { result, isPicking: pendingName === 'pick', isImported, pickFile, importFile };

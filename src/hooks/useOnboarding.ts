@@ -5,7 +5,6 @@ import { getAdjacentStep } from '@/engines/profile/onboardingSteps';
 import { updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
 import { createPlanRecords, getOnboardingDraft } from '@/stores/onboarding/onboardingSelectors';
 import type { PlanRecords } from '@/stores/plan/planSelectors';
-import { attemptSave } from '@/stores/records/attemptSave';
 import type { OnboardingDraft, OnboardingStep } from '@/types/profile';
 
 import { useRecords } from './useRecords';
@@ -52,19 +51,17 @@ export function useOnboardingStep(
 
   const actions = useMemo<OnboardingStepActions>(
     () => ({
-      saveAnswers: (answers) => attemptSave(runtime, () => updateOnboardingDraft(runtime, answers)),
-      goForward: (answers = {}) =>
-        attemptSave(runtime, () => {
-          updateOnboardingDraft(runtime, answers);
-          router.navigate(getStepHref(getAdjacentStep(step, 1)));
-        }),
-      goBack: () =>
-        attemptSave(runtime, () => {
-          // Saved first, because Welcome forwards to the saved step when it mounts.
-          updateOnboardingDraft(runtime, { step: previousStep });
-          // After a restart the previous page is not on the stack, and then replaces this one.
-          router.dismissTo(getStepHref(previousStep));
-        }),
+      saveAnswers: (answers) => updateOnboardingDraft(runtime, answers),
+      goForward: (answers = {}) => {
+        updateOnboardingDraft(runtime, answers);
+        router.navigate(getStepHref(getAdjacentStep(step, 1)));
+      },
+      goBack: () => {
+        // Saved first, because Welcome forwards to the saved step when it mounts.
+        updateOnboardingDraft(runtime, { step: previousStep });
+        // After a restart the previous page is not on the stack, and then replaces this one.
+        router.dismissTo(getStepHref(previousStep));
+      },
     }),
     [previousStep, runtime, step],
   );

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import type { RatingResult } from '@/stores/workout/workoutActions';
+import type { RatingResult } from '@/stores/workout/workoutSession';
 
 import { useRuntime } from './useRuntime';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { attemptSave } from '@/stores/records/attemptSave';
 import { startWorkout } from '@/stores/workout/workoutActions';
 import type { WorkoutDraft } from '@/types/workout';
 
@@ -9,12 +8,11 @@ import { useRuntime } from './useRuntime';
 /** Returns a function that starts a draft, or resumes its workout, and opens the player. */
 export function useStartWorkout(): (draft: WorkoutDraft) => void {
   const runtime = useRuntime();
-  return (draft) =>
-    attemptSave(runtime, () => {
-      const href = `/player/${startWorkout(runtime, draft).id}` as const;
-      // A link can open this screen over the player, and a second player would add a second voice.
-      if (runtime.workoutSession.getState().playingWorkoutId) router.dismissTo(href);
-      // Unlike push, navigate opens one player after a double tap.
-      else router.navigate(href);
-    });
+  return (draft) => {
+    const href = `/player/${startWorkout(runtime, draft).id}` as const;
+    // A link can open this screen over the player, and a second player would add a second voice.
+    if (runtime.workoutSession.getState().playingWorkoutId) router.dismissTo(href);
+    // Unlike push, navigate opens one player after a double tap.
+    else router.navigate(href);
+  };
 }

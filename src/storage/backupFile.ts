@@ -1,16 +1,14 @@
 import { z } from 'zod/v3';
 
 import type { CalendarDate } from '@/types/calendar';
+import { calendarDateSchema } from '@/types/primitives';
 import type { RecordSnapshot } from '@/types/records';
 
 import { isSnapshotConsistent } from './backupConsistency';
-import { enrollmentsSchema, historyWeekSchema } from './schemas/history';
-import { exercisePreferencesSchema, planSchema, progressionSchema } from './schemas/plan';
-import { calendarDateSchema } from './schemas/primitives';
-import { coachSettingsSchema, profileSchema } from './schemas/profile';
+import { parseSnapshot, parseVersion1Snapshot } from './backupSchema';
+import { FORMAT_VERSION } from './recordFormat';
 
 const BACKUP_FORMAT = 'matwell-backup';
-const BACKUP_FORMAT_VERSION = 1;
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
@@ -28,25 +26,16 @@ export type BackupResult =
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown() });
 
-// Parsing drops unknown properties, so an edited file cannot bring in any other record.
-const backupSchema: z.ZodType<Backup> = z.object({
+const bodySchema = z.object({
+  version: z.union([z.literal(1), z.literal(FORMAT_VERSION)]),
   exportedOn: calendarDateSchema,
-  records: z.object({
-    profile: profileSchema,
-    plan: planSchema,
-    progression: progressionSchema,
-    preferences: exercisePreferencesSchema,
-    coach: coachSettingsSchema,
-    activeEnrollments: enrollmentsSchema,
-    pastEnrollments: enrollmentsSchema,
-    weeks: z.array(historyWeekSchema),
-  }),
+  records: z.unknown(),
 });
 
 const JSON_OBJECT_START = /^\{\s*("|$)/;
 
 export function serializeBackup(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_FORMAT_VERSION, ...backup });
+  return JSON.stringify({ format: BACKUP_FORMAT, version: FORMAT_VERSION, ...backup });
 }
 
 function validateBackup(value: unknown): BackupResult {
@@ -54,13 +43,16 @@ function validateBackup(value: unknown): BackupResult {
   if (!header.success) return { problem: 'otherFormat' };
 
   const { version } = header.data;
-  if (typeof version === 'number' && version > BACKUP_FORMAT_VERSION) {
+  if (typeof version === 'number' && version > FORMAT_VERSION) {
     return { problem: 'newerVersion' };
   }
-  if (version !== BACKUP_FORMAT_VERSION) return { problem: 'damaged' };
 
-  const { data: backup } = backupSchema.safeParse(value);
-  return backup && isSnapshotConsistent(backup.records) ? { backup } : { problem: 'damaged' };
+  const { data: body } = bodySchema.safeParse(value);
+  if (!body) return { problem: 'damaged' };
+  const records = (body.version === 1 ? parseVersion1Snapshot : parseSnapshot)(body.records);
+  return records && isSnapshotConsistent(records)
+    ? { backup: { exportedOn: body.exportedOn, records } }
+    : { problem: 'damaged' };
 }
 
 /** Validates the whole of `text`. Returns the backup, or the reason for refusing it. */

@@ -1,89 +1,98 @@
+import { nanoid } from 'nanoid/non-secure';
+import type { z } from 'zod/v3';
+
 import { getWeekStart } from '@/engines/calendar/dates';
+import { createEmptyWeek, isWeekEmpty } from '@/engines/progress/historyWeek';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import type { CalendarDate } from '@/types/calendar';
-import type { ChallengeEnrollment } from '@/types/challenge';
-import type { History, HistoryWeek } from '@/types/history';
-import type { RecordChanges, Records } from '@/types/records';
+import { historyWeekSchema, type HistoryWeek } from '@/types/history';
+import { RECORD_KEYS, RECORD_TABLE, type RecordChanges } from '@/types/records';
 
-import { createRecordRepository } from './recordRepository';
-import { enrollmentsSchema, historySummarySchema, historyWeekSchema } from './schemas/history';
-import { exercisePreferencesSchema, planSchema, progressionSchema } from './schemas/plan';
-import {
-  accountSchema,
-  coachSettingsSchema,
-  onboardingDraftSchema,
-  profileSchema,
-} from './schemas/profile';
+import { migrateRecords } from './migration/migrateRecords';
+import { hasVersion1Records, takeVersion1Records } from './migration/storedVersion1';
+import { FORMAT_VERSION, parseRecord, serializeRecord, WEEK_KEY_PREFIX } from './recordFormat';
+import { createTransactionalStore } from './transactionalStore';
 
-const WEEK_KEY_PREFIX = 'week/';
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 export interface RecordDatabase {
-  /** A record that is absent or unreadable is undefined. */
-  loadRecords(): Partial<Records>;
-  history: History;
-  /** Saves all of `changes` atomically or throws `RecordWriteError`. An empty week is removed. */
-  save(changes: RecordChanges): void;
+  /** Returns the records of `RECORD_TABLE` that are stored and readable. */
+  loadRecords(): RecordChanges;
+  getWeek(date: CalendarDate): HistoryWeek;
+  listWeekStarts(): CalendarDate[];
+  /** Adds `changes` to the next commit. An empty week is removed. */
+  stage(changes: RecordChanges): void;
+  /** Writes everything staged atomically. Returns false when the write fails. */
+  commit(): boolean;
 }
 
-export function createEmptyWeek(weekStart: CalendarDate): HistoryWeek {
-  return { weekStart, workouts: [], ticks: [] };
-}
-
-/** Maps the app's records to storage keys, and caches the parts of history that have been read. */
+/**
+ * Reads and writes validated records, and caches the weeks. Records of format version 1 are
+ * migrated. An unreadable value is moved to a key of its own and reported to `onUnreadable`.
+ */
 export function openRecordDatabase(
   recordStore: RecordStore,
   onUnreadable: (key: string) => void,
 ): RecordDatabase {
-  const repository = createRecordRepository(recordStore, onUnreadable);
+  const store = createTransactionalStore(recordStore);
   const weeksByStart = new Map<CalendarDate, HistoryWeek>();
-  let pastEnrollments: ChallengeEnrollment[] | undefined;
 
-  function loadRecords(): Partial<Records> {
-    return {
-      onboarding: repository.read('onboarding', onboardingDraftSchema),
-      account: repository.read('account', accountSchema),
-      profile: repository.read('profile', profileSchema),
-      plan: repository.read('plan', planSchema),
-      progression: repository.read('progression', progressionSchema),
-      preferences: repository.read('preferences', exercisePreferencesSchema),
-      coach: repository.read('coach', coachSettingsSchema),
-      activeEnrollments: repository.read('activeEnrollments', enrollmentsSchema),
-      summary: repository.read('summary', historySummarySchema),
-    };
+  function readRecord<Data>(
+    key: string,
+    schema: z.ZodType<Data>,
+    version = FORMAT_VERSION,
+  ): Data | undefined {
+    const rawValue = store.get(key);
+    if (rawValue === undefined) return undefined;
+    const data = parseRecord(rawValue, schema, version);
+    if (data === undefined) {
+      store.stage(`${UNREADABLE_KEY_PREFIX}${key}/${nanoid()}`, rawValue);
+      store.stage(key, null);
+      onUnreadable(key);
+    }
+    return data;
+  }
+
+  function stageRecord(key: string, data: unknown): void {
+    store.stage(key, data === undefined ? null : serializeRecord(data));
+  }
+
+  function loadRecords(): RecordChanges {
+    const entries = RECORD_KEYS.map((key) => [
+      key,
+      readRecord<unknown>(key, RECORD_TABLE[key].schema),
+    ]);
+    return Object.fromEntries(entries.filter(([, data]) => data !== undefined));
   }
 
   function getWeek(date: CalendarDate): HistoryWeek {
+    const cachedWeek = weeksByStart.get(date);
+    if (cachedWeek) return cachedWeek;
     const weekStart = getWeekStart(date);
     const week =
       weeksByStart.get(weekStart) ??
-      repository.read(WEEK_KEY_PREFIX + weekStart, historyWeekSchema) ??
+      readRecord(WEEK_KEY_PREFIX + weekStart, historyWeekSchema) ??
       createEmptyWeek(weekStart);
     weeksByStart.set(weekStart, week);
     return week;
   }
 
   function listWeekStarts(): CalendarDate[] {
-    return repository
+    return store
       .listKeys()
       .filter((key) => key.startsWith(WEEK_KEY_PREFIX))
       .map((key) => key.slice(WEEK_KEY_PREFIX.length))
       .sort();
   }
 
-  function listPastEnrollments(): ChallengeEnrollment[] {
-    pastEnrollments ??= repository.read('pastEnrollments', enrollmentsSchema) ?? [];
-    return pastEnrollments;
+  function stage({ weeks = [], ...records }: RecordChanges): void {
+    for (const [key, data] of Object.entries(records)) stageRecord(key, data);
+    for (const week of weeks) {
+      stageRecord(WEEK_KEY_PREFIX + week.weekStart, isWeekEmpty(week) ? undefined : week);
+      weeksByStart.set(week.weekStart, week);
+    }
   }
 
-  function save({ weeks = [], ...records }: RecordChanges): void {
-    const weekEntries = weeks.map((week) => {
-      const isEmpty = week.workouts.length === 0 && week.ticks.length === 0;
-      return [WEEK_KEY_PREFIX + week.weekStart, isEmpty ? undefined : week];
-    });
-    repository.write({ ...records, ...Object.fromEntries(weekEntries) });
-    for (const week of weeks) weeksByStart.set(week.weekStart, week);
-    pastEnrollments = records.pastEnrollments ?? pastEnrollments;
-  }
-
-  return { loadRecords, history: { getWeek, listWeekStarts, listPastEnrollments }, save };
+  if (hasVersion1Records(store)) stage(migrateRecords(takeVersion1Records(store, readRecord)));
+  return { loadRecords, getWeek, listWeekStarts, stage, commit: store.commit };
 }

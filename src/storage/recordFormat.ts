@@ -1,18 +1,32 @@
 import { z } from 'zod/v3';
 
-const RECORD_FORMAT_VERSION = 1;
+/** The version of the stored records and of the backup file. */
+export const FORMAT_VERSION = 2;
 
-const envelopeSchema = z.object({ version: z.literal(RECORD_FORMAT_VERSION), data: z.unknown() });
+export const WEEK_KEY_PREFIX = 'week/';
+
+const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
+type Envelope = z.infer<typeof envelopeSchema>;
 
 export function serializeRecord(data: unknown): string {
-  return JSON.stringify({ version: RECORD_FORMAT_VERSION, data });
+  return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
-/** Returns undefined when `rawValue` is not JSON, has another version or does not match `schema`. */
-export function parseRecord<Data>(rawValue: string, schema: z.ZodType<Data>): Data | undefined {
+/** Returns undefined when `rawValue` is absent, is not JSON or has no version. */
+export function parseEnvelope(rawValue = ''): Envelope | undefined {
   try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(rawValue)).data);
+    return envelopeSchema.parse(JSON.parse(rawValue));
   } catch {
     return undefined;
   }
+}
+
+/** Returns undefined when `rawValue` is not JSON, has another version or does not match `schema`. */
+export function parseRecord<Data>(
+  rawValue: string,
+  schema: z.ZodType<Data>,
+  version: number,
+): Data | undefined {
+  const envelope = parseEnvelope(rawValue);
+  return envelope?.version === version ? schema.safeParse(envelope.data).data : undefined;
 }

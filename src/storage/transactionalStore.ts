@@ -2,47 +2,56 @@ import { z } from 'zod/v3';
 
 import type { RecordStore } from '@/services/recordStore/recordStore';
 
-import { parseRecord, serializeRecord } from './recordFormat';
+import { parseEnvelope, serializeRecord } from './recordFormat';
 
 /** Raw values by key. Null means that the key is absent. */
-export type RawValues = Record<string, string | null>;
+type RawValues = Record<string, string | null>;
 
+/** Reads see every staged value, whether or not it has been committed. */
 export interface TransactionalStore {
   get(key: string): string | undefined;
   listKeys(): string[];
-  /** Writes all of `changes`, or throws and leaves every readable value as it was. */
-  commit(changes: RawValues): void;
+  /** Adds a value to the next commit. Null removes the key. */
+  stage(key: string, rawValue: string | null): void;
+  /** Writes all staged values, or none and returns false. Unwritten values stay staged. */
+  commit(): boolean;
 }
 
 const JOURNAL_KEY = 'journal';
+/** The same in every format version. */
 const journalSchema = z.record(z.string().nullable());
 
 /**
  * Adds atomic multi-key writes to `store` with an undo journal. A commit first stores the previous
  * values under one key and removes that key last. While a journal exists, because a write failed
- * or the process was killed, reads see its values, and the next commit writes them back.
+ * or the process was killed, its values are the committed ones, and the next commit restores them.
  */
 export function createTransactionalStore(store: RecordStore): TransactionalStore {
-  let journal: RawValues = parseRecord(store.get(JOURNAL_KEY) ?? '', journalSchema) ?? {};
+  let journal = journalSchema.safeParse(parseEnvelope(store.get(JOURNAL_KEY))?.data).data ?? {};
+  let staged: RawValues = {};
+
+  function getCommitted(key: string): string | null {
+    return (key in journal ? journal[key] : store.get(key)) ?? null;
+  }
 
   function get(key: string): string | undefined {
-    return key in journal ? (journal[key] ?? undefined) : store.get(key);
+    return (key in staged ? staged[key] : getCommitted(key)) ?? undefined;
   }
 
   function listKeys(): string[] {
-    const storedKeys = store.listKeys().filter((key) => key !== JOURNAL_KEY && !(key in journal));
-    return [...storedKeys, ...Object.keys(journal).filter((key) => journal[key] !== null)];
+    const overrides = { ...journal, ...staged };
+    const storedKeys = store.listKeys().filter((key) => key !== JOURNAL_KEY && !(key in overrides));
+    return [...storedKeys, ...Object.keys(overrides).filter((key) => overrides[key] !== null)];
   }
 
-  function commit(changes: RawValues): void {
-    const writes = { ...journal, ...changes };
+  function writeValues(values: RawValues): void {
     const previousValues = Object.fromEntries(
-      Object.keys(writes).map((key) => [key, get(key) ?? null]),
+      Object.keys(values).map((key) => [key, getCommitted(key)]),
     );
     store.set(JOURNAL_KEY, serializeRecord(previousValues));
     journal = previousValues;
 
-    for (const [key, value] of Object.entries(writes)) {
+    for (const [key, value] of Object.entries(values)) {
       if (value === null) store.remove(key);
       else store.set(key, value);
     }
@@ -50,5 +59,16 @@ export function createTransactionalStore(store: RecordStore): TransactionalStore
     journal = {};
   }
 
-  return { get, listKeys, commit };
+  function commit(): boolean {
+    if (Object.keys(staged).length === 0) return true;
+    try {
+      writeValues({ ...journal, ...staged });
+    } catch {
+      return false;
+    }
+    staged = {};
+    return true;
+  }
+
+  return { get, listKeys, stage: (key, rawValue) => (staged[key] = rawValue), commit };
 }

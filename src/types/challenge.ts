@@ -1,19 +1,21 @@
-import type { CalendarDate } from './calendar';
+import { z } from 'zod/v3';
 
-export const ENROLLMENT_STATUSES = ['active', 'completed', 'left'] as const;
-export type EnrollmentStatus = (typeof ENROLLMENT_STATUSES)[number];
+import { calendarDateSchema, dayNumberSchema, idSchema } from './primitives';
 
-export interface ChallengeTick {
-  /** 1-28. */
-  dayNumber: number;
+export const challengeTickSchema = z.object({
+  dayNumber: dayNumberSchema,
   /** The credited date: the cell's own date when ticked by hand, the workout's date when played. */
-  date: CalendarDate;
-}
+  date: calendarDateSchema,
+});
+export type ChallengeTick = z.infer<typeof challengeTickSchema>;
 
-export interface ChallengeEnrollment {
-  id: string;
-  challengeId: string;
-  startDate: CalendarDate;
-  ticks: ChallengeTick[];
-  status: EnrollmentStatus;
-}
+const enrollmentSchema = z.object({
+  id: idSchema,
+  challengeId: idSchema,
+  startDate: calendarDateSchema,
+  ticks: z.array(challengeTickSchema),
+  status: z.enum(['active', 'completed', 'left']),
+});
+export type ChallengeEnrollment = z.infer<typeof enrollmentSchema>;
+
+export const enrollmentsSchema = z.array(enrollmentSchema);

@@ -1,20 +1,25 @@
-import type { CalendarDate } from './calendar';
-import type { ChallengeEnrollment, ChallengeTick } from './challenge';
-import type { Workout } from './workout';
+import { z } from 'zod/v3';
 
-export interface HistoryTick extends ChallengeTick {
-  enrollmentId: string;
-  challengeId: string;
-}
+import type { CalendarDate } from './calendar';
+import { challengeTickSchema, type ChallengeEnrollment } from './challenge';
+import { calendarDateSchema, countSchema, idSchema } from './primitives';
+import { workoutSchema } from './workout';
+
+const historyTickSchema = challengeTickSchema.extend({
+  enrollmentId: idSchema,
+  challengeId: idSchema,
+});
+export type HistoryTick = z.infer<typeof historyTickSchema>;
 
 /** The workouts and ticks of one Monday-to-Sunday week: the unit in which history is stored. */
-export interface HistoryWeek {
-  weekStart: CalendarDate;
-  workouts: Workout[];
-  ticks: HistoryTick[];
-  /** The weekly target under the plan of that time, so that a later plan does not judge it anew. */
-  targetDayCount?: number;
-}
+export const historyWeekSchema = z.object({
+  weekStart: calendarDateSchema,
+  workouts: z.array(workoutSchema),
+  ticks: z.array(historyTickSchema),
+  /** The weekly target under the plan of that time, so that a later plan does not change it. */
+  targetDayCount: z.number().int().min(1).max(7).optional(),
+});
+export type HistoryWeek = z.infer<typeof historyWeekSchema>;
 
 /** Read access to history. Each part is loaded when it is first requested. */
 export interface History {
@@ -27,12 +32,13 @@ export interface History {
 }
 
 /** Totals over all weeks, updated with every save so that launch and Home load one week only. */
-export interface HistorySummary {
-  activeDayCount: number;
-  completedWorkoutCount: number;
+export const historySummarySchema = z.object({
+  activeDayCount: countSchema,
+  completedWorkoutCount: countSchema,
   /** The duration of every finished exercise, rests included. */
-  exerciseSeconds: number;
-  lastCompletedWorkoutDate?: CalendarDate;
+  exerciseSeconds: countSchema,
+  lastCompletedWorkoutDate: calendarDateSchema.optional(),
   /** The weeks that hold a workout in progress or one whose rating is pending. */
-  openWeekStarts: CalendarDate[];
-}
+  openWeekStarts: z.array(calendarDateSchema),
+});
+export type HistorySummary = z.infer<typeof historySummarySchema>;

@@ -1,5 +1,7 @@
-import type { TimeOfDay, Timestamp } from './calendar';
-import type { Area } from './catalog';
+import { z } from 'zod/v3';
+
+import { AREAS } from './catalog';
+import { createOptionSchema, idSchema, timeOfDaySchema, timestampSchema } from './primitives';
 
 export const GOALS = ['belly', 'glutes', 'back', 'posture'] as const;
 export type Goal = (typeof GOALS)[number];
@@ -18,26 +20,32 @@ export const HEIGHT_RANGE_CM = { min: 100, max: 230 } as const;
 export const WEIGHT_RANGE_KG = { min: 30, max: 250 } as const;
 
 /** The answers that a plan is generated from. */
-export interface PlanAnswers {
-  goal: Goal;
-  areas: Area[];
-  level: Level;
-  sessionsPerWeek: number;
-  sessionMinutes: number;
-}
+const planAnswersSchema = z.object({
+  goal: z.enum(GOALS),
+  areas: z.array(z.enum(AREAS)).min(1).max(AREAS.length),
+  level: z.enum(LEVELS),
+  sessionsPerWeek: createOptionSchema(SESSIONS_PER_WEEK_OPTIONS),
+  sessionMinutes: createOptionSchema(SESSION_MINUTES_OPTIONS),
+});
+export type PlanAnswers = z.infer<typeof planAnswersSchema>;
 
-export interface Profile extends PlanAnswers {
-  id: string;
-  unitSystem: UnitSystem;
-  heightCm?: number;
-  weightKg?: number;
+const profileAnswersSchema = planAnswersSchema.extend({
+  unitSystem: z.enum(UNIT_SYSTEMS),
+  heightCm: z.number().min(HEIGHT_RANGE_CM.min).max(HEIGHT_RANGE_CM.max).optional(),
+  weightKg: z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max).optional(),
   /** Absent when the user has turned the reminder off. */
-  reminderTime?: TimeOfDay;
-  safetyAcknowledgedAt: Timestamp;
-  createdAt: Timestamp;
-}
+  reminderTime: timeOfDaySchema.optional(),
+  safetyAcknowledgedAt: timestampSchema,
+});
+export type ProfileAnswers = z.infer<typeof profileAnswersSchema>;
 
-export type ProfileAnswers = Omit<Profile, 'id' | 'createdAt'>;
+export const profileSchema = profileAnswersSchema.extend({
+  id: idSchema,
+  createdAt: timestampSchema,
+  /** The time that the reminder had when it was turned off, which turning it on restores. */
+  lastReminderTime: timeOfDaySchema.optional(),
+});
+export type Profile = z.infer<typeof profileSchema>;
 
 export const ONBOARDING_QUESTIONS = [
   'goal',
@@ -60,17 +68,20 @@ export const ONBOARDING_STEPS = [
 ] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
-/** The answers of an unfinished onboarding. */
-export interface OnboardingDraft extends Partial<ProfileAnswers> {
-  /** The page that was open last. */
-  step?: OnboardingStep;
-}
+/** The answers of an unfinished onboarding. `step` is the page that was open last. */
+export const onboardingDraftSchema = profileAnswersSchema
+  .extend({ step: z.enum(ONBOARDING_STEPS) })
+  .partial();
+export type OnboardingDraft = z.infer<typeof onboardingDraftSchema>;
 
 export const COACH_MODES = ['full', 'brief', 'countsOnly'] as const;
 export type CoachMode = (typeof COACH_MODES)[number];
 
-export interface CoachSettings {
-  mode: CoachMode;
+export const coachSettingsSchema = z.object({
+  mode: z.enum(COACH_MODES),
   /** Android only: duck other audio instead of pausing it. */
-  keepsMusicPlaying: boolean;
-}
+  keepsMusicPlaying: z.boolean(),
+});
+export type CoachSettings = z.infer<typeof coachSettingsSchema>;
+
+export const DEFAULT_COACH_SETTINGS: CoachSettings = { mode: 'full', keepsMusicPlaying: false };

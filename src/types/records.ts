@@ -1,30 +1,76 @@
-import type { ChallengeEnrollment } from './challenge';
-import type { HistorySummary, HistoryWeek } from './history';
-import type { ExercisePreferences, Plan, Progression } from './plan';
-import type { CoachSettings, OnboardingDraft, Profile } from './profile';
+import type { z } from 'zod/v3';
 
-export interface Account {
-  email: string;
+import { accountSchema } from './account';
+import { enrollmentsSchema } from './challenge';
+import { damageSchema, NO_DAMAGE } from './damage';
+import { historySummarySchema, type HistoryWeek } from './history';
+import {
+  DEFAULT_PREFERENCES,
+  DEFAULT_PROGRESSION,
+  exercisePreferencesSchema,
+  planSchema,
+  progressionSchema,
+} from './plan';
+import {
+  coachSettingsSchema,
+  DEFAULT_COACH_SETTINGS,
+  onboardingDraftSchema,
+  profileSchema,
+} from './profile';
+
+interface RecordDefinition {
+  schema: z.ZodTypeAny;
+  /** The value while none is stored. A record without one is optional. */
+  defaultValue?: unknown;
+  isInBackup: boolean;
 }
 
-/** The records that are loaded at launch. Each is stored under its own key. */
-export interface Records {
-  onboarding?: OnboardingDraft;
-  account?: Account;
-  profile?: Profile;
-  plan?: Plan;
-  progression: Progression;
-  preferences: ExercisePreferences;
-  coach: CoachSettings;
-  activeEnrollments: ChallengeEnrollment[];
-  summary: HistorySummary;
-}
+/** Every record that is loaded at launch, by storage key. The weeks of history load on demand. */
+export const RECORD_TABLE = {
+  onboarding: { schema: onboardingDraftSchema, isInBackup: false },
+  account: { schema: accountSchema, isInBackup: false },
+  profile: { schema: profileSchema, isInBackup: true },
+  plan: { schema: planSchema, isInBackup: true },
+  progression: { schema: progressionSchema, defaultValue: DEFAULT_PROGRESSION, isInBackup: true },
+  preferences: {
+    schema: exercisePreferencesSchema,
+    defaultValue: DEFAULT_PREFERENCES,
+    isInBackup: true,
+  },
+  coach: { schema: coachSettingsSchema, defaultValue: DEFAULT_COACH_SETTINGS, isInBackup: true },
+  activeEnrollments: { schema: enrollmentsSchema, defaultValue: [], isInBackup: true },
+  pastEnrollments: { schema: enrollmentsSchema, defaultValue: [], isInBackup: true },
+  summary: { schema: historySummarySchema, isInBackup: false },
+  damage: { schema: damageSchema, defaultValue: NO_DAMAGE, isInBackup: false },
+} as const satisfies Record<string, RecordDefinition>;
+
+type RecordTable = typeof RECORD_TABLE;
+export type RecordKey = keyof RecordTable;
+type RecordValues = { [Key in RecordKey]: z.infer<RecordTable[Key]['schema']> };
+
+/** The keys whose definition has the properties of `Definition`. */
+type KeyWith<Definition> = {
+  [Key in RecordKey]: RecordTable[Key] extends Definition ? Key : never;
+}[RecordKey];
+
+type DefaultRecords = Pick<RecordValues, KeyWith<{ defaultValue: unknown }>>;
+
+/** The summary has no default, because an absent one is recounted. */
+export type Records = Partial<RecordValues> & DefaultRecords & Pick<RecordValues, 'summary'>;
 
 /** The values of one atomic save. A property that is present and undefined removes its record. */
-export interface RecordChanges extends Partial<Records> {
-  weeks?: HistoryWeek[];
-  pastEnrollments?: ChallengeEnrollment[];
-}
+export type RecordChanges = Partial<RecordValues> & { weeks?: HistoryWeek[] };
 
 /** Everything that moves to a new phone. */
-export type RecordSnapshot = Required<Omit<RecordChanges, 'onboarding' | 'account' | 'summary'>>;
+export type RecordSnapshot = Pick<RecordValues, KeyWith<{ isInBackup: true }>> & {
+  weeks: HistoryWeek[];
+};
+
+export const RECORD_KEYS = Object.keys(RECORD_TABLE) as RecordKey[];
+export const BACKUP_KEYS = RECORD_KEYS.filter((key) => RECORD_TABLE[key].isInBackup);
+
+export const DEFAULT_RECORDS = Object.fromEntries(
+  Object.entries<RecordDefinition>(RECORD_TABLE)
+    .filter(([, { defaultValue }]) => defaultValue !== undefined)
+    .map(([key, { defaultValue }]) => [key, defaultValue]),
+) as DefaultRecords;

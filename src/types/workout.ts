@@ -1,46 +1,61 @@
-import type { CalendarDate, Timestamp } from './calendar';
+import { z } from 'zod/v3';
+
+import type { CalendarDate } from './calendar';
+import {
+  amountSchema,
+  calendarDateSchema,
+  dayNumberSchema,
+  idSchema,
+  setCountSchema,
+  timestampSchema,
+} from './primitives';
 
 export const RATINGS = ['tooEasy', 'justRight', 'tooHard'] as const;
 export type Rating = (typeof RATINGS)[number];
-
-export const WORKOUT_STATUSES = ['inProgress', 'completed', 'skipped'] as const;
-export type WorkoutStatus = (typeof WORKOUT_STATUSES)[number];
 
 /** Sets the rest between two sets of an exercise. */
 export const PACES = ['normal', 'relaxed'] as const;
 export type Pace = (typeof PACES)[number];
 
-export interface WorkoutExercise {
-  exerciseId: string;
+export const workoutExerciseSchema = z.object({
+  exerciseId: idSchema,
   /** Repetitions or seconds, per side and set. */
-  amount: number;
-  sets: number;
-}
+  amount: amountSchema,
+  sets: setCountSchema,
+});
+export type WorkoutExercise = z.infer<typeof workoutExerciseSchema>;
 
-export type WorkoutSource =
-  | { kind: 'plan'; planId: string }
-  | { kind: 'challenge'; enrollmentId: string; challengeId: string; dayNumber: number };
-
-/** A workout as it is offered, before it starts. An exercise appears at most once. */
-export interface WorkoutDraft {
-  source: WorkoutSource;
-  title: string;
-  exercises: WorkoutExercise[];
-}
+const workoutSourceSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('plan'), planId: idSchema }),
+  z.object({
+    kind: z.literal('challenge'),
+    enrollmentId: idSchema,
+    challengeId: idSchema,
+    dayNumber: dayNumberSchema,
+  }),
+]);
+export type WorkoutSource = z.infer<typeof workoutSourceSchema>;
 
 /** A started workout. It keeps the amounts that it started with. */
-export interface Workout extends WorkoutDraft {
-  id: string;
+export const workoutSchema = z.object({
+  id: idSchema,
+  source: workoutSourceSchema,
+  title: z.string().max(100),
   /** The local date on which it started. */
-  date: CalendarDate;
-  status: WorkoutStatus;
-  finishedExerciseIds: string[];
-  startedAt: Timestamp;
-  completedAt?: Timestamp;
+  date: calendarDateSchema,
+  status: z.enum(['inProgress', 'completed', 'skipped']),
+  exercises: z.array(workoutExerciseSchema).min(1),
+  finishedExerciseIds: z.array(idSchema),
+  startedAt: timestampSchema,
+  completedAt: timestampSchema.optional(),
   /** True from the moment the rating is offered until it is given or declined. */
-  isRatingPending: boolean;
-  rating?: Rating;
-}
+  isRatingPending: z.boolean(),
+  rating: z.enum(RATINGS).optional(),
+});
+export type Workout = z.infer<typeof workoutSchema>;
+
+/** A workout as it is offered, before it starts. An exercise appears at most once. */
+export type WorkoutDraft = Pick<Workout, 'source' | 'title' | 'exercises'>;
 
 /** A finished exercise of a workout. */
 export interface ExerciseLog {

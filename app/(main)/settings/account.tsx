@@ -13,7 +13,6 @@ import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus, type SignInStatus } from '@/hooks/useSignInStatus';
 import { signOut } from '@/stores/account/accountActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 const STATUS_CONTENTS: Record<SignInStatus, { icon: IconName; title: string; text: string }> = {
@@ -44,7 +43,7 @@ export default function AccountRoute(): ReactElement {
 
   function confirmSignOut(): void {
     setIsConfirming(false);
-    attemptSave(runtime, () => signOut(runtime));
+    signOut(runtime);
   }
 
   return (

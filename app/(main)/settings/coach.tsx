@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { updateCoachSettings } from '@/stores/settings/settingsActions';
 import { COACH_MODES, type CoachMode, type CoachSettings } from '@/types/profile';
 
@@ -28,7 +27,7 @@ export default function CoachSettingsRoute(): ReactElement {
   const coach = useRecords((records) => records.coach);
 
   function saveChanges(changes: Partial<CoachSettings>): void {
-    attemptSave(runtime, () => updateCoachSettings(runtime, changes));
+    updateCoachSettings(runtime, changes);
   }
 
   return (

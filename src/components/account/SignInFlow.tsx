@@ -4,13 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { saveAccount } from '@/stores/account/accountActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 interface SignInFlowProps {
-  /** Both callbacks run inside `attemptSave`. */
   onSignedIn: () => void;
   onContinueOffline: () => void;
   onBack: () => void;
@@ -36,18 +34,12 @@ export function SignInFlow({
   }
 
   function completeSignIn(): void {
-    attemptSave(runtime, () => {
-      saveAccount(runtime, email);
-      onSignedIn();
-    });
+    saveAccount(runtime, email);
+    onSignedIn();
   }
 
   const offlineAction = (
-    <Button
-      title="Continue offline"
-      variant="link"
-      onPress={() => attemptSave(runtime, onContinueOffline)}
-    />
+    <Button title="Continue offline" variant="link" onPress={onContinueOffline} />
   );
 
   return isCodeSent ? (

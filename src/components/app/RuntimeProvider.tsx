@@ -2,7 +2,7 @@ import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 're
 
 import { RuntimeContext } from '@/hooks/useRuntime';
 import type { Services } from '@/services/services';
-import { createRuntime, startRuntime } from '@/stores/runtime';
+import { createRuntime, startRuntime } from '@/stores/createRuntime';
 
 interface RuntimeProviderProps {
   services: Services;

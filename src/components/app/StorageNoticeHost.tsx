@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { SheetOverlayContext } from '@/components/ui/SheetOverlayContext';
-import { useSaveRetryExpiry } from '@/hooks/useSaveRetryExpiry';
 
 import { StorageNotices } from './StorageNotices';
 
@@ -9,7 +8,6 @@ const NOTICES = <StorageNotices />;
 
 /** Shows the storage notices above `children`, and above any sheet that they open. */
 export function StorageNoticeHost({ children }: { children: ReactNode }): ReactElement {
-  useSaveRetryExpiry();
   return (
     <SheetOverlayContext value={NOTICES}>
       {children}

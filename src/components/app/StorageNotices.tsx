@@ -1,57 +1,42 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { attemptSave } from '@/stores/records/attemptSave';
+import { dismissDamageNotice } from '@/stores/records/damageActions';
 import { spacing } from '@/theme';
 
-/** Tells the user about a failed save or a record that could not be read. */
+/** Tells the user about a failed write or a record that could not be read. */
 export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
-  const retry = useStore(runtime.saveFailure, (state) => state.retry);
-  const hasUnreadableRecords = useRecords((records) => records.hasUnreadableRecords);
+  const isWriteNoticeShown = useRecords(({ writeStatus }) => writeStatus === 'failed');
+  const { unreadableKeys } = useRecords((records) => records.damage);
 
-  function dismissSaveFailure(): void {
-    runtime.saveFailure.setState({ retry: undefined });
-  }
-
-  function retrySave(): void {
-    dismissSaveFailure();
-    retry?.();
-  }
-
-  if (!retry && !hasUnreadableRecords) return null;
+  if (!isWriteNoticeShown && unreadableKeys.length === 0) return null;
   return (
     <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
       <Column>
-        {retry && (
+        {isWriteNoticeShown ? (
           <Banner
             tone="error"
             title="Couldn't save"
-            text="Your phone may be out of space. Free some up and try again. Everything from before is safe."
+            text="Your phone may be out of space. Free some up and try again. Until then, keep Matwell open so that your latest changes aren't lost."
           >
-            <Button title="Not now" variant="link" onPress={dismissSaveFailure} />
-            <Button title="Retry" variant="link" onPress={retrySave} />
+            <Button title="Not now" variant="link" onPress={runtime.records.postponeWrite} />
+            <Button title="Retry" variant="link" onPress={runtime.records.retryWrite} />
           </Banner>
-        )}
-        {hasUnreadableRecords && !retry && (
+        ) : (
           <Banner
             tone="error"
             title="Some saved data couldn't be read"
             text="We kept a copy of it on this phone and loaded everything else."
           >
-            <Button
-              title="OK"
-              variant="link"
-              onPress={() => attemptSave(runtime, runtime.records.acknowledgeUnreadableRecords)}
-            />
+            <Button title="OK" variant="link" onPress={() => dismissDamageNotice(runtime)} />
           </Banner>
         )}
       </Column>

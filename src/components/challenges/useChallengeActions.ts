@@ -13,7 +13,6 @@ import {
   tickDay,
   undoTick,
 } from '@/stores/challenges/challengeActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { playHaptic } from '@/theme';
 
 interface Message {
@@ -55,30 +54,26 @@ interface ChallengeActions {
 export function useChallengeActions(): ChallengeActions {
   const runtime = useRuntime();
   return {
-    join: (challengeId, onJoined) =>
-      attemptSave(runtime, () => {
-        const refusal = joinChallenge(runtime, challengeId);
-        if (refusal) return showRefusal(JOIN_REFUSALS[refusal]);
-        playHaptic('success');
-        AccessibilityInfo.announceForAccessibility('Joined. Day 1 is ready.');
-        onJoined?.();
-      }),
-    leave: (enrollmentId) =>
-      attemptSave(runtime, () => {
-        leaveChallenge(runtime, enrollmentId);
-        goBack();
-      }),
-    tick: (enrollmentId, dayNumber) =>
-      attemptSave(runtime, () => {
-        tickDay(runtime, enrollmentId, dayNumber);
-        playHaptic('success');
-        AccessibilityInfo.announceForAccessibility(`Day ${dayNumber} ticked`);
-      }),
-    undo: (enrollmentId, dayNumber) =>
-      attemptSave(runtime, () => {
-        const refusal = undoTick(runtime, enrollmentId, dayNumber);
-        if (refusal) showRefusal(UNDO_REFUSALS[refusal]);
-        else AccessibilityInfo.announceForAccessibility(`Day ${dayNumber} is open again`);
-      }),
+    join: (challengeId, onJoined) => {
+      const refusal = joinChallenge(runtime, challengeId);
+      if (refusal) return showRefusal(JOIN_REFUSALS[refusal]);
+      playHaptic('success');
+      AccessibilityInfo.announceForAccessibility('Joined. Day 1 is ready.');
+      onJoined?.();
+    },
+    leave: (enrollmentId) => {
+      leaveChallenge(runtime, enrollmentId);
+      goBack();
+    },
+    tick: (enrollmentId, dayNumber) => {
+      tickDay(runtime, enrollmentId, dayNumber);
+      playHaptic('success');
+      AccessibilityInfo.announceForAccessibility(`Day ${dayNumber} ticked`);
+    },
+    undo: (enrollmentId, dayNumber) => {
+      const refusal = undoTick(runtime, enrollmentId, dayNumber);
+      if (refusal) showRefusal(UNDO_REFUSALS[refusal]);
+      else AccessibilityInfo.announceForAccessibility(`Day ${dayNumber} is open again`);
+    },
   };
 }

@@ -10,7 +10,6 @@ import { CAUTION_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setCaution } from '@/stores/exercises/preferenceActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { spacing } from '@/theme';
 import { CAUTIONS, type Caution } from '@/types/catalog';
 
@@ -48,7 +47,7 @@ export function CautionPicker(): ReactElement {
               title={CAUTION_LABELS[caution]}
               description={CAUTION_DESCRIPTIONS[caution]}
               isSelected={isChosen}
-              onPress={() => attemptSave(runtime, () => setCaution(runtime, caution, !isChosen))}
+              onPress={() => setCaution(runtime, caution, !isChosen)}
             />
           );
         })}

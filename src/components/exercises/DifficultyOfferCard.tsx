@@ -15,7 +15,6 @@ import { formatAmount } from '@/engines/text/format';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { answerOffer } from '@/stores/exercises/suggestionActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
@@ -53,16 +52,14 @@ export function DifficultyOfferCard({ offer, onAnswered }: DifficultyOfferCardPr
   const isHarder = offer.direction === 'harder';
 
   function handleAnswer(isAccepted: boolean): void {
-    attemptSave(runtime, () => {
-      answerOffer(runtime, offer, isAccepted);
-      if (isAccepted) {
-        showToast(
-          `${offered.name} replaces ${current.name}`,
-          'You can undo this in Settings, under Hidden exercises.',
-        );
-      }
-      onAnswered();
-    });
+    answerOffer(runtime, offer, isAccepted);
+    if (isAccepted) {
+      showToast(
+        `${offered.name} replaces ${current.name}`,
+        'You can undo this in Settings, under Hidden exercises.',
+      );
+    }
+    onAnswered();
   }
 
   return (

@@ -9,7 +9,6 @@ import { canHideExercise } from '@/engines/plan/preferenceChanges';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import type { Exercise } from '@/types/catalog';
 
 interface HideExerciseSheetProps {
@@ -34,11 +33,9 @@ export function HideExerciseSheet({
 
   function handleHide(): void {
     onClose();
-    attemptSave(runtime, () => {
-      hideExercise(runtime, exercise.id);
-      showToast(`${exercise.name} is hidden`, 'You can bring it back in Settings.');
-      onHidden?.();
-    });
+    hideExercise(runtime, exercise.id);
+    showToast(`${exercise.name} is hidden`, 'You can bring it back in Settings.');
+    onHidden?.();
   }
 
   if (!canHide) {

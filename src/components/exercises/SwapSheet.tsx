@@ -15,7 +15,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { swapExercise } from '@/stores/exercises/preferenceActions';
 import { listSwapScopes, type WorkoutOverview } from '@/stores/exercises/workoutOverview';
 import { getPlanContext } from '@/stores/plan/planSelectors';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
@@ -66,12 +65,10 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
 
   function handleSwap(replacementId: string, scope: SwapScope): void {
     onClose();
-    attemptSave(runtime, () => {
-      swapExercise(runtime, { exerciseId: exercise.id, replacementId, scope });
-      const { name } = catalog.getExercise(replacementId);
-      showToast(`${name} replaces ${exercise.name}`, SCOPE_TEXTS[scope].result);
-      goBack();
-    });
+    swapExercise(runtime, { exerciseId: exercise.id, replacementId, scope });
+    const { name } = catalog.getExercise(replacementId);
+    showToast(`${name} replaces ${exercise.name}`, SCOPE_TEXTS[scope].result);
+    goBack();
   }
 
   if (selected === undefined) {

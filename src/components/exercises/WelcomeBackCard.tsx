@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { showToast } from '@/components/ui/Toast';
 import { useRuntime } from '@/hooks/useRuntime';
 import { answerWelcomeBack } from '@/stores/exercises/suggestionActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 
 import { SuggestionCard } from './SuggestionCard';
 
@@ -11,11 +10,9 @@ export function WelcomeBackCard(): ReactElement {
   const runtime = useRuntime();
 
   function handleAnswer(isAccepted: boolean): void {
-    attemptSave(runtime, () => {
-      answerWelcomeBack(runtime, isAccepted);
-      if (isAccepted)
-        showToast('Your workouts are a little lighter', 'Your ratings will build them up again.');
-    });
+    answerWelcomeBack(runtime, isAccepted);
+    if (isAccepted)
+      showToast('Your workouts are a little lighter', 'Your ratings will build them up again.');
   }
 
   return (

@@ -5,29 +5,27 @@ import { formatCautions } from '@/engines/plan/planText';
 import { formatCount } from '@/engines/text/format';
 import { useRuntime } from '@/hooks/useRuntime';
 import { restoreExercises } from '@/stores/exercises/preferenceActions';
-import { attemptSave } from '@/stores/records/attemptSave';
 import type { Exercise } from '@/types/catalog';
 
 /** Returns a function that brings exercises back and confirms it, naming any caution that remains. */
 export function useRestoreExercises(): (exercises: readonly Exercise[]) => void {
   const runtime = useRuntime();
-  return (exercises) =>
-    attemptSave(runtime, () => {
-      restoreExercises(
-        runtime,
-        exercises.map(({ id }) => id),
-      );
-      const { preferences } = runtime.records.getState();
-      const cautions = exercises.flatMap(
-        (exercise) => getExclusion(exercise, preferences, catalog).cautions,
-      );
-      showToast(
-        exercises.length === 1
-          ? `${exercises[0]?.name} is back`
-          : `${formatCount(exercises.length, 'exercise')} are back`,
-        cautions.length > 0
-          ? `Your workouts still go easy on your ${formatCautions(cautions).toLowerCase()}.`
-          : undefined,
-      );
-    });
+  return (exercises) => {
+    restoreExercises(
+      runtime,
+      exercises.map(({ id }) => id),
+    );
+    const { preferences } = runtime.records.getState();
+    const cautions = exercises.flatMap(
+      (exercise) => getExclusion(exercise, preferences, catalog).cautions,
+    );
+    showToast(
+      exercises.length === 1
+        ? `${exercises[0]?.name} is back`
+        : `${formatCount(exercises.length, 'exercise')} are back`,
+      cautions.length > 0
+        ? `Your workouts still go easy on your ${formatCautions(cautions).toLowerCase()}.`
+        : undefined,
+    );
+  };
 }

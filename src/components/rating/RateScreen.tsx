@@ -12,7 +12,6 @@ import { formatRatingSubtitle } from '@/engines/home/ratingSummary';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { useToday } from '@/hooks/useToday';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { rateWorkout } from '@/stores/workout/workoutActions';
 import { LOW_POSE_ASPECT_RATIO, spacing } from '@/theme';
 import { RATINGS, type Rating, type Workout } from '@/types/workout';
@@ -29,10 +28,8 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
   const isCompact = pictureHeight === undefined;
 
   function submitRating(rating: Rating | undefined): void {
-    attemptSave(runtime, () => {
-      rateWorkout(runtime, workout.id, rating);
-      router.dismissTo('/');
-    });
+    rateWorkout(runtime, workout.id, rating);
+    router.dismissTo('/');
   }
 
   useSystemBack(() => submitRating(undefined));

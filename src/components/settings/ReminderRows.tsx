@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,13 +7,11 @@ import { Divider } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
-import { setReminderTime } from '@/stores/settings/settingsActions';
+import { switchReminder } from '@/stores/settings/settingsActions';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { LinkRow } from './LinkRow';
@@ -49,18 +47,12 @@ export function ReminderRows(): ReactElement {
   const { reminderTime } = usePlanRecords().profile;
   const permission = useStore(runtime.reminder, (state) => state.permission ?? 'granted');
   const entitlement = useEntitlement();
-  const [timeBeforeOff, setTimeBeforeOff] = useState(DEFAULT_REMINDER_TIME);
   const isOn = reminderTime !== undefined && permission === 'granted';
   const isBlocked = reminderTime !== undefined && !isOn;
 
   function askForPermission(): void {
     if (permission === 'undetermined') void requestReminderPermission(runtime);
     else void Linking.openSettings();
-  }
-
-  function switchReminder(shouldBeOn: boolean): void {
-    if (reminderTime) setTimeBeforeOff(reminderTime);
-    attemptSave(runtime, () => setReminderTime(runtime, shouldBeOn ? timeBeforeOff : undefined));
   }
 
   return (
@@ -70,7 +62,7 @@ export function ReminderRows(): ReactElement {
         description={isOn && !entitlement.active ? 'Paused until you subscribe' : undefined}
         icon={isOn ? 'notifications-outline' : 'notifications-off-outline'}
         isOn={isOn}
-        onChange={isBlocked ? askForPermission : switchReminder}
+        onChange={(shouldBeOn) => switchReminder(runtime, shouldBeOn)}
       />
       {isBlocked && (
         <PermissionHint canPrompt={permission === 'undetermined'} onPress={askForPermission} />

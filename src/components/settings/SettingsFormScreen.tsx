@@ -9,8 +9,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { usePlanRecords } from '@/hooks/useRecords';
-import { useRuntime } from '@/hooks/useRuntime';
-import { attemptSave } from '@/stores/records/attemptSave';
 import { spacing } from '@/theme';
 import type { Plan } from '@/types/plan';
 
@@ -43,7 +41,6 @@ export function SettingsFormScreen({
   renderConfirmation,
   children,
 }: SettingsFormScreenProps): ReactElement {
-  const runtime = useRuntime();
   const { profile, plan } = usePlanRecords();
   const form = useForm<SettingsValues>({
     defaultValues: { ...getAnswerValues(profile), weekDays: plan.weekDays },
@@ -55,10 +52,8 @@ export function SettingsFormScreen({
 
   function saveValues(values: SettingsValues): void {
     setUnconfirmedValues(undefined);
-    attemptSave(runtime, () => {
-      onSave(values);
-      guard.closeScreen();
-    });
+    onSave(values);
+    guard.closeScreen();
   }
 
   function submitValues(values: SettingsValues): void {

@@ -29,3 +29,11 @@ export function findCompletedPlanWorkout(
     (workout) => workout.date === date && workout.source.kind === 'plan',
   );
 }
+
+export function createEmptyWeek(weekStart: CalendarDate): HistoryWeek {
+  return { weekStart, workouts: [], ticks: [] };
+}
+
+export function isWeekEmpty({ workouts, ticks }: HistoryWeek): boolean {
+  return workouts.length === 0 && ticks.length === 0;
+}

@@ -8,7 +8,10 @@ export function createDeviceRecordStore(id = 'records'): RecordStore {
   return {
     get: (key) => mmkv.getString(key),
     set: (key, value) => mmkv.set(key, value),
-    remove: (key) => void mmkv.remove(key),
+    remove(key) {
+      // On a full disk MMKV returns false, as it does for an absent key, and does not throw.
+      if (!mmkv.remove(key) && mmkv.contains(key)) throw new Error(`failed to remove key "${key}"`);
+    },
     listKeys: () => mmkv.getAllKeys(),
     clear: () => mmkv.clearAll(),
   };

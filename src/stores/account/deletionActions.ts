@@ -1,6 +1,5 @@
 import { isApiError } from '@/services/api/api';
 import { clearMedia } from '@/stores/media/mediaActions';
-import { NO_SAVE_FAILURE } from '@/stores/records/attemptSave';
 import type { Runtime } from '@/stores/runtime';
 
 /** Erases the records, tokens, media and reminders. The subscription belongs to the store. */
@@ -9,7 +8,6 @@ async function eraseLocalData(runtime: Runtime): Promise<void> {
   // Records first: without a plan, nothing schedules a reminder or a download again.
   runtime.records.eraseAll();
   runtime.workoutSession.setState({}, true);
-  runtime.saveFailure.setState(NO_SAVE_FAILURE);
   await Promise.all(
     [tokenStore.clear(), reminders.cancel(), backupFileStore.clear(), clearMedia(runtime)].map(
       (removal) => removal.catch(errorReporter.reportError),

@@ -5,27 +5,17 @@ import {
   type BackupResult,
 } from '@/storage/backupFile';
 import { requirePlan } from '@/stores/plan/planSelectors';
-import { enqueueSave, NO_SAVE_FAILURE } from '@/stores/records/attemptSave';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import type { Runtime } from '@/stores/runtime';
 import { expireWorkouts } from '@/stores/workout/workoutActions';
-import type { RecordSnapshot } from '@/types/records';
+import { BACKUP_KEYS, type RecordSnapshot } from '@/types/records';
 
 /** Reads all of history. */
 export function createSnapshot(records: RecordsState): RecordSnapshot {
-  const { profile, plan, progression, preferences, coach, activeEnrollments, history } =
-    requirePlan(records);
-  return {
-    profile,
-    plan,
-    progression,
-    preferences,
-    coach,
-    activeEnrollments,
-    pastEnrollments: history.listPastEnrollments(),
-    weeks: history.listWeekStarts().map(history.getWeek),
-  };
+  const { history } = requirePlan(records);
+  const entries = BACKUP_KEYS.map((key) => [key, records[key]]);
+  return { ...Object.fromEntries(entries), weeks: history.listWeekStarts().map(history.getWeek) };
 }
 
 /** Offers a backup file in the share sheet. Rejects when the file cannot be written or shared. */
@@ -49,13 +39,12 @@ export async function pickBackup({ services }: Runtime): Promise<BackupResult | 
   return parseBackup(text);
 }
 
-/** Replaces the plan and all history with `snapshot`, or throws `RecordWriteError`. */
+/** Replaces the plan and all history with `snapshot`. */
 export function importBackup(runtime: Runtime, snapshot: RecordSnapshot): void {
   runtime.records.replaceAll(snapshot);
   runtime.workoutSession.setState({ ratingResult: undefined });
-  runtime.saveFailure.setState(NO_SAVE_FAILURE);
   // The backup may hold a workout that was in progress on the day of the export.
-  enqueueSave(runtime, () => expireWorkouts(runtime));
+  expireWorkouts(runtime);
   // A new phone has not been asked yet.
   if (snapshot.profile.reminderTime) void requestReminderPermission(runtime);
 }

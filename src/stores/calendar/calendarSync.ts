@@ -1,4 +1,3 @@
-import { enqueueSave } from '@/stores/records/attemptSave';
 import type { Runtime } from '@/stores/runtime';
 import { expireWorkouts } from '@/stores/workout/workoutActions';
 
@@ -6,20 +5,16 @@ import { expireWorkouts } from '@/stores/workout/workoutActions';
 export function startCalendarSync(runtime: Runtime): () => void {
   const { calendar, services, workoutSession } = runtime;
 
-  function expireEarlierWorkouts(): void {
-    enqueueSave(runtime, () => expireWorkouts(runtime));
-  }
-
-  expireEarlierWorkouts();
+  expireWorkouts(runtime);
   const unsubscribeFromClock = services.clock.subscribe(() => {
     const today = services.clock.getToday();
     if (today === calendar.getState().today) return;
     calendar.setState({ today });
     workoutSession.setState({ ratingResult: undefined });
-    expireEarlierWorkouts();
+    expireWorkouts(runtime);
   });
   const unsubscribeFromPlayer = workoutSession.subscribe((state, previousState) => {
-    if (previousState.playingWorkoutId && !state.playingWorkoutId) expireEarlierWorkouts();
+    if (previousState.playingWorkoutId && !state.playingWorkoutId) expireWorkouts(runtime);
   });
 
   return () => {

@@ -4,10 +4,9 @@ import { catalog } from '@/catalog/catalog';
 import { createPlan } from '@/engines/plan/createPlan';
 import { requireAnswers } from '@/engines/profile/onboardingSteps';
 import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
-import { onboardingDraftSchema } from '@/storage/schemas/profile';
 import type { PlanRecords } from '@/stores/plan/planSelectors';
 import type { CalendarDate, Timestamp } from '@/types/calendar';
-import type { OnboardingDraft } from '@/types/profile';
+import { onboardingDraftSchema, type OnboardingDraft } from '@/types/profile';
 import type { Records } from '@/types/records';
 
 const INITIAL_DRAFT: OnboardingDraft = { reminderTime: DEFAULT_REMINDER_TIME };

@@ -15,7 +15,6 @@ import {
 } from '@/engines/workout/workout';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { TrackWriteError, type TrackStatus } from '@/services/coachAudio/coachAudio';
-import { enqueueSave } from '@/stores/records/attemptSave';
 import type { Runtime } from '@/stores/runtime';
 import { endWorkout, finishExercises } from '@/stores/workout/workoutActions';
 import type { Workout } from '@/types/workout';
@@ -76,10 +75,8 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
   let hasSavedEnd = false;
 
   function saveProgress(endReason?: WorkoutEndReason): void {
-    enqueueSave(runtime, () => {
-      finishExercises(runtime, workout.id, store.getState().finishedExerciseIds);
-      if (endReason) endWorkout(runtime, workout.id, endReason);
-    });
+    finishExercises(runtime, workout.id, store.getState().finishedExerciseIds);
+    if (endReason) endWorkout(runtime, workout.id, endReason);
   }
 
   function applyStatus({ positionSeconds, isPlaying }: TrackStatus): void {

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 
 import { createPlan } from '@/engines/plan/createPlan';
+import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
 import { adjustWeeklyTarget } from '@/engines/progress/weekStreak';
 import { getPlanContext, requirePlan, type PlanRecords } from '@/stores/plan/planSelectors';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
@@ -49,6 +50,16 @@ export function updateProfile(
 export function setReminderTime(runtime: Runtime, reminderTime: TimeOfDay | undefined): void {
   updateProfile(runtime, { reminderTime });
   if (reminderTime) void requestReminderPermission(runtime);
+}
+
+/** Turning the reminder on restores the time that it had when it was turned off. */
+export function switchReminder(runtime: Runtime, isOn: boolean): void {
+  const { profile } = requirePlan(runtime.records.getState());
+  const time = profile.reminderTime ?? profile.lastReminderTime ?? DEFAULT_REMINDER_TIME;
+  if (isOn) return setReminderTime(runtime, time);
+  runtime.records.save({
+    profile: { ...profile, reminderTime: undefined, lastReminderTime: time },
+  });
 }
 
 export function updateCoachSettings({ records }: Runtime, changes: Partial<CoachSettings>): void {

@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { catalog } from '@/catalog/catalog';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
-import { applyRating, listAmountChanges, type AmountChange } from '@/engines/plan/rating';
+import { applyRating, listAmountChanges } from '@/engines/plan/rating';
 import { putWorkout } from '@/engines/progress/historyWeek';
 import { putWeeklyTarget } from '@/engines/progress/weekStreak';
 import {
@@ -17,18 +17,6 @@ import type { RecordChanges } from '@/types/records';
 import type { Rating, Workout, WorkoutDraft } from '@/types/workout';
 
 import { findOpenWorkout, findResumableWorkout, listOpenWorkouts } from './workoutSelectors';
-
-export interface RatingResult {
-  workout: Workout;
-  changes: AmountChange[];
-}
-
-export interface WorkoutSessionState {
-  /** The workout in the player. It does not expire at midnight. */
-  playingWorkoutId?: string;
-  /** The outcome of the latest rating, which Home presents. */
-  ratingResult?: RatingResult;
-}
 
 /** The part of the runtime that these actions use, which is all that a scenario has to build. */
 export interface WorkoutRuntime extends Pick<Runtime, 'records' | 'workoutSession'> {

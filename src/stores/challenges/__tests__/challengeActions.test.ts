@@ -4,7 +4,7 @@ import {
   listJustFinishedEnrollments,
 } from '@/engines/challenges/finishedChallenges';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
-import { createRuntime } from '@/stores/runtime';
+import { createRuntime } from '@/stores/createRuntime';
 import { endWorkout } from '@/stores/workout/workoutActions';
 import {
   advanceToLastDay,

@@ -9,7 +9,7 @@ import { listCalendarWeeks } from '@/engines/progress/monthCalendar';
 import { listWeekStripDays } from '@/engines/progress/weekStrip';
 import { formatDate } from '@/engines/text/formatDate';
 import { getLocalDate } from '@/services/clock/deviceClock';
-import { createRuntime } from '@/stores/runtime';
+import { createRuntime } from '@/stores/createRuntime';
 import { expireWorkouts, rateWorkout } from '@/stores/workout/workoutActions';
 import {
   createZonedRuntime,

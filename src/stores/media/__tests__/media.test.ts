@@ -1,8 +1,8 @@
 import { catalog } from '@/catalog/catalog';
 import { ApiError } from '@/services/api/api';
+import { createRuntime } from '@/stores/createRuntime';
 import { clearMedia, downloadMedia, loadMediaFiles } from '@/stores/media/mediaActions';
 import { startMediaSync } from '@/stores/media/mediaSync';
-import { createRuntime } from '@/stores/runtime';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { serveMedia } from '@dev/testing/fakeMediaServices';
 import { createTestRuntime } from '@dev/testing/testEnvironment';

@@ -1,8 +1,8 @@
 import { listExerciseLogs } from '@/engines/workout/workout';
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { startCalendarSync } from '@/stores/calendar/calendarSync';
+import { createRuntime } from '@/stores/createRuntime';
 import { createPlayerController } from '@/stores/player/playerController';
-import { createRuntime } from '@/stores/runtime';
 import { rateWorkout } from '@/stores/workout/workoutActions';
 import { findResumableWorkout, findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import {
@@ -94,7 +94,7 @@ describe('checkpoints', () => {
 
     expect(track.isPlaying).toBe(true);
     expect(loadWorkout().finishedExerciseIds).toHaveLength(1);
-    runtime.saveFailure.getState().retry();
+    runtime.records.retryWrite();
     expect(loadWorkout().finishedExerciseIds).toHaveLength(3);
   });
 

@@ -1,8 +1,8 @@
 import { getHomeState } from '@/engines/home/homeState';
 import { countWeekStreak, getWeeklyTarget } from '@/engines/progress/weekStreak';
 import { createSnapshot } from '@/stores/backup/backupActions';
+import { createRuntime } from '@/stores/createRuntime';
 import { setCaution } from '@/stores/exercises/preferenceActions';
-import { createRuntime } from '@/stores/runtime';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 

@@ -1,5 +1,5 @@
 import { NO_ENTITLEMENT } from '@/services/billing/billing';
-import { createRuntime } from '@/stores/runtime';
+import { createRuntime } from '@/stores/createRuntime';
 import { purchaseProduct, refreshEntitlement } from '@/stores/subscription/subscriptionActions';
 import { isEntitled } from '@/stores/subscription/subscriptionSelectors';
 import { createTestRuntime } from '@dev/testing/testEnvironment';

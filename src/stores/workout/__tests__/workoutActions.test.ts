@@ -1,4 +1,4 @@
-import { createRuntime, startRuntime } from '@/stores/runtime';
+import { createRuntime, startRuntime } from '@/stores/createRuntime';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 

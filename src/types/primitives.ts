@@ -1,8 +1,7 @@
 // The v3 API adds 110 KB of bytecode; the v4 API adds 600 KB.
 import { z } from 'zod/v3';
 
-import { catalog } from '@/catalog/catalog';
-import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
+import { CHALLENGE_DAY_COUNT } from './catalog';
 
 export const idSchema = z.string().min(1).max(64);
 export const countSchema = z.number().int().nonnegative();
@@ -18,10 +17,6 @@ export const dayNumberSchema = z.number().int().min(1).max(CHALLENGE_DAY_COUNT);
 export const setCountSchema = z.number().int().min(1).max(3);
 export const amountSchema = z.number().int().min(1).max(60);
 
-function createCatalogIdSchema(entries: readonly { id: string }[]): z.ZodType<string> {
-  return z.enum(entries.map((entry) => entry.id) as [string, ...string[]]);
+export function createOptionSchema(options: readonly number[]): z.ZodType<number> {
+  return z.number().refine((value) => options.includes(value));
 }
-
-// Removing an id from the catalog makes the records that hold it invalid, so it needs a migration.
-export const exerciseIdSchema = createCatalogIdSchema(catalog.exercises);
-export const challengeIdSchema = createCatalogIdSchema(catalog.challenges);
