@@ -2,11 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
-import { createThemedStyles } from '@/theme';
+import { ThemeProvider } from '@/components/app/ThemeProvider';
 
 import type { DevEnvironment } from './devEnvironment';
-import { DevHandle } from './panel/DevHandle';
-import { DevPanel } from './panel/DevPanel';
+import { DevTools } from './panel/DevTools';
 import { loadScenario } from './scenarios/loadScenario';
 import { isScenarioName, type ScenarioName } from './scenarios/scenarios';
 import type { Switches } from './switches';
@@ -31,9 +30,7 @@ function getLaunchRequest({
 
 /** The app with the dev panel. The app is unmounted while a scenario replaces its records. */
 export function DevApp({ environment }: { environment: DevEnvironment }): ReactElement {
-  const styles = useStyles();
   const [scenarioRequest, setScenarioRequest] = useState(() => getLaunchRequest(environment));
-  const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   useEffect(() => {
     if (!scenarioRequest) return;
@@ -42,24 +39,15 @@ export function DevApp({ environment }: { environment: DevEnvironment }): ReactE
     );
   }, [environment, scenarioRequest]);
 
-  function selectScenario(name: ScenarioName): void {
-    setIsPanelOpen(false);
-    setScenarioRequest({ name });
-  }
-
   return (
-    <SafeAreaProvider style={styles.root}>
+    <SafeAreaProvider>
       {!scenarioRequest && <App services={environment.services} />}
-      <DevHandle onPress={() => setIsPanelOpen(true)} />
-      {isPanelOpen && (
-        <DevPanel
+      <ThemeProvider>
+        <DevTools
           environment={environment}
-          onSelectScenario={selectScenario}
-          onClose={() => setIsPanelOpen(false)}
+          onSelectScenario={(name) => setScenarioRequest({ name })}
         />
-      )}
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({ root: { backgroundColor: colors.page } }));

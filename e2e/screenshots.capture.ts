@@ -1,33 +1,34 @@
 import { test } from '@playwright/test';
 
 import { allStates } from './screens/allStates';
+import { DEVICES, THEME_NAMES, waitUntilSettled } from './support/appearances';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
-const SETTLE_MS = 500;
-
-const DEVICES = {
-  phone: { width: 390, height: 844, top: 47, bottom: 34 },
-  small: { width: 320, height: 568, top: 20, bottom: 0 },
-  tablet: { width: 820, height: 1180, top: 24, bottom: 20 },
-};
+/** Covers what `waitUntilSettled` cannot see: a measured layout, a script's animation, a video. */
+const SETTLE_MS = 350;
 
 for (const state of allStates) {
   test(state.name, async ({ page }) => {
     await state.open(page);
     await page.addStyleTag({ content: '[data-testid="dev-handle"] { display: none }' });
     const openedSize = page.viewportSize();
-    const isLandscape = openedSize !== null && openedSize.width > openedSize.height;
-
+    const isLandscapeState = openedSize !== null && openedSize.width > openedSize.height;
     const session = await page.context().newCDPSession(page);
 
-    for (const [sizeName, { width, height, top, bottom }] of Object.entries(DEVICES)) {
-      const insets = isLandscape ? { left: top, right: top, bottom: 20 } : { top, bottom };
+    for (const { name: sizeName, width, height, top, bottom } of DEVICES) {
+      const isRotated = isLandscapeState && height > width;
+      const insets = isRotated ? { left: top, right: top, bottom: 20 } : { top, bottom };
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await page.setViewportSize(
-        isLandscape ? { width: height, height: width } : { width, height },
-      );
-      await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${sizeName}/${state.name}.png` });
+      await page.setViewportSize(isRotated ? { width: height, height: width } : { width, height });
+
+      for (const colorScheme of THEME_NAMES) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE_MS);
+        await waitUntilSettled(page);
+        await page.screenshot({
+          path: `${OUTPUT_DIRECTORY}/${sizeName}-${colorScheme}/${state.name}.png`,
+        });
+      }
     }
   });
 }

@@ -18,8 +18,5 @@ export const sizes = {
   row: 52,
   tabBar: 58,
   maxContentWidth: 560,
+  maxTwoColumnWidth: 1040,
 } as const;
-
-export const PICTURE_ASPECT_RATIO = 3 / 2;
-/** The widest crop of a picture that still shows all of a low pose, such as child's pose. */
-export const LOW_POSE_ASPECT_RATIO = 2.2;

@@ -31,6 +31,7 @@ function createTextStyle(
 export const textStyles = {
   display: { ...createTextStyle(SERIF, 36, 42, -0.4), fontVariant: ['lining-nums'] },
   headline: { ...createTextStyle(SERIF, 30, 36, -0.3), fontVariant: ['lining-nums'] },
+  barTitle: { ...createTextStyle(SERIF, 26, 33, -0.3), fontVariant: ['lining-nums'] },
   counter: createTextStyle(SEMIBOLD, 168, 168, 0),
   countdown: createTextStyle(SEMIBOLD, 112, 112, 2),
   figureLarge: createTextStyle(SEMIBOLD, 44, 52, 0),
@@ -43,6 +44,7 @@ export const textStyles = {
   label: createTextStyle(SEMIBOLD, 16, 22, 0.1),
   bodySmall: createTextStyle(REGULAR, 14, 20, 0.15),
   labelSmall: createTextStyle(SEMIBOLD, 14, 20, 0.15),
+  badge: createTextStyle(SEMIBOLD, 13, 18, 0.1),
   caption: createTextStyle(MEDIUM, 13, 18, 0.15),
   micro: createTextStyle(MEDIUM, 12, 16, 0.15),
   overline: { ...createTextStyle(SEMIBOLD, 12, 16, 1.2), textTransform: 'uppercase' },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { catalog } from '@/catalog/catalog';
 import { AreaFilter } from '@/components/ui/AreaFilter';
 import { Button } from '@/components/ui/Button';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
@@ -36,7 +36,7 @@ function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
   return (
     <View style={[cardSurface, styles.card]}>
       <Touchable label={`${title}, ${facts}`} onPress={() => openChallenge(id)} style={styles.card}>
-        <ExerciseStill exerciseId={coverExerciseId} style={styles.picture} />
+        <ExercisePicture exerciseId={coverExerciseId} style={styles.picture} />
         <View style={styles.texts}>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="textMuted">
@@ -79,7 +79,7 @@ export function ChallengeCatalog(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.xs, paddingTop: spacing.sm },
   card: { flexGrow: 1 },
-  picture: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  picture: { borderRadius: 0, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   texts: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   button: { margin: spacing.sm, paddingHorizontal: spacing.xs },
   joined: { backgroundColor: colors.successSurface },

@@ -1,27 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
-import { StagePicture } from '@/components/ui/StagePicture';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
 
 /** The height that the rest of Challenge Detail needs to show its whole grid. */
-const CONTENT_HEIGHT = 676;
+const CONTENT_HEIGHT = 612;
 
 /** A short screen gets only the rounded edge of the panel. */
 export function ChallengeCover({ challenge }: { challenge: Challenge }): ReactElement {
-  const pictureHeight = useSpareHeight(CONTENT_HEIGHT);
+  const maxHeight = useSpareHeight(CONTENT_HEIGHT);
+  if (maxHeight === undefined) return <View style={styles.edge} />;
   return (
-    <View style={styles.cover}>
-      {pictureHeight !== undefined && (
-        <StagePicture maxHeight={pictureHeight}>
-          <ExerciseStill exerciseId={challenge.coverExerciseId} />
-        </StagePicture>
-      )}
-    </View>
+    <ExercisePicture exerciseId={challenge.coverExerciseId} variant="panel" style={{ maxHeight }} />
   );
 }
 
-const styles = StyleSheet.create({ cover: { minHeight: spacing.md, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ edge: { height: spacing.md } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -35,9 +35,7 @@ export function JoinedChallengeCard({
       style={[cardSurface, styles.card]}
     >
       {hasPicture && !hasLargeText && (
-        <View style={styles.picture}>
-          <ExerciseStill exerciseId={coverExerciseId} variant="fill" />
-        </View>
+        <ExercisePicture exerciseId={coverExerciseId} style={styles.picture} />
       )}
       <View style={styles.body}>
         <View style={styles.texts}>
@@ -66,7 +64,6 @@ const styles = StyleSheet.create({
     width: '39%',
     maxWidth: 150,
     marginRight: spacing.xxs,
-    overflow: 'hidden',
     borderRadius: radii.option,
   },
   body: { flex: 1, gap: spacing.xxs, padding: spacing.xs },

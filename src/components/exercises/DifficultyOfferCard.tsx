@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
@@ -30,7 +30,7 @@ function ExerciseTile({ exercise }: { exercise: Exercise }): ReactElement {
       onPress={() => router.navigate(`/exercise/${exercise.id}`)}
       style={hasLargeText ? styles.stackedTile : styles.tile}
     >
-      {!hasLargeText && <ExerciseStill exerciseId={exercise.id} style={styles.picture} />}
+      {!hasLargeText && <ExercisePicture exerciseId={exercise.id} style={styles.picture} />}
       <Text variant="labelSmall">{exercise.name}</Text>
       <Text variant="micro" color="textMuted">
         {amountText}

@@ -10,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SplitRow } from '@/components/ui/SplitRow';
-import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { getExclusion } from '@/engines/plan/exclusion';
@@ -65,11 +64,7 @@ export function ExerciseDetailScreen({
           }
         />
       }
-      hero={
-        <StagePicture>
-          <ExerciseDemo exerciseId={exercise.id} isPlaying={isPlaying && isFocused} />
-        </StagePicture>
-      }
+      hero={<ExerciseDemo exerciseId={exercise.id} isPlaying={isPlaying && isFocused} />}
       footer={footer}
     >
       <View style={styles.heading}>

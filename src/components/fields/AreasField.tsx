@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { Choice } from '@/components/ui/Choice';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
@@ -41,7 +41,7 @@ function AreaTile({ area, isSelected, onPress }: AreaTileProps): ReactElement {
       onPress={onPress}
       style={[styles.tile, hasLargeText && styles.fullWidth]}
     >
-      {!hasLargeText && <ExerciseStill exerciseId={exercise.id} />}
+      {!hasLargeText && <ExercisePicture exerciseId={exercise.id} variant="panel" />}
       <View style={styles.caption}>
         <View style={styles.texts}>
           <Text variant="label">{AREA_LABELS[area]}</Text>

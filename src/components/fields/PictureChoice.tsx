@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
@@ -30,7 +30,7 @@ export function PictureChoice({ exerciseId, ...choice }: PictureChoiceProps): Re
       onPress={onPress}
       style={styles.row}
     >
-      <ExerciseStill exerciseId={exerciseId} style={styles.picture} />
+      <ExercisePicture exerciseId={exerciseId} style={styles.picture} />
       <View style={styles.texts}>
         <View style={styles.mark}>
           <SelectionMark shape="radio" isSelected={isSelected} />

@@ -2,23 +2,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/ui/Column';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 
 /** Keeps the hero's main button above the tab bar on a short screen. */
-const MAX_PICTURE_HEIGHT_RATIO = 1 / 3;
+const MAX_PICTURE_HEIGHT_RATIO = 0.38;
 
 interface HeroLayoutProps {
   overline: string;
   title: string;
   detail?: ReactNode;
   pictureExerciseId: string;
-  pictureAspectRatio?: number;
   /** The hero's actions. */
   children: ReactNode;
 }
@@ -28,7 +26,6 @@ export function HeroLayout({
   title,
   detail,
   pictureExerciseId,
-  pictureAspectRatio,
   children,
 }: HeroLayoutProps): ReactElement {
   const today = useToday();
@@ -46,9 +43,11 @@ export function HeroLayout({
         </Text>
         {detail}
       </Column>
-      <StagePicture maxHeight={height * MAX_PICTURE_HEIGHT_RATIO} aspectRatio={pictureAspectRatio}>
-        <ExerciseStill exerciseId={pictureExerciseId} />
-      </StagePicture>
+      <ExercisePicture
+        exerciseId={pictureExerciseId}
+        variant="stage"
+        style={{ maxHeight: height * MAX_PICTURE_HEIGHT_RATIO }}
+      />
       <Column>{children}</Column>
     </View>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
-import { LOW_POSE_ASPECT_RATIO } from '@/theme';
 
 import { HeroLayout } from './HeroLayout';
 import { NextWorkoutRow } from './NextWorkoutRow';
@@ -12,12 +11,7 @@ export function RestDayHero(): ReactElement {
   const draft = usePlanDraft();
   const startWorkout = useStartWorkout();
   return (
-    <HeroLayout
-      overline="Rest day"
-      title="Time to recover"
-      pictureExerciseId="childs-pose"
-      pictureAspectRatio={LOW_POSE_ASPECT_RATIO}
-    >
+    <HeroLayout overline="Rest day" title="Time to recover" pictureExerciseId="childs-pose">
       <NextWorkoutRow />
       <Button title="Train anyway" variant="secondary" onPress={() => startWorkout(draft)} />
     </HeroLayout>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
@@ -30,7 +30,7 @@ export function FirstWorkout({ exercises }: { exercises: WorkoutExercise[] }): R
           const exercise = catalog.getExercise(item.exerciseId);
           return (
             <View key={exercise.id} accessible style={[styles.tile, { width: tileWidth }]}>
-              <ExerciseStill exerciseId={exercise.id} />
+              <ExercisePicture exerciseId={exercise.id} variant="panel" />
               <View style={styles.texts}>
                 <Text variant="labelSmall">{exercise.name}</Text>
                 <Text variant="micro" color="textMuted">

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { useOnboardingDraft, useOnboardingStep } from '@/hooks/useOnboarding';
 import { useRuntime } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
@@ -14,10 +15,14 @@ import { BenefitList } from './BenefitList';
 import { SafetyCard } from './SafetyCard';
 import { Wordmark } from './Wordmark';
 
+/** The height of everything but the picture. */
+const CONTENT_HEIGHT = 590;
+
 export function Welcome(): ReactElement {
   const { clock } = useRuntime().services;
   const isAcknowledged = useOnboardingDraft().safetyAcknowledgedAt !== undefined;
   const { saveAnswers, goForward } = useOnboardingStep('welcome');
+  const pictureHeight = useSpareHeight(CONTENT_HEIGHT);
 
   function toggleAcknowledgement(): void {
     saveAnswers({
@@ -25,14 +30,20 @@ export function Welcome(): ReactElement {
     });
   }
 
-  // The buttons scroll with the page: on a small phone, a disabled button that stayed in view
+  // The buttons scroll with the page: with large text, a disabled button that stayed in view
   // would hide the tick that enables it.
   return (
     <Screen
       hero={
         <View style={styles.hero}>
           <Wordmark />
-          <ExerciseStill exerciseId="clam" style={styles.picture} />
+          {pictureHeight !== undefined && (
+            <ExercisePicture
+              exerciseId="clam"
+              variant="stage"
+              style={{ maxHeight: pictureHeight }}
+            />
+          )}
         </View>
       }
     >
@@ -54,8 +65,6 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center' },
-  // The mat runs off both sides, so the picture spans the screen on tablets too.
-  picture: { maxWidth: '100%' },
+  hero: { alignItems: 'center', paddingBottom: spacing.xs },
   actions: { marginBottom: -spacing.lg },
 });

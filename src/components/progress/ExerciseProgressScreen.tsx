@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
-import { Column } from '@/components/ui/Column';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { groupLogsByExercise } from '@/engines/progress/exerciseLogs';
@@ -19,7 +17,7 @@ import { formatCount } from '@/engines/text/format';
 import { formatPastDate } from '@/engines/text/formatDate';
 import { useFocusedRecords } from '@/hooks/useFocusedRecords';
 import { useToday } from '@/hooks/useToday';
-import { PICTURE_ASPECT_RATIO, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 import type { ExerciseLog } from '@/types/workout';
 
@@ -29,6 +27,7 @@ const LATEST_LOG_COUNT = 10;
 /** Fits the longest word of a name, in points of unscaled text. */
 const TITLE_WIDTH = 174;
 const MIN_PICTURE_WIDTH = 100;
+const MAX_PICTURE_WIDTH = 162;
 
 function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[] }): ReactElement {
   const today = useToday();
@@ -48,9 +47,10 @@ function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[
 
 export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): ReactElement {
   const { history } = useFocusedRecords();
+  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columnWidth = Math.min(width, sizes.maxContentWidth) - 2 * sizes.gutter;
-  const pictureWidth = Math.min(columnWidth - TITLE_WIDTH * fontScale, columnWidth / 2);
+  const pictureWidth = Math.min(columnWidth - TITLE_WIDTH * fontScale, MAX_PICTURE_WIDTH);
   const logs = useMemo(
     () => groupLogsByExercise(history).get(exercise.id) ?? [],
     [history, exercise.id],
@@ -70,24 +70,23 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
           }
         />
       }
-      hero={
-        <Column style={styles.hero}>
-          <View style={styles.title}>
-            <Text variant="headline" role="heading">
-              {exercise.name}
-            </Text>
-            <Text variant="bodySmall" color="textMuted">
-              {logs.length > 0 ? formatCount(logs.length, 'workout') : 'No workouts yet'}
-            </Text>
-          </View>
-          {pictureWidth >= MIN_PICTURE_WIDTH && (
-            <StagePicture maxHeight={pictureWidth / PICTURE_ASPECT_RATIO}>
-              <ExerciseStill exerciseId={exercise.id} />
-            </StagePicture>
-          )}
-        </Column>
-      }
     >
+      <View style={styles.heading}>
+        <View style={styles.title}>
+          <Text variant="headline" role="heading">
+            {exercise.name}
+          </Text>
+          <Text variant="bodySmall" color="textMuted">
+            {logs.length > 0 ? formatCount(logs.length, 'workout') : 'No workouts yet'}
+          </Text>
+        </View>
+        {pictureWidth >= MIN_PICTURE_WIDTH && (
+          <ExercisePicture
+            exerciseId={exercise.id}
+            style={[styles.picture, { width: pictureWidth }]}
+          />
+        )}
+      </View>
       {logs.length > 0 ? (
         <>
           <ChartCard exercise={exercise} series={logs} />
@@ -105,7 +104,8 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
   );
 }
 
-const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.md },
+const useStyles = createThemedStyles(({ colors }) => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   title: { flex: 1 },
-});
+  picture: { borderRadius: radii.option, borderWidth: 1, borderColor: colors.track },
+}));

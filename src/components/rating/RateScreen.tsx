@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Screen } from '@/components/ui/Screen';
-import { StagePicture } from '@/components/ui/StagePicture';
 import { Text } from '@/components/ui/Text';
 import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { formatRatingSubtitle } from '@/engines/home/ratingSummary';
@@ -13,7 +12,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { useToday } from '@/hooks/useToday';
 import { rateWorkout } from '@/stores/workout/workoutActions';
-import { LOW_POSE_ASPECT_RATIO, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { RATINGS, type Rating, type Workout } from '@/types/workout';
 
 import { RatingOption } from './RatingOption';
@@ -39,9 +38,11 @@ export function RateScreen({ workout }: { workout: Workout }): ReactElement {
       hero={
         !isCompact && (
           <View style={styles.picture}>
-            <StagePicture maxHeight={pictureHeight} aspectRatio={LOW_POSE_ASPECT_RATIO}>
-              <ExerciseStill exerciseId="childs-pose" />
-            </StagePicture>
+            <ExercisePicture
+              exerciseId="childs-pose"
+              variant="stage"
+              style={{ maxHeight: pictureHeight }}
+            />
           </View>
         )
       }

@@ -3,8 +3,7 @@ import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Column';
-import { ExerciseStill } from '@/components/ui/ExerciseStill';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -45,14 +44,18 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
   return (
     <Screen
       hero={
-        <Column>
-          <ExerciseStill exerciseId="bird-dog" maxHeight={height * PICTURE_HEIGHT_RATIO} />
+        <View>
+          <ExercisePicture
+            exerciseId="bird-dog"
+            variant="stage"
+            style={{ maxHeight: height * PICTURE_HEIGHT_RATIO }}
+          />
           {onClose && (
             <View style={styles.close}>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
           )}
-        </Column>
+        </View>
       }
     >
       <PaywallIntroduction product={product} />

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'link' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'link' | 'success' | 'destructive';
 
 interface ButtonProps {
   title: string;
@@ -27,6 +27,7 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   secondary: 'primary',
   tonal: 'primary',
   link: 'primary',
+  success: 'onPrimary',
   destructive: 'onPrimary',
 };
 
@@ -88,6 +89,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.primary },
   tonal: { minHeight: sizes.target, backgroundColor: colors.selected },
   link: { minHeight: sizes.target, minWidth: sizes.target, paddingHorizontal: spacing.sm },
+  success: { backgroundColor: colors.success },
   destructive: { backgroundColor: colors.error },
   disabled: { backgroundColor: colors.track, borderWidth: 0, boxShadow: [] },
 }));

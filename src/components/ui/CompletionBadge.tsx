@@ -7,7 +7,7 @@ import { durationsMs, playHaptic, useTheme } from '@/theme';
 
 import { useEntrance } from './useEntrance';
 
-const SIZE = 128;
+const SIZE = 84;
 const VIEW_BOX = '-64 -64 128 128';
 const RAY_ANGLES = [0, 60, 120, 180, 240, 300];
 

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,10 +15,8 @@ interface CompletionHeroProps {
 
 /** The hero of a finished workout or challenge, for a `Screen` whose `heroColor` is `primarySurface`. */
 export function CompletionHero({ title, text, isAnimated }: CompletionHeroProps): ReactElement {
-  const isFocused = useIsFocused();
   return (
     <Column style={styles.hero}>
-      {isFocused && <StatusBar style="light" />}
       <CompletionBadge isAnimated={isAnimated} />
       <Text variant="display" role="heading" color="onPrimarySurface" align="center">
         {title}

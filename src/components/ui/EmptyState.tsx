@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { PICTURE_ASPECT_RATIO } from '@/engines/picture/pictureLayout';
 import { radii, spacing } from '@/theme';
 
-import { ExerciseStill } from './ExerciseStill';
+import { ExercisePicture } from './ExercisePicture';
 import { Text } from './Text';
 
 /** Keeps the title and the button in view on a short screen. */
@@ -24,12 +25,12 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
+  const pictureWidth = height * MAX_PICTURE_HEIGHT_RATIO * PICTURE_ASPECT_RATIO;
   return (
     <View style={styles.state}>
-      <ExerciseStill
+      <ExercisePicture
         exerciseId={pictureExerciseId}
-        maxHeight={height * MAX_PICTURE_HEIGHT_RATIO}
-        style={styles.picture}
+        style={[styles.picture, { width: pictureWidth }]}
       />
       <Text variant="headline" role="heading" align="center">
         {title}
@@ -44,6 +45,11 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  picture: { marginBottom: spacing.md, borderRadius: radii.card },
+  picture: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginBottom: spacing.md,
+    borderRadius: radii.card,
+  },
   text: { marginBottom: spacing.sm },
 });

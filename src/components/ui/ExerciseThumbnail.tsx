@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { radii } from '@/theme';
-
-import { ExerciseStill } from './ExerciseStill';
+import { ExercisePicture } from './ExercisePicture';
 import { useHasLargeText } from './useHasLargeText';
 
 interface ExerciseThumbnailProps {
@@ -16,5 +14,5 @@ export function ExerciseThumbnail({
   width = 72,
 }: ExerciseThumbnailProps): ReactElement | null {
   if (useHasLargeText()) return null;
-  return <ExerciseStill exerciseId={exerciseId} style={{ width, borderRadius: radii.thumbnail }} />;
+  return <ExercisePicture exerciseId={exerciseId} style={{ width }} />;
 }

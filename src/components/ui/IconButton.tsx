@@ -1,20 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { createThemedStyles, radii, sizes } from '@/theme';
+import { createThemedStyles, radii, sizes, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+type IconButtonVariant = 'card' | 'tonal' | 'primary' | 'overlay' | 'plain';
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'card' | 'tonal' | 'primary' | 'plain';
+  /** `overlay` stands on `primarySurface`. */
+  variant?: IconButtonVariant;
   size?: number;
   isDisabled?: boolean;
 }
 
 const ICON_SIZE_RATIO = 0.46;
+
+const ICON_COLORS: Record<IconButtonVariant, ColorName> = {
+  card: 'primary',
+  tonal: 'primary',
+  primary: 'onPrimary',
+  overlay: 'onPrimarySurface',
+  plain: 'primary',
+};
 
 export function IconButton({
   icon,
@@ -25,7 +36,6 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const enabledColor = variant === 'primary' ? 'onPrimary' : 'primary';
   return (
     <Touchable
       label={label}
@@ -36,7 +46,7 @@ export function IconButton({
       <Icon
         name={icon}
         size={Math.round(size * ICON_SIZE_RATIO)}
-        color={isDisabled ? 'controlBorder' : enabledColor}
+        color={isDisabled ? 'controlBorder' : ICON_COLORS[variant]}
       />
     </Touchable>
   );
@@ -44,7 +54,8 @@ export function IconButton({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   base: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  card: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  card: { backgroundColor: colors.card },
+  overlay: { backgroundColor: colors.primarySurfaceOverlay },
   tonal: { backgroundColor: colors.selected },
   primary: { backgroundColor: colors.primary, boxShadow: shadows.button },
   plain: { backgroundColor: colors.transparent },

@@ -10,6 +10,7 @@ interface ProgressBarProps {
   value: number;
   max: number;
   color?: ColorName;
+  trackColor?: ColorName;
 }
 
 const BAR_HEIGHT = 6;
@@ -19,6 +20,7 @@ export function ProgressBar({
   value,
   max,
   color = 'primary',
+  trackColor = 'track',
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -38,7 +40,7 @@ export function ProgressBar({
         borderWidth={0}
         borderRadius={BAR_HEIGHT / 2}
         color={colors[color]}
-        unfilledColor={colors.track}
+        unfilledColor={colors[trackColor]}
         animated={!isMotionReduced}
         animationType="timing"
         animationConfig={{ duration: durationsMs.page, easing: Easing.out(Easing.ease) }}

@@ -2,21 +2,23 @@ import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, spacing, useTheme, type ColorName } from '@/theme';
+import { createThemedStyles, sizes, spacing, useTheme } from '@/theme';
 
 import { Column } from './Column';
+import { HeroPane, HeroPanel, type HeroColor } from './ScreenHero';
 import { TabBarPresenceContext } from './TabBarPresenceContext';
-
-const HERO_OVERLAP = 64;
+import { useIsWide } from './useIsWide';
 
 interface ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
-  /** Full-width content on a rounded panel at the top. It scrolls with `children`. */
+  /** Full-width content on a coloured panel above `children`, or beside them in a wide window. */
   hero?: ReactNode;
-  heroColor?: ColorName;
+  heroColor?: HeroColor;
   /** Pulls the first card of `children` up over the edge of `hero`. */
   overlapsHero?: boolean;
+  /** For a screen without `hero`: content above `children`, or beside them in a wide window. */
+  firstColumn?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. A tab has none. */
   footer?: ReactNode;
   /** Replaces the scroll view with a virtualized list, which applies `columnLayout` itself. */
@@ -25,12 +27,13 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-/** The frame of a screen: safe areas, scrolling, keyboard avoidance and the content column. */
+/** The frame of a screen: safe areas, scrolling, keyboard avoidance and one or two columns. */
 export function Screen({
   header,
   hero,
   heroColor = 'stage',
   overlapsHero = false,
+  firstColumn,
   footer,
   list,
   scrollRef,
@@ -40,55 +43,85 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(TabBarPresenceContext);
-  const topBackground = { backgroundColor: colors[hero ? heroColor : 'page'] };
+  const isWide = useIsWide();
+  const hasHeroPane = !!hero && isWide;
+  const hasHeroPanel = !!hero && !isWide;
+  const hasTwoColumns = !!firstColumn && isWide;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the bottom inset, which would otherwise stay as a gap above it.
       keyboardVerticalOffset={hasTabBar ? 0 : -insets.bottom}
-      style={styles.screen}
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={[topBackground, { paddingTop: insets.top + spacing.xs }]}>
-        {header && <Column style={styles.header}>{header}</Column>}
-      </View>
-      {list ?? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scroll}
+      {hasHeroPane && (
+        <HeroPane color={heroColor} header={header}>
+          {hero}
+        </HeroPane>
+      )}
+      <View style={styles.main}>
+        <View
+          style={{
+            paddingTop: insets.top + spacing.xs,
+            backgroundColor: colors[hasHeroPanel ? heroColor : 'page'],
+          }}
         >
-          {hero && (
-            <View style={[overlapsHero ? styles.overlappedHero : styles.hero, topBackground]}>
-              {hero}
-            </View>
+          {header && !hasHeroPane && (
+            <Column style={[styles.header, hasTwoColumns && styles.wide]}>{header}</Column>
           )}
-          <Column style={[styles.content, !!hero && !overlapsHero && styles.contentAfterHero]}>
-            {children}
-          </Column>
-        </ScrollView>
-      )}
-      {!hasTabBar && (
-        <View style={[styles.bottomEdge, { paddingBottom: insets.bottom }]}>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
         </View>
-      )}
+        {list ?? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scroll, hasHeroPane && styles.centred]}
+          >
+            {hasHeroPanel && (
+              <HeroPanel color={heroColor} isOverlapped={overlapsHero}>
+                {hero}
+              </HeroPanel>
+            )}
+            <Column
+              style={[
+                styles.content,
+                hasHeroPanel && !overlapsHero && styles.contentAfterHero,
+                hasHeroPane && styles.contentBesideHero,
+                hasTwoColumns && [styles.wide, styles.columns],
+              ]}
+            >
+              {firstColumn && (
+                <View style={[styles.stack, hasTwoColumns && styles.half]}>{firstColumn}</View>
+              )}
+              <View style={[styles.stack, styles.scroll, hasTwoColumns && styles.half]}>
+                {children}
+              </View>
+            </Column>
+          </ScrollView>
+        )}
+        {!hasTabBar && (
+          <View style={[styles.bottomEdge, { paddingBottom: insets.bottom }]}>
+            {footer && <Column style={styles.footer}>{footer}</Column>}
+          </View>
+        )}
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  screen: { flex: 1, backgroundColor: colors.page },
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  main: { flex: 1, overflow: 'hidden' },
   header: { paddingBottom: spacing.xs },
   scroll: { flexGrow: 1 },
-  hero: {
-    overflow: 'hidden',
-    borderBottomLeftRadius: radii.stage,
-    borderBottomRightRadius: radii.stage,
-  },
-  overlappedHero: { marginBottom: -HERO_OVERLAP, paddingBottom: HERO_OVERLAP - spacing.xs },
+  centred: { justifyContent: 'center' },
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   contentAfterHero: { paddingTop: spacing.md },
+  contentBesideHero: { flexGrow: 0 },
+  wide: { maxWidth: sizes.maxTwoColumnWidth },
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  stack: { gap: spacing.sm },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   bottomEdge: { backgroundColor: colors.page, boxShadow: shadows.scrollEdge },
   footer: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 }));

@@ -8,11 +8,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
 
+/** More segments leave no room for a tick, and the border alone marks the selection. */
+const MAX_TICKED_OPTION_COUNT = 3;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; title: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Gives the track the lighter colour that suits a card. */
+  isOnCard?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -20,12 +25,14 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isOnCard = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasTick = options.length <= MAX_TICKED_OPTION_COUNT;
   // Large text needs each segment to be as wide as its own title.
   const flexBasis = useHasLargeText() ? 'auto' : 0;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isOnCard && styles.cardTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -36,11 +43,12 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }]}
           >
-            {isSelected && <Icon name="checkmark" size={18} />}
+            {isSelected && <View style={styles.selection} />}
+            {isSelected && hasTick && <Icon name="checkmark" size={16} />}
             <Text
-              variant={options.length > 2 ? 'labelSmall' : 'label'}
+              variant="labelSmall"
               color={isSelected ? 'primary' : 'textMuted'}
               align="center"
               style={styles.title}
@@ -55,12 +63,8 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    padding: spacing.xxs,
-    borderRadius: radii.stage,
-    backgroundColor: colors.track,
-  },
+  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.track },
+  cardTrack: { backgroundColor: colors.stage },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
@@ -69,9 +73,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
     minHeight: sizes.target,
-    paddingHorizontal: spacing.xxs,
-    borderRadius: radii.stage,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
   },
-  selected: { backgroundColor: colors.card },
+  selection: {
+    position: 'absolute',
+    inset: 3,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.card,
+  },
   title: { flexShrink: 1 },
 }));

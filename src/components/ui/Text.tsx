@@ -16,6 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figureLarge: 1.3,
   display: 1.3,
   headline: 1.4,
+  barTitle: 1.2,
   playerLabel: 1.4,
   figure: 1.7,
   cue: 1.7,

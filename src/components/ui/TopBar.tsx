@@ -9,6 +9,9 @@ import { Text } from './Text';
 
 interface TopBarProps {
   title?: string;
+  overline?: string;
+  /** For a `Screen` whose `heroColor` is `primarySurface`. */
+  isOnPrimarySurface?: boolean;
   leading?: 'back' | 'close';
   onLeadingPress?: () => void;
   trailing?: ReactNode;
@@ -18,6 +21,8 @@ interface TopBarProps {
 
 export function TopBar({
   title,
+  overline,
+  isOnPrimarySurface = false,
   leading = 'back',
   onLeadingPress = goBack,
   trailing,
@@ -28,17 +33,27 @@ export function TopBar({
       <IconButton
         icon={leading === 'back' ? 'chevron-back' : 'close'}
         label={leading === 'back' ? 'Back' : 'Close'}
+        variant={isOnPrimarySurface ? 'overlay' : 'card'}
         onPress={onLeadingPress}
       />
       <View style={styles.center}>
         {children}
+        {overline && (
+          <Text variant="overline" color={isOnPrimarySurface ? 'onPrimarySurfaceMuted' : 'accent'}>
+            {overline}
+          </Text>
+        )}
         {title && (
-          <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="barTitle"
+            role="heading"
+            color={isOnPrimarySurface ? 'onPrimarySurface' : 'text'}
+          >
             {title}
           </Text>
         )}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }

@@ -1,0 +1,115 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import bodyBounds from '@/catalog/bodyBounds.json';
+import { stillAssets } from '@/catalog/stillAssets';
+import {
+  getInsetLayout,
+  getPictureLayout,
+  includeMat,
+  PICTURE_ASPECT_RATIO,
+  type BodyBounds,
+  type Size,
+} from '@/engines/picture/pictureLayout';
+import { createThemedStyles, radii, useTheme } from '@/theme';
+import type { ThemeName } from '@/types/theme';
+
+const BODY_BOUNDS: Partial<Record<string, BodyBounds>> = bodyBounds;
+const WHOLE_PICTURE: BodyBounds = { left: 0, top: 0, right: 1, bottom: 1 };
+
+interface ExercisePictureProps {
+  exerciseId: string;
+  /**
+   * - `frame`: a rounded 3:2 frame on a card or on the page. `style` sets its width and radius.
+   * - `stage`: spans a stage-coloured area from side to side, with the body as large as fits.
+   *   It is 3:2 unless `style` sets `height`, `maxHeight` or `flex`.
+   * - `panel`: as `stage`, where the lower edge is visible (a card), so the mat may run off it.
+   */
+  variant?: 'frame' | 'stage' | 'panel';
+  isMirrored?: boolean;
+  /** Without a label the picture is decorative. */
+  label?: string;
+  /** For `stage` and `panel`: a video view that fills its parent, beneath the still. */
+  video?: ReactNode;
+  /** The theme of the file that `video` shows. While it is undefined, the still covers `video`. */
+  videoThemeName?: ThemeName;
+  style?: StyleProp<ViewStyle>;
+}
+
+function Still({ exerciseId }: { exerciseId: string }): ReactElement {
+  const { name: themeName } = useTheme();
+  return (
+    <Image
+      source={stillAssets[themeName][exerciseId]}
+      contentFit="contain"
+      accessibilityLabel=""
+      aria-hidden
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Measures its box. Where the picture cannot span the box, it is inset in a visible frame. */
+function FittedPicture({
+  exerciseId,
+  variant,
+  video,
+  videoThemeName,
+}: ExercisePictureProps): ReactElement {
+  const styles = useStyles();
+  const { name: themeName } = useTheme();
+  const [box, setBox] = useState<Size>();
+  const body = BODY_BOUNDS[exerciseId] ?? WHOLE_PICTURE;
+  const bounds = variant === 'stage' ? includeMat(body) : body;
+  const matchesStage = (videoThemeName ?? themeName) === themeName;
+  const layout = box && (matchesStage ? getPictureLayout(box, bounds) : getInsetLayout(box));
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent: { layout: size } }) => {
+        // A covered screen measures zero.
+        if (size.width > 0) setBox({ width: size.width, height: size.height });
+      }}
+    >
+      <View style={[styles.clip, layout?.frame, layout?.isInset && styles.inset]}>
+        <View style={[styles.layer, layout?.picture]}>
+          {video}
+          {!videoThemeName && <Still exerciseId={exerciseId} />}
+        </View>
+        {layout?.isInset && <View style={[StyleSheet.absoluteFill, styles.insetBorder]} />}
+      </View>
+    </View>
+  );
+}
+
+/** Every still and video of an exercise. The mat always ends at an edge, and the body is whole. */
+export function ExercisePicture(props: ExercisePictureProps): ReactElement {
+  const styles = useStyles();
+  const { exerciseId, variant = 'frame', isMirrored = false, label, style } = props;
+  const isFrame = variant === 'frame';
+  return (
+    <View
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+      style={[styles.box, isFrame && styles.frame, isMirrored && styles.mirrored, style]}
+    >
+      <View style={styles.naturalSize} />
+      {isFrame ? <Still exerciseId={exerciseId} /> : <FittedPicture {...props} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: { width: '100%', overflow: 'hidden', backgroundColor: colors.stage },
+  // On the box itself, an aspect ratio would make a height limit narrow the box too.
+  naturalSize: { width: '100%', aspectRatio: PICTURE_ASPECT_RATIO },
+  frame: { borderRadius: radii.thumbnail },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  clip: { position: 'absolute', overflow: 'hidden' },
+  layer: { position: 'absolute' },
+  inset: { borderRadius: radii.card },
+  insetBorder: { borderRadius: radii.card, borderWidth: 3, borderColor: colors.card },
+}));

@@ -1,0 +1,92 @@
+/** The aspect ratio of every still and video. */
+export const PICTURE_ASPECT_RATIO = 3 / 2;
+
+/** The space that stays clear around the body, in points. */
+const BODY_MARGIN = 8;
+/** The space between a frame and the sides of its box, in points. */
+const FRAME_MARGIN = 20;
+/** How far the mat reaches below the body, as a fraction of the picture's height. */
+const MAT_DEPTH = 0.1;
+/** Beyond this multiple of the box's width, a picture looks blurred. */
+const MAX_ZOOM = 1.4;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rectangle extends Size {
+  left: number;
+  top: number;
+}
+
+/** The body's extent over its whole loop, as fractions of the picture. */
+export interface BodyBounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface PictureLayout {
+  /** The visible area, relative to the box. */
+  frame: Rectangle;
+  /** The picture, relative to `frame`. It is never narrower than `frame`. */
+  picture: Rectangle;
+  /** False when `frame` is the whole box, so that the mat reaches both of its sides. */
+  isInset: boolean;
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Returns the width of the largest picture whose `bounds` fit `height`. */
+function getWidthForHeight(height: number, bounds: BodyBounds): number {
+  const boundsHeight = bounds.bottom - bounds.top;
+  return Math.max(height, (height - BODY_MARGIN) / boundsHeight) * PICTURE_ASPECT_RATIO;
+}
+
+/** Centres `bounds` in `frame`, as large as they fit. The picture covers the frame's width. */
+function placePicture(frame: Size, bounds: BodyBounds): Rectangle {
+  const fittingWidth = Math.min(
+    (frame.width - 2 * BODY_MARGIN) / (bounds.right - bounds.left),
+    getWidthForHeight(frame.height, bounds),
+  );
+  const width = clamp(fittingWidth, frame.width, frame.width * MAX_ZOOM);
+  const height = width / PICTURE_ASPECT_RATIO;
+  const centredLeft = (frame.width - (bounds.left + bounds.right) * width) / 2;
+  const top = (frame.height - (bounds.top + bounds.bottom) * height) / 2;
+  const spareHeight = frame.height - height;
+  return {
+    width,
+    height,
+    left: clamp(centredLeft, frame.width - width, 0),
+    top: clamp(top, Math.min(0, spareHeight), Math.max(0, spareHeight)),
+  };
+}
+
+/** Returns `bounds` extended to the front edge of the mat. */
+export function includeMat(bounds: BodyBounds): BodyBounds {
+  return { ...bounds, bottom: Math.min(1, bounds.bottom + MAT_DEPTH) };
+}
+
+/** Returns the largest 3:2 frame in the middle of `box`, filled by the whole picture. */
+export function getInsetLayout(box: Size): PictureLayout {
+  const width = Math.max(
+    0,
+    Math.min(box.width - 2 * FRAME_MARGIN, (box.height - 2 * BODY_MARGIN) * PICTURE_ASPECT_RATIO),
+  );
+  const height = width / PICTURE_ASPECT_RATIO;
+  return {
+    frame: { width, height, left: (box.width - width) / 2, top: (box.height - height) / 2 },
+    picture: { width, height, left: 0, top: 0 },
+    isInset: true,
+  };
+}
+
+/** Spans `box` with the picture, or insets it when `box` is too low to show all of `bounds`. */
+export function getPictureLayout(box: Size, bounds: BodyBounds): PictureLayout {
+  if (getWidthForHeight(box.height, bounds) < box.width) return getInsetLayout(box);
+  return { frame: { ...box, left: 0, top: 0 }, picture: placePicture(box, bounds), isInset: false };
+}
