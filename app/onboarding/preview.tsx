@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { getGoalWeekCount } from '@/engines/plan/schedule';
+import { getGoalWeekCount } from '@/engines/programme/schedule';
 import { formatAreas } from '@/engines/text/format';
 import { GOAL_LABELS, LEVEL_LABELS } from '@/engines/text/labels';
 import { useEntitlement } from '@/hooks/useEntitlement';

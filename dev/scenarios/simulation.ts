@@ -5,7 +5,7 @@ import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dat
 import { createEnrollment, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
 import { createPlan } from '@/engines/plan/createPlan';
-import { isWorkoutDay } from '@/engines/plan/schedule';
+import { isWorkoutDay } from '@/engines/programme/schedule';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { requirePlan } from '@/stores/plan/planSelectors';

@@ -11,14 +11,28 @@ function getEntry<Entry>(entriesById: Map<string, Entry>, id: string): Entry {
   return entry;
 }
 
+function groupSteps(exercises: readonly Exercise[]): Map<string | undefined, Exercise[]> {
+  const stepsByProgressionId = new Map<string, Exercise[]>();
+  for (const exercise of exercises) {
+    const { progressionId, stepIndex = 0 } = exercise;
+    if (progressionId === undefined) continue;
+    const steps = stepsByProgressionId.get(progressionId) ?? [];
+    steps[stepIndex] = exercise;
+    stepsByProgressionId.set(progressionId, steps);
+  }
+  return stepsByProgressionId;
+}
+
 export function createCatalog(exercises: Exercise[], challenges: Challenge[]): Catalog {
   const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+  const stepsByProgressionId = groupSteps(exercises);
   const challengesById = new Map(challenges.map((challenge) => [challenge.id, challenge]));
   return {
     exercises,
     challenges,
     findExercise: (exerciseId) => exercisesById.get(exerciseId),
     getExercise: (exerciseId) => getEntry(exercisesById, exerciseId),
+    listSteps: (exercise) => stepsByProgressionId.get(exercise.progressionId) ?? [],
     findChallenge: (challengeId) => challengesById.get(challengeId),
     getChallenge: (challengeId) => getEntry(challengesById, challengeId),
   };

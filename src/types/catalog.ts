@@ -71,6 +71,8 @@ export interface Catalog {
   challenges: readonly Challenge[];
   findExercise(exerciseId: string): Exercise | undefined;
   getExercise(exerciseId: string): Exercise;
+  /** Returns the progression of `exercise`, easiest first. It is empty unless the role is `main`. */
+  listSteps(exercise: Exercise): readonly Exercise[];
   findChallenge(challengeId: string): Challenge | undefined;
   getChallenge(challengeId: string): Challenge;
 }

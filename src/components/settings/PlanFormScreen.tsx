@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { GoalDateCard } from '@/components/onboarding/GoalDateCard';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { showToast } from '@/components/ui/Toast';
-import { estimateGoalDate, getGoalWeekCount } from '@/engines/plan/schedule';
+import { estimateGoalDate, getGoalWeekCount } from '@/engines/programme/schedule';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';

@@ -1,4 +1,4 @@
-import { getNextWorkoutDate, isWorkoutDay } from '@/engines/plan/schedule';
+import { getNextWorkoutDate, isWorkoutDay } from '@/engines/programme/schedule';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { formatDate } from '@/engines/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';

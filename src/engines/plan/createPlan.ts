@@ -1,8 +1,8 @@
+import { estimateGoalDate, spreadWeekDays } from '@/engines/programme/schedule';
 import type { Plan } from '@/types/plan';
 
 import { generateRotation } from './generateRotation';
 import type { PlanContext } from './planContext';
-import { estimateGoalDate, spreadWeekDays } from './schedule';
 
 type PlanOptions = Pick<Plan, 'id' | 'profileId' | 'startDate'> & Partial<Pick<Plan, 'weekDays'>>;
 

@@ -1,10 +1,10 @@
+import { findBest } from '@/engines/builder/ranking';
 import type { Exercise } from '@/types/catalog';
 import type { ExercisePreferences, Progression } from '@/types/plan';
 
 import { isAllowed, isAvailable, isWithinLevel, resolveExercise } from './exercisePool';
 import type { PlanContext } from './planContext';
 import { replaceExercise } from './preferenceChanges';
-import { findBest } from './ranking';
 import { getCurrentAmount } from './rating';
 import { getSimilarity, listServedAreas } from './substitution';
 import { hasAnyArea, isLoadedFlexion } from './workoutRules';

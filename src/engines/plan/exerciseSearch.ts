@@ -1,6 +1,5 @@
+import { sortByScore } from '@/engines/builder/ranking';
 import type { Area, Catalog, Exercise } from '@/types/catalog';
-
-import { sortByScore } from './ranking';
 
 interface ExerciseQuery {
   text: string;

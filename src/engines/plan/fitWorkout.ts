@@ -1,7 +1,7 @@
+import { findBest, sortByScore } from '@/engines/builder/ranking';
 import type { Area, Exercise } from '@/types/catalog';
 
 import type { PlanContext } from './planContext';
-import { findBest, sortByScore } from './ranking';
 import { getSetSeconds, getTotalSeconds, listExercises, type Slot } from './slots';
 import {
   dropUnbalancedFlexion,

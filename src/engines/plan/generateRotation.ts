@@ -1,3 +1,4 @@
+import { sortByScore } from '@/engines/builder/ranking';
 import type { Exercise, ExerciseRole } from '@/types/catalog';
 import type { PlanExercise } from '@/types/plan';
 
@@ -5,7 +6,6 @@ import { distributeSets } from './distributeSets';
 import { listPool } from './exercisePool';
 import { createScorer } from './exerciseScore';
 import type { PlanContext } from './planContext';
-import { sortByScore } from './ranking';
 import { addRotatingExercises, needsMoreExercises, selectCoreExercises } from './selectExercises';
 import { toPlanExercise } from './slots';
 import { orderSlots } from './workoutOrder';

@@ -1,3 +1,4 @@
+import { findBest, sortByScore } from '@/engines/builder/ranking';
 import type { CalendarDate } from '@/types/calendar';
 import type { Plan, PlanExercise } from '@/types/plan';
 import type { WorkoutExercise } from '@/types/workout';
@@ -5,7 +6,6 @@ import type { WorkoutExercise } from '@/types/workout';
 import { fitWorkout, isWithinLimits, type RankedSlot } from './fitWorkout';
 import { generateRotation } from './generateRotation';
 import type { PlanContext } from './planContext';
-import { findBest, sortByScore } from './ranking';
 import { applyRating } from './rating';
 import { rankSlots } from './slotPriority';
 import { listExercises, toPlanExercise, toWorkoutExercises } from './slots';

@@ -1,10 +1,10 @@
+import { findBest } from '@/engines/builder/ranking';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import type { Catalog, Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { createScorer } from './exerciseScore';
 import type { PlanContext } from './planContext';
-import { findBest } from './ranking';
 import {
   createSlot,
   getTotalSeconds,

@@ -1,9 +1,9 @@
+import { findBest } from '@/engines/builder/ranking';
 import type { Exercise } from '@/types/catalog';
 
 import { distributeSets, getTargetSeconds } from './distributeSets';
 import { createScorer } from './exerciseScore';
 import type { PlanContext } from './planContext';
-import { findBest } from './ranking';
 import { createSlot, getSetSeconds, getTotalSeconds } from './slots';
 import {
   getMaxSeconds,

@@ -1,10 +1,10 @@
+import { sortByScore } from '@/engines/builder/ranking';
 import type { Exercise } from '@/types/catalog';
 import type { PlanExercise } from '@/types/plan';
 
 import { createScorer } from './exerciseScore';
 import type { RankedSlot } from './fitWorkout';
 import type { PlanContext } from './planContext';
-import { sortByScore } from './ranking';
 import { listExercises } from './slots';
 import { isExtension, isLoadedFlexion, isMain, keepsCoverage } from './workoutRules';
 

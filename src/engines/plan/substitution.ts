@@ -1,9 +1,9 @@
+import { sortByScore } from '@/engines/builder/ranking';
 import type { CalendarDate } from '@/types/calendar';
 import type { Area, Exercise } from '@/types/catalog';
 
 import { isAllowed, isWithinLevel, resolveExercise } from './exercisePool';
 import type { PlanContext } from './planContext';
-import { sortByScore } from './ranking';
 import type { Slot } from './slots';
 import { hasAnyArea, isLoadedFlexion } from './workoutRules';
 

@@ -1,10 +1,10 @@
+import { sortByScore } from '@/engines/builder/ranking';
 import type { Area, Exercise } from '@/types/catalog';
 import type { WorkoutTarget } from '@/types/plan';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { isAvailable } from './exercisePool';
 import type { PlanContext } from './planContext';
-import { sortByScore } from './ranking';
 import { getTotalSeconds, listExercises, type Slot, toSlots, toWorkoutExercise } from './slots';
 import { getSimilarity, listServedAreas } from './substitution';
 import { orderSlots } from './workoutOrder';

@@ -1,6 +1,6 @@
+import { findBest, sortByScore } from '@/engines/builder/ranking';
 import type { BodyPosition, Catalog } from '@/types/catalog';
 
-import { findBest, sortByScore } from './ranking';
 import type { Slot } from './slots';
 
 /** Adjacent positions, the last and the first included, are one easy movement apart. */

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, listDates } from '@/engines/calendar/dates';
-import { isWorkoutDay } from '@/engines/plan/schedule';
+import { isWorkoutDay } from '@/engines/programme/schedule';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
 import type { Plan } from '@/types/plan';

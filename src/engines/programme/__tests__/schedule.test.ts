@@ -5,7 +5,9 @@ import {
   isWorkoutDay,
   spreadWeekDays,
 } from '../schedule';
-import { TODAY } from './planFixtures';
+
+/** A Monday. */
+const TODAY = '2027-01-11';
 
 const plan = { startDate: TODAY, weekDays: [1, 3, 5] };
 

@@ -1,0 +1,119 @@
+import { isLoadedFlexion, isMain } from '@/engines/exercises/traits';
+import type { User } from '@/engines/training/user';
+import type { Exercise } from '@/types/catalog';
+import type { WorkoutExercise } from '@/types/workout';
+
+import { createItem, getTotalSeconds, toWorkoutExercise, type Item } from './items';
+import { getRelaxedLimits, getStrictLimits, type Limits } from './limits';
+import { orderItems } from './order';
+import { EFFORT_RULES, MIN_FILLED_SHARE, type WorkoutRequest } from './request';
+import {
+  addBest,
+  addFirstFitting,
+  addSets,
+  addUpTo,
+  completeFrame,
+  createSelection,
+  type Selection,
+} from './selection';
+import { getShortfall, type Shortfall } from './shortfall';
+
+const TARGET_FILLED_SHARE = 0.95;
+const SUPPORTING_SHARE = 0.25;
+const MAX_OPENER_DIFFICULTY = 2;
+/** The first warm-up and the first cool-down each last at most the larger of these two. */
+const MIN_FRAME_LIMIT_SECONDS = 65;
+const FRAME_SECONDS_PER_MINUTE = 8;
+/** Both counts are for a whole workout, and are shared out by the effort's `mobilityShare`. */
+const BASE_MAIN_COUNT = 3;
+const MAIN_COUNT_PER_MINUTE = 0.5;
+const WARM_UP_COUNT_PER_MINUTE = 0.4;
+
+export interface BuiltWorkout {
+  exercises: WorkoutExercise[];
+  shortfall?: Shortfall;
+}
+
+/** Returns true for a gentle exercise that can follow the warm-up without a change of position. */
+function isOpener(exercise: Exercise): boolean {
+  return (
+    isMain(exercise) &&
+    exercise.position === 'supine' &&
+    exercise.difficulty <= MAX_OPENER_DIFFICULTY &&
+    !isLoadedFlexion(exercise)
+  );
+}
+
+/** Repeats let her feel her last rating. Any exercise will do when no main exercise fits. */
+function addRepeats(selection: Selection, count: number): void {
+  const [previous] = selection.request.recentWorkouts ?? selection.user.training.recentWorkouts;
+  if (previous === undefined || count === 0) return;
+  const isRepeat = (exercise: Exercise): boolean => exercise.id in previous.setCounts;
+  addUpTo(selection, count, (exercise) => isRepeat(exercise) && isMain(exercise));
+  addUpTo(selection, 1, isRepeat);
+}
+
+function addWarmUpAndCoolDown(selection: Selection): void {
+  const { request, user } = selection;
+  const maxSeconds = Math.max(MIN_FRAME_LIMIT_SECONDS, FRAME_SECONDS_PER_MINUTE * request.minutes);
+  const isShort = (exercise: Exercise): boolean =>
+    createItem(exercise, 1, user).seconds <= maxSeconds;
+  addUpTo(selection, 1, (exercise) => exercise.role === 'warmUp' && isShort(exercise));
+  addUpTo(selection, 1, (exercise) => exercise.role === 'coolDown' && isShort(exercise));
+  selection.items = completeFrame(selection.items, selection);
+}
+
+function addPlannedCounts(selection: Selection): void {
+  const { minutes, effort } = selection.request;
+  const { mobilityShare } = EFFORT_RULES[effort];
+  const mainCount = (1 - mobilityShare) * (BASE_MAIN_COUNT + MAIN_COUNT_PER_MINUTE * minutes);
+  addUpTo(selection, Math.round(mainCount), isMain);
+
+  const warmUpCount = Math.round(mobilityShare * WARM_UP_COUNT_PER_MINUTE * minutes);
+  for (let count = 2; count <= warmUpCount; count += 1) {
+    addUpTo(selection, count, (exercise) => exercise.role === 'warmUp');
+    addUpTo(selection, count, (exercise) => exercise.role === 'coolDown');
+  }
+}
+
+function fillRemainingTime(selection: Selection): void {
+  const targetSeconds = TARGET_FILLED_SHARE * selection.limits.totalSeconds;
+  do {
+    addSets(selection);
+  } while (getTotalSeconds(selection.items) < targetSeconds && addBest(selection, () => true));
+}
+
+/** Each step adds the best-scoring candidates that keep the limits, most important step first. */
+function selectItems(request: WorkoutRequest, user: User, limits: Limits): Item[] {
+  const { requiredChoices = [], repeatCount = 0 } = request;
+  const selection = createSelection(request, user, limits);
+  for (const choices of requiredChoices) addFirstFitting(selection, choices);
+  addRepeats(selection, Math.min(1, repeatCount));
+  addUpTo(selection, 1, isOpener);
+  addWarmUpAndCoolDown(selection);
+  addRepeats(selection, repeatCount);
+  addPlannedCounts(selection);
+  fillRemainingTime(selection);
+  return orderItems(selection.items);
+}
+
+/** Exercises outside the areas only make up for excluded ones, or for the few stretches of an area. */
+function getSupportingShare({ effort }: WorkoutRequest, { preferences }: User): number {
+  if (effort === 'stretch') return 1;
+  const hasExclusions = preferences.cautions.length + preferences.hiddenExerciseIds.length > 0;
+  return hasExclusions ? SUPPORTING_SHARE : 0;
+}
+
+/** Returns a workout for `request`. The same arguments always give the same workout. */
+export function buildWorkout(request: WorkoutRequest, requester: User): BuiltWorkout {
+  const user = { ...requester, pace: request.pace };
+  const strictLimits = getStrictLimits(request);
+  const strictItems = selectItems(request, user, strictLimits);
+  const isFilled = getTotalSeconds(strictItems) >= MIN_FILLED_SHARE * strictLimits.totalSeconds;
+  const items = isFilled
+    ? strictItems
+    : selectItems(request, user, getRelaxedLimits(request, getSupportingShare(request, user)));
+
+  const exercises = items.map(toWorkoutExercise);
+  return { exercises, shortfall: getShortfall(exercises, request, user) };
+}

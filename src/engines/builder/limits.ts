@@ -1,0 +1,112 @@
+import { hasAnyArea, isLoadedFlexion, isMain, isMobility } from '@/engines/exercises/traits';
+import type { Area, Exercise } from '@/types/catalog';
+
+import { countItems, getTotalSeconds, sumSeconds, type Item } from './items';
+import { countPositionChanges, orderItems } from './order';
+import { EFFORT_RULES, SHORT_WORKOUT_MINUTES, type WorkoutRequest } from './request';
+import { isSpineBalanced } from './spineBalance';
+
+const SHORT_WORKOUT_LIMITS = { positionChangeCount: 3, flexionCount: 3, wristCount: 2 };
+const LONG_WORKOUT_LIMITS = { positionChangeCount: 4, flexionCount: 4, wristCount: 3 };
+const BASE_EXERCISE_COUNT = 4;
+const EXERCISE_COUNT_PER_MINUTE = 0.6;
+const MIN_MOBILITY_LIMIT_SECONDS = 120;
+const MAX_PROGRESSION_STEP_COUNT = 2;
+/** For the main exercises of each position except supine. */
+const MAX_POSITION_EXERCISE_COUNT = 3;
+
+const RELAXED_EXTRA_EXERCISE_COUNT = 2;
+const RELAXED_EXTRA_POSITION_CHANGE_COUNT = 1;
+
+/** Each number is a maximum for the whole workout. */
+export interface Limits {
+  areas: readonly Area[];
+  totalSeconds: number;
+  mobilitySeconds: number;
+  /** For the exercises that have none of `areas`. */
+  supportingSeconds: number;
+  exerciseCount: number;
+  positionChangeCount: number;
+  flexionCount: number;
+  wristCount: number;
+}
+
+export function getStrictLimits({ areas, minutes, effort }: WorkoutRequest): Limits {
+  const totalSeconds = minutes * 60;
+  const mobilitySeconds = EFFORT_RULES[effort].mobilityShare * totalSeconds;
+  return {
+    ...(minutes <= SHORT_WORKOUT_MINUTES ? SHORT_WORKOUT_LIMITS : LONG_WORKOUT_LIMITS),
+    areas,
+    totalSeconds,
+    mobilitySeconds: Math.max(MIN_MOBILITY_LIMIT_SECONDS, mobilitySeconds),
+    supportingSeconds: 0,
+    exerciseCount: BASE_EXERCISE_COUNT + EXERCISE_COUNT_PER_MINUTE * minutes,
+  };
+}
+
+/** `supportingShare` is the share of the time that exercises outside the areas may take. */
+export function getRelaxedLimits(request: WorkoutRequest, supportingShare: number): Limits {
+  const limits = getStrictLimits(request);
+  return {
+    ...limits,
+    supportingSeconds: supportingShare * limits.totalSeconds,
+    exerciseCount: limits.exerciseCount + RELAXED_EXTRA_EXERCISE_COUNT,
+    positionChangeCount: limits.positionChangeCount + RELAXED_EXTRA_POSITION_CHANGE_COUNT,
+  };
+}
+
+/** Raises the time limits where the shortest warm-up and cool-down, `frame`, need more. */
+export function admitFrame(limits: Limits, frame: readonly Item[]): Limits {
+  return {
+    ...limits,
+    mobilitySeconds: Math.max(limits.mobilitySeconds, sumSeconds(frame, isMobility)),
+    supportingSeconds: limits.supportingSeconds + sumSupportingSeconds(frame, limits),
+  };
+}
+
+function sumSupportingSeconds(items: readonly Item[], { areas }: Limits): number {
+  return sumSeconds(items, (exercise) => !hasAnyArea(exercise, areas));
+}
+
+function isWristLoaded(exercise: Exercise): boolean {
+  return isMain(exercise) && exercise.cautions.includes('wrists');
+}
+
+export function keepsTimeLimits(items: readonly Item[], limits: Limits): boolean {
+  return (
+    getTotalSeconds(items) <= limits.totalSeconds &&
+    sumSeconds(items, isMobility) <= limits.mobilitySeconds &&
+    sumSupportingSeconds(items, limits) <= limits.supportingSeconds
+  );
+}
+
+/** Returns true when `items` has too many main exercises that resemble `added`. */
+function isOverused(added: Exercise, items: readonly Item[]): boolean {
+  const isSameProgression = (other: Exercise): boolean =>
+    other.progressionId === added.progressionId;
+  const isSamePosition = (other: Exercise): boolean =>
+    isMain(other) && other.position === added.position;
+  return (
+    isMain(added) &&
+    (countItems(items, isSameProgression) > MAX_PROGRESSION_STEP_COUNT ||
+      (added.position !== 'supine' &&
+        countItems(items, isSamePosition) > MAX_POSITION_EXERCISE_COUNT))
+  );
+}
+
+/** Returns whether `items`, which were within the limits without `added`, are so with it. */
+export function keepsLimits(items: readonly Item[], added: Exercise, limits: Limits): boolean {
+  const keepsTotals =
+    items.length <= limits.exerciseCount &&
+    keepsTimeLimits(items, limits) &&
+    countItems(items, isLoadedFlexion) <= limits.flexionCount &&
+    countItems(items, isWristLoaded) <= limits.wristCount &&
+    !isOverused(added, items);
+  if (!keepsTotals) return false;
+
+  const orderedItems = orderItems(items);
+  return (
+    countPositionChanges(orderedItems) <= limits.positionChangeCount &&
+    isSpineBalanced(orderedItems)
+  );
+}

@@ -1,0 +1,37 @@
+import type { User } from '@/engines/training/user';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
+import type { WorkoutExercise } from '@/types/workout';
+
+import { buildWorkout } from './buildWorkout';
+
+const QUICK_MINUTES = 5;
+
+export function hasQuickVersion(workout: readonly WorkoutExercise[], user: User): boolean {
+  return Math.round(getWorkoutSeconds(workout, user.catalog, user.pace) / 60) > QUICK_MINUTES;
+}
+
+/**
+ * Returns the 5-minute version of `workout`. It has only that workout's exercises, whose media are
+ * downloaded already, and starts from `featuredId`.
+ */
+export function buildQuickWorkout(
+  workout: readonly WorkoutExercise[],
+  featuredId: string,
+  user: User,
+): WorkoutExercise[] {
+  const candidates = workout.map((item) => user.catalog.getExercise(item.exerciseId));
+  const oneSet = { min: 1, max: 1 };
+  return buildWorkout(
+    {
+      areas: [...new Set(candidates.flatMap((exercise) => exercise.areas))],
+      minutes: QUICK_MINUTES,
+      effort: 'normal',
+      pace: user.pace,
+      candidates,
+      requiredChoices: [candidates.filter((exercise) => exercise.id === featuredId)],
+      repeatCount: 1,
+      setRanges: Object.fromEntries(candidates.map((exercise) => [exercise.id, oneSet])),
+    },
+    user,
+  ).exercises;
+}

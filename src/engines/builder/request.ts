@@ -1,0 +1,48 @@
+import type { Area, Exercise } from '@/types/catalog';
+import type { Effort } from '@/types/programme';
+import type { RecentWorkout } from '@/types/training';
+import type { Pace } from '@/types/workout';
+
+export interface WorkoutRequest {
+  areas: readonly Area[];
+  /** 5-30. The workout never lasts longer. */
+  minutes: number;
+  effort: Effort;
+  pace: Pace;
+  /** The workouts to differ from, newest first. By default, all her recent workouts. */
+  recentWorkouts?: readonly RecentWorkout[];
+  /** Added first. Each entry lists alternatives by preference, and the first that fits is added. */
+  requiredChoices?: readonly (readonly Exercise[])[];
+  /** The number of main exercises to take from the newest of `recentWorkouts`. By default 0. */
+  repeatCount?: number;
+  /** Bounds on the number of sets, by exercise id. */
+  setRanges?: Record<string, { min: number; max: number }>;
+  /** The exercises to choose from, in place of those that are available to the user. */
+  candidates?: readonly Exercise[];
+}
+
+interface EffortRules {
+  /** 0 admits no main exercise. */
+  maxDifficulty: number;
+  /** The share of the time that warm-ups and cool-downs may take. */
+  mobilityShare: number;
+  maxMobilitySets: number;
+  /** An exercise gains a set only while its moving time stays within this. */
+  maxWorkSeconds: number;
+  /** Added to a known exercise's score for each difficulty above 1. */
+  difficultyScore: number;
+}
+
+// prettier-ignore
+export const EFFORT_RULES: Record<Effort, EffortRules> = {
+  stretch: { maxDifficulty: 0, mobilityShare: 1,    maxMobilitySets: 2, maxWorkSeconds: 100, difficultyScore: 0 },
+  light:   { maxDifficulty: 2, mobilityShare: 0.45, maxMobilitySets: 2, maxWorkSeconds: 80,  difficultyScore: -1 },
+  normal:  { maxDifficulty: 5, mobilityShare: 0.25, maxMobilitySets: 1, maxWorkSeconds: 130, difficultyScore: 0.5 },
+  strong:  { maxDifficulty: 5, mobilityShare: 0.25, maxMobilitySets: 1, maxWorkSeconds: 130, difficultyScore: 1 },
+};
+
+/** Up to this length, a workout has the tighter limits and fewer repeats. */
+export const SHORT_WORKOUT_MINUTES = 10;
+
+/** A workout that fills less of its time than this share counts as short. */
+export const MIN_FILLED_SHARE = 0.85;

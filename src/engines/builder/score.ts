@@ -1,0 +1,84 @@
+import { hasAnyArea, isMain, listUncoveredAreas } from '@/engines/exercises/traits';
+import { getPoints, UNLOCK_POINTS } from '@/engines/training/steps';
+import { isKnown, type User } from '@/engines/training/user';
+import type { Area, Exercise } from '@/types/catalog';
+import type { RecentWorkout } from '@/types/training';
+
+import { countItems, listExercises, type Item } from './items';
+import { EFFORT_RULES, type WorkoutRequest } from './request';
+
+// A score of 1 is the value of one more workout since an exercise was last played.
+const MAX_RECENCY_SCORE = 8;
+const LAST_WORKOUT_SCORE = -1;
+const LAST_TWO_WORKOUTS_SCORE = -6;
+const SCORE_PER_RECENT_USE = -0.5;
+const STILL_LEARNING_SCORE = 1;
+const OUTGROWN_SCORE = -1;
+const UNKNOWN_SCORE = 2;
+const UNKNOWN_SCORE_PER_STEP = -0.5;
+const SCORE_PER_OTHER_UNKNOWN = -1;
+const UNCOVERED_AREA_SCORE = 12;
+const USED_POSITION_SCORE = 1;
+const SCORE_PER_SAME_PROGRESSION = -2;
+const TRUNK_SUPPORTING_SCORE = -3;
+const OTHER_SUPPORTING_SCORE = -7;
+
+const TRUNK_AREAS: readonly Area[] = ['belly', 'back', 'glutes'];
+/** Everything is new in her first workouts, so the score for other unknown exercises phases in. */
+const SETTLING_WORKOUT_COUNT = 2;
+
+function getRecencyScore(exercise: Exercise, recentWorkouts: readonly RecentWorkout[]): number {
+  const uses = recentWorkouts.map((workout) => exercise.id in workout.setCounts);
+  const frequencyScore = uses.filter(Boolean).length * SCORE_PER_RECENT_USE;
+  if (uses[0]) return frequencyScore + (uses[1] ? LAST_TWO_WORKOUTS_SCORE : LAST_WORKOUT_SCORE);
+  const workoutsAgo = uses.includes(true) ? uses.indexOf(true) + 1 : Infinity;
+  return frequencyScore + Math.min(workoutsAgo + 1, MAX_RECENCY_SCORE);
+}
+
+function getKnownScore(exercise: Exercise, request: WorkoutRequest, user: User): number {
+  const isStillLearning = isMain(exercise) && getPoints(exercise, user) < UNLOCK_POINTS;
+  const isOutgrown = user.catalog
+    .listSteps(exercise)
+    .some((step) => step.difficulty > exercise.difficulty && isKnown(step, user));
+  return (
+    getRecencyScore(exercise, request.recentWorkouts ?? user.training.recentWorkouts) +
+    (isStillLearning ? STILL_LEARNING_SCORE : 0) +
+    (isOutgrown ? OUTGROWN_SCORE : 0) +
+    (exercise.difficulty - 1) * EFFORT_RULES[request.effort].difficultyScore
+  );
+}
+
+function getSupportingScore(exercise: Exercise, areas: readonly Area[]): number {
+  if (hasAnyArea(exercise, areas)) return 0;
+  return hasAnyArea(exercise, TRUNK_AREAS) ? TRUNK_SUPPORTING_SCORE : OTHER_SUPPORTING_SCORE;
+}
+
+/** Returns the part of the score that is the same throughout a build. */
+export function getHistoryScore(exercise: Exercise, request: WorkoutRequest, user: User): number {
+  const { difficulty, stepIndex = 0 } = exercise;
+  const familiarityScore = isKnown(exercise, user)
+    ? getKnownScore(exercise, request, user)
+    : UNKNOWN_SCORE + (difficulty + stepIndex) * UNKNOWN_SCORE_PER_STEP;
+  return familiarityScore + getSupportingScore(exercise, request.areas);
+}
+
+/** Returns a function for the part of the score that depends on the `items` chosen so far. */
+export function createBalanceScorer(
+  items: readonly Item[],
+  areas: readonly Area[],
+  user: User,
+): (exercise: Exercise) => number {
+  const exercises = listExercises(items);
+  const uncoveredAreas = listUncoveredAreas(exercises.filter(isMain), areas);
+  const positions = exercises.map((exercise) => exercise.position);
+  const progressionIds = exercises.flatMap((exercise) => exercise.progressionId ?? []);
+  const settledShare = Math.min(1, user.training.recentWorkouts.length / SETTLING_WORKOUT_COUNT);
+  const unknownCount = countItems(items, (exercise) => !isKnown(exercise, user));
+
+  return (exercise) =>
+    (isMain(exercise) && hasAnyArea(exercise, uncoveredAreas) ? UNCOVERED_AREA_SCORE : 0) +
+    (positions.includes(exercise.position) ? USED_POSITION_SCORE : 0) +
+    (isKnown(exercise, user) ? 0 : settledShare * unknownCount * SCORE_PER_OTHER_UNKNOWN) +
+    progressionIds.filter((id) => id === exercise.progressionId).length *
+      SCORE_PER_SAME_PROGRESSION;
+}

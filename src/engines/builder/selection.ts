@@ -1,0 +1,159 @@
+import { hasAnyArea, isExtension, isLoadedFlexion, isMain } from '@/engines/exercises/traits';
+import { isAvailable } from '@/engines/training/steps';
+import { isKnown, type User } from '@/engines/training/user';
+import { getSetSeconds } from '@/engines/workout/durations';
+import type { Exercise, ExerciseRole } from '@/types/catalog';
+
+import { countItems, createItem, type ExerciseFilter, type Item } from './items';
+import { admitFrame, keepsLimits, keepsTimeLimits, type Limits } from './limits';
+import { findBest, sortByScore } from './ranking';
+import { EFFORT_RULES, type WorkoutRequest } from './request';
+import { createBalanceScorer, getHistoryScore } from './score';
+
+export const MAX_SET_COUNT = 3;
+/** For an exercise that is unknown, or of `DEMANDING_DIFFICULTY` or more. */
+const MAX_DEMANDING_SET_COUNT = 2;
+const DEMANDING_DIFFICULTY = 4;
+const MAX_SUPPORTING_DIFFICULTY = 2;
+const FRAME_ROLES: readonly ExerciseRole[] = ['warmUp', 'coolDown'];
+
+interface Candidate extends Item {
+  historyScore: number;
+}
+
+/** A workout under construction. The functions of this file add to `items`, within `limits`. */
+export interface Selection {
+  request: WorkoutRequest;
+  user: User;
+  limits: Limits;
+  candidates: Candidate[];
+  /** The shortest warm-up and cool-down. Each stands in while `items` lacks its role. */
+  frame: Item[];
+  items: Item[];
+}
+
+function createFirstItem(exercise: Exercise, request: WorkoutRequest, user: User): Item {
+  return createItem(exercise, request.setRanges?.[exercise.id]?.min ?? 1, user);
+}
+
+function listCandidates(request: WorkoutRequest, user: User): Candidate[] {
+  const { maxDifficulty } = EFFORT_RULES[request.effort];
+  const exercises =
+    request.candidates ?? user.catalog.exercises.filter((exercise) => isAvailable(exercise, user));
+  return exercises
+    .filter((exercise) => !isMain(exercise) || exercise.difficulty <= maxDifficulty)
+    .filter(
+      (exercise) =>
+        hasAnyArea(exercise, request.areas) || exercise.difficulty <= MAX_SUPPORTING_DIFFICULTY,
+    )
+    .map((exercise) => ({
+      ...createFirstItem(exercise, request, user),
+      historyScore: getHistoryScore(exercise, request, user),
+    }));
+}
+
+/** Prefers the chosen areas and then supine exercises, which add the fewest position changes. */
+function findFrameItem(options: readonly Item[], request: WorkoutRequest): Item | undefined {
+  const inAreas = options.filter((item) => hasAnyArea(item.exercise, request.areas));
+  const suitable = inAreas.length > 0 ? inAreas : options;
+  const supine = suitable.filter((item) => item.exercise.position === 'supine');
+  return findBest(supine.length > 0 ? supine : suitable, (item) => -item.seconds);
+}
+
+export function createSelection(request: WorkoutRequest, user: User, limits: Limits): Selection {
+  const candidates = listCandidates(request, user);
+  const frame = FRAME_ROLES.flatMap((role) => {
+    const options = candidates.filter((item) => item.exercise.role === role);
+    return findFrameItem(options, request) ?? [];
+  });
+  return { request, user, limits: admitFrame(limits, frame), candidates, frame, items: [] };
+}
+
+/** Returns `items` with a warm-up and a cool-down, so that every limit leaves room for both. */
+export function completeFrame(items: readonly Item[], { frame }: Selection): Item[] {
+  const isMissing = ({ exercise }: Item): boolean =>
+    !items.some((item) => item.exercise.role === exercise.role);
+  return [...items, ...frame.filter(isMissing)];
+}
+
+/** Returns the candidates that match `filter` and are not chosen yet, best first. */
+function rankCandidates(selection: Selection, filter: ExerciseFilter): Item[] {
+  const { candidates, items, request, user } = selection;
+  const chosen = new Set(items.map((item) => item.exercise));
+  const getBalanceScore = createBalanceScorer(items, request.areas, user);
+  return sortByScore(
+    candidates.filter(({ exercise }) => filter(exercise) && !chosen.has(exercise)),
+    ({ exercise, historyScore }) => historyScore + getBalanceScore(exercise),
+  );
+}
+
+function addIfWithinLimits(selection: Selection, added: readonly Item[]): boolean {
+  const items = [...selection.items, ...added];
+  const framedItems = completeFrame(items, selection);
+  const isWithinLimits = added.every(({ exercise }) =>
+    keepsLimits(framedItems, exercise, selection.limits),
+  );
+  if (isWithinLimits) selection.items = items;
+  return isWithinLimits;
+}
+
+/** The first loaded flexion is added together with an extension. */
+function addItem(selection: Selection, item: Item): boolean {
+  if (!isLoadedFlexion(item.exercise) || countItems(selection.items, isExtension) > 0) {
+    return addIfWithinLimits(selection, [item]);
+  }
+  return rankCandidates(selection, isExtension).some((extension) =>
+    addIfWithinLimits(selection, [item, extension]),
+  );
+}
+
+/** Adds the first of `choices` that fits, unless an earlier one is in the workout already. */
+export function addFirstFitting(selection: Selection, choices: readonly Exercise[]): void {
+  const { request, user } = selection;
+  choices.some(
+    (exercise) =>
+      selection.items.some((item) => item.exercise === exercise) ||
+      addItem(selection, createFirstItem(exercise, request, user)),
+  );
+}
+
+/** Adds the best candidate that matches `filter` and fits. Returns false when there is none. */
+export function addBest(selection: Selection, filter: ExerciseFilter): boolean {
+  return rankCandidates(selection, filter).some((item) => addItem(selection, item));
+}
+
+/** Adds the best candidates until `count` exercises of the workout match `filter`, or none fits. */
+export function addUpTo(selection: Selection, count: number, filter: ExerciseFilter): void {
+  while (countItems(selection.items, filter) < count) {
+    if (!addBest(selection, filter)) return;
+  }
+}
+
+function getMaxSetCount(exercise: Exercise, { request, user }: Selection): number {
+  if (!isMain(exercise)) return EFFORT_RULES[request.effort].maxMobilitySets;
+  const isDemanding = !isKnown(exercise, user) || exercise.difficulty >= DEMANDING_DIFFICULTY;
+  return isDemanding ? MAX_DEMANDING_SET_COUNT : MAX_SET_COUNT;
+}
+
+function canHaveSets({ exercise, amount }: Item, sets: number, selection: Selection): boolean {
+  const { effort, setRanges } = selection.request;
+  return (
+    sets <= getMaxSetCount(exercise, selection) &&
+    sets <= (setRanges?.[exercise.id]?.max ?? MAX_SET_COUNT) &&
+    sets * getSetSeconds(exercise, amount) <= EFFORT_RULES[effort].maxWorkSeconds
+  );
+}
+
+/** Gives each exercise a second set where it fits, and then a third. */
+export function addSets(selection: Selection): void {
+  for (let sets = 2; sets <= MAX_SET_COUNT; sets += 1) {
+    for (const item of selection.items) {
+      if (item.sets !== sets - 1 || !canHaveSets(item, sets, selection)) continue;
+      const extended = createItem(item.exercise, sets, selection.user);
+      const items = selection.items.map((other) => (other === item ? extended : other));
+      if (keepsTimeLimits(completeFrame(items, selection), selection.limits)) {
+        selection.items = items;
+      }
+    }
+  }
+}

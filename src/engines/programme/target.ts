@@ -1,0 +1,61 @@
+import { findBest } from '@/engines/builder/ranking';
+import { isMain } from '@/engines/exercises/traits';
+import { isUnlocked, listUserSteps } from '@/engines/training/steps';
+import { isAllowed, isKnown, type User } from '@/engines/training/user';
+import type { Area, Exercise } from '@/types/catalog';
+import type { PlanAnswers } from '@/types/profile';
+import { PHASES } from '@/types/programme';
+
+/** By preference, which is hardest first. */
+const TARGET_IDS: Record<Area, readonly string[]> = {
+  belly: ['teaser', 'roll-up', 'leg-pull-front', 'side-plank', 'marching-bridge'],
+  glutes: ['shoulder-bridge', 'single-leg-bridge', 'marching-bridge'],
+  back: ['double-leg-kick', 'swimming', 'bird-dog-hold', 'marching-bridge'],
+  posture: ['breaststroke', 'double-leg-kick', 'bird-dog-hold', 'saw', 'seated-hinge'],
+  thighs: ['kneeling-lean-back', 'double-leg-lift', 'side-kick-front-and-back'],
+  arms: ['side-bend', 'leg-pull-front', 'knee-push-up', 'side-plank', 'prone-arm-lift'],
+};
+
+/** A plan trains only the chosen areas, so it serves the goal only when the goal's area is one. */
+export function isGoalTrained({ goal, areas }: Pick<PlanAnswers, 'goal' | 'areas'>): boolean {
+  return areas.includes(goal);
+}
+
+/** Returns her steps up to and including `target`, easiest first. */
+export function listStepsToTarget(target: Exercise, user: User): Exercise[] {
+  const steps = listUserSteps(target, user);
+  return steps.slice(0, steps.indexOf(target) + 1);
+}
+
+export function isTargetReached(target: Exercise, user: User): boolean {
+  return isKnown(target, user) && isUnlocked(target, user);
+}
+
+function isReachable(exercise: Exercise, startDifficulty: number, user: User): boolean {
+  return (
+    isAllowed(exercise, user.preferences) &&
+    exercise.difficulty <= startDifficulty + PHASES.length - 1 &&
+    listStepsToTarget(exercise, user).some((step) => isUnlocked(step, user))
+  );
+}
+
+/** Returns the exercise that a programme leads to: where possible, one that she has to learn. */
+export function selectTarget(startDifficulty: number, user: User): Exercise | undefined {
+  const { answers, catalog } = user;
+  const area = isGoalTrained(answers) ? answers.goal : (answers.areas[0] ?? answers.goal);
+  const isOption = (exercise: Exercise): boolean => isReachable(exercise, startDifficulty, user);
+  const targets = TARGET_IDS[area].map(catalog.getExercise).filter(isOption);
+  if (targets.length === 0) {
+    const options = catalog.exercises.filter(
+      (exercise) => isMain(exercise) && exercise.areas.includes(area) && isOption(exercise),
+    );
+    return findBest(options, (exercise) => exercise.difficulty);
+  }
+
+  const knownTargets = targets.filter((target) => isKnown(target, user));
+  const knownDifficulty = Math.max(0, ...knownTargets.map((target) => target.difficulty));
+  return (
+    targets.find((target) => !isKnown(target, user) && target.difficulty >= knownDifficulty) ??
+    targets[0]
+  );
+}

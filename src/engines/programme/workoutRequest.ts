@@ -1,0 +1,154 @@
+import { sortByScore } from '@/engines/builder/ranking';
+import {
+  EFFORT_RULES,
+  SHORT_WORKOUT_MINUTES,
+  type WorkoutRequest,
+} from '@/engines/builder/request';
+import { hasAnyArea, isMain } from '@/engines/exercises/traits';
+import { followsKnownStep, getPoints, isPlayable, UNLOCK_POINTS } from '@/engines/training/steps';
+import { isKnown, type User } from '@/engines/training/user';
+import type { Exercise } from '@/types/catalog';
+import { PHASES, type PlanEffort, type Programme } from '@/types/programme';
+import type { RecentWorkout } from '@/types/training';
+import type { Rating } from '@/types/workout';
+
+import { getPhaseIndex, getWeekIndex } from './position';
+import { listStepsToTarget } from './target';
+
+const LAST_PHASE_INDEX = PHASES.indexOf('flow');
+/** The indexes within a week of its light workouts, by the number of workouts a week. */
+const LIGHT_WORKOUT_INDEXES: Record<number, readonly number[]> = { 4: [2], 5: [2], 6: [2, 4] };
+/** A new exercise is due in the first workout of a week, and again after this many. */
+const NEW_EXERCISE_INTERVAL = 3;
+const MAX_NEW_DIFFICULTY_AFTER_TOO_HARD = 1;
+const SHORT_WORKOUT_REPEAT_COUNT = 2;
+const LONG_WORKOUT_REPEAT_COUNT = 3;
+/** Each outweighs the terms after it in the ranking of new exercises. */
+const NEW_MAIN_SCORE = 20;
+const NEXT_STEP_SCORE = 10;
+
+/** What the programme's position and her latest ratings allow in the next workout. */
+interface Stage {
+  /** Her recent plan workouts, newest first. */
+  recentWorkouts: RecentWorkout[];
+  indexInWeek: number;
+  effort: PlanEffort;
+  maxNewDifficulty: number;
+  target?: Exercise;
+  canIntroduceTarget: boolean;
+}
+
+function getStage(programme: Programme, { answers, training, catalog }: User): Stage {
+  const recentWorkouts = training.recentWorkouts.filter((workout) => workout.isPlanWorkout);
+  const [previous, beforePrevious] = recentWorkouts;
+  const hasStreak = (rating: Rating): boolean =>
+    previous?.rating === rating && beforePrevious?.rating === rating;
+  const wasTooHard = previous?.rating === 'tooHard';
+
+  const indexInWeek = programme.completedWorkoutCount % answers.sessionsPerWeek;
+  const isLight =
+    training.lightWorkoutCount > 0 ||
+    hasStreak('tooHard') ||
+    LIGHT_WORKOUT_INDEXES[answers.sessionsPerWeek]?.includes(indexInWeek);
+  const phaseIndex =
+    getPhaseIndex(getWeekIndex(programme, answers), answers) + (hasStreak('tooEasy') ? 1 : 0);
+  const isLastPhase = phaseIndex >= LAST_PHASE_INDEX;
+  const fullEffort = isLastPhase && !wasTooHard ? 'strong' : 'normal';
+  const phaseDifficulty = programme.startDifficulty + Math.min(phaseIndex, LAST_PHASE_INDEX);
+  return {
+    recentWorkouts,
+    indexInWeek,
+    effort: isLight ? 'light' : fullEffort,
+    maxNewDifficulty: wasTooHard ? MAX_NEW_DIFFICULTY_AFTER_TOO_HARD : phaseDifficulty,
+    target: catalog.exercises.find(({ id }) => id === programme.targetExerciseId),
+    canIntroduceTarget: isLastPhase,
+  };
+}
+
+function isSuitable(exercise: Exercise, stage: Stage, user: User): boolean {
+  const canIntroduce =
+    exercise.difficulty <= stage.maxNewDifficulty &&
+    (exercise !== stage.target || stage.canIntroduceTarget);
+  return (
+    hasAnyArea(exercise, user.answers.areas) &&
+    exercise.difficulty <= EFFORT_RULES[stage.effort].maxDifficulty &&
+    (isKnown(exercise, user) || canIntroduce) &&
+    isPlayable(exercise, user)
+  );
+}
+
+/** Returns her hardest step towards the target, in every second workout, or two of three at first. */
+function findDueGoalStep(stage: Stage, user: User): Exercise | undefined {
+  if (stage.target === undefined || stage.effort === 'light') return undefined;
+  const goalStep = listStepsToTarget(stage.target, user).findLast(
+    (step) =>
+      isSuitable(step, stage, user) && (isKnown(step, user) || followsKnownStep(step, user)),
+  );
+  if (goalStep === undefined) return undefined;
+
+  const [isInPrevious, isInBeforePrevious] = stage.recentWorkouts.map(
+    (workout) => goalStep.id in workout.setCounts,
+  );
+  const isStillLearning = getPoints(goalStep, user) < UNLOCK_POINTS;
+  return !isInPrevious || (isStillLearning && !isInBeforePrevious) ? goalStep : undefined;
+}
+
+/** A new exercise stays due until a workout has had one. */
+function isNewExerciseDue({ recentWorkouts, indexInWeek }: Stage): boolean {
+  const workoutsSinceDue = recentWorkouts.slice(0, indexInWeek % NEW_EXERCISE_INTERVAL);
+  return recentWorkouts.length > 0 && !workoutsSinceDue.some((workout) => workout.hasNewExercise);
+}
+
+/** Main exercises come first: the next steps, hardest first, and then the others, easiest first. */
+function rankNewExercises(stage: Stage, user: User): Exercise[] {
+  const options = user.catalog.exercises.filter(
+    (exercise) => !isKnown(exercise, user) && isSuitable(exercise, stage, user),
+  );
+  return sortByScore(
+    options,
+    (exercise) =>
+      (isMain(exercise) ? NEW_MAIN_SCORE : 0) +
+      (followsKnownStep(exercise, user)
+        ? NEXT_STEP_SCORE + exercise.difficulty
+        : -exercise.difficulty),
+  );
+}
+
+/** A repeated exercise keeps its sets after "Too easy", and gains none after "Too hard". */
+function getSetRanges({ recentWorkouts: [previous] }: Stage): WorkoutRequest['setRanges'] {
+  if (previous?.rating !== 'tooEasy' && previous?.rating !== 'tooHard') return undefined;
+  return Object.fromEntries(
+    Object.entries(previous.setCounts).map(([exerciseId, sets]) => [
+      exerciseId,
+      { min: previous.rating === 'tooEasy' ? sets : 1, max: sets },
+    ]),
+  );
+}
+
+/** Returns the request for the programme's next workout, which has to hold `swappedIn`. */
+export function getPlanRequest(
+  programme: Programme,
+  swappedIn: readonly Exercise[],
+  user: User,
+): WorkoutRequest & { effort: PlanEffort } {
+  const { areas, sessionMinutes } = user.answers;
+  const stage = getStage(programme, user);
+  const goalStep = findDueGoalStep(stage, user);
+  const required = goalStep ? [...swappedIn, goalStep] : swappedIn;
+  const needsNewExercise =
+    isNewExerciseDue(stage) && required.every((exercise) => isKnown(exercise, user));
+  const isShort = sessionMinutes <= SHORT_WORKOUT_MINUTES;
+  return {
+    areas,
+    minutes: sessionMinutes,
+    effort: stage.effort,
+    pace: user.pace,
+    recentWorkouts: stage.recentWorkouts,
+    requiredChoices: [
+      ...required.map((exercise) => [exercise]),
+      needsNewExercise ? rankNewExercises(stage, user) : [],
+    ],
+    repeatCount: isShort ? SHORT_WORKOUT_REPEAT_COUNT : LONG_WORKOUT_REPEAT_COUNT,
+    setRanges: getSetRanges(stage),
+  };
+}

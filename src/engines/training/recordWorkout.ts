@@ -1,0 +1,59 @@
+import type { RecentWorkout, TrainingState } from '@/types/training';
+import type { Workout } from '@/types/workout';
+
+/** Counted for plan workouts and for the others separately, so that neither displaces the other. */
+const RECENT_WORKOUT_COUNT = 12;
+/** What a finished exercise earns before any rating. */
+export const FINISHED_POINTS = 1;
+
+export const INITIAL_TRAINING: TrainingState = {
+  amounts: {},
+  justRightStreak: 0,
+  points: {},
+  steppedBackIds: [],
+  pendingIntroductionIds: [],
+  recentWorkouts: [],
+  lightWorkoutCount: 0,
+};
+
+export type PlayedWorkout = Pick<
+  Workout,
+  'id' | 'source' | 'status' | 'exercises' | 'finishedExerciseIds' | 'rating'
+>;
+
+/** Returns the finished exercises of `workout` that `training` does not know yet. */
+export function listLearnedIds(training: TrainingState, workout: PlayedWorkout): string[] {
+  return workout.finishedExerciseIds.filter((id) => training.points[id] === undefined);
+}
+
+function addRecentWorkout(training: TrainingState, workout: PlayedWorkout): RecentWorkout[] {
+  const added: RecentWorkout = {
+    id: workout.id,
+    isPlanWorkout: workout.source.kind === 'plan',
+    setCounts: Object.fromEntries(workout.exercises.map((item) => [item.exerciseId, item.sets])),
+    hasNewExercise: listLearnedIds(training, workout).length > 0,
+    rating: workout.rating,
+  };
+  const recentWorkouts = [added, ...training.recentWorkouts];
+  const expiredWorkouts = recentWorkouts
+    .filter((other) => other.isPlanWorkout === added.isPlanWorkout)
+    .slice(RECENT_WORKOUT_COUNT);
+  return recentWorkouts.filter((other) => !expiredWorkouts.includes(other));
+}
+
+/** Credits the finished exercises. Call it once, when `workout` becomes completed or skipped. */
+export function recordWorkout(training: TrainingState, workout: PlayedWorkout): TrainingState {
+  const points = { ...training.points };
+  for (const exerciseId of workout.finishedExerciseIds) {
+    points[exerciseId] = (points[exerciseId] ?? 0) + FINISHED_POINTS;
+  }
+  if (workout.status !== 'completed') return { ...training, points };
+
+  const playedLightCount = workout.source.kind === 'plan' ? 1 : 0;
+  return {
+    ...training,
+    points,
+    recentWorkouts: addRecentWorkout(training, workout),
+    lightWorkoutCount: Math.max(0, training.lightWorkoutCount - playedLightCount),
+  };
+}
