@@ -4,13 +4,14 @@ import { deserialize, serialize } from 'node:v8';
 
 import { buildFigure } from '../figure/buildFigure';
 import type { Figure } from '../figure/figure';
-import { type Rig, createRig } from '../motion/rig';
+import { createRig } from '../motion/rig';
 import { hashSources } from '../output/hashes';
 import { PACKAGE_DIRECTORY } from '../output/paths';
+import type { Model } from '../render/poseRenderer';
 import { type Surface, buildSurface } from '../render/surface';
 
 /** Builds the figure once per version of its source; the cache is under node_modules, so never committed. */
-export function loadModel(): { rig: Rig; surface: Surface } {
+export function loadModel(): Model {
   const sourceHash = hashSources(['figure', 'geometry', 'render']);
   const cachePath = join(PACKAGE_DIRECTORY, 'node_modules/.cache/figure', sourceHash);
   if (!existsSync(cachePath)) {

@@ -1,51 +1,62 @@
 /** Usage: npm run render -- [id ...]. Without ids, renders every motion whose inputs changed. */
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { loadModel } from './loadModel';
 import { reportViolations } from './report';
 import { selectMotions } from './selectMotions';
 import { buildCollisionSegments } from '../check/collisions';
 import { checkFrames } from '../check/poseCheck';
-import type { Motion } from '../motion/motion';
+import { computeBodyBounds, writeBodyBounds } from '../generated/bodyBounds';
+import { writeStillAssets } from '../generated/stillAssets';
+import type { Loop } from '../motion/motion';
 import { buildTimeline, getPeakFrameIndex, solveAllFrames } from '../motion/timeline';
 import { encodeStill, encodeVideo } from '../output/ffmpeg';
 import { hashMotionInputs } from '../output/hashes';
-import { getOutputPaths } from '../output/paths';
+import { getHashPath, getMediaPaths } from '../output/paths';
+import { THEME_NAMES } from '../render/palette';
+import type { Frame } from '../render/poseRenderer';
 import { createShot } from '../render/shot';
 
-const VIDEO_SIZE = { width: 960, height: 640 };
+const VIDEO_SIZE = { width: 1200, height: 800 };
 
-function isUpToDate(motion: Motion): boolean {
-  const paths = getOutputPaths(motion.id);
-  return (
-    Object.values(paths).every((path) => existsSync(path)) &&
-    readFileSync(paths.hash, 'utf8').trim() === hashMotionInputs(motion)
+function isUpToDate(motion: Loop): boolean {
+  const hashPath = getHashPath(motion.id);
+  const mediaPaths = THEME_NAMES.flatMap((themeName) =>
+    Object.values(getMediaPaths(motion.id, themeName)),
   );
+  return (
+    [hashPath, ...mediaPaths].every((path) => existsSync(path)) &&
+    readFileSync(hashPath, 'utf8').trim() === hashMotionInputs(motion)
+  );
+}
+
+async function writeMedia(id: string, frames: Frame[], peakIndex: number): Promise<void> {
+  for (const [themeIndex, themeName] of THEME_NAMES.entries()) {
+    const images = frames.map((frame) => frame.images[themeIndex]);
+    const paths = getMediaPaths(id, themeName);
+    const videoBytes = await encodeVideo(images, themeName, paths.video);
+    const stillBytes = await encodeStill(images[peakIndex], themeName, paths.still);
+    console.log(`${id}, ${themeName}: video ${videoBytes} bytes, still ${stillBytes} bytes`);
+  }
 }
 
 const ids = process.argv.slice(2);
 const motions = selectMotions(ids).filter((motion) => ids.length > 0 || !isUpToDate(motion));
-const { rig, surface } = loadModel();
-const segments = buildCollisionSegments(rig.figure);
+const model = loadModel();
+const segments = buildCollisionSegments(model.rig.figure);
 for (const motion of motions) {
-  const timeline = buildTimeline(rig, motion);
-  const frames = solveAllFrames(timeline);
-  const violations = checkFrames(rig, segments, frames);
+  const timeline = buildTimeline(model.rig, motion);
+  const violations = checkFrames(model.rig, segments, solveAllFrames(timeline));
   if (violations.length > 0) {
     reportViolations(motion.id, violations);
     continue;
   }
 
-  const renderPose = createShot(rig, surface, timeline, motion.camera, VIDEO_SIZE);
-  const imageByPose = new Map([...new Set(frames)].map((pose) => [pose, renderPose(pose.values)]));
-  const images = frames.map((pose) => imageByPose.get(pose)!);
-  const paths = getOutputPaths(motion.id);
-  for (const path of Object.values(paths)) mkdirSync(dirname(path), { recursive: true });
-  const videoBytes = await encodeVideo(images, paths.video);
-  const stillBytes = await encodeStill(images[getPeakFrameIndex(motion, timeline)], paths.still);
-  writeFileSync(paths.hash, `${hashMotionInputs(motion)}\n`);
-  console.log(
-    `${motion.id}: ${imageByPose.size} poses, video ${videoBytes} bytes, still ${stillBytes} bytes`,
-  );
+  const renderFrame = createShot(model, motion, timeline, VIDEO_SIZE);
+  const frames = Array.from({ length: timeline.frameCount }, (_, index) => renderFrame(index));
+  await writeMedia(motion.id, frames, getPeakFrameIndex(motion, timeline));
+  const pixelBounds = frames.map(({ bounds }) => bounds);
+  writeBodyBounds(motion.id, computeBodyBounds(pixelBounds, VIDEO_SIZE));
+  writeFileSync(getHashPath(motion.id), `${hashMotionInputs(motion)}\n`);
 }
+writeStillAssets();

@@ -6,19 +6,29 @@ import { pipeline } from 'node:stream/promises';
 
 import { FRAME_RATE } from '../motion/motion';
 import type { Image } from '../render/image';
+import type { ThemeName } from '../render/palette';
 
-const MAX_VIDEO_BYTES = 200_000;
-const MAX_STILL_BYTES = 16_500;
+const MAX_VIDEO_BYTES_PER_SECOND = 200_000 / 3;
+const MAX_STILL_BYTES = 13_000;
 /** Tried in order until the file fits. */
-const VIDEO_RATE_FACTORS = [22, 25, 28, 31, 34];
-const STILL_QUALITIES = [84, 76, 66, 54, 40];
+const VIDEO_RATE_FACTORS = [24, 26, 28, 31];
+const STILL_RATE_FACTORS = [26, 29, 32, 35];
 
-/** The BT.601 matrix represents the background colour exactly in 8 bits; BT.709 is one level off. */
-const VIDEO_OPTIONS = [
-  '-vf scale=flags=bicubic+accurate_rnd+full_chroma_int:out_color_matrix=smpte170m:out_range=tv',
-  '-c:v libx264 -preset fast -threads 1 -g 600 -pix_fmt yuv420p -an -movflags +faststart',
-  '-color_range tv -colorspace smpte170m -color_primaries bt709 -color_trc iec61966-2-1',
-].join(' ');
+const VIDEO_OPTIONS =
+  '-c:v libx264 -preset slow -tune animation -refs 8 -g 600 -an -movflags +faststart';
+const STILL_OPTIONS = '-c:v libaom-av1 -still-picture 1 -cpu-used 4';
+
+/** For each theme, the matrix that represents its background most closely in 8-bit limited range. */
+const COLOR_MATRICES: Record<ThemeName, string> = { light: 'smpte170m', dark: 'bt709' };
+
+function formatColorOptions(themeName: ThemeName): string {
+  const matrix = COLOR_MATRICES[themeName];
+  return [
+    `-vf scale=flags=bicubic+accurate_rnd+full_chroma_int:out_color_matrix=${matrix}:out_range=tv`,
+    `-pix_fmt yuv420p -color_range tv -colorspace ${matrix}`,
+    '-color_primaries bt709 -color_trc iec61966-2-1',
+  ].join(' ');
+}
 
 async function runFfmpeg(images: Image[], options: string[], outputPath: string): Promise<void> {
   const { width, height } = images[0];
@@ -53,15 +63,29 @@ async function encodeWithinLimit(
   throw new Error(`outputPath "${outputPath}" exceeds ${maxBytes} bytes at the lowest quality`);
 }
 
-export function encodeVideo(frames: Image[], outputPath: string): Promise<number> {
-  const optionSets = VIDEO_RATE_FACTORS.map((rateFactor) => `${VIDEO_OPTIONS} -crf ${rateFactor}`);
-  return encodeWithinLimit(frames, optionSets, MAX_VIDEO_BYTES, outputPath);
+function listOptionSets(options: string, rateFactors: number[], themeName: ThemeName): string[] {
+  const colorOptions = formatColorOptions(themeName);
+  return rateFactors.map(
+    (rateFactor) => `${colorOptions} ${options} -threads 1 -crf ${rateFactor}`,
+  );
 }
 
-export function encodeStill(image: Image, outputPath: string): Promise<number> {
-  const optionSets = STILL_QUALITIES.map(
-    (quality) => `-c:v libwebp -pix_fmt bgra -compression_level 6 -quality ${quality}`,
-  );
+export function encodeVideo(
+  frames: Image[],
+  themeName: ThemeName,
+  outputPath: string,
+): Promise<number> {
+  const optionSets = listOptionSets(VIDEO_OPTIONS, VIDEO_RATE_FACTORS, themeName);
+  const maxBytes = Math.floor((MAX_VIDEO_BYTES_PER_SECOND * frames.length) / FRAME_RATE);
+  return encodeWithinLimit(frames, optionSets, maxBytes, outputPath);
+}
+
+export function encodeStill(
+  image: Image,
+  themeName: ThemeName,
+  outputPath: string,
+): Promise<number> {
+  const optionSets = listOptionSets(STILL_OPTIONS, STILL_RATE_FACTORS, themeName);
   return encodeWithinLimit([image], optionSets, MAX_STILL_BYTES, outputPath);
 }
 
@@ -73,7 +97,8 @@ export function encodeContactSheet(
 ): Promise<void> {
   const filters = [
     ...cells.map(
-      ({ label }, index) => `drawtext=text='${label}':x=8:y=8:fontsize=18:enable='eq(n,${index})'`,
+      ({ label }, index) =>
+        `drawtext=text='${label}':x=8:y=8:fontsize=18:fontcolor=gray:enable='eq(n,${index})'`,
     ),
     `tile=${columnCount}x${cells.length / columnCount}:padding=4:color=white`,
   ];

@@ -4,7 +4,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { SOURCE_DIRECTORY } from './paths';
-import type { Motion } from '../motion/motion';
+import type { Loop } from '../motion/motion';
 
 /** Hashes the source files, tests excluded, of `directories` under src/. */
 export function hashSources(directories: string[]): string {
@@ -19,7 +19,7 @@ export function hashSources(directories: string[]): string {
 }
 
 /** Hashes everything that the media of `motion` depend on: its definition and the renderer. */
-export function hashMotionInputs(motion: Motion): string {
+export function hashMotionInputs(motion: Loop): string {
   return createHash('sha256')
     .update(hashSources(['figure', 'geometry', 'motion', 'output', 'render']))
     .update(JSON.stringify(motion))

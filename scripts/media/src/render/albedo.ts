@@ -1,7 +1,7 @@
 /** Surface colour. Garment edges, hair strands and facial features are drawn from the bind-pose position. */
 import { Color, MathUtils, Vector3 } from 'three';
 
-import { PALETTE } from './palette';
+import { FIGURE_COLORS, type Palette } from './palette';
 import type { Fragment } from './surface';
 import { type Landmarks, PART } from '../figure/figure';
 import { BUN_DISTANCE, BUN_TILT } from '../figure/hair';
@@ -9,11 +9,11 @@ import { clamp, smoothstep } from '../geometry/scalar';
 
 /** Half the width in metres over which painted edges are antialiased. */
 const EDGE_SOFTNESS = 0.0012;
-const EYELID = new Color(0.66, 0.52, 0.5).multiply(PALETTE.SKIN);
-const BROW = new Color(2.4, 1.9, 1.4).multiply(PALETTE.HAIR);
+const EYELID = new Color(0.66, 0.52, 0.5).multiply(FIGURE_COLORS.SKIN);
+const BROW = new Color(2.4, 1.9, 1.4).multiply(FIGURE_COLORS.FACIAL_HAIR);
 const SCLERA = new Color(0.8, 0.72, 0.68);
-const IRIS = PALETTE.IRIS.clone().multiplyScalar(1.6);
-const PUPIL = PALETTE.IRIS.clone().multiplyScalar(0.2);
+const IRIS = FIGURE_COLORS.IRIS.clone().multiplyScalar(1.6);
+const PUPIL = FIGURE_COLORS.IRIS.clone().multiplyScalar(0.2);
 const HEM_TINT = new Color(0.76, 0.66, 0.7);
 const HEM_SHADOW_TINT = new Color(0.8, 0.66, 0.68);
 const HAIRLINE_TINT = new Color(0.8, 0.7, 0.66);
@@ -68,8 +68,8 @@ function computeStrands({ bindPosition, part }: Fragment, { skull }: Landmarks):
 
 /** `x` and `y` are relative to the eye's centre and mirrored to the left side. */
 function paintFace(color: Color, { x, y }: Vector3, lipMask: number): Color {
-  color.lerp(PALETTE.BLUSH, 0.5 * computeFalloff((x - 0.014) / 0.021, (y + 0.031) / 0.017));
-  color.lerp(PALETTE.LIPS, 0.9 * smoothstep(0.15, 0.8, lipMask));
+  color.lerp(FIGURE_COLORS.BLUSH, 0.5 * computeFalloff((x - 0.014) / 0.021, (y + 0.031) / 0.017));
+  color.lerp(FIGURE_COLORS.LIPS, 0.9 * smoothstep(0.15, 0.8, lipMask));
   color.lerp(EYELID, 0.6 * computeFalloff((x - 0.005) / 0.015, (y - 0.006) / 0.006));
   const t = (x + 0.018) / 0.046;
   const browHeight = 0.0185 + 0.0055 * Math.sin(Math.PI * clamp(t, 0, 1) ** 1.3) - 0.002 * t;
@@ -84,8 +84,12 @@ function paintEye(color: Color, { x, y }: Vector3): void {
   color.multiplyScalar(1 - 0.65 * smoothstep(0.001, 0.005, y));
 }
 
-function paintGarments(color: Color, { garmentDistance, waistHeight }: Fragment): Color {
-  color.lerpColors(PALETTE.LEGGINGS, PALETTE.TOP, computeCoverage(waistHeight));
+function paintGarments(
+  color: Color,
+  { garmentDistance, waistHeight }: Fragment,
+  palette: Palette,
+): Color {
+  color.lerpColors(palette.LEGGINGS, FIGURE_COLORS.TOP, computeCoverage(waistHeight));
   applyTint(color, HEM_TINT, computeCoverage(0.007 - garmentDistance));
   return color.multiplyScalar(
     (1 - 0.14 * computeLine(waistHeight + 0.028, 0.028)) *
@@ -99,6 +103,7 @@ function paintHair(
   fragment: Fragment,
   landmarks: Landmarks,
   highlight: number,
+  palette: Palette,
 ): void {
   const strands = computeStrands(fragment, landmarks);
   material.hair =
@@ -107,8 +112,8 @@ function paintHair(
       : smoothstep(-0.003, 0.004, fragment.hairDistance + 0.002 * strands);
   applyTint(material.albedo, HAIRLINE_TINT, smoothstep(-0.012, 0.002, fragment.hairDistance));
   const sheen = highlight ** 7 * (0.55 + 0.45 * strands);
-  layerColor.copy(PALETTE.HAIR).multiplyScalar(1 + 0.42 * strands);
-  material.albedo.lerp(layerColor.lerp(PALETTE.HAIR_HIGHLIGHT, 0.75 * sheen), material.hair);
+  layerColor.copy(palette.HAIR).multiplyScalar(1 + 0.42 * strands);
+  material.albedo.lerp(layerColor.lerp(palette.HAIR_HIGHLIGHT, 0.75 * sheen), material.hair);
 }
 
 /** Writes the material at `fragment` to `material`. `highlight` is the cosine to the half vector. */
@@ -117,6 +122,7 @@ export function paintMaterial(
   fragment: Fragment,
   landmarks: Landmarks,
   highlight: number,
+  palette: Palette,
 ): void {
   const { albedo } = material;
   const { bindPosition, part } = fragment;
@@ -131,13 +137,14 @@ export function paintMaterial(
   material.fabric = computeCoverage(fragment.garmentDistance);
   material.hair = 0;
 
-  albedo.copy(PALETTE.SKIN);
+  albedo.copy(FIGURE_COLORS.SKIN);
   if (material.face > 0)
     albedo.lerp(paintFace(layerColor.copy(albedo), facePosition, fragment.lipMask), material.face);
   applyTint(albedo, HEM_SHADOW_TINT, smoothstep(-0.004, 0, fragment.garmentDistance));
-  if (material.fabric > 0) albedo.lerp(paintGarments(layerColor, fragment), material.fabric);
+  if (material.fabric > 0)
+    albedo.lerp(paintGarments(layerColor, fragment, palette), material.fabric);
   if (fragment.hairDistance > -0.02 || part === PART.bun)
-    paintHair(material, fragment, landmarks, highlight);
+    paintHair(material, fragment, landmarks, highlight, palette);
   if (part === PART.eye) paintEye(albedo, facePosition);
-  if (part === PART.eyelash) albedo.copy(PALETTE.HAIR).multiplyScalar(0.35);
+  if (part === PART.eyelash) albedo.copy(FIGURE_COLORS.FACIAL_HAIR).multiplyScalar(0.35);
 }

@@ -1,9 +1,9 @@
-/** Draws the figure over an image, with 2 x 2 coverage samples per pixel. */
-import { Color, type PerspectiveCamera } from 'three';
+/** Draws the figure over the image of each theme, with 2 x 2 coverage samples per pixel. */
+import { Box2, Color, type PerspectiveCamera, Vector2 } from 'three';
 
 import type { Image } from './image';
 import { type Lighting, shadeFragment } from './lighting';
-import { computeHullPositions, getOutlineColor } from './outline';
+import { computeHullPositions, getOutlineColors } from './outline';
 import { encodeSrgb } from './palette';
 import {
   NO_TRIANGLE,
@@ -25,13 +25,40 @@ interface View {
   samples: SampleBuffer;
 }
 
+/** Replaces `coveredCount` quarters of `pixel` in each image; `sums` holds their sRGB sums per image. */
+function blendSamples(
+  images: Image[],
+  pixel: number,
+  sums: Uint16Array,
+  coveredCount: number,
+): void {
+  for (let theme = 0; theme < images.length; theme++) {
+    const { pixels } = images[theme];
+    for (let component = 0; component < 3; component++) {
+      const background = (4 - coveredCount) * pixels[pixel * 3 + component];
+      pixels[pixel * 3 + component] = (sums[theme * 3 + component] + background + 2) >> 2;
+      sums[theme * 3 + component] = 0;
+    }
+  }
+}
+
+function addSample(sums: Uint16Array, colors: Color[]): void {
+  for (let theme = 0; theme < colors.length; theme++) {
+    sums[theme * 3] += encodeSrgb(colors[theme].r);
+    sums[theme * 3 + 1] += encodeSrgb(colors[theme].g);
+    sums[theme * 3 + 2] += encodeSrgb(colors[theme].b);
+  }
+}
+
+/** Returns the bounds of the drawn pixels. */
 export function drawFigure(
-  { pixels, width, height }: Image,
+  images: Image[],
   { camera, lighting, samples }: View,
   surface: Surface,
   posed: PosedSurface,
   landmarks: Landmarks,
-): void {
+): Box2 {
+  const { width, height } = images[0];
   const { triangles } = surface;
   const { triangleIds, depths } = samples;
   const firstHullId = triangles.length;
@@ -48,14 +75,14 @@ export function drawFigure(
   );
 
   const fragment = new Fragment();
-  const shaded = new Color();
+  const shaded = images.map(() => new Color());
+  const sums = new Uint16Array(images.length * 3);
+  const bounds = new Box2();
+  const point = new Vector2();
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      let red = 0,
-        green = 0,
-        blue = 0,
-        coveredCount = 0,
-        shadedDepth = Infinity;
+      let coveredCount = 0;
+      let shadedDepth = Infinity;
       for (let corner = 0; corner < 4; corner++) {
         const x = column * 2 + (corner & 1);
         const y = row * 2 + (corner >> 1);
@@ -67,18 +94,16 @@ export function drawFigure(
           shadeFragment(shaded, fragment, lighting, landmarks);
           shadedDepth = depth;
         }
-        const color =
-          id < firstHullId ? shaded : getOutlineColor(surface, triangles[id - firstHullId]);
-        red += encodeSrgb(color.r);
-        green += encodeSrgb(color.g);
-        blue += encodeSrgb(color.b);
+        addSample(
+          sums,
+          id < firstHullId ? shaded : getOutlineColors(surface, triangles[id - firstHullId]),
+        );
         coveredCount++;
       }
       if (coveredCount === 0) continue;
-      const index = (row * width + column) * 3;
-      pixels[index] = (red + (4 - coveredCount) * pixels[index] + 2) >> 2;
-      pixels[index + 1] = (green + (4 - coveredCount) * pixels[index + 1] + 2) >> 2;
-      pixels[index + 2] = (blue + (4 - coveredCount) * pixels[index + 2] + 2) >> 2;
+      blendSamples(images, row * width + column, sums, coveredCount);
+      bounds.expandByPoint(point.set(column, row));
     }
   }
+  return bounds;
 }

@@ -3,12 +3,13 @@ import { Color, type PerspectiveCamera, Vector3 } from 'three';
 
 import type { Size } from './image';
 import { FLOOR_GRID } from './occlusion';
-import { PALETTE, encodeSrgb } from './palette';
+import { type Palette, encodeSrgb } from './palette';
 import { clamp, smoothstep } from '../geometry/scalar';
 
-export const MAT_SIZE = { length: 1.9, width: 0.74, thickness: 0.012, cornerRadius: 0.05 };
-/** Floor shadows fade out over this fraction of the image, so that its border is the plain background. */
-const BORDER_FADE = 0.05;
+/** Metres. The mat has no ends, so that it leaves every crop of the image at both sides. */
+export const MAT_SIZE = { width: 0.74, thickness: 0.012 };
+/** Floor shadows fade out over this fraction of the image, so that its top and bottom rows are the plain background. */
+const BORDER_FADE = 0.04;
 
 /** The part of the floor's image that does not depend on the pose. */
 interface FloorLayer {
@@ -21,15 +22,10 @@ interface FloorLayer {
   litPixels: Uint8Array;
 }
 
-/** Signed distance in metres from the mat's outline; negative inside. */
-function computeMatDistance(x: number, z: number): number {
-  const { length, width, cornerRadius } = MAT_SIZE;
-  const cornerX = Math.max(0, Math.abs(x) - length / 2 + cornerRadius);
-  const cornerZ = Math.max(0, Math.abs(z) - width / 2 + cornerRadius);
-  return Math.sqrt(cornerX * cornerX + cornerZ * cornerZ) - cornerRadius;
-}
-
-/** Returns, per pixel, the x and z where its ray meets the plane y = `level`, and the mat distance there. */
+/**
+ * Returns, per pixel, the x and z where its ray meets the plane y = `level`, and the
+ * signed distance in metres from the mat's edge there (negative on the mat).
+ */
 function intersectPlane(
   camera: PerspectiveCamera,
   { width, height }: Size,
@@ -48,7 +44,7 @@ function intersectPlane(
     const distance = (level - origin.y) / Math.min(ray.y, -1e-3);
     hits[pixel * 3] = origin.x + distance * ray.x;
     hits[pixel * 3 + 1] = origin.z + distance * ray.z;
-    hits[pixel * 3 + 2] = computeMatDistance(hits[pixel * 3], hits[pixel * 3 + 1]);
+    hits[pixel * 3 + 2] = Math.abs(hits[pixel * 3 + 1]) - MAT_SIZE.width / 2;
   }
   return hits;
 }
@@ -64,7 +60,11 @@ function computeMatCoverage(hits: Float32Array, pixel: number, width: number): n
   return clamp(0.5 - distance / (gradient + 1e-9), 0, 1);
 }
 
-export function createFloorLayer(camera: PerspectiveCamera, size: Size): FloorLayer {
+export function createFloorLayer(
+  camera: PerspectiveCamera,
+  size: Size,
+  palette: Palette,
+): FloorLayer {
   const { width, height } = size;
   const { columnCount, rowCount } = FLOOR_GRID;
   const top = intersectPlane(camera, size, 0);
@@ -76,26 +76,27 @@ export function createFloorLayer(camera: PerspectiveCamera, size: Size): FloorLa
     gridCoordinates: [],
     litPixels: new Uint8Array(width * height * 3),
   };
-  const edgeColor = PALETTE.MAT.clone().lerp(PALETTE.MAT_SHADOW, 0.55);
+  const edgeColor = palette.MAT.clone().lerp(palette.MAT_SHADOW, 0.55);
   const [lit, shadowed, mat] = [new Color(), new Color(), new Color()];
   for (let pixel = 0; pixel < width * height; pixel++) {
     const x = top[pixel * 3];
     const z = top[pixel * 3 + 1];
     const matDistance = Math.max(0, bottom[pixel * 3 + 2]);
     const borderDistance = 0.5 - Math.abs(pixel / width / height - 0.5);
-    const fade = smoothstep(0, BORDER_FADE, borderDistance) * smoothstep(0.25, 0.1, matDistance);
+    const fade =
+      smoothstep(BORDER_FADE / 2, BORDER_FADE, borderDistance) * smoothstep(0.25, 0.1, matDistance);
     const edgeShadow = fade && 0.4 * fade * Math.exp(-matDistance / 0.022);
     const figureShadow = fade && 0.55 * fade * Math.exp(-matDistance / 0.2);
     const topCoverage = computeMatCoverage(top, pixel, width);
     const edgeCoverage = computeMatCoverage(bottom, pixel, width);
-    mat.copy(PALETTE.MAT).multiplyScalar(1 + 0.12 * z * Math.sign(camera.position.z));
-    lit.lerpColors(PALETTE.BACKGROUND, PALETTE.FLOOR_SHADOW, edgeShadow);
-    shadowed.lerpColors(PALETTE.BACKGROUND, PALETTE.FLOOR_SHADOW, edgeShadow + figureShadow);
+    mat.copy(palette.MAT).multiplyScalar(1 + 0.12 * z * Math.sign(camera.position.z));
+    lit.lerpColors(palette.BACKGROUND, palette.FLOOR_SHADOW, edgeShadow);
+    shadowed.lerpColors(palette.BACKGROUND, palette.FLOOR_SHADOW, edgeShadow + figureShadow);
     lit
       .lerp(edgeColor, edgeCoverage)
       .lerp(mat, topCoverage)
       .toArray(layer.litColors, pixel * 3);
-    shadowed.lerp(edgeColor, edgeCoverage).lerp(PALETTE.MAT_SHADOW, topCoverage);
+    shadowed.lerp(edgeColor, edgeCoverage).lerp(palette.MAT_SHADOW, topCoverage);
     shadowed.toArray(layer.shadowedColors, pixel * 3);
     for (let index = pixel * 3; index < pixel * 3 + 3; index++)
       layer.litPixels[index] = encodeSrgb(layer.litColors[index]);
@@ -123,6 +124,7 @@ export function drawFloor(layer: FloorLayer, floorShadow: Float32Array): Uint8Ar
     const shadow =
       (1 - v) * ((1 - u) * floorShadow[texel] + u * floorShadow[texel + 1]) +
       v * ((1 - u) * floorShadow[texel + columnCount] + u * floorShadow[texel + columnCount + 1]);
+    if (shadow === 0) continue;
     for (let index = shadowPixels[entry] * 3; index < shadowPixels[entry] * 3 + 3; index++)
       pixels[index] = encodeSrgb(
         litColors[index] + shadow * (shadowedColors[index] - litColors[index]),

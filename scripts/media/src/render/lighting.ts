@@ -1,6 +1,7 @@
 import { Color, MathUtils, type PerspectiveCamera, Vector3 } from 'three';
 
 import { type Material, paintMaterial } from './albedo';
+import { PALETTES } from './palette';
 import type { Fragment } from './surface';
 import type { Landmarks } from '../figure/figure';
 import { RADIANS_PER_DEGREE, clamp, smoothstep } from '../geometry/scalar';
@@ -15,7 +16,13 @@ export interface Lighting {
   halfway: Vector3;
 }
 
-const material: Material = { albedo: new Color(), fabric: 0, hair: 0, face: 0 };
+const materials = PALETTES.map((): Material => ({
+  albedo: new Color(),
+  fabric: 0,
+  hair: 0,
+  face: 0,
+}));
+const illumination = new Color();
 
 /** The key light turns with the camera, so that every `azimuth` is lit alike. */
 export function createLighting(camera: PerspectiveCamera, azimuth: number): Lighting {
@@ -27,9 +34,9 @@ export function createLighting(camera: PerspectiveCamera, azimuth: number): Ligh
   return { key, view, halfway: key.clone().add(view).normalize() };
 }
 
-/** Writes the linear-light colour of `fragment` to `color`. */
+/** Writes the linear-light colour of `fragment` in each theme to `colors`. */
 export function shadeFragment(
-  color: Color,
+  colors: Color[],
   fragment: Fragment,
   lighting: Lighting,
   landmarks: Landmarks,
@@ -37,8 +44,10 @@ export function shadeFragment(
   const { normal } = fragment;
   const facing = clamp(normal.dot(lighting.view), 0, 1);
   const highlight = Math.max(0, normal.dot(lighting.halfway));
-  paintMaterial(material, fragment, landmarks, highlight);
-  const { albedo, fabric, hair, face } = material;
+  for (let theme = 0; theme < PALETTES.length; theme++)
+    paintMaterial(materials[theme], fragment, landmarks, highlight, PALETTES[theme]);
+  // Only the albedo differs between the themes.
+  const { fabric, hair, face } = materials[0];
 
   // The face is lit more evenly than the body so that it stays soft at any head angle.
   const ambientVisibility = lerp(fragment.ambientVisibility, 1, 0.5 * face);
@@ -66,8 +75,9 @@ export function shadeFragment(
   const whiteReflection = lerp(0.06, 0.03, fabric) * specular + 0.04 * rim;
   // A per-channel exponent keeps shadows on skin warm, which approximates subsurface scattering.
   const covered = Math.max(fabric, hair);
-  color.r = albedo.r * (Math.exp(logLight * lerp(0.72, 0.92, covered)) + tintedReflection);
-  color.g = albedo.g * (Math.exp(logLight * lerp(1, 1.04, covered)) + tintedReflection);
-  color.b = albedo.b * (Math.exp(logLight * lerp(1.1, 1.02, covered)) + tintedReflection);
-  color.addScalar(whiteReflection);
+  illumination.r = Math.exp(logLight * lerp(0.72, 0.92, covered)) + tintedReflection;
+  illumination.g = Math.exp(logLight * lerp(1, 1.04, covered)) + tintedReflection;
+  illumination.b = Math.exp(logLight * lerp(1.1, 1.02, covered)) + tintedReflection;
+  for (let theme = 0; theme < PALETTES.length; theme++)
+    colors[theme].copy(materials[theme].albedo).multiply(illumination).addScalar(whiteReflection);
 }

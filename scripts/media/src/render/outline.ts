@@ -1,17 +1,18 @@
 /** An inverted hull draws a thin contour in a darker shade of the local colour. */
 import { Color, MathUtils, Vector3 } from 'three';
 
-import { PALETTE } from './palette';
+import { FIGURE_COLORS, PALETTES } from './palette';
 import type { PosedSurface, Surface } from './surface';
 import { type Landmarks, PART } from '../figure/figure';
 import { smoothstep } from '../geometry/scalar';
 
-const SKIN_OUTLINE = new Color(0.48, 0.32, 0.27).multiply(PALETTE.SKIN);
-const TOP_OUTLINE = new Color(0.4, 0.32, 0.34).multiply(PALETTE.TOP);
-const LEGGINGS_OUTLINE = PALETTE.LEGGINGS.clone().multiplyScalar(0.4);
-const HAIR_OUTLINE = PALETTE.HAIR.clone().multiplyScalar(0.5);
+const SKIN_OUTLINE = PALETTES.map(() => new Color(0.48, 0.32, 0.27).multiply(FIGURE_COLORS.SKIN));
+const TOP_OUTLINE = PALETTES.map(() => new Color(0.4, 0.32, 0.34).multiply(FIGURE_COLORS.TOP));
+const LEGGINGS_OUTLINE = PALETTES.map(({ LEGGINGS }) => LEGGINGS.clone().multiplyScalar(0.4));
+const HAIR_OUTLINE = PALETTES.map(({ HAIR }) => HAIR.clone().multiplyScalar(0.5));
 
-export function getOutlineColor(surface: Surface, vertex: number): Color {
+/** Returns the colour of the outline at `vertex` in each theme. */
+export function getOutlineColors(surface: Surface, vertex: number): Color[] {
   if (surface.hairDistances[vertex] > 0 || Math.round(surface.parts[vertex]) > PART.eye)
     return HAIR_OUTLINE;
   if (surface.garmentDistances[vertex] <= 0) return SKIN_OUTLINE;

@@ -43,6 +43,12 @@ export function projectVertices(
   return projected;
 }
 
+/** `Math.min(0, first, second)` without branches, which the processor cannot predict here. */
+function selectLowest(first: number, second: number): number {
+  const lower = (first + second - Math.abs(first - second)) / 2;
+  return (lower - Math.abs(lower)) / 2;
+}
+
 /** Draws the triangles that face `side`; each writes `firstId` plus its offset in `triangles`. */
 export function rasterizeTriangles(
   { width, height, depths, triangleIds }: SampleBuffer,
@@ -67,11 +73,12 @@ export function rasterizeTriangles(
       cz = projected[c + 2] - az;
     const area = bx * cy - by * cx;
     if (area * areaSign <= 0) continue;
+    const minY = Math.max(0, Math.ceil(ay + selectLowest(by, cy)) | 0);
+    const maxY = Math.min(height - 1, (ay - selectLowest(-by, -cy)) | 0);
+    if (minY > maxY) continue;
+    const minX = Math.max(0, Math.ceil(ax + selectLowest(bx, cx)) | 0);
+    const maxX = Math.min(width - 1, (ax - selectLowest(-bx, -cx)) | 0);
     const inverseArea = 1 / area;
-    const minX = Math.max(0, Math.ceil(ax + Math.min(0, bx, cx))) | 0;
-    const maxX = Math.min(width - 1, ax + Math.max(0, bx, cx)) | 0;
-    const minY = Math.max(0, Math.ceil(ay + Math.min(0, by, cy))) | 0;
-    const maxY = Math.min(height - 1, ay + Math.max(0, by, cy)) | 0;
     for (let y = minY; y <= maxY; y++) {
       for (let x = minX; x <= maxX; x++) {
         const weightB = ((x - ax) * cy - (y - ay) * cx) * inverseArea;

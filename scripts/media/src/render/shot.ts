@@ -1,28 +1,34 @@
-/** Places a motion on the mat, frames the camera and renders poses. */
+/** Places a loop on the mat, frames the camera and renders the frames with their indicators. */
 import { Box3, Vector3 } from 'three';
 
-import { drawFigure } from './drawFigure';
-import { createFloorLayer, drawFloor } from './floor';
 import { frameCamera } from './framing';
-import type { Image, Size } from './image';
-import { createLighting } from './lighting';
-import { computeOcclusion } from './occlusion';
-import { createSampleBuffer } from './rasterizer';
-import { type Surface, poseSurface } from './surface';
-import { computeNormals, triangulateQuads } from '../geometry/topology';
+import type { Size } from './image';
+import {
+  computeAppearance,
+  createArrowCurve,
+  locateLandmark,
+  traceArrow,
+  traceMarker,
+} from './indicators';
+import { type Frame, type Model, createPoseRenderer } from './poseRenderer';
+import { type Stroke, drawStrokes } from './shapes';
 import type { ChannelValues } from '../motion/channels';
-import { createDeformer } from '../motion/deformation';
-import type { Camera } from '../motion/motion';
+import type { Loop } from '../motion/motion';
 import type { Rig } from '../motion/rig';
 import { poseFigure } from '../motion/skinning';
-import type { Timeline } from '../motion/timeline';
+import type { SolvedPose, Timeline } from '../motion/timeline';
 
 /** Every vertex with this stride is enough to bound the figure. */
 const BOUNDS_VERTEX_STRIDE = 7;
 /** Metres. Only the body below this height is centred across the mat, so raised limbs do not displace it. */
 const SUPPORT_HEIGHT = 0.06;
+/** Metres that the image keeps around an arrow's path, for its stroke and head. */
+const ARROW_MARGIN = 0.03;
 
-type PoseRenderer = (values: ChannelValues) => Image;
+interface Overlay {
+  strokes: Stroke[];
+  opacity: number;
+}
 
 function samplePositions(rig: Rig, values: ChannelValues): Vector3[] {
   const { skinVertex } = poseFigure(rig, values);
@@ -39,41 +45,67 @@ function computeMatOffset(points: Vector3[]): Vector3 {
   return new Vector3(-center.x, 0, -support.getCenter(new Vector3()).z);
 }
 
+/** The first three channels are the root position in centimetres. */
+function translatePose(values: ChannelValues, offset: Vector3): ChannelValues {
+  return values.map((value, channel) =>
+    channel < 3 ? value + 100 * offset.getComponent(channel) : value,
+  );
+}
+
+function addMargin(point: Vector3): Vector3[] {
+  return [point.clone().addScalar(ARROW_MARGIN), point.clone().addScalar(-ARROW_MARGIN)];
+}
+
+/** Leaves `frame` unchanged, because other frames with the same pose share it. */
+function addOverlays(frame: Frame, overlays: Overlay[]): Frame {
+  const visibleOverlays = overlays.filter(({ opacity }) => opacity > 0);
+  if (visibleOverlays.length === 0) return frame;
+  const images = frame.images.map((image) => ({ ...image, pixels: image.pixels.slice() }));
+  const bounds = frame.bounds.clone();
+  for (const { strokes, opacity } of visibleOverlays)
+    bounds.union(drawStrokes(images, strokes, opacity));
+  return { images, bounds };
+}
+
+/** Returns the function that renders a frame of `loop`. It renders each distinct pose once. */
 export function createShot(
-  rig: Rig,
-  surface: Surface,
+  model: Model,
+  loop: Loop,
   timeline: Timeline,
-  angle: Camera,
   size: Size,
-): PoseRenderer {
-  const { figure, adjacency } = rig;
+): (frameIndex: number) => Frame {
+  const { rig } = model;
   const points = timeline.approximatePoses.flatMap((values) => samplePositions(rig, values));
   const matOffset = computeMatOffset(points);
   for (const point of points) point.add(matOffset);
-  const camera = frameCamera(angle, points, size.width / size.height);
-  const lighting = createLighting(camera, angle.azimuth);
-  const view = { camera, lighting, samples: createSampleBuffer(size.width * 2, size.height * 2) };
-  const floor = createFloorLayer(camera, size);
-  const deformMesh = createDeformer(rig);
-  const triangles = triangulateQuads(figure.quads);
+  const firstPose = translatePose(timeline.keyframes[0].values, matOffset);
+  const curves = loop.arrows.map((arrow) => createArrowCurve(rig, firstPose, arrow));
+  const { closeUp, azimuth } = loop.camera;
+  const subject = {
+    points: points.concat(curves.flatMap((curve) => curve.getPoints().flatMap(addMargin))),
+    closeUp: closeUp && {
+      center: locateLandmark(rig, firstPose, closeUp.at),
+      width: closeUp.width / 100,
+    },
+  };
+  const viewport = { ...size, camera: frameCamera(loop.camera, subject, size.width / size.height) };
+  const renderPose = createPoseRenderer(model, viewport.camera, azimuth, size);
+  const frameByPose = new Map<SolvedPose, Frame>();
 
-  return (values) => {
-    // The first three channels are the root position in centimetres.
-    const positions = deformMesh(
-      values.map((value, channel) =>
-        channel < 3 ? value + 100 * matOffset.getComponent(channel) : value,
-      ),
-    );
-    const normals = computeNormals(positions, figure.quads);
-    const occlusion = computeOcclusion(positions, normals, triangles, adjacency, lighting.key);
-    const image = { ...size, pixels: drawFloor(floor, occlusion.floorShadow) };
-    drawFigure(
-      image,
-      view,
-      surface,
-      poseSurface(surface, positions, occlusion.visibility),
-      figure.landmarks,
-    );
-    return image;
+  return (frameIndex) => {
+    const pose = timeline.solveFrame(frameIndex);
+    const values = translatePose(pose.values, matOffset);
+    const time = frameIndex / timeline.frameCount;
+    const arrows = loop.arrows.map((arrow, index) => {
+      const { opacity, growth } = computeAppearance(arrow, time);
+      return { opacity, strokes: traceArrow(curves[index], growth, viewport) };
+    });
+    const markers = loop.markers.map((marker) => {
+      const { opacity, growth } = computeAppearance(marker, time);
+      const center = locateLandmark(rig, values, marker.at, marker.offset);
+      return { opacity, strokes: traceMarker(center, marker, growth, viewport) };
+    });
+    if (!frameByPose.has(pose)) frameByPose.set(pose, renderPose(values));
+    return addOverlays(frameByPose.get(pose)!, [...markers, ...arrows]);
   };
 }
