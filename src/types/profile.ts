@@ -76,12 +76,3 @@ export type OnboardingDraft = z.infer<typeof onboardingDraftSchema>;
 
 export const COACH_MODES = ['full', 'brief', 'countsOnly'] as const;
 export type CoachMode = (typeof COACH_MODES)[number];
-
-export const coachSettingsSchema = z.object({
-  mode: z.enum(COACH_MODES),
-  /** Android only: duck other audio instead of pausing it. */
-  keepsMusicPlaying: z.boolean(),
-});
-export type CoachSettings = z.infer<typeof coachSettingsSchema>;
-
-export const DEFAULT_COACH_SETTINGS: CoachSettings = { mode: 'full', keepsMusicPlaying: false };

@@ -2,6 +2,7 @@ import type { z } from 'zod/v3';
 
 import { accountSchema } from './account';
 import { enrollmentsSchema } from './challenge';
+import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
 import { historySummarySchema, type HistoryWeek } from './history';
 import {
@@ -11,12 +12,7 @@ import {
   planSchema,
   progressionSchema,
 } from './plan';
-import {
-  coachSettingsSchema,
-  DEFAULT_COACH_SETTINGS,
-  onboardingDraftSchema,
-  profileSchema,
-} from './profile';
+import { onboardingDraftSchema, profileSchema } from './profile';
 
 interface RecordDefinition {
   schema: z.ZodTypeAny;

@@ -14,7 +14,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { updateCoachSettings } from '@/stores/settings/settingsActions';
-import { COACH_MODES, type CoachMode, type CoachSettings } from '@/types/profile';
+import type { CoachSettings } from '@/types/coach';
+import { COACH_MODES, type CoachMode } from '@/types/profile';
 
 const MODE_OPTIONS: Record<CoachMode, { description: string; icon: IconName }> = {
   full: { description: 'Talks you into each position, then counts', icon: 'chatbubbles-outline' },
@@ -56,8 +57,8 @@ export default function CoachSettingsRoute(): ReactElement {
             title="Keep my music playing"
             description="It plays more quietly during a workout, instead of pausing."
             icon="musical-notes-outline"
-            isOn={coach.keepsMusicPlaying}
-            onChange={(keepsMusicPlaying) => saveChanges({ keepsMusicPlaying })}
+            isOn={coach.music === 'own'}
+            onChange={(isOn) => saveChanges({ music: isOn ? 'own' : 'off' })}
           />
         </ListCard>
       )}

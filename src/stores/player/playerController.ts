@@ -121,7 +121,7 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
       if (signal.aborted) return;
       const track = await runtime.services.coachAudio.openTrack(layout, {
         title: workout.title,
-        keepsMusicPlaying: coach.keepsMusicPlaying,
+        keepsMusicPlaying: coach.music === 'own',
         onStatus: transport.receiveStatus,
         onError: handleFailure,
       });

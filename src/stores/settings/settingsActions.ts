@@ -8,8 +8,9 @@ import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import type { Runtime } from '@/stores/runtime';
 import { getWeekWithoutUnplayedWorkouts } from '@/stores/workout/workoutActions';
 import type { TimeOfDay } from '@/types/calendar';
+import type { CoachSettings } from '@/types/coach';
 import type { Plan } from '@/types/plan';
-import type { CoachSettings, PlanAnswers, Profile } from '@/types/profile';
+import type { PlanAnswers, Profile } from '@/types/profile';
 
 /** An absent property keeps its value. `sessionsPerWeek` follows from `weekDays`. */
 export type PlanChanges = Partial<Omit<PlanAnswers, 'sessionsPerWeek'> & Pick<Plan, 'weekDays'>>;

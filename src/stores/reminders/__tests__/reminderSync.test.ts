@@ -79,7 +79,7 @@ describe('startReminderSync', () => {
   it('makes no call for a save that leaves the schedule the same', async () => {
     const { runtime, calls } = await startSync();
 
-    runtime.records.save({ coach: { mode: 'countsOnly', keepsMusicPlaying: false } });
+    runtime.records.save({ coach: { ...runtime.records.getState().coach, mode: 'countsOnly' } });
 
     expect(calls).toHaveLength(1);
   });
