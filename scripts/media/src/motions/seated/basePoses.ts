@@ -27,3 +27,8 @@ export const ARMS_FORWARD: Pose = {
   elbow: { flex: 3, pronate: 85 },
   fingers: { curl: 4 },
 };
+
+export const HANDS_BEHIND_THIGHS: Contacts = {
+  handL: { on: 'thighL', along: 0.6, around: 130, fingers: 55, gap: 0.2 },
+  handR: { on: 'thighR', along: 0.6, around: 130, fingers: 55, gap: 0.2 },
+};

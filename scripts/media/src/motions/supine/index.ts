@@ -1,4 +1,7 @@
+import { ABDOMINAL_SERIES } from './abdominalSeries';
 import { ARM_WARM_UPS } from './armWarmUps';
+import { BENT_KNEE_ROLL_UPS } from './bentKneeRollUps';
+import { SHOULDER_BRIDGE } from './bridgeKick';
 import { BRIDGES } from './bridges';
 import { CURLS } from './curls';
 import { HUNDREDS } from './hundreds';
@@ -19,4 +22,7 @@ export const SUPINE_MOTIONS: Motion[] = [
   ...LEG_WORK,
   ...TABLETOP,
   ...ROLL_UPS,
+  ...ABDOMINAL_SERIES,
+  ...BENT_KNEE_ROLL_UPS,
+  SHOULDER_BRIDGE,
 ];
