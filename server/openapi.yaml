@@ -13,8 +13,8 @@ paths:
       operationId: requestCode
       summary: Mail a 6-digit code
       description: >-
-        The code is valid once and for 10 minutes, and replaces the previous one. The response is
-        the same whether or not an account exists.
+        The code is valid once and for 10 minutes. An address has at most three live codes, and a
+        sign-in voids them all. The response is the same whether or not an account exists.
       requestBody:
         required: true
         content:
@@ -33,7 +33,7 @@ paths:
       summary: Exchange a code for tokens
       description: >-
         Creates the account on first use. A wrong or expired code is a 400 with `invalid_code`.
-        The fifth failure voids the code and locks the e-mail for 15 minutes (429, `email_locked`).
+        The fifth failure voids the codes and locks the e-mail for 15 minutes (429, `email_locked`).
       requestBody:
         required: true
         content:
@@ -169,7 +169,7 @@ paths:
     post:
       operationId: submitDeletionForm
       summary: Mail a deletion code or, with `code`, erase the account
-      description: Shares the limits and the lock of the sign-in routes.
+      description: Shares the lock and the daily and hourly limits of the sign-in routes.
       requestBody:
         required: true
         content:
@@ -213,6 +213,14 @@ components:
       type: string
       maxLength: 32
       description: Six digits. Spaces and dashes are ignored.
+    IdempotencyKey:
+      type: string
+      minLength: 16
+      maxLength: 128
+      description: >-
+        A random secret of the client, such as a UUID. A request with the same e-mail, code and key
+        as an earlier one has the same outcome and counts no further failure: for 10 minutes on
+        `/auth/verify`, where it returns new tokens, and for a day on `/delete-account`.
     CodeRequest:
       type: object
       required: [email]
@@ -224,12 +232,14 @@ components:
       properties:
         email: { $ref: '#/components/schemas/Email' }
         code: { $ref: '#/components/schemas/Code' }
+        idempotencyKey: { $ref: '#/components/schemas/IdempotencyKey' }
     DeletionForm:
       type: object
       required: [email]
       properties:
         email: { $ref: '#/components/schemas/Email' }
         code: { $ref: '#/components/schemas/Code' }
+        idempotencyKey: { $ref: '#/components/schemas/IdempotencyKey' }
     RefreshTokenRequest:
       type: object
       required: [refreshToken]

@@ -7,6 +7,7 @@ import { resolvePackagePath } from '../src/paths.js';
 export const DEV_SETTINGS = {
   MAIL_FROM: 'Matwell <hello@matwell.example>',
   AUTH_SECRET: 'development-secret-not-for-production',
+  TRUST_PROXY: '0',
 };
 
 /** Reads DATABASE_URL from the environment or, if unset there, from the repository's .env file. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string;
@@ -18,9 +18,13 @@ export interface MailReceiver {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port. It refuses a mail when `onMail` rejects. */
+/**
+ * Starts an SMTP server on a free loopback port, by default without TLS or authentication. It
+ * refuses a mail when `onMail` rejects.
+ */
 export async function startMailReceiver(
   onMail: (mail: ReceivedMail) => Promise<void> | void,
+  options: SMTPServerOptions = {},
 ): Promise<MailReceiver> {
   const mails: ReceivedMail[] = [];
 
@@ -28,6 +32,7 @@ export async function startMailReceiver(
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData(stream, session, callback) {
       const to = session.envelope.rcptTo.map((recipient) => recipient.address).join(', ');
       simpleParser(stream)
@@ -49,7 +54,7 @@ export async function startMailReceiver(
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
 
   return {
-    url: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
+    url: `${options.secure ? 'smtps' : 'smtp'}://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
     findLatestMail: (to) => mails.findLast((mail) => to === undefined || mail.to === to),
     close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
   };

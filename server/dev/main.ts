@@ -26,9 +26,9 @@ try {
     // End-to-end tests sign in many addresses from loopback.
     CODES_PER_IP_PER_HOUR: '1000000',
   });
-  const server = await startServer(config, createLogger('warn'), {
-    wrapApp: (app) => createDevApp(app, mailReceiver),
-  });
+  const server = await startServer(config, createLogger('warn'), (app) =>
+    createDevApp(app, mailReceiver),
+  );
   console.log(`Matwell server: http://localhost:${server.port} (sign-in codes appear here)`);
 
   await waitForShutdownSignal();

@@ -3,7 +3,6 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
 import { loadDatabaseUrl } from './environment.js';
-import { applyMigrations } from '../src/database/migrations.js';
 import { assertDatabaseReachable } from '../src/database/pool.js';
 
 export interface TemporaryDatabase {
@@ -11,7 +10,7 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-/** Creates a migrated database beside the one in DATABASE_URL, which stays untouched. */
+/** Creates an empty database beside the one in DATABASE_URL, which stays untouched. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const adminUrl = loadDatabaseUrl();
   await assertDatabaseReachable(adminUrl);
@@ -20,7 +19,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const url = new URL(adminUrl);
   url.pathname = name;
   await runStatement(adminUrl, `CREATE DATABASE ${name}`);
-  await applyMigrations(url.href);
 
   return {
     url: url.href,

@@ -28,8 +28,26 @@
   --text: #271d25;
   --text-muted: #665c61;
   --primary: #4a3048;
+  --on-primary: #fffdfb;
   --error: #a03a3c;
+  --card-shadow: 0 4px 16px rgb(74 48 72 / 6%);
   --serif: 'Playfair Display', Georgia, serif;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #181318;
+    --card: #251e25;
+    --success-surface: #212b21;
+    --border: #3a313a;
+    --control-border: #9c8d97;
+    --text: #f6eeea;
+    --text-muted: #c5b8bf;
+    --primary: #ebcbdd;
+    --on-primary: #271d25;
+    --error: #f5a5a0;
+    --card-shadow: none;
+  }
 }
 
 * {
@@ -140,7 +158,7 @@ button {
   border: 0;
   border-radius: 28px;
   background: var(--primary);
-  color: var(--card);
+  color: var(--on-primary);
   font: inherit;
   font-size: 1.0625rem;
   font-weight: 600;
@@ -156,7 +174,7 @@ button:active {
   padding: 20px;
   border-radius: 24px;
   background: var(--card);
-  box-shadow: 0 4px 16px rgb(74 48 72 / 6%);
+  box-shadow: var(--card-shadow);
 }
 
 .muted,
@@ -191,8 +209,28 @@ button:active {
   box-shadow: none;
 }
 
-.form-link {
-  display: block;
+.alternatives {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 32px;
   margin-top: 8px;
+}
+
+.link {
+  width: auto;
+  min-height: 48px;
+  margin: 0;
+  padding: 0;
+  background: none;
+  color: var(--primary);
+  font-size: inherit;
+  text-decoration: underline;
+  text-underline-offset: 4px;
+}
+
+.hint {
+  margin: 0;
+  font-size: 0.875rem;
   text-align: center;
 }

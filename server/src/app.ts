@@ -6,7 +6,8 @@ import { createAccountRoutes } from './account/accountRoutes.js';
 import { createAccountService } from './account/accountService.js';
 import { ApiError } from './apiError.js';
 import { createAuthRoutes } from './auth/authRoutes.js';
-import { createCodeService } from './auth/codeService.js';
+import { createCodeSender } from './auth/codeSender.js';
+import { createCodeVerifier } from './auth/codeVerifier.js';
 import { createTokenService } from './auth/tokenService.js';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
@@ -29,8 +30,6 @@ interface AppDependencies {
   clock: Clock;
   config: Config;
   logger: Logger;
-  /** Turns a JSON response that differs from openapi.yaml into a 500. */
-  validateResponses?: boolean;
 }
 
 export async function createApp({
@@ -39,10 +38,10 @@ export async function createApp({
   clock,
   config,
   logger,
-  validateResponses = false,
 }: AppDependencies): Promise<Express> {
   const database = createDatabase(pool);
-  const codeService = createCodeService(database, mailer, clock, config);
+  const codeSender = createCodeSender(database, mailer, clock, config);
+  const codeVerifier = createCodeVerifier(database, clock, config);
   const tokenService = createTokenService(database, clock, config);
   const accountService = createAccountService(database, clock, config);
   const mediaService = await createMediaService(config.mediaDirectory);
@@ -55,13 +54,13 @@ export async function createApp({
   app.use(createSecurityHeaders());
   // Before the validation: these routes take no body, and look their key up in the manifest.
   app.use(createMediaRoutes(mediaService, tokenService));
-  app.use(createValidation(validateResponses));
+  app.use(createValidation());
 
-  app.use(createAuthRoutes(codeService, tokenService));
+  app.use(createAuthRoutes(codeSender, codeVerifier, tokenService));
   app.use(createAccountRoutes(accountService));
   app.use(createHealthRoutes(database));
   app.use(createLegalRoutes());
-  app.use(createDeletionRoutes(codeService, accountService, logger));
+  app.use(createDeletionRoutes(codeSender, codeVerifier, accountService, logger));
   app.use(createAssetRoutes());
 
   app.use(() => {

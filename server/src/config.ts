@@ -1,5 +1,7 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod/v3';
 
 import { resolvePackagePath } from './paths.js';
@@ -32,18 +34,21 @@ const environmentSchema = z.object({
     .default(4000)
     .describe('an integer from 0 to 65535'),
   MEDIA_DIRECTORY: z.string().default(resolvePackagePath('media')),
-  TRUST_PROXY: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .default(0)
-    .describe('the number of proxies in front of the server'),
+  // No default is safe: 0 behind a proxy gives all clients one IP limit, and 1 without a proxy
+  // lets a client forge its address.
+  TRUST_PROXY: z
+    .string()
+    .trim()
+    .regex(/^\d+$/)
+    .transform(Number)
+    .describe('set to the number of proxies in front of the server, or to 0 if there is none'),
   CODES_PER_IP_PER_HOUR: z.coerce.number().int().min(1).default(300).describe('a positive integer'),
 });
 
 export interface Config {
   databaseUrl: string;
   smtpUrl: string;
+  isSmtpTlsRequired: boolean;
   mailFrom: string;
   authSecret: string;
   host: string | undefined;
@@ -58,6 +63,7 @@ export function parseConfig(environment: Environment): Config {
   return {
     databaseUrl: settings.DATABASE_URL,
     smtpUrl: settings.SMTP_URL,
+    isSmtpTlsRequired: !hasLoopbackHost(settings.SMTP_URL),
     mailFrom: settings.MAIL_FROM,
     authSecret: settings.AUTH_SECRET,
     host: settings.HOST,
@@ -70,6 +76,11 @@ export function parseConfig(environment: Environment): Config {
 
 export function parseDatabaseUrl(environment: Environment): string {
   return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
+function hasLoopbackHost(url: string): boolean {
+  const host = new URL(url).hostname.toLowerCase().replace(/^\[|\]$/g, '');
+  return host === 'localhost' || (isIP(host) !== 0 && ipaddr.process(host).range() === 'loopback');
 }
 
 function parseEnvironment<Settings>(

@@ -10,28 +10,16 @@ import { schedulePurge } from './database/purge.js';
 import { startHttpServer, type RunningServer } from './http/httpServer.js';
 import { createSmtpMailer } from './mail/mailer.js';
 
-interface ServerOptions {
-  /** Mounts the app inside another one. */
-  wrapApp?: (app: Express) => Express;
-  validateResponses?: boolean;
-}
-
+/** `wrapApp` lets the dev entry mount the app inside another one. */
 export async function startServer(
   config: Config,
   logger: Logger,
-  { wrapApp = (app): Express => app, validateResponses }: ServerOptions = {},
+  wrapApp = (app: Express): Express => app,
 ): Promise<RunningServer> {
   await assertDatabaseReachable(config.databaseUrl);
   const pool = createPool(config.databaseUrl, logger);
   const mailer = createSmtpMailer(config);
-  const app = await createApp({
-    pool,
-    mailer,
-    clock: systemClock,
-    config,
-    logger,
-    validateResponses,
-  });
+  const app = await createApp({ pool, mailer, clock: systemClock, config, logger });
   const httpServer = await startHttpServer(wrapApp(app), config.port, config.host);
   const stopPurge = schedulePurge(createDatabase(pool), systemClock, logger);
   logger.info({ port: httpServer.port }, 'server started');

@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { runStatement } from '../dev/temporaryDatabase.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/clock.js';
-import { OTHER_EMAIL } from './support/apiClient.js';
+import { countByStatus, OTHER_EMAIL, sendInParallel } from './support/apiClient.js';
 import { advanceTime, test } from './support/fixtures.js';
 import { dumpTables } from './support/rows.js';
 
@@ -43,18 +43,20 @@ describe('DELETE /account', () => {
     await api.getMedia(other.accessToken).expect(200);
   });
 
-  test('case 21: a retry after a lost response succeeds until the token would have expired', async ({
-    api,
-  }) => {
-    const { accessToken } = await api.signIn();
-    advanceTime(5 * MINUTE_MS);
-    await api.deleteAccount(accessToken).expect(204);
+  test.for([
+    ['succeeds until', 10 * MINUTE_MS - 1, 204],
+    ['fails once', 10 * MINUTE_MS, 401],
+  ] as const)(
+    'case 21: a retry after a lost response %s the token would have expired',
+    async ([, delayMs, expectedStatus], { api }) => {
+      const { accessToken } = await api.signIn();
+      advanceTime(5 * MINUTE_MS);
+      await api.deleteAccount(accessToken).expect(204);
+      advanceTime(delayMs);
 
-    advanceTime(10 * MINUTE_MS - 1);
-    await api.deleteAccount(accessToken).expect(204);
-    advanceTime(1);
-    await api.deleteAccount(accessToken).expect(401);
-  });
+      await api.deleteAccount(accessToken).expect(expectedStatus);
+    },
+  );
 
   test('a retry does not delete a new account with the same e-mail', async ({ api }) => {
     const deleted = await api.signIn();
@@ -69,11 +71,9 @@ describe('DELETE /account', () => {
   test('succeeds for each of 10 parallel requests', async ({ api }) => {
     const { accessToken } = await api.signIn();
 
-    const responses = await Promise.all(
-      Array.from({ length: 10 }, () => api.deleteAccount(accessToken)),
-    );
+    const responses = await sendInParallel([api], 10, () => api.deleteAccount(accessToken));
 
-    expect(responses.map((response) => response.status)).toEqual(Array(10).fill(204));
+    expect(countByStatus(responses)).toEqual({ 204: 10 });
   });
 
   test('leaves no token behind when a refresh runs in parallel', async ({ api, databaseUrl }) => {
@@ -102,6 +102,7 @@ describe('the purge', () => {
     await api.signIn();
     await api.deleteAccount((await api.signIn(OTHER_EMAIL)).accessToken).expect(204);
     await api.receiveCode(OTHER_EMAIL);
+    await api.verifyCodeWithKey('123456', 'key-of-a-wrong-attempt');
     advanceTime(90 * DAY_MS);
 
     await startInstance();

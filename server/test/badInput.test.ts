@@ -88,11 +88,16 @@ test.for([
   expect(response.statusCode).toBe(400);
 });
 
-test('accepts a body of 16 KB and refuses one byte more', async ({ api }) => {
+test('accepts a body of 16 KB', async ({ api }) => {
   const body = JSON.stringify({ email: EMAIL }).padEnd(16 * 1024);
-  await api.http.post('/auth/code').type('json').send(body).expect(204);
 
-  const response = await api.http.post('/auth/code').type('json').send(`${body} `).expect(413);
+  await api.http.post('/auth/code').type('json').send(body).expect(204);
+});
+
+test('refuses a body of 16 KB and one byte', async ({ api }) => {
+  const body = JSON.stringify({ email: EMAIL }).padEnd(16 * 1024 + 1);
+
+  const response = await api.http.post('/auth/code').type('json').send(body).expect(413);
 
   expect(response.body.code).toBe('payload_too_large');
 });

@@ -23,9 +23,23 @@ test.for([
   expect(parseEmail(input)).toBe('ana@example.com');
 });
 
-test.for(["o'neil@example.com", 'ana.b+pilates@mail.example.com'])(
+test.for(["o'neil@example.com", 'a=b#c@example.com', 'ana.b+pilates@mail.example.com'])(
   'keeps the e-mail %j',
   (input) => {
     expect(parseEmail(input)).toBe(input);
   },
 );
+
+test('straightens the apostrophe that a phone keyboard curls', () => {
+  expect(parseEmail('o’neil@example.com')).toBe("o'neil@example.com");
+});
+
+test.for([
+  'ana..b@example.com',
+  '.ana@example.com',
+  'ana@example',
+  'ana@-example.com',
+  'ana@192.0.2.1',
+])('refuses the e-mail %j', (input) => {
+  expect(() => parseEmail(input)).toThrow('email must be one ASCII address');
+});

@@ -41,6 +41,17 @@ test('without the database an instance is live, not ready, and answers 503', asy
   await api.deleteAccount(accessToken).expect(503, expectedError);
 });
 
+test('an unreachable database stops the start and names the setting', async ({
+  proxy,
+  startInstance,
+}) => {
+  await proxy.stop();
+
+  await expect(startInstance({ DATABASE_URL: proxy.url })).rejects.toThrow(
+    /^Cannot connect to PostgreSQL at DATABASE_URL .*$/,
+  );
+});
+
 test('an instance recovers after a database restart', async ({ proxy, startInstance }) => {
   const api = await startInstance({ DATABASE_URL: proxy.url });
   const { refreshToken } = await api.signIn();

@@ -20,6 +20,17 @@ export async function upsertAccount(
   return (rows[0] as { id: string }).id;
 }
 
+export async function findAccountIdForUpdate(
+  transaction: Queryable,
+  email: string,
+): Promise<string | undefined> {
+  const { rows } = await transaction.query<{ id: string }>({
+    text: 'SELECT id FROM accounts WHERE email = $1 FOR UPDATE',
+    values: [email],
+  });
+  return rows[0]?.id;
+}
+
 export async function findTokenOwner(
   database: Queryable,
   tokenHash: Buffer,

@@ -1,14 +1,8 @@
+import type { CodeState } from './codeRules.js';
 import type { Queryable } from '../database/database.js';
 
-export interface CodeState {
-  codeHash: Buffer | null;
-  codeExpiresAt: Date;
-  failureCount: number;
-  failuresExpireAt: Date;
-}
-
-const STATE_COLUMNS = `code_hash AS "codeHash", code_expires_at AS "codeExpiresAt",
-  failure_count AS "failureCount", failures_expire_at AS "failuresExpireAt"`;
+const STATE_COLUMNS =
+  'codes, failure_count AS "failureCount", failures_expire_at AS "failuresExpireAt"';
 
 export async function findCodeState(
   database: Queryable,
@@ -39,22 +33,20 @@ export async function selectCodeStateForUpdate(
   return rows[0] as CodeState;
 }
 
-export async function updateCodeState(
+/** Deletes the row of a state that has neither a code nor a failure. */
+export async function saveCodeState(
   transaction: Queryable,
   emailHash: string,
-  state: CodeState,
+  { codes, failureCount, failuresExpireAt }: CodeState,
 ): Promise<void> {
+  if (codes.length === 0 && failureCount === 0) return deleteCodeState(transaction, emailHash);
+
+  const latestExpiry = new Date(Math.max(0, ...codes.map((code) => code.expiresAtMs)));
   await transaction.query({
     text: `UPDATE code_states
-           SET code_hash = $2, code_expires_at = $3, failure_count = $4, failures_expire_at = $5
+           SET codes = $2, code_expires_at = $3, failure_count = $4, failures_expire_at = $5
            WHERE email_hash = $1`,
-    values: [
-      emailHash,
-      state.codeHash,
-      state.codeExpiresAt,
-      state.failureCount,
-      state.failuresExpireAt,
-    ],
+    values: [emailHash, JSON.stringify(codes), latestExpiry, failureCount, failuresExpireAt],
   });
 }
 

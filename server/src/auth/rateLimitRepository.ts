@@ -1,8 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { ApiError } from '../apiError.js';
 import { SECOND_MS } from '../clock.js';
-import type { Database, Queryable } from '../database/database.js';
+import type { Queryable } from '../database/database.js';
 
 export interface RateLimit {
   key: string;
@@ -11,37 +10,30 @@ export interface RateLimit {
 }
 
 /**
- * Consumes a point from all `limits` or from none: a refusal rolls the transaction back, so
- * early retries do not use up a daily limit. The error carries the longest wait.
+ * Consumes a point from each of `limits`. Returns the longest wait of those that are exceeded, or
+ * 0 if none is. After a wait, the caller rolls `transaction` back.
  */
-export async function consumeLimits(database: Database, limits: RateLimit[]): Promise<void> {
-  await database.runTransaction(async (transaction) => {
-    const waitsMs: number[] = [];
-    for (const limit of limits) {
-      try {
-        await createLimiter(transaction, limit).consume(limit.key);
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        waitsMs.push(rejection.msBeforeNext);
-      }
+export async function consumeLimits(transaction: Queryable, limits: RateLimit[]): Promise<number> {
+  let waitMs = 0;
+  for (const limit of limits) {
+    try {
+      await createLimiter(transaction, limit).consume(limit.key);
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      // msBeforeNext is 0 when the window ends during the statement.
+      waitMs = Math.max(waitMs, rejection.msBeforeNext, 1);
     }
-    if (waitsMs.length > 0) {
-      throw new ApiError('rate_limited', 'Too many requests', {
-        retryAfterMs: Math.max(...waitsMs),
-      });
-    }
-  });
+  }
+  return waitMs;
 }
 
-export async function refundLimits(database: Database, limits: RateLimit[]): Promise<void> {
-  await database.runTransaction(async (transaction) => {
-    for (const limit of limits) {
-      const limiter = createLimiter(transaction, limit);
-      const { consumedPoints } = await limiter.reward(limit.key);
-      // Without this, the window would start at the refunded request and end too early.
-      if (consumedPoints <= 0) await limiter.delete(limit.key);
-    }
-  });
+export async function refundLimits(transaction: Queryable, limits: RateLimit[]): Promise<void> {
+  for (const limit of limits) {
+    const limiter = createLimiter(transaction, limit);
+    const { consumedPoints } = await limiter.reward(limit.key);
+    // Without this, the window would start at the refunded request and end too early.
+    if (consumedPoints <= 0) await limiter.delete(limit.key);
+  }
 }
 
 /** Locks the rows in key order, as `createLimitPolicy` lists them, to rule out a deadlock. */

@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { upsertAccount } from '../account/accountRepository.js';
+import { findAccountIdForUpdate, upsertAccount } from '../account/accountRepository.js';
 import { ApiError } from '../apiError.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS, type Clock } from '../clock.js';
 import type { Config } from '../config.js';
+import { createInvalidCodeError } from './codeErrors.js';
 import { computeHmac, hashToken } from './hashing.js';
 import {
   deleteFamily,
@@ -33,6 +34,8 @@ interface TokenPair {
 export interface TokenService {
   /** Starts a token family, and creates the account of `email` if there is none. */
   issueTokens(transaction: Queryable, email: string): Promise<TokenPair>;
+  /** Starts a token family for a repeated sign-in, which must not restore a deleted account. */
+  reissueTokens(transaction: Queryable, email: string): Promise<TokenPair>;
   refreshTokens(refreshToken: string): Promise<TokenPair>;
   revokeFamily(refreshToken: string): Promise<void>;
   /** Throws unless `accessToken` is valid, and records its first use. */
@@ -75,18 +78,26 @@ export function createTokenService(
     await deleteFamily(database, hashFamilyKey(refreshToken));
   }
 
+  async function startFamily(transaction: Queryable, accountId: string): Promise<TokenPair> {
+    const pair = {
+      accessToken: generateSecret(),
+      refreshToken: `${generateSecret()}.${generateSecret()}`,
+    };
+    await insertFamily(transaction, accountId, toStoredPair(pair, clock.now()));
+    return pair;
+  }
+
   return {
     revokeFamily,
 
     async issueTokens(transaction, email) {
-      const now = clock.now();
-      const accountId = await upsertAccount(transaction, email, now);
-      const pair = {
-        accessToken: generateSecret(),
-        refreshToken: `${generateSecret()}.${generateSecret()}`,
-      };
-      await insertFamily(transaction, accountId, toStoredPair(pair, now));
-      return pair;
+      return startFamily(transaction, await upsertAccount(transaction, email, clock.now()));
+    },
+
+    async reissueTokens(transaction, email) {
+      const accountId = await findAccountIdForUpdate(transaction, email);
+      if (!accountId) throw createInvalidCodeError();
+      return startFamily(transaction, accountId);
     },
 
     async refreshTokens(refreshToken) {

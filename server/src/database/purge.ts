@@ -8,6 +8,7 @@ const BATCH_SIZE = 1000;
 
 const EXPIRING_TABLES = [
   { table: 'code_states', key: 'email_hash', condition: 'expires_at <= $1' },
+  { table: 'code_attempts', key: 'attempt_hash', condition: 'expires_at <= $1' },
   { table: 'access_tokens', key: 'token_hash', condition: 'expires_at <= $1' },
   { table: 'token_families', key: 'id', condition: 'expires_at <= $1' },
   { table: 'deletion_receipts', key: 'token_hash', condition: 'expires_at <= $1' },

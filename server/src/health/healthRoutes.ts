@@ -11,7 +11,8 @@ export function createHealthRoutes(database: Queryable): Router {
   });
 
   router.get('/health/ready', async (_request, response) => {
-    await database.query({ text: 'SELECT FROM accounts LIMIT 0' }).catch((error: unknown) => {
+    // The latest migration creates this table.
+    await database.query({ text: 'SELECT FROM code_attempts LIMIT 0' }).catch((error: unknown) => {
       throw new ApiError('service_unavailable', 'The database is unavailable or not migrated', {
         cause: error,
       });

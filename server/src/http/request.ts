@@ -11,7 +11,10 @@ export function getBearerToken(request: Request): string {
   return token;
 }
 
+/** `192.0.2.1:4711` and `[2001:db8::1]:4711`, as some load balancers write X-Forwarded-For. */
+const ADDRESS_WITH_PORT_PATTERN = /^(?:([\d.]+)|\[(.+)\])(?::\d+)?$/;
+
 export function getClientIp(request: Pick<Request, 'ip'>): string {
   // Undefined once the client has disconnected. Such requests share one limit.
-  return request.ip ?? 'unknown';
+  return request.ip?.replace(ADDRESS_WITH_PORT_PATTERN, '$1$2') ?? 'unknown';
 }

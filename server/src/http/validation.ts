@@ -11,7 +11,7 @@ import { resolvePackagePath } from '../paths.js';
 
 const MAX_BODY_BYTES = 16 * 1024;
 
-export function createValidation(validateResponses: boolean): RequestHandler[] {
+export function createValidation(): RequestHandler[] {
   const parserOptions = { limit: MAX_BODY_BYTES, inflate: false };
   return [
     rejectAmbiguousTarget,
@@ -24,7 +24,6 @@ export function createValidation(validateResponses: boolean): RequestHandler[] {
       validateRequests: { allowUnknownQueryParameters: true },
       // Lets Express answer HEAD, which link checkers send, and unknown routes.
       ignoreUndocumented: true,
-      validateResponses,
       validateSecurity: false,
       fileUploader: false,
     }) as RequestHandler[]),

@@ -15,6 +15,8 @@ export interface Mailer {
 export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport({
     url: config.smtpUrl,
+    // Nodemailer lets no parameter of the URL turn this off.
+    requireTLS: config.isSmtpTlsRequired,
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
@@ -29,4 +31,10 @@ export function createSmtpMailer(config: Config): Mailer {
       });
     },
   };
+}
+
+/** Whether the SMTP server refused the address for good, as opposed to failing or deferring. */
+export function isRecipientRejection(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
 }

@@ -21,6 +21,10 @@ export function createApiClient(port: number, inbox: MailReceiver) {
     return http.post('/auth/verify').set('X-Forwarded-For', CLIENT_IP).send({ email, code });
   }
 
+  function verifyCodeWithKey(code: string, idempotencyKey: string) {
+    return http.post('/auth/verify').send({ email: EMAIL, code, idempotencyKey });
+  }
+
   async function receiveCode(email = EMAIL) {
     await requestCode(email).expect(204);
     return inbox.findLatestMail(email)!.code;
@@ -36,6 +40,7 @@ export function createApiClient(port: number, inbox: MailReceiver) {
     http,
     requestCode,
     verifyCode,
+    verifyCodeWithKey,
     receiveCode,
     signIn,
     refreshTokens: (refreshToken: string) => http.post('/auth/refresh').send({ refreshToken }),
@@ -44,7 +49,7 @@ export function createApiClient(port: number, inbox: MailReceiver) {
       http.delete('/account').auth(accessToken, { type: 'bearer' }),
     getMedia: (accessToken: string, key = 'manifest') =>
       http.get(`/media/${key}`).auth(accessToken, { type: 'bearer' }),
-    submitDeletionForm: (form: { email: string; code?: string }) =>
+    submitDeletionForm: (form: { email: string; code?: string; idempotencyKey?: string }) =>
       http.post('/delete-account').type('form').send(form),
   };
 }
@@ -55,4 +60,23 @@ export function getWrongCode(code: string) {
 
 export async function submitWrongCodes(api: ApiClient, code: string, count: number) {
   for (let index = 0; index < count; index++) await api.verifyCode(getWrongCode(code));
+}
+
+/** Starts `count` requests at once, on each of `instances` in turn. Returns the responses. */
+export function sendInParallel(
+  instances: ApiClient[],
+  count: number,
+  sendRequest: (instance: ApiClient, index: number) => supertest.Test,
+) {
+  return Promise.all(
+    Array.from({ length: count }, (_, index) =>
+      sendRequest(instances[index % instances.length], index),
+    ),
+  );
+}
+
+export function countByStatus(responses: { status: number }[]) {
+  const counts: Record<number, number> = {};
+  for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
 }

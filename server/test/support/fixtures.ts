@@ -6,10 +6,12 @@ import { join } from 'node:path';
 import { test as baseTest, vi, type Mock } from 'vitest';
 
 import { createApiClient } from './apiClient.js';
+import { addResponseValidation } from './responseValidation.js';
 import { DEV_SETTINGS } from '../../dev/environment.js';
 import { startMailReceiver, type MailReceiver, type ReceivedMail } from '../../dev/mailReceiver.js';
 import { createTemporaryDatabase, runStatement } from '../../dev/temporaryDatabase.js';
 import { parseConfig } from '../../src/config.js';
+import { applyMigrations } from '../../src/database/migrations.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 
@@ -44,6 +46,7 @@ export const test = baseTest.extend<Fixtures>({
   databaseUrl: [
     async ({}, provide) => {
       const database = await createTemporaryDatabase();
+      await applyMigrations(database.url);
       await provide(database.url);
       await database.drop();
     },
@@ -110,7 +113,7 @@ export const test = baseTest.extend<Fixtures>({
     async ({ databaseUrl, onMail }, provide) => {
       await runStatement(
         databaseUrl,
-        'DELETE FROM accounts; DELETE FROM code_states; DELETE FROM deletion_receipts; DELETE FROM rate_limits',
+        'DELETE FROM accounts; DELETE FROM code_attempts; DELETE FROM code_states; DELETE FROM deletion_receipts; DELETE FROM rate_limits',
       );
       onMail.mockReset();
       vi.setSystemTime(Date.now());
@@ -128,6 +131,6 @@ export function advanceTime(milliseconds: number) {
 async function startTestInstance(settings: Settings, inbox: MailReceiver) {
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const server = await startServer(parseConfig(settings), logger, { validateResponses: true });
+  const server = await startServer(parseConfig(settings), logger, addResponseValidation);
   return { ...createApiClient(server.port, inbox), logLines, close: server.close };
 }
