@@ -1,0 +1,21 @@
+import type { TargetPath } from '@/engines/programme/path';
+import type { ProgrammePosition } from '@/engines/programme/position';
+import type { Phase } from '@/types/programme';
+
+export const PHASE_DESCRIPTIONS: Record<Phase, string> = {
+  foundations: 'Learn the basics',
+  build: 'Add some strength',
+  flow: 'Link your moves',
+};
+
+/** Returns "Week 3 of 9", or "Complete". */
+export function formatWeekPosition(position: ProgrammePosition): string {
+  return position.isFinished ? 'Complete' : `Week ${position.weekNumber} of ${position.weekCount}`;
+}
+
+/** Returns "Roll-up: step 2 of 3", "Roll-up: reached", or "Leads to: Roll-up" before any step. */
+export function formatPathPosition({ target, isReached, stepNumber, steps }: TargetPath): string {
+  if (isReached) return `${target.name}: reached`;
+  if (stepNumber === 0) return `Leads to: ${target.name}`;
+  return `${target.name}: step ${stepNumber} of ${steps.length}`;
+}
