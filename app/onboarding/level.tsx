@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LevelField } from '@/components/fields/LevelField';
+import { CautionChips } from '@/components/onboarding/CautionChips';
 import { QuestionScreen } from '@/components/onboarding/QuestionScreen';
 
 export default function LevelRoute(): ReactElement {
@@ -11,6 +12,7 @@ export default function LevelRoute(): ReactElement {
       subtitle="Your ratings fine-tune it after each workout."
     >
       <LevelField />
+      <CautionChips />
     </QuestionScreen>
   );
 }

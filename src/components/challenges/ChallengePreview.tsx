@@ -19,6 +19,7 @@ import { getPlanContext } from '@/stores/plan/planSelectors';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 
 import { ChallengeCover } from './ChallengeCover';
+import { ChallengeWeeks } from './ChallengeWeeks';
 import { useChallengeActions } from './useChallengeActions';
 
 /** Challenge Detail before joining. */
@@ -53,6 +54,7 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
         <ListRow icon="time-outline" title="Each day" value={formatDayLength(days, catalog)} />
         <ListRow icon="calendar-outline" title="Missed days" value="Stay open" />
       </ListCard>
+      <ChallengeWeeks challenge={challenge} />
       <WorkoutExerciseList
         title="Day 1"
         exercises={days[0] ?? []}

@@ -13,6 +13,8 @@ import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
+import { formatChallengeWeek, formatDayKind } from './dayLabels';
+
 interface DayControlProps {
   enrollment: ChallengeEnrollment;
   dayNumber: number;
@@ -48,10 +50,12 @@ export function DayExercisesCard({
   const draft = useChallengeDraft(enrollment, dayNumber);
   const { exercises } = useResumableWorkout(draft.source) ?? draft;
   return (
-    <ListCard>
+    <ListCard title={formatChallengeWeek(catalog.getChallenge(enrollment.challengeId), dayNumber)}>
       <ListRow
         title={`Day ${dayNumber} exercises`}
-        description={formatWorkoutSize(exercises, catalog)}
+        description={[formatDayKind(dayNumber), formatWorkoutSize(exercises, catalog)]
+          .filter(Boolean)
+          .join(' · ')}
         leading={<ExerciseThumbnail exerciseId={getCoverExerciseId(exercises, catalog)} />}
         onPress={() => {
           onNavigate?.();

@@ -11,16 +11,9 @@ import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setCaution } from '@/stores/exercises/preferenceActions';
 import { spacing } from '@/theme';
-import { CAUTIONS, type Caution } from '@/types/catalog';
+import { CAUTIONS } from '@/types/catalog';
 
-const CAUTION_DESCRIPTIONS: Record<Caution, string> = {
-  neck: 'Less lifting of your head',
-  wrists: 'No weight on your hands',
-  lowerBack: 'Less arching, twisting and leg lifting',
-  knees: 'No kneeling or deep knee bends',
-  shoulders: 'No planks or overhead reaching',
-  bones: 'Low bone density: less curling and twisting',
-};
+import { CAUTION_DESCRIPTIONS } from './cautionDescriptions';
 
 /** Saves each choice at once, with or without a plan. */
 export function CautionPicker(): ReactElement {

@@ -32,21 +32,24 @@ export function PictureChoice({ exerciseId, ...choice }: PictureChoiceProps): Re
     >
       <ExercisePicture exerciseId={exerciseId} style={styles.picture} />
       <View style={styles.texts}>
-        <View style={styles.mark}>
-          <SelectionMark shape="radio" isSelected={isSelected} />
-        </View>
-        <Text variant="title">{title}</Text>
+        <Text variant="label">{title}</Text>
         <Text variant="caption" color="textMuted">
           {description}
         </Text>
       </View>
+      <SelectionMark shape="radio" isSelected={isSelected} />
     </Choice>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.xxs },
-  picture: { width: '47%', maxWidth: 180, borderRadius: radii.cell },
-  texts: { flex: 1, alignSelf: 'stretch', padding: spacing.xxs, paddingLeft: 0 },
-  mark: { alignSelf: 'flex-end', margin: spacing.xxs, marginBottom: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: 6,
+    paddingRight: spacing.sm,
+  },
+  picture: { width: '42%', maxWidth: 180, borderRadius: radii.cell },
+  texts: { flex: 1 },
 });
