@@ -55,8 +55,7 @@ for (const motion of motions) {
   const renderFrame = createShot(model, motion, timeline, VIDEO_SIZE);
   const frames = Array.from({ length: timeline.frameCount }, (_, index) => renderFrame(index));
   await writeMedia(motion.id, frames, getPeakFrameIndex(motion, timeline));
-  const pixelBounds = frames.map(({ bounds }) => bounds);
-  writeBodyBounds(motion.id, computeBodyBounds(pixelBounds, VIDEO_SIZE));
+  writeBodyBounds(motion.id, computeBodyBounds(frames));
   writeFileSync(getHashPath(motion.id), `${hashMotionInputs(motion)}\n`);
 }
 writeStillAssets();

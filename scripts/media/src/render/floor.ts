@@ -2,14 +2,15 @@
 import { Color, type PerspectiveCamera, Vector3 } from 'three';
 
 import type { Size } from './image';
+import { MAT_THICKNESS, type Mat, measureMatDepth } from './mat';
 import { FLOOR_GRID } from './occlusion';
 import { type Palette, encodeSrgb } from './palette';
 import { clamp, smoothstep } from '../geometry/scalar';
 
-/** Metres. The mat has no ends, so that it leaves every crop of the image at both sides. */
-export const MAT_SIZE = { width: 0.74, thickness: 0.012 };
 /** Floor shadows fade out over this fraction of the image, so that its top and bottom rows are the plain background. */
 const BORDER_FADE = 0.04;
+/** The mat is this much brighter at its near edge than in its middle. */
+const MAT_GRADIENT = 0.045;
 
 /** The part of the floor's image that does not depend on the pose. */
 interface FloorLayer {
@@ -28,6 +29,7 @@ interface FloorLayer {
  */
 function intersectPlane(
   camera: PerspectiveCamera,
+  mat: Mat,
   { width, height }: Size,
   level: number,
 ): Float32Array {
@@ -44,7 +46,8 @@ function intersectPlane(
     const distance = (level - origin.y) / Math.min(ray.y, -1e-3);
     hits[pixel * 3] = origin.x + distance * ray.x;
     hits[pixel * 3 + 1] = origin.z + distance * ray.z;
-    hits[pixel * 3 + 2] = Math.abs(hits[pixel * 3 + 1]) - MAT_SIZE.width / 2;
+    hits[pixel * 3 + 2] =
+      Math.abs(measureMatDepth(mat, hits[pixel * 3], hits[pixel * 3 + 1])) - mat.halfDepth;
   }
   return hits;
 }
@@ -62,13 +65,14 @@ function computeMatCoverage(hits: Float32Array, pixel: number, width: number): n
 
 export function createFloorLayer(
   camera: PerspectiveCamera,
+  mat: Mat,
   size: Size,
   palette: Palette,
 ): FloorLayer {
   const { width, height } = size;
   const { columnCount, rowCount } = FLOOR_GRID;
-  const top = intersectPlane(camera, size, 0);
-  const bottom = intersectPlane(camera, size, -MAT_SIZE.thickness);
+  const top = intersectPlane(camera, mat, size, 0);
+  const bottom = intersectPlane(camera, mat, size, -MAT_THICKNESS);
   const layer: FloorLayer = {
     litColors: new Float32Array(width * height * 3),
     shadowedColors: new Float32Array(width * height * 3),
@@ -77,7 +81,7 @@ export function createFloorLayer(
     litPixels: new Uint8Array(width * height * 3),
   };
   const edgeColor = palette.MAT.clone().lerp(palette.MAT_SHADOW, 0.55);
-  const [lit, shadowed, mat] = [new Color(), new Color(), new Color()];
+  const [lit, shadowed, matColor] = [new Color(), new Color(), new Color()];
   for (let pixel = 0; pixel < width * height; pixel++) {
     const x = top[pixel * 3];
     const z = top[pixel * 3 + 1];
@@ -89,12 +93,14 @@ export function createFloorLayer(
     const figureShadow = fade && 0.55 * fade * Math.exp(-matDistance / 0.2);
     const topCoverage = computeMatCoverage(top, pixel, width);
     const edgeCoverage = computeMatCoverage(bottom, pixel, width);
-    mat.copy(palette.MAT).multiplyScalar(1 + 0.12 * z * Math.sign(camera.position.z));
+    matColor
+      .copy(palette.MAT)
+      .multiplyScalar(1 + (MAT_GRADIENT * measureMatDepth(mat, x, z)) / mat.halfDepth);
     lit.lerpColors(palette.BACKGROUND, palette.FLOOR_SHADOW, edgeShadow);
     shadowed.lerpColors(palette.BACKGROUND, palette.FLOOR_SHADOW, edgeShadow + figureShadow);
     lit
       .lerp(edgeColor, edgeCoverage)
-      .lerp(mat, topCoverage)
+      .lerp(matColor, topCoverage)
       .toArray(layer.litColors, pixel * 3);
     shadowed.lerp(edgeColor, edgeCoverage).lerp(palette.MAT_SHADOW, topCoverage);
     shadowed.toArray(layer.shadowedColors, pixel * 3);

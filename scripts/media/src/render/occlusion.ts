@@ -5,7 +5,7 @@ import { clearSampleBuffer, createSampleBuffer, rasterizeTriangles } from './ras
 import { smoothValues } from '../geometry/topology';
 
 /** The floor shadow texture: its size in texels and its extent in metres. */
-export const FLOOR_GRID = { columnCount: 200, rowCount: 100, width: 2.6, depth: 1.3 };
+export const FLOOR_GRID = { columnCount: 216, rowCount: 170, width: 2.8, depth: 2.2 };
 
 const MAP_SIZE = 240;
 const TEXELS_PER_METRE = 100;

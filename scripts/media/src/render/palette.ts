@@ -23,8 +23,8 @@ const LIGHT_PALETTE = {
   HAIR: new Color('#3D261F'),
   HAIR_HIGHLIGHT: new Color('#8A5E45'),
   LEGGINGS: new Color('#714B61'),
-  INDICATOR: new Color('#C8503C'),
-  INDICATOR_OUTLINE: new Color('#FFFDFB'),
+  INDICATOR: new Color('#F4B942'),
+  INDICATOR_OUTLINE: new Color('#4A3048'),
 };
 export type Palette = typeof LIGHT_PALETTE;
 

@@ -5,6 +5,7 @@ import { drawFigure } from './drawFigure';
 import { createFloorLayer, drawFloor } from './floor';
 import type { Image, Size } from './image';
 import { createLighting } from './lighting';
+import type { Mat } from './mat';
 import { computeOcclusion } from './occlusion';
 import { PALETTES } from './palette';
 import { createSampleBuffer } from './rasterizer';
@@ -29,13 +30,14 @@ export interface Frame {
 export function createPoseRenderer(
   { rig, surface }: Model,
   camera: PerspectiveCamera,
+  mat: Mat,
   azimuth: number,
   size: Size,
 ): (values: ChannelValues) => Frame {
   const { figure, adjacency } = rig;
   const lighting = createLighting(camera, azimuth);
   const view = { camera, lighting, samples: createSampleBuffer(size.width * 2, size.height * 2) };
-  const floors = PALETTES.map((palette) => createFloorLayer(camera, size, palette));
+  const floors = PALETTES.map((palette) => createFloorLayer(camera, mat, size, palette));
   const deformMesh = createDeformer(rig);
   const triangles = triangulateQuads(figure.quads);
 

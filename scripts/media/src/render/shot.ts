@@ -10,6 +10,7 @@ import {
   traceArrow,
   traceMarker,
 } from './indicators';
+import { createMat } from './mat';
 import { type Frame, type Model, createPoseRenderer } from './poseRenderer';
 import { type Stroke, drawStrokes } from './shapes';
 import type { ChannelValues } from '../motion/channels';
@@ -39,10 +40,13 @@ function samplePositions(rig: Rig, values: ChannelValues): Vector3[] {
   });
 }
 
+function measureSupport(points: Vector3[]): Box3 {
+  return new Box3().setFromPoints(points.filter(({ y }) => y < SUPPORT_HEIGHT));
+}
+
 function computeMatOffset(points: Vector3[]): Vector3 {
   const center = new Box3().setFromPoints(points).getCenter(new Vector3());
-  const support = new Box3().setFromPoints(points.filter(({ y }) => y < SUPPORT_HEIGHT));
-  return new Vector3(-center.x, 0, -support.getCenter(new Vector3()).z);
+  return new Vector3(-center.x, 0, -measureSupport(points).getCenter(new Vector3()).z);
 }
 
 /** The first three channels are the root position in centimetres. */
@@ -81,7 +85,9 @@ export function createShot(
   const firstPose = translatePose(timeline.keyframes[0].values, matOffset);
   const curves = loop.arrows.map((arrow) => createArrowCurve(rig, firstPose, arrow));
   const { closeUp, azimuth } = loop.camera;
+  const mat = createMat(azimuth, measureSupport(points));
   const subject = {
+    mat,
     points: points.concat(curves.flatMap((curve) => curve.getPoints().flatMap(addMargin))),
     closeUp: closeUp && {
       center: locateLandmark(rig, firstPose, closeUp.at),
@@ -89,7 +95,7 @@ export function createShot(
     },
   };
   const viewport = { ...size, camera: frameCamera(loop.camera, subject, size.width / size.height) };
-  const renderPose = createPoseRenderer(model, viewport.camera, azimuth, size);
+  const renderPose = createPoseRenderer(model, viewport.camera, mat, azimuth, size);
   const frameByPose = new Map<SolvedPose, Frame>();
 
   return (frameIndex) => {

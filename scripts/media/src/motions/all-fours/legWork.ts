@@ -23,7 +23,7 @@ const donkeyKick: Motion = {
 
 const fireHydrant: Motion = {
   id: 'fire-hydrant',
-  camera: { azimuth: 120, elevation: 13 },
+  camera: { azimuth: 116, elevation: 12 },
   pose: ALL_FOURS_POSE,
   contacts: ALL_FOURS_CONTACTS,
   keyframes: createOutAndBack({

@@ -1,5 +1,12 @@
 import type { Motion, Pose } from '../../motion/motion';
-import { createOutAndBack, mergePoses } from '../authoring';
+import {
+  OUTWARD_PHASE,
+  RETURN_PHASE,
+  createDownArrow,
+  createOutAndBack,
+  createUpArrow,
+  mergePoses,
+} from '../authoring';
 import { ALL_FOURS_CONTACTS, ALL_FOURS_POSE } from './basePoses';
 
 const WIDE_HANDS: Pose = {
@@ -10,8 +17,8 @@ const WIDE_HANDS: Pose = {
 
 const shoulderBladePushUp: Motion = {
   id: 'shoulder-blade-push-up',
-  peakTime: 0,
-  camera: { azimuth: 152, elevation: 20 },
+  peakTime: 0.85,
+  camera: { azimuth: 162, elevation: 14 },
   pose: mergePoses(ALL_FOURS_POSE, {
     pelvis: { pitch: 56 },
     upperThoracic: { flex: -10 },
@@ -31,6 +38,10 @@ const shoulderBladePushUp: Motion = {
       hip: { flex: 63 },
     },
   }),
+  arrows: [
+    createDownArrow('chest', [-4, 13, 0], OUTWARD_PHASE),
+    createUpArrow('chest', [-4, 13, 0], RETURN_PHASE),
+  ],
 };
 
 const boxPushUp: Motion = {

@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../motion/motion';
-import { createOutAndBack, mergePoses } from '../authoring';
+import { createOutAndBack, createUpArrow, mergePoses } from '../authoring';
 import { CHEST_LIFTED_CONTACTS, PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
 const CHEST_HOVER: Pose = {
@@ -12,7 +12,7 @@ const CHEST_HOVER: Pose = {
 
 const proneWLift: Motion = {
   id: 'prone-w-lift',
-  camera: { azimuth: 57, elevation: 23 },
+  camera: { azimuth: 77, elevation: 21 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 29, abduct: 51, rotate: 60 },
     elbow: { flex: 104, pronate: 18 },
@@ -27,11 +27,12 @@ const proneWLift: Motion = {
       wrist: { flex: 6 },
     }),
   }),
+  arrows: [createUpArrow('elbowR', [0, 8, 22]), createUpArrow('elbowL', [0, 24, -22])],
 };
 
 const proneTLift: Motion = {
   id: 'prone-t-lift',
-  camera: { azimuth: 52, elevation: 22 },
+  camera: { azimuth: 77, elevation: 21 },
   pose: mergePoses(PRONE_POSE, {
     shoulder: { flex: 90, abduct: 78 },
     elbow: { flex: 3 },
@@ -41,6 +42,7 @@ const proneTLift: Motion = {
     contacts: { ...CHEST_LIFTED_CONTACTS, hand: 'free' },
     pose: mergePoses(CHEST_HOVER, { scapula: { protract: -14 }, shoulder: { abduct: 98 } }),
   }),
+  arrows: [createUpArrow('handR', [0, 30, 6]), createUpArrow('handL', [0, 30, -6])],
 };
 
 const slowSwimming: Motion = {
@@ -59,6 +61,7 @@ const slowSwimming: Motion = {
       hipL: { flex: -26 },
     }),
   }),
+  arrows: [createUpArrow('handR', [8, 32, 0]), createUpArrow('footL', [0, 30, 0])],
 };
 
 export const ARM_LIFTS: Motion[] = [proneWLift, proneTLift, slowSwimming];

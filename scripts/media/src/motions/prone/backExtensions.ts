@@ -1,5 +1,12 @@
 import type { Motion } from '../../motion/motion';
-import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
+import {
+  BREATH_SECONDS,
+  OUTWARD_PHASE,
+  createBreathingHold,
+  createOutAndBack,
+  createUpArrow,
+  mergePoses,
+} from '../authoring';
 import {
   CHEST_LIFTED_CONTACTS,
   PRONE_CONTACTS,
@@ -30,6 +37,7 @@ const babySwan: Motion = {
       wrist: { deviate: -6 },
     },
   }),
+  arrows: [createUpArrow('chest', [-8, 22, 0])],
 };
 
 const dart: Motion = {
@@ -55,6 +63,17 @@ const dart: Motion = {
       elbow: { flex: 0 },
     },
   }),
+  arrows: [
+    createUpArrow('chest', [-4, 22, 0]),
+    {
+      at: 'pelvis',
+      path: [
+        [8, 28, 0],
+        [-16, 28, 0],
+      ],
+      during: OUTWARD_PHASE,
+    },
+  ],
 };
 
 const swanPress: Motion = {

@@ -1,5 +1,5 @@
 import type { Contacts, Motion } from '../../motion/motion';
-import { createOutAndBack, mergePoses } from '../authoring';
+import { OUTWARD_PHASE, createOutAndBack, createUpArrow, mergePoses } from '../authoring';
 import { PRONE_CONTACTS, PRONE_POSE } from './basePoses';
 
 const FOREHEAD_ON_HANDS_POSE = mergePoses(PRONE_POSE, {
@@ -24,7 +24,7 @@ const FOREHEAD_ON_HANDS_CONTACTS: Contacts = {
 
 const proneHeelSqueeze: Motion = {
   id: 'prone-heel-squeeze',
-  camera: { azimuth: 52, elevation: 17 },
+  camera: { azimuth: 60, elevation: 15 },
   pose: mergePoses(FOREHEAD_ON_HANDS_POSE, {
     hip: { abduct: 11, rotate: 6 },
     knee: { flex: 88 },
@@ -40,6 +40,25 @@ const proneHeelSqueeze: Motion = {
       ankle: { point: -5 },
     },
   }),
+  arrows: [
+    {
+      at: 'footL',
+      path: [
+        [0, 0, -30],
+        [0, 0, -8],
+      ],
+      during: OUTWARD_PHASE,
+    },
+    {
+      at: 'footR',
+      path: [
+        [0, 0, 30],
+        [0, 0, 8],
+      ],
+      during: OUTWARD_PHASE,
+    },
+  ],
+  markers: [{ at: 'pelvis', offset: [-4, 6, 0], radius: 14, during: [0.25, 0.7] }],
 };
 
 const proneLegLift: Motion = {
@@ -51,6 +70,7 @@ const proneLegLift: Motion = {
     contacts: { kneeL: 'free', toesL: 'free' },
     pose: { hipL: { flex: -24 } },
   }),
+  arrows: [createUpArrow('footL', [4, 24, 0])],
 };
 
 export const LEG_WORK: Motion[] = [proneHeelSqueeze, proneLegLift];

@@ -10,7 +10,7 @@ import {
 
 const spineTwist: Motion = {
   id: 'spine-twist',
-  camera: { azimuth: 142, elevation: 10 },
+  camera: { azimuth: 108, elevation: 12 },
   pose: mergePoses(LONG_SITTING_POSE, {
     shoulder: { abduct: 86, rotate: 10 },
     elbow: { flex: 4, pronate: 10 },

@@ -60,7 +60,7 @@ const sideLyingTricepsPress: Motion = {
 const bookOpening: Motion = {
   id: 'book-opening',
   loopSeconds: 8,
-  camera: { azimuth: -40, elevation: 20 },
+  camera: { azimuth: -32, elevation: 19 },
   pose: mergePoses(SIDE_LYING_POSE, {
     scapulaL: { protract: 8 },
     shoulderL: { flex: 88, abduct: -16 },

@@ -1,5 +1,12 @@
 import type { Motion } from '../../motion/motion';
-import { ON_HIP, createCircle, createOutAndBack, mergePoses } from '../authoring';
+import {
+  ON_HIP,
+  createCircle,
+  createCircleArrow,
+  createOutAndBack,
+  createUpArrow,
+  mergePoses,
+} from '../authoring';
 import {
   HAND_SUPPORT_CONTACTS,
   HAND_SUPPORT_POSE,
@@ -48,11 +55,12 @@ const innerThighLift: Motion = {
   }),
   contacts: { ...HAND_SUPPORT_CONTACTS, kneeL: 'pin', toesL: 'rest', kneeR: 'free' },
   keyframes: createOutAndBack({ contacts: { footR: 'free' }, pose: { hipR: { abduct: -15 } } }),
+  arrows: [createUpArrow('footR', [-4, 26, 0])],
 };
 
 const sideLyingLegCircles: Motion = {
   id: 'side-lying-leg-circles',
-  peakTime: 0.375,
+  peakTime: 0.6,
   camera: { azimuth: 36, elevation: 17 },
   pose: TOP_LEG_EXTENDED_POSE,
   contacts: HAND_SUPPORT_CONTACTS,
@@ -63,11 +71,14 @@ const sideLyingLegCircles: Motion = {
       abduct: 11 - CIRCLE_RADIUS_DEGREES * Math.cos(angle),
     },
   })),
+  arrows: [
+    createCircleArrow('toesL', (angle) => [8, 19 - 19 * Math.cos(angle), 19 * Math.sin(angle)]),
+  ],
 };
 
 const sideKickFrontAndBack: Motion = {
   id: 'side-kick-front-and-back',
-  camera: { azimuth: 18, elevation: 50 },
+  camera: { azimuth: 10, elevation: 50 },
   pose: mergePoses(TOP_LEG_EXTENDED_POSE, { hipL: { flex: -14 }, ankleL: { point: 60 } }),
   contacts: HAND_SUPPORT_CONTACTS,
   keyframes: createOutAndBack({ pose: { hipL: { flex: 70, abduct: 4 }, ankleL: { point: -12 } } }),

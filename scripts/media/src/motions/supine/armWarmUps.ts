@@ -1,11 +1,20 @@
 import type { Keyframe, Motion } from '../../motion/motion';
-import { BREATH_SECONDS, createBreathingHold, createOutAndBack, mergePoses } from '../authoring';
+import {
+  BREATH_SECONDS,
+  OUTWARD_PHASE,
+  createBreathingHold,
+  createDownArrow,
+  createOutAndBack,
+  createUpArrow,
+  mergePoses,
+} from '../authoring';
 import { ARMS_VERTICAL, SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
 const lateralRibBreathing: Motion = {
   id: 'lateral-rib-breathing',
+  peakTime: 0.4,
   loopSeconds: BREATH_SECONDS,
-  camera: { azimuth: 10, elevation: 26 },
+  camera: { azimuth: 4, elevation: 32, closeUp: { at: 'chest', width: 98 } },
   pose: mergePoses(SUPINE_POSE, {
     breath: { inhale: -0.6 },
     shoulder: { flex: -14, abduct: 55, rotate: -55 },
@@ -18,6 +27,40 @@ const lateralRibBreathing: Motion = {
   },
   // The range exceeds a full breath so that it is visible on a phone.
   keyframes: createBreathingHold({ breath: { inhale: 1.2 } }),
+  arrows: [
+    {
+      at: 'waist',
+      path: [
+        [-10, 10, 12],
+        [-10, 8, 32],
+      ],
+      during: [0, 0.5],
+    },
+    {
+      at: 'waist',
+      path: [
+        [-10, 10, -12],
+        [-10, 10, -32],
+      ],
+      during: [0, 0.5],
+    },
+    {
+      at: 'waist',
+      path: [
+        [-10, 8, 32],
+        [-10, 10, 12],
+      ],
+      during: [0.5, 1],
+    },
+    {
+      at: 'waist',
+      path: [
+        [-10, 10, -32],
+        [-10, 10, -12],
+      ],
+      during: [0.5, 1],
+    },
+  ],
 };
 
 const overheadArmReach: Motion = {
@@ -34,6 +77,8 @@ const shoulderBladeReach: Motion = {
   pose: mergePoses(SUPINE_POSE, ARMS_VERTICAL, { scapula: { protract: -12 } }),
   contacts: { ...SUPINE_CONTACTS, head: 'pin', hand: 'free' },
   keyframes: createOutAndBack({ pose: { scapula: { protract: 28 }, shoulder: { abduct: 4 } } }),
+  arrows: [createUpArrow('handR', [20, -2, 0]), createDownArrow('handR', [20, -2, 0])],
+  markers: [{ at: 'shoulderR', offset: [2, -3, 0], radius: 10, during: OUTWARD_PHASE }],
 };
 
 function createArmKeyframe(time: number, flex: number, abduct: number, pronate: number): Keyframe {
@@ -60,7 +105,6 @@ const lyingArmCircles: Motion = {
 
 const tricepsFloorPress: Motion = {
   id: 'triceps-floor-press',
-  peakTime: 0,
   camera: { azimuth: 12, elevation: 20 },
   pose: mergePoses(SUPINE_POSE, { shoulder: { flex: -12 }, elbow: { flex: 98, pronate: 0 } }),
   contacts: { ...SUPINE_CONTACTS, elbow: 'rest', hand: 'free' },
@@ -73,6 +117,8 @@ const tricepsFloorPress: Motion = {
       contacts: { hand: 'pin' },
     },
   ],
+  arrows: [createDownArrow('elbowR', [28, 6, 6], [0.1, 0.72])],
+  markers: [{ at: 'elbowR', offset: [-15, 0, 0], radius: 9, during: [0.34, 0.76] }],
 };
 
 export const ARM_WARM_UPS: Motion[] = [

@@ -49,12 +49,12 @@ export const LEGS_IN_TABLETOP: Pose = {
   ankle: { point: 42 },
 };
 
-/** Head and shoulder blades lifted, lower back on the mat. */
+/** Head and shoulder blades lifted, lower back on the mat. Lumbar flexion would lift the waist. */
 export const CURLED_TRUNK: Pose = {
-  pelvis: { pitch: -104 },
-  lumbar: { flex: 8 },
-  thoracic: { flex: 32 },
-  upperThoracic: { flex: 12 },
+  pelvis: { pitch: -108 },
+  lumbar: { flex: -4 },
+  thoracic: { flex: 38 },
+  upperThoracic: { flex: 22 },
   neck: { flex: 20 },
   head: { flex: 7 },
 };

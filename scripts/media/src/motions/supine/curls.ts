@@ -10,8 +10,8 @@ import {
 
 /** The left shoulder turns toward the right knee. */
 const TRUNK_TURNED: Pose = {
-  lumbar: { flex: 11, twist: -5 },
-  thoracic: { flex: 34, twist: -28 },
+  lumbar: { flex: 0, twist: -5 },
+  thoracic: { flex: 40, twist: -28 },
   neck: { twist: -4 },
 };
 

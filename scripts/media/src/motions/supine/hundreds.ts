@@ -19,7 +19,7 @@ function createArmBeats(): Keyframe[] {
     time: index / keyframeCount,
     pose: {
       breath: { inhale: (0.6 * Math.min(index, keyframeCount - index)) / BEATS_PER_BREATH },
-      shoulder: { flex: index % 2 === 0 ? 39 : 28 },
+      shoulder: { flex: index % 2 === 0 ? 47 : 36 },
     },
   }));
 }
@@ -37,7 +37,7 @@ const hundred: Motion = {
   id: 'hundred',
   loopSeconds: BREATH_SECONDS,
   camera: { azimuth: 10, elevation: 12 },
-  pose: mergePoses(HUNDRED_POSE, LEGS_IN_TABLETOP, { hip: { flex: 76 } }),
+  pose: mergePoses(HUNDRED_POSE, LEGS_IN_TABLETOP, { pelvis: { pitch: -113 }, hip: { flex: 72 } }),
   contacts: CURLED_CONTACTS,
   keyframes: createArmBeats(),
 };

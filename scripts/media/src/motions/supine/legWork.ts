@@ -1,5 +1,5 @@
 import type { Motion } from '../../motion/motion';
-import { createCircle, createOutAndBack, mergePoses } from '../authoring';
+import { createCircle, createCircleArrow, createOutAndBack, mergePoses } from '../authoring';
 import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
 const CIRCLE_RADIUS_DEGREES = 12;
@@ -9,8 +9,9 @@ const heelSlides: Motion = {
   peakTime: 0.4,
   camera: { azimuth: 168, elevation: 16 },
   pose: SUPINE_POSE,
-  contacts: { ...SUPINE_CONTACTS, footL: 'rest' },
+  contacts: SUPINE_CONTACTS,
   keyframes: createOutAndBack({
+    contacts: { footL: 'rest' },
     pose: { hipL: { flex: 2 }, kneeL: { flex: 18 }, ankleL: { point: 4 } },
   }),
 };
@@ -40,8 +41,8 @@ const straightLegRaise: Motion = {
 
 const singleLegCircles: Motion = {
   id: 'single-leg-circles',
-  peakTime: 0.9,
-  camera: { azimuth: 154, elevation: 28 },
+  peakTime: 0.8,
+  camera: { azimuth: 170, elevation: 22 },
   pose: mergePoses(SUPINE_POSE, { kneeL: { flex: 0 }, ankleL: { point: 48 } }),
   contacts: { ...SUPINE_CONTACTS, footL: 'free' },
   // The left leg moves across the body, down, out and up.
@@ -51,6 +52,9 @@ const singleLegCircles: Motion = {
       abduct: 2 - CIRCLE_RADIUS_DEGREES * Math.sin(angle),
     },
   })),
+  arrows: [
+    createCircleArrow('toesL', (angle) => [20 - 20 * Math.cos(angle), 6, 20 * Math.sin(angle)]),
+  ],
 };
 
 export const LEG_WORK: Motion[] = [heelSlides, kneeFolds, straightLegRaise, singleLegCircles];

@@ -1,11 +1,18 @@
-import type { Motion } from '../../motion/motion';
-import { createOutAndBack, mergePoses } from '../authoring';
+import type { Motion, Offset } from '../../motion/motion';
+import { OUTWARD_PHASE, RETURN_PHASE, createOutAndBack, mergePoses } from '../authoring';
 import {
   HEAD_IN_HANDS_CONTACTS,
   HEAD_IN_HANDS_POSE,
   SUPINE_CONTACTS,
   SUPINE_POSE,
 } from './basePoses';
+
+/** An arc over the pelvis, toward the ribs. */
+const TILT_PATH: Offset[] = [
+  [-1, 24, 0],
+  [-14, 26, 0],
+  [-25, 18, 0],
+];
 
 const pelvicTilts: Motion = {
   id: 'pelvic-tilts',
@@ -29,6 +36,11 @@ const pelvicTilts: Motion = {
     },
     contacts: { waist: 'rest' },
   }),
+  arrows: [
+    { at: 'pelvis', path: TILT_PATH, during: OUTWARD_PHASE },
+    { at: 'pelvis', path: TILT_PATH.toReversed(), during: RETURN_PHASE },
+  ],
+  markers: [{ at: 'waist', offset: [-3, -5, 10], radius: 9, during: OUTWARD_PHASE }],
 };
 
 const gluteSqueeze: Motion = {
@@ -61,11 +73,12 @@ const gluteSqueeze: Motion = {
       contacts: { pelvis: 'free' },
     },
   ],
+  markers: [{ at: 'pelvis', offset: [6, -2, -14], radius: 13, during: [0.18, 0.92] }],
 };
 
 const bentKneeFallOut: Motion = {
   id: 'bent-knee-fall-out',
-  camera: { azimuth: 124, elevation: 28 },
+  camera: { azimuth: 114, elevation: 20 },
   pose: mergePoses(SUPINE_POSE, {
     shoulder: { flex: -14, abduct: 40, rotate: -55 },
     elbow: { flex: 105, pronate: -5 },
@@ -74,7 +87,7 @@ const bentKneeFallOut: Motion = {
     ...SUPINE_CONTACTS,
     elbow: 'rest',
     hand: { on: 'trunk', along: 0.2, around: 50, fingers: -130 },
-    footL: 'pivot',
+    foot: 'pivot',
   },
   keyframes: createOutAndBack({
     pose: { hipL: { flex: 42, abduct: 39, rotate: 29 }, ankleL: { invert: -8 } },
@@ -83,7 +96,7 @@ const bentKneeFallOut: Motion = {
 
 const kneeSways: Motion = {
   id: 'knee-sways',
-  camera: { azimuth: 64, elevation: 28 },
+  camera: { azimuth: 76, elevation: 24 },
   pose: mergePoses(SUPINE_POSE, {
     shoulder: { flex: -12, abduct: 72, rotate: 90 },
     elbow: { flex: 4, pronate: -10 },

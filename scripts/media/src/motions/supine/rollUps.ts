@@ -62,7 +62,10 @@ const rollUp: Motion = {
 const TEASER_CURL: Phase = {
   passThrough: true,
   pose: mergePoses(CURLED_TRUNK, {
+    pelvis: { pitch: -104 },
     lumbar: { flex: 26 },
+    thoracic: { flex: 32 },
+    upperThoracic: { flex: 12 },
     shoulder: { flex: 96, abduct: 5 },
     hip: { flex: 31 },
   }),

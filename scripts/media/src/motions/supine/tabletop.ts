@@ -35,23 +35,36 @@ const deadBug: Motion = {
 const singleLegStretch: Motion = {
   id: 'single-leg-stretch',
   camera: { azimuth: 12, elevation: 14 },
+  // The base pose is the change of legs, with the hands clear of both knees.
   pose: mergePoses(TABLETOP_POSE, CURLED_TRUNK, {
     scapula: { protract: 10 },
-    shoulder: { flex: 55, abduct: 22, rotate: -50 },
-    shoulderL: { flex: 65, abduct: 0 },
-    elbow: { flex: 70, pronate: -20 },
-    fingers: { curl: 26 },
-    hipR: { flex: 100, abduct: -2 },
-    kneeR: { flex: 116 },
-    hipL: { flex: 78 },
-    kneeL: { flex: 92 },
+    shoulder: { flex: 58, abduct: 26, rotate: -40 },
+    elbow: { flex: 74, pronate: -20 },
+    fingers: { curl: 20 },
+    hip: { flex: 66 },
+    knee: { flex: 70 },
   }),
-  contacts: {
-    ...CURLED_CONTACTS,
-    handR: { on: 'shinR', along: 0.44, around: 75, fingers: -35 },
-    handL: { on: 'shinR', along: 0.18, around: 15, fingers: -60 },
-  },
-  keyframes: createOutAndBack({ pose: { hipL: { flex: 28 }, kneeL: { flex: 0 } } }),
+  contacts: CURLED_CONTACTS,
+  keyframes: [
+    { time: 0, passThrough: true },
+    {
+      time: 1 / 3,
+      hold: 1 / 3,
+      pose: {
+        shoulderR: { flex: 55, abduct: 22, rotate: -50 },
+        shoulderL: { flex: 65, abduct: 0, rotate: -50 },
+        fingers: { curl: 26 },
+        hipR: { flex: 100, abduct: -2 },
+        kneeR: { flex: 116 },
+        hipL: { flex: 28 },
+        kneeL: { flex: 0 },
+      },
+      contacts: {
+        handR: { on: 'shinR', along: 0.44, around: 75, fingers: -35 },
+        handL: { on: 'shinR', along: 0.18, around: 15, fingers: -60 },
+      },
+    },
+  ],
 };
 
 export const TABLETOP: Motion[] = [toeTaps, deadBug, singleLegStretch];
