@@ -1,6 +1,7 @@
 import { ARM_WORK } from './armWork';
 import { CHEST_OPENING } from './chestOpening';
 import { ROLLING_LIKE_A_BALL } from './rolling';
+import { SAW } from './saw';
 import { SPINE_WORK } from './spineWork';
 import type { Motion } from '../../motion/motion';
 
@@ -9,4 +10,5 @@ export const SEATED_MOTIONS: Motion[] = [
   ...ARM_WORK,
   ...CHEST_OPENING,
   ROLLING_LIKE_A_BALL,
+  SAW,
 ];
