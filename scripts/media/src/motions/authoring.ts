@@ -1,6 +1,9 @@
 /** Building blocks for motion definitions. */
 import type { Arrow, BodyTarget, Keyframe, Landmark, Offset, Pose } from '../motion/motion';
 
+/** A keyframe without its time, for a pose that a loop passes more than once. */
+export type Phase = Omit<Keyframe, 'time'>;
+
 /** The loop length of a static hold: one calm breath. */
 export const BREATH_SECONDS = 5;
 

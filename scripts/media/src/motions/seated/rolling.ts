@@ -1,7 +1,6 @@
-import type { Keyframe, Motion } from '../../motion/motion';
+import type { Motion } from '../../motion/motion';
+import type { Phase } from '../authoring';
 import { HANDS_BEHIND_THIGHS } from './basePoses';
-
-type Phase = Omit<Keyframe, 'time'>;
 
 const ON_SACRUM: Phase = {
   passThrough: true,

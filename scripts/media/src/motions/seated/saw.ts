@@ -1,10 +1,10 @@
-import type { Keyframe, Motion, Pose } from '../../motion/motion';
-import { mergePoses } from '../authoring';
+import type { Motion, Pose } from '../../motion/motion';
+import { type Phase, mergePoses } from '../authoring';
 import { LONG_SITTING_CONTACTS, LONG_SITTING_POSE } from './basePoses';
 
 /** Turned to her right, so that the left hand is in front. */
 const TRUNK_TURNED: Pose = { lumbar: { twist: -12 }, thoracic: { twist: -38 } };
-const TURNED: Omit<Keyframe, 'time'> = { pose: TRUNK_TURNED };
+const TURNED: Phase = { pose: TRUNK_TURNED };
 
 export const SAW: Motion = {
   id: 'saw',

@@ -1,8 +1,6 @@
-import type { Contacts, Keyframe, Motion } from '../../motion/motion';
-import { mergePoses } from '../authoring';
+import type { Contacts, Motion } from '../../motion/motion';
+import { type Phase, mergePoses } from '../authoring';
 import { CURLED_TRUNK, SUPINE_POSE } from './basePoses';
-
-type Phase = Omit<Keyframe, 'time'>;
 
 /** The feet are further from the hips than in `SUPINE_POSE`, so that the trunk can rise to sitting. */
 const FEET_FORWARD_POSE = mergePoses(SUPINE_POSE, {

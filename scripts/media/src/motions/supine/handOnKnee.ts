@@ -1,5 +1,5 @@
-import type { Keyframe, Motion, Pose } from '../../motion/motion';
-import { createCircle, mergePoses } from '../authoring';
+import type { Motion, Pose } from '../../motion/motion';
+import { type Phase, createCircle, mergePoses } from '../authoring';
 import { SUPINE_CONTACTS, SUPINE_POSE } from './basePoses';
 
 const CIRCLE_RADIUS_DEGREES = 13;
@@ -57,7 +57,7 @@ const RIGHT_HAND_TO_LEFT_KNEE: Pose = {
   ankleL: { point: 38 },
 };
 /** Takes the right hand over the right thigh instead of through it. */
-const HAND_LIFTED: Omit<Keyframe, 'time'> = {
+const HAND_LIFTED: Phase = {
   passThrough: true,
   pose: {
     scapulaR: { protract: 8 },

@@ -1,8 +1,6 @@
-import type { Keyframe, Motion } from '../../motion/motion';
-import { mergePoses } from '../authoring';
+import type { Motion } from '../../motion/motion';
+import { type Phase, mergePoses } from '../authoring';
 import { ARMS_VERTICAL, CURLED_TRUNK, SUPINE_POSE } from './basePoses';
-
-type Phase = Omit<Keyframe, 'time'>;
 
 const STRAIGHT_BODY_POSE = mergePoses(SUPINE_POSE, ARMS_VERTICAL, {
   elbow: { pronate: 80 },
