@@ -16,7 +16,6 @@ import { createHealthRoutes } from './health/healthRoutes.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { createRequestLog } from './http/requestLog.js';
 import { createSecurityHeaders } from './http/securityHeaders.js';
-import { createValidation } from './http/validation.js';
 import type { Mailer } from './mail/mailer.js';
 import { createMediaRoutes } from './media/mediaRoutes.js';
 import { createMediaService } from './media/mediaService.js';
@@ -52,11 +51,9 @@ export async function createApp({
   app.disable('etag');
   app.use(createRequestLog(logger));
   app.use(createSecurityHeaders());
-  // Before the validation: these routes take no body, and look their key up in the manifest.
-  app.use(createMediaRoutes(mediaService, tokenService));
-  app.use(createValidation());
 
   app.use(createAuthRoutes(codeSender, codeVerifier, tokenService));
+  app.use(createMediaRoutes(mediaService, tokenService));
   app.use(createAccountRoutes(accountService));
   app.use(createHealthRoutes(database));
   app.use(createLegalRoutes());

@@ -1,7 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 
 import type { ErrorRequestHandler, Response } from 'express';
-import { error as validatorErrors } from 'express-openapi-validator';
 import type { Logger } from 'pino';
 
 import { ApiError } from '../apiError.js';
@@ -34,8 +33,7 @@ function toApiError(error: unknown): ApiError {
   if (!isClientError(error)) return new ApiError('internal_error', 'Internal server error');
 
   // The messages of the body parser and the file sender quote the body or a file path.
-  const message =
-    error instanceof validatorErrors.BadRequest ? error.message : describeClientError(error);
+  const message = describeClientError(error);
   if (error.status === 404) return new ApiError('not_found', message);
   if (error.status === 413) return new ApiError('payload_too_large', message);
   return new ApiError('invalid_request', message, { status: error.status });

@@ -2,7 +2,7 @@ import type { Request } from 'express';
 
 import { createAccessTokenError } from '../auth/tokenService.js';
 
-/** A request whose body has passed validation against openapi.yaml. */
+/** A request whose body has passed `validateBody`. */
 export type BodyRequest<Body> = Request<Request['params'], unknown, Body>;
 
 export function getBearerToken(request: Request): string {

@@ -16,6 +16,7 @@ import type { CodeVerifier } from '../auth/codeVerifier.js';
 import { parseCode, parseEmail } from '../auth/input.js';
 import { prepareErrorResponse } from '../http/errorHandler.js';
 import { getClientIp, type BodyRequest } from '../http/request.js';
+import { validateBody } from '../http/validation.js';
 
 export function createDeletionRoutes(
   codeSender: CodeSender,
@@ -58,16 +59,20 @@ export function createDeletionRoutes(
     response.send(renderEmailForm({ email: '' }));
   });
 
-  router.post('/delete-account', async (request: BodyRequest<DeletionForm>, response) => {
-    const form = request.body;
-    try {
-      response.send(await submitForm(form, getClientIp(request)));
-    } catch (error) {
-      const errorMessage = describeError(prepareErrorResponse(response, error, logger), form);
-      const renderForm = form.code === undefined ? renderEmailForm : renderCodeForm;
-      response.send(renderForm(form, { errorMessage }));
-    }
-  });
+  router.post(
+    '/delete-account',
+    ...validateBody('DeletionForm', 'application/x-www-form-urlencoded'),
+    async (request: BodyRequest<DeletionForm>, response) => {
+      const form = request.body;
+      try {
+        response.send(await submitForm(form, getClientIp(request)));
+      } catch (error) {
+        const errorMessage = describeError(prepareErrorResponse(response, error, logger), form);
+        const renderForm = form.code === undefined ? renderEmailForm : renderCodeForm;
+        response.send(renderForm(form, { errorMessage }));
+      }
+    },
+  );
 
   return router;
 }
