@@ -29,7 +29,7 @@ export default function PlanPreviewRoute(): ReactElement {
   const signInStatus = useSignInStatus();
   const records = usePlanPreview();
   const { profile, plan } = records;
-  const firstWorkout = useMemo(() => getPlanDraft(records, records.plan.startDate), [records]);
+  const firstWorkout = useMemo(() => getPlanDraft(records), [records]);
   useSystemBack(goBack);
 
   function openNextPage(): void {

@@ -1,14 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { catalog } from '@/catalog/catalog';
 import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
 import { createEnrollment, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
-import { createPlan } from '@/engines/plan/createPlan';
+import { createPlan } from '@/engines/programme/lifeCycle';
 import { isWorkoutDay } from '@/engines/programme/schedule';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
-import { requirePlan } from '@/stores/plan/planSelectors';
+import { getUser, requirePlan } from '@/stores/plan/planSelectors';
 import { createRecordsStore } from '@/stores/records/recordsStore';
 import {
   endWorkout,
@@ -20,7 +19,6 @@ import {
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import type { CalendarDate } from '@/types/calendar';
 import type { PlanAnswers } from '@/types/profile';
-import { DEFAULT_RECORDS } from '@/types/records';
 import type { Rating } from '@/types/workout';
 
 /** A runtime on its own clock, in which the app's actions can be run on past dates. */
@@ -62,7 +60,7 @@ export function startPlan(
   };
   const plan = createPlan(
     { id: 'scenario-plan', profileId: profile.id, startDate },
-    { ...DEFAULT_RECORDS, answers, catalog },
+    getUser({ ...runtime.records.getState(), profile }, startDate),
   );
   runtime.records.save({ profile, plan });
 }
@@ -74,7 +72,7 @@ export function playExercises(
   exerciseCount?: number,
 ): string {
   setDate(date);
-  const draft = getPlanDraft(requirePlan(runtime.records.getState()), date);
+  const draft = getPlanDraft(requirePlan(runtime.records.getState()));
   const { id, exercises } = startWorkout(runtime, draft);
   const exerciseIds = exercises.slice(0, exerciseCount).map((item) => item.exerciseId);
   finishExercises(runtime, id, exerciseIds);

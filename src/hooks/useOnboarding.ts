@@ -25,13 +25,18 @@ export function useOnboardingDraft(): OnboardingDraft {
 export function usePlanPreview(): PlanRecords {
   const { clock } = useRuntime().services;
   const draft = useOnboardingDraft();
-  const progression = useRecords((records) => records.progression);
+  const training = useRecords((records) => records.training);
   const preferences = useRecords((records) => records.preferences);
+  const coach = useRecords((records) => records.coach);
   const today = useToday();
   return useMemo(
     () =>
-      createPlanRecords({ draft, progression, preferences }, today, clock.getNow().toISOString()),
-    [clock, draft, preferences, progression, today],
+      createPlanRecords(
+        { draft, training, preferences, coach },
+        today,
+        clock.getNow().toISOString(),
+      ),
+    [clock, coach, draft, preferences, training, today],
   );
 }
 

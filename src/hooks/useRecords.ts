@@ -13,11 +13,12 @@ export function useRecords<Selection>(selector: (state: RecordsState) => Selecti
 /** For screens that open after onboarding only. The object changes only when a record does. */
 export function usePlanRecords(): PlanRecords {
   const records = useRecords(
-    useShallow(({ profile, plan, progression, preferences }) => ({
+    useShallow(({ profile, plan, training, preferences, coach }) => ({
       profile,
       plan,
-      progression,
+      training,
       preferences,
+      coach,
     })),
   );
   return requirePlan(records);

@@ -1,8 +1,7 @@
 import { catalog } from '@/catalog/catalog';
 import { getWeekStart } from '@/engines/calendar/dates';
 import { MAX_ACTIVE_CHALLENGE_COUNT } from '@/engines/challenges/enrollment';
-import { listPool } from '@/engines/plan/exercisePool';
-import { hasEnoughVisibleExercises } from '@/engines/plan/preferenceChanges';
+import { hasEnoughFallbacks } from '@/engines/exercises/preferenceChanges';
 import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
 import type { HistoryWeek } from '@/types/history';
 import type { RecordSnapshot } from '@/types/records';
@@ -13,19 +12,11 @@ function areUnique(values: readonly unknown[]): boolean {
 }
 
 function isPlanConsistent({ profile, plan }: RecordSnapshot): boolean {
-  const workouts = [...plan.rotation, plan.pinnedWorkout?.exercises ?? []];
   return (
     plan.startDate < plan.estimatedGoalDate &&
     areUnique(profile.areas) &&
     areUnique(plan.weekDays) &&
-    workouts.every((workout) => areUnique(workout.map((item) => item.exerciseId)))
-  );
-}
-
-function hasPlayableExercises({ profile, progression, preferences }: RecordSnapshot): boolean {
-  return (
-    hasEnoughVisibleExercises(preferences.hiddenExerciseIds, catalog) &&
-    listPool('main', { answers: profile, progression, preferences, catalog }).length > 0
+    areUnique(plan.nextWorkout.exercises.map((item) => item.exerciseId))
   );
 }
 
@@ -78,7 +69,7 @@ function areEnrollmentsConsistent({ activeEnrollments, pastEnrollments }: Record
 export function isSnapshotConsistent(snapshot: RecordSnapshot): boolean {
   return (
     isPlanConsistent(snapshot) &&
-    hasPlayableExercises(snapshot) &&
+    hasEnoughFallbacks(snapshot.preferences.hiddenExerciseIds, catalog) &&
     isHistoryConsistent(snapshot) &&
     areEnrollmentsConsistent(snapshot)
   );

@@ -34,7 +34,6 @@ export interface Exercise {
   steps: string[];
   breathing: string;
   easierVersion: string;
-  harderExerciseId?: string;
   /** Every main exercise is one step of one progression. Both are absent for the other roles. */
   progressionId?: string;
   /** 0 for the easiest step. */

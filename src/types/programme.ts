@@ -1,62 +1,56 @@
-import type { CalendarDate, WeekDay } from './calendar';
-import { AREAS } from './catalog';
-import type { WorkoutExercise } from './workout';
+import { z } from 'zod/v3';
 
-export const EFFORTS = ['stretch', 'light', 'normal', 'strong'] as const;
-export type Effort = (typeof EFFORTS)[number];
+import { calendarDateSchema, countSchema, idSchema, weekDaySchema } from './primitives';
+import { SESSIONS_PER_WEEK_OPTIONS } from './profile';
+import { workoutExerciseSchema } from './workout';
+import { workoutNameSchema, type PlanEffort } from './workoutName';
 
-export const PLAN_EFFORTS = ['light', 'normal', 'strong'] as const;
-export type PlanEffort = (typeof PLAN_EFFORTS)[number];
+export type Effort = 'stretch' | PlanEffort;
 
 export const PHASES = ['foundations', 'build', 'flow'] as const;
 export type Phase = (typeof PHASES)[number];
 
-export const WORKOUT_FOCUSES = [...AREAS, 'wholeBody'] as const;
-export type WorkoutFocus = (typeof WORKOUT_FOCUSES)[number];
-
-/** The number of names for each focus and effort. */
-export const NAME_VARIANT_COUNT = 3;
-
-/** The key from which a plan workout's name is derived. */
-export interface WorkoutName {
-  focus: WorkoutFocus;
-  effort: PlanEffort;
-  variantIndex: number;
-}
-
 /** An exercise that the user put into the next workout, which a rebuild has to keep. */
-export interface SwappedInExercise {
-  exerciseId: string;
+const swappedInSchema = z.object({
+  exerciseId: idSchema,
   /** Present when the swap holds for that date only. */
-  date?: CalendarDate;
-}
+  date: calendarDateSchema.optional(),
+});
+export type SwappedInExercise = z.infer<typeof swappedInSchema>;
 
-export interface PlannedWorkout {
-  exercises: WorkoutExercise[];
-  name: WorkoutName;
-  coverExerciseId: string;
+export const plannedWorkoutSchema = z.object({
+  exercises: z.array(workoutExerciseSchema).min(1),
+  name: workoutNameSchema,
+  coverExerciseId: idSchema,
   /** The exercise that is announced as new. The user's very first workout has none. */
-  newExerciseId?: string;
-  swappedIn: SwappedInExercise[];
-}
+  newExerciseId: idSchema.optional(),
+  swappedIn: z.array(swappedInSchema),
+});
+export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;
 
 /** A plan without its next workout. */
-export interface Programme {
-  id: string;
-  profileId: string;
-  startDate: CalendarDate;
-  estimatedGoalDate: CalendarDate;
-  weekDays: WeekDay[];
+export const programmeSchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  startDate: calendarDateSchema,
+  estimatedGoalDate: calendarDateSchema,
+  weekDays: z
+    .array(weekDaySchema)
+    .min(Math.min(...SESSIONS_PER_WEEK_OPTIONS))
+    .max(Math.max(...SESSIONS_PER_WEEK_OPTIONS)),
   /** The highest difficulty that the first phase introduces. */
-  startDifficulty: number;
-  /** Absent when cautions and hidden exercises leave the chosen areas no main exercise. */
-  targetExerciseId?: string;
+  startDifficulty: countSchema,
+  /** Absent when cautions and hidden exercises leave the goal's area no main exercise. */
+  targetExerciseId: idSchema.optional(),
   /** Decides the week and the phase, so a missed day leaves no backlog. */
-  completedWorkoutCount: number;
+  completedWorkoutCount: countSchema,
   /** The total of the completed workouts. */
-  playedSeconds: number;
+  playedSeconds: z.number().nonnegative(),
   /** The exercises that she first finished in this programme's workouts, oldest first. */
-  learnedExerciseIds: string[];
-  previousWorkout?: Pick<PlannedWorkout, 'name' | 'coverExerciseId'> & { date: CalendarDate };
-  isRecapDismissed: boolean;
-}
+  learnedExerciseIds: z.array(idSchema),
+  previousWorkout: z
+    .object({ name: workoutNameSchema, coverExerciseId: idSchema, date: calendarDateSchema })
+    .optional(),
+  isRecapDismissed: z.boolean(),
+});
+export type Programme = z.infer<typeof programmeSchema>;

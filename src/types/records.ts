@@ -5,14 +5,9 @@ import { enrollmentsSchema } from './challenge';
 import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
 import { historySummarySchema, type HistoryWeek } from './history';
-import {
-  DEFAULT_PREFERENCES,
-  DEFAULT_PROGRESSION,
-  exercisePreferencesSchema,
-  planSchema,
-  progressionSchema,
-} from './plan';
+import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
 import { onboardingDraftSchema, profileSchema } from './profile';
+import { DEFAULT_TRAINING, trainingSchema } from './training';
 
 interface RecordDefinition {
   schema: z.ZodTypeAny;
@@ -27,7 +22,7 @@ export const RECORD_TABLE = {
   account: { schema: accountSchema, isInBackup: false },
   profile: { schema: profileSchema, isInBackup: true },
   plan: { schema: planSchema, isInBackup: true },
-  progression: { schema: progressionSchema, defaultValue: DEFAULT_PROGRESSION, isInBackup: true },
+  training: { schema: trainingSchema, defaultValue: DEFAULT_TRAINING, isInBackup: true },
   preferences: {
     schema: exercisePreferencesSchema,
     defaultValue: DEFAULT_PREFERENCES,

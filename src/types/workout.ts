@@ -9,6 +9,7 @@ import {
   setCountSchema,
   timestampSchema,
 } from './primitives';
+import { workoutNameSchema } from './workoutName';
 
 export const RATINGS = ['tooEasy', 'justRight', 'tooHard'] as const;
 export type Rating = (typeof RATINGS)[number];
@@ -26,7 +27,13 @@ export const workoutExerciseSchema = z.object({
 export type WorkoutExercise = z.infer<typeof workoutExerciseSchema>;
 
 const workoutSourceSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('plan'), planId: idSchema }),
+  z.object({
+    kind: z.literal('plan'),
+    planId: idSchema,
+    /** Absent for a workout from format version 1. */
+    name: workoutNameSchema.optional(),
+    newExerciseId: idSchema.optional(),
+  }),
   z.object({
     kind: z.literal('challenge'),
     enrollmentId: idSchema,

@@ -11,11 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { formatDayLength, INTENSITY_LABELS } from '@/engines/challenges/challengeText';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
-import { getChallengeWorkout } from '@/engines/plan/challengeWorkout';
+import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { getPlanContext } from '@/stores/plan/planSelectors';
+import { getUser } from '@/stores/plan/planSelectors';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 
 import { ChallengeCover } from './ChallengeCover';
@@ -28,8 +28,8 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
   const today = useToday();
   const { join } = useChallengeActions();
   const days = useMemo(() => {
-    const context = getPlanContext(records);
-    return DAY_NUMBERS.map((day) => getChallengeWorkout(challenge, day, today, context));
+    const user = getUser(records, today);
+    return DAY_NUMBERS.map((day) => getChallengeWorkout(challenge, day, user));
   }, [challenge, records, today]);
 
   return (

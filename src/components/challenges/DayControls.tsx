@@ -10,6 +10,7 @@ import { formatWorkoutSize } from '@/engines/text/format';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
 import { useChallengeDraft } from '@/hooks/useChallenge';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { usePace } from '@/hooks/useUser';
 import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
@@ -49,11 +50,12 @@ export function DayExercisesCard({
 }: DayControlProps): ReactElement {
   const draft = useChallengeDraft(enrollment, dayNumber);
   const { exercises } = useResumableWorkout(draft.source) ?? draft;
+  const pace = usePace();
   return (
     <ListCard title={formatChallengeWeek(catalog.getChallenge(enrollment.challengeId), dayNumber)}>
       <ListRow
         title={`Day ${dayNumber} exercises`}
-        description={[formatDayKind(dayNumber), formatWorkoutSize(exercises, catalog)]
+        description={[formatDayKind(dayNumber), formatWorkoutSize(exercises, catalog, pace)]
           .filter(Boolean)
           .join(' · ')}
         leading={<ExerciseThumbnail exerciseId={getCoverExerciseId(exercises, catalog)} />}

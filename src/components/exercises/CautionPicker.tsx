@@ -5,7 +5,7 @@ import { catalog } from '@/catalog/catalog';
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Text } from '@/components/ui/Text';
-import { countAllowedExercises } from '@/engines/plan/exclusion';
+import { countAllowedExercises } from '@/engines/exercises/exclusion';
 import { CAUTION_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';

@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatCautions } from '@/engines/plan/planText';
 import { useRecords } from '@/hooks/useRecords';
 
 import { CautionPicker } from './CautionPicker';
+import { formatCautions } from './exerciseText';
 
 /** Opens the picker in a sheet, for onboarding, where the Settings routes are not yet open. */
 export function CautionsRow(): ReactElement {

@@ -3,7 +3,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { catalog } from '@/catalog/catalog';
 import { ExerciseDemo } from '@/components/media/ExerciseDemo';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,20 +11,16 @@ import { Screen } from '@/components/ui/Screen';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { getExclusion } from '@/engines/plan/exclusion';
-import {
-  formatCautionExclusion,
-  formatExerciseAreas,
-  formatRemoval,
-} from '@/engines/plan/planText';
-import { getCurrentAmount } from '@/engines/plan/rating';
+import { getExclusion } from '@/engines/exercises/exclusion';
 import { formatSets } from '@/engines/text/format';
-import { usePlanRecords } from '@/hooks/useRecords';
+import { getCurrentAmount } from '@/engines/training/amounts';
+import { useUser } from '@/hooks/useUser';
 import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { ExerciseInstructions } from './ExerciseInstructions';
+import { formatCautionExclusion, formatExerciseAreas, formatRemoval } from './exerciseText';
 import { HideExerciseSheet } from './HideExerciseSheet';
 import { useRestoreExercises } from './useRestoreExercises';
 
@@ -41,15 +36,15 @@ export function ExerciseDetailScreen({
   workoutExercise,
   footer,
 }: ExerciseDetailScreenProps): ReactElement {
-  const { preferences, progression } = usePlanRecords();
+  const user = useUser();
   const restoreExercises = useRestoreExercises();
   const isFocused = useIsFocused();
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
   const [isHideSheetOpen, setIsHideSheetOpen] = useState(false);
-  const exclusion = getExclusion(exercise, preferences, catalog);
+  const exclusion = getExclusion(exercise, user);
   const removalText = formatRemoval(exclusion);
   const cautionText = formatCautionExclusion(exclusion);
-  const amount = workoutExercise ?? { amount: getCurrentAmount(progression, exercise), sets: 1 };
+  const amount = workoutExercise ?? { amount: getCurrentAmount(user.training, exercise), sets: 1 };
 
   return (
     <Screen

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
-import { formatCautions } from '@/engines/plan/planText';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
+
+import { formatCautions } from './exerciseText';
 
 const STOP_ADVICE = 'Stop if you feel sharp pain.';
 

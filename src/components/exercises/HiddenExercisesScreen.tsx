@@ -12,16 +12,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { getExclusion, listRestorableExercises } from '@/engines/plan/exclusion';
-import { formatRemoval } from '@/engines/plan/planText';
+import { getExclusion, listHiddenExercises } from '@/engines/exercises/exclusion';
 import { useRecords } from '@/hooks/useRecords';
 
+import { formatRemoval } from './exerciseText';
 import { useRestoreExercises } from './useRestoreExercises';
 
 export function HiddenExercisesScreen(): ReactElement {
   const preferences = useRecords((records) => records.preferences);
   const restoreExercises = useRestoreExercises();
-  const exercises = listRestorableExercises(preferences, catalog);
+  const exercises = listHiddenExercises(preferences, catalog);
   const header = <TopBar title="Hidden exercises" />;
 
   if (exercises.length === 0) {
@@ -47,7 +47,7 @@ export function HiddenExercisesScreen(): ReactElement {
             <ListRow
               key={exercise.id}
               title={exercise.name}
-              description={formatRemoval(getExclusion(exercise, preferences, catalog))}
+              description={formatRemoval(getExclusion(exercise, { preferences, catalog }))}
               leading={<ExerciseThumbnail exerciseId={exercise.id} />}
               trailing={
                 <IconButton

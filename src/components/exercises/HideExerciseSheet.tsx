@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import { canHideExercise } from '@/engines/plan/preferenceChanges';
+import { canRemoveExercise } from '@/engines/exercises/preferenceChanges';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
@@ -27,7 +27,7 @@ export function HideExerciseSheet({
 }: HideExerciseSheetProps): ReactElement {
   const runtime = useRuntime();
   const canHide = useRecords(({ preferences }) =>
-    canHideExercise(preferences, exercise.id, catalog),
+    canRemoveExercise(preferences, exercise.id, catalog),
   );
   const prefix = reason ? `${reason.text} ` : '';
 

@@ -5,7 +5,7 @@ import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { searchExercises } from '@/engines/plan/exerciseSearch';
+import { searchExercises } from '@/engines/exercises/search';
 import { formatCount } from '@/engines/text/format';
 import { spacing } from '@/theme';
 

@@ -7,15 +7,12 @@ import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getExclusion } from '@/engines/plan/exclusion';
-import {
-  formatCautionExclusion,
-  formatExerciseAreas,
-  formatRemoval,
-} from '@/engines/plan/planText';
+import { getExclusion } from '@/engines/exercises/exclusion';
 import { useRecords } from '@/hooks/useRecords';
 import { radii, spacing, useTheme } from '@/theme';
 import type { Exercise } from '@/types/catalog';
+
+import { formatCautionExclusion, formatExerciseAreas, formatRemoval } from './exerciseText';
 
 function Mark({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -36,7 +33,7 @@ export const LibraryRow = memo(function LibraryRow({
 }): ReactElement {
   const { cardSurface } = useTheme();
   const preferences = useRecords((records) => records.preferences);
-  const exclusion = getExclusion(exercise, preferences, catalog);
+  const exclusion = getExclusion(exercise, { preferences, catalog });
   const areasText = formatExerciseAreas(exercise);
   const removalText = formatRemoval(exclusion);
   const cautionText = formatCautionExclusion(exclusion);

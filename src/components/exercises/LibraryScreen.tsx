@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { searchExercises } from '@/engines/plan/exerciseSearch';
+import { searchExercises } from '@/engines/exercises/search';
 import { formatCount } from '@/engines/text/format';
 import { spacing } from '@/theme';
 import type { Area } from '@/types/catalog';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { hasQuickVersion } from '@/engines/plan/quickWorkout';
+import { hasQuickVersion } from '@/engines/builder/quickWorkout';
 import { formatUpcomingDate } from '@/engines/text/formatDate';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useToday } from '@/hooks/useToday';
+import { useUser } from '@/hooks/useUser';
 import type { WorkoutOverview } from '@/stores/exercises/workoutOverview';
 import { spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
@@ -29,6 +29,7 @@ function formatUnavailability(
 
 export function OverviewActions({ overview }: { overview: WorkoutOverview }): ReactElement {
   const today = useToday();
+  const user = useUser();
   const startWorkout = useStartWorkout();
   const [isQuickSheetOpen, setIsQuickSheetOpen] = useState(false);
   const { kind, draft } = overview.availability;
@@ -43,7 +44,7 @@ export function OverviewActions({ overview }: { overview: WorkoutOverview }): Re
   return (
     <>
       <Button title={START_TITLES[kind]} icon="play" onPress={() => startWorkout(draft)} />
-      {kind !== 'started' && hasQuickVersion(draft.exercises, catalog) && (
+      {kind !== 'started' && hasQuickVersion(draft.exercises, user) && (
         <Button
           title="Short on time?"
           icon="timer-outline"

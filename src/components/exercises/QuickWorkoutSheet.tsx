@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
-import { getQuickWorkout } from '@/engines/plan/quickWorkout';
-import { usePlanRecords } from '@/hooks/useRecords';
+import { buildQuickWorkout } from '@/engines/builder/quickWorkout';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
-import { getPlanContext } from '@/stores/plan/planSelectors';
+import { useUser } from '@/hooks/useUser';
 import type { WorkoutDraft } from '@/types/workout';
 
 import { WorkoutExerciseList } from './WorkoutExerciseList';
@@ -18,7 +17,8 @@ interface QuickWorkoutSheetProps {
 
 export function QuickWorkoutSheet({ draft, onClose }: QuickWorkoutSheetProps): ReactElement {
   const startWorkout = useStartWorkout();
-  const exercises = getQuickWorkout(draft.exercises, getPlanContext(usePlanRecords()));
+  const newExerciseId = draft.source.kind === 'plan' ? draft.source.newExerciseId : undefined;
+  const exercises = buildQuickWorkout(draft.exercises, newExerciseId, useUser());
 
   function handleStart(): void {
     onClose();

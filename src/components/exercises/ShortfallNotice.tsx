@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { formatShortfall } from '@/engines/plan/planText';
-import type { Shortfall } from '@/engines/plan/shortfall';
+import type { Shortfall } from '@/engines/builder/shortfall';
+
+import { formatShortfall } from './exerciseText';
 
 /** Says why a workout is shorter, and links to the choices that make it so. */
 export function ShortfallNotice({ shortfall }: { shortfall: Shortfall }): ReactElement {

@@ -8,17 +8,19 @@ import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { goBack } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import { listSwapOptions, type SwapScope } from '@/engines/plan/swap';
+import { listSwapOptions } from '@/engines/swaps/swap';
 import { formatSets } from '@/engines/text/format';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { swapExercise } from '@/stores/exercises/preferenceActions';
-import { listSwapScopes, type WorkoutOverview } from '@/stores/exercises/workoutOverview';
-import { getPlanContext } from '@/stores/plan/planSelectors';
+import type { WorkoutOverview } from '@/stores/exercises/workoutOverview';
+import { getUser } from '@/stores/plan/planSelectors';
 import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { HideExerciseSheet } from './HideExerciseSheet';
+
+type SwapScope = 'day' | 'permanent';
 
 const SCOPE_TEXTS: Record<SwapScope, { action: string; result: string }> = {
   day: { action: 'Swap for today only', result: 'For today only.' },
@@ -33,14 +35,9 @@ const NO_OPTION_REASON = {
   text: 'No other exercise for this area suits your level and fits this workout.',
 };
 
-function getIntroduction(scopes: readonly SwapScope[]): string {
-  if (!scopes.includes('day')) {
-    return "This workout isn't due today, so a swap is for good. On the day, you can swap for that day only.";
-  }
-  return scopes.includes('permanent')
-    ? 'These work the same area and fit your time.'
-    : 'Too few exercises are left to swap this one for good, but you can for today.';
-}
+const DUE_INTRODUCTION = 'These work the same area and fit your time.';
+const LATER_INTRODUCTION =
+  "This workout isn't due today, so a swap is for good. On the day, you can swap for that day only.";
 
 interface SwapSheetProps {
   exercise: Exercise;
@@ -52,20 +49,23 @@ interface SwapSheetProps {
 export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): ReactElement {
   const runtime = useRuntime();
   const records = usePlanRecords();
-  const { scopes, options } = useMemo(() => {
-    const scopes = listSwapScopes(overview, exercise.id, records.preferences);
-    const context = getPlanContext(records);
-    return {
-      scopes,
-      options: listSwapOptions(overview, exercise.id, scopes, records.plan, context),
-    };
-  }, [overview, exercise, records]);
+  const options = useMemo(
+    () => listSwapOptions(overview.target, exercise, records.plan, getUser(records, overview.date)),
+    [overview, exercise, records],
+  );
+  // A swap for today would expire before a workout that is due later.
+  const isDue = overview.availability.kind === 'due';
+  const scopes: SwapScope[] = isDue ? ['day', 'permanent'] : ['permanent'];
   const [selectedId, setSelectedId] = useState<string>();
   const selected = options.find((option) => option.exerciseId === selectedId) ?? options[0];
 
   function handleSwap(replacementId: string, scope: SwapScope): void {
     onClose();
-    swapExercise(runtime, { exerciseId: exercise.id, replacementId, scope });
+    swapExercise(runtime, {
+      exerciseId: exercise.id,
+      replacementId,
+      date: scope === 'day' ? overview.date : undefined,
+    });
     const { name } = catalog.getExercise(replacementId);
     showToast(`${name} replaces ${exercise.name}`, SCOPE_TEXTS[scope].result);
     goBack();
@@ -84,7 +84,7 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
   return (
     <Sheet
       title={`Swap ${exercise.name}`}
-      text={getIntroduction(scopes)}
+      text={isDue ? DUE_INTRODUCTION : LATER_INTRODUCTION}
       onClose={onClose}
       actions={
         <>

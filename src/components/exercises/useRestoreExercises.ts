@@ -1,11 +1,12 @@
 import { catalog } from '@/catalog/catalog';
 import { showToast } from '@/components/ui/Toast';
-import { getExclusion } from '@/engines/plan/exclusion';
-import { formatCautions } from '@/engines/plan/planText';
+import { getExclusion } from '@/engines/exercises/exclusion';
 import { formatCount } from '@/engines/text/format';
 import { useRuntime } from '@/hooks/useRuntime';
 import { restoreExercises } from '@/stores/exercises/preferenceActions';
 import type { Exercise } from '@/types/catalog';
+
+import { formatCautions } from './exerciseText';
 
 /** Returns a function that brings exercises back and confirms it, naming any caution that remains. */
 export function useRestoreExercises(): (exercises: readonly Exercise[]) => void {
@@ -17,7 +18,7 @@ export function useRestoreExercises(): (exercises: readonly Exercise[]) => void 
     );
     const { preferences } = runtime.records.getState();
     const cautions = exercises.flatMap(
-      (exercise) => getExclusion(exercise, preferences, catalog).cautions,
+      (exercise) => getExclusion(exercise, { preferences, catalog }).cautions,
     );
     showToast(
       exercises.length === 1

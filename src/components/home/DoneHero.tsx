@@ -16,7 +16,7 @@ export function DoneHero({ workout, isAnimated }: DoneHeroProps): ReactElement {
   return (
     <CompletionHero
       title={`${formatDoneTitle(workout)}`}
-      text={`${workout.title} · ${formatWorkoutSize(listFinishedExercises(workout), catalog)}`}
+      text={`${workout.title} · ${formatWorkoutSize(listFinishedExercises(workout), catalog, 'normal')}`}
       isAnimated={isAnimated}
     />
   );

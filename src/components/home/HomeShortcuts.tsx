@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { catalog } from '@/catalog/catalog';
 import { QuickWorkoutSheet } from '@/components/exercises/QuickWorkoutSheet';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { hasQuickVersion } from '@/engines/plan/quickWorkout';
+import { hasQuickVersion } from '@/engines/builder/quickWorkout';
 import { useHomeState } from '@/hooks/useHomeState';
+import { useUser } from '@/hooks/useUser';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
 
 export function HomeShortcuts(): ReactElement {
+  const user = useUser();
   const draft = usePlanDraft();
   const isWorkoutDue = useHomeState().kind === 'workoutDay';
   const [isQuickSheetOpen, setIsQuickSheetOpen] = useState(false);
@@ -17,7 +18,7 @@ export function HomeShortcuts(): ReactElement {
   return (
     <>
       <ListCard>
-        {isWorkoutDue && hasQuickVersion(draft.exercises, catalog) && (
+        {isWorkoutDue && hasQuickVersion(draft.exercises, user) && (
           <ListRow
             icon="timer-outline"
             title="Short on time?"

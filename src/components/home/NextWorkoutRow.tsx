@@ -9,6 +9,7 @@ import { formatWorkoutSize } from '@/engines/text/format';
 import { formatDate, formatUpcomingDay } from '@/engines/text/formatDate';
 import { useDueDate } from '@/hooks/useHomeState';
 import { useToday } from '@/hooks/useToday';
+import { usePace } from '@/hooks/useUser';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
@@ -16,11 +17,12 @@ export function NextWorkoutRow(): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const dueDate = useDueDate();
-  const { title, exercises } = usePlanDraft(dueDate);
+  const { title, exercises } = usePlanDraft();
+  const pace = usePace();
   return (
     <ListRow
       title={`Next: ${title}`}
-      description={`${formatUpcomingDay(dueDate, today)} · ${formatWorkoutSize(exercises, catalog)}`}
+      description={`${formatUpcomingDay(dueDate, today)} · ${formatWorkoutSize(exercises, catalog, pace)}`}
       onPress={() => router.navigate('/workout')}
       leading={
         <View style={styles.date}>

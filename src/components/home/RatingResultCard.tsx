@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntrance } from '@/components/ui/useEntrance';
 import { getRatingSummary } from '@/engines/home/ratingSummary';
-import type { AmountChange } from '@/engines/plan/rating';
 import { formatAmount } from '@/engines/text/format';
+import type { AmountChange } from '@/engines/training/amounts';
 import { durationsMs, spacing } from '@/theme';
 import type { Rating } from '@/types/workout';
 

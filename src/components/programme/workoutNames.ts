@@ -1,4 +1,5 @@
-import type { Phase, PlanEffort, WorkoutFocus, WorkoutName } from '@/types/programme';
+import type { Phase } from '@/types/programme';
+import type { PlanEffort, WorkoutFocus, WorkoutName } from '@/types/workoutName';
 
 export const PHASE_LABELS: Record<Phase, string> = {
   foundations: 'Foundations',

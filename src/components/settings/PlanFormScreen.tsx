@@ -7,7 +7,7 @@ import { estimateGoalDate, getGoalWeekCount } from '@/engines/programme/schedule
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import { changePlan, getChangedProfile, type PlanChanges } from '@/stores/settings/settingsActions';
+import { changePlan, getChangedProfile, type PlanChanges } from '@/stores/plan/planActions';
 
 import {
   SettingsFormScreen,

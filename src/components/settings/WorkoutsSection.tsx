@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
+import { formatCautions } from '@/components/exercises/exerciseText';
 import { ListCard } from '@/components/ui/ListCard';
-import { listRestorableExercises } from '@/engines/plan/exclusion';
-import { formatCautions } from '@/engines/plan/planText';
+import { listHiddenExercises } from '@/engines/exercises/exclusion';
 import { useRecords } from '@/hooks/useRecords';
 
 import { LinkRow } from './LinkRow';
@@ -28,7 +28,7 @@ export function WorkoutsSection(): ReactElement {
       />
       <LinkRow
         title="Hidden exercises"
-        value={String(listRestorableExercises(preferences, catalog).length || 'None')}
+        value={String(listHiddenExercises(preferences, catalog).length || 'None')}
         icon="eye-off-outline"
         href="/settings/hidden-exercises"
       />

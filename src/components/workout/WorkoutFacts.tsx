@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatMinutes } from '@/engines/text/format';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { usePace } from '@/hooks/useUser';
 import { spacing } from '@/theme';
 import type { WorkoutExercise } from '@/types/workout';
 
@@ -20,9 +21,10 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 
 /** The duration and exercise count of a workout. */
 export function WorkoutFacts({ exercises }: { exercises: WorkoutExercise[] }): ReactElement {
+  const pace = usePace();
   return (
     <View style={styles.facts}>
-      <Fact icon="time-outline" text={formatMinutes(getWorkoutSeconds(exercises, catalog))} />
+      <Fact icon="time-outline" text={formatMinutes(getWorkoutSeconds(exercises, catalog, pace))} />
       <Fact icon="layers-outline" text={formatCount(exercises.length, 'exercise')} />
     </View>
   );

@@ -1,4 +1,5 @@
 import { hasAnyArea, isLoadedFlexion, isMain, isMobility } from '@/engines/exercises/traits';
+import { isKnown, type User } from '@/engines/training/user';
 import type { Area, Exercise } from '@/types/catalog';
 
 import { countItems, getTotalSeconds, sumSeconds, type Item } from './items';
@@ -14,6 +15,10 @@ const MIN_MOBILITY_LIMIT_SECONDS = 120;
 const MAX_PROGRESSION_STEP_COUNT = 2;
 /** For the main exercises of each position except supine. */
 const MAX_POSITION_EXERCISE_COUNT = 3;
+export const MAX_SET_COUNT = 3;
+/** For an exercise that is unknown, or of `DEMANDING_DIFFICULTY` or more. */
+const MAX_DEMANDING_SET_COUNT = 2;
+const DEMANDING_DIFFICULTY = 4;
 
 const RELAXED_EXTRA_EXERCISE_COUNT = 2;
 const RELAXED_EXTRA_POSITION_CHANGE_COUNT = 1;
@@ -66,6 +71,11 @@ export function admitFrame(limits: Limits, frame: readonly Item[]): Limits {
 
 function sumSupportingSeconds(items: readonly Item[], { areas }: Limits): number {
   return sumSeconds(items, (exercise) => !hasAnyArea(exercise, areas));
+}
+
+export function getMaxMainSetCount(exercise: Exercise, user: User): number {
+  const isDemanding = !isKnown(exercise, user) || exercise.difficulty >= DEMANDING_DIFFICULTY;
+  return isDemanding ? MAX_DEMANDING_SET_COUNT : MAX_SET_COUNT;
 }
 
 function isWristLoaded(exercise: Exercise): boolean {

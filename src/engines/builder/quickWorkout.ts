@@ -11,12 +11,12 @@ export function hasQuickVersion(workout: readonly WorkoutExercise[], user: User)
 }
 
 /**
- * Returns the 5-minute version of `workout`. It has only that workout's exercises, whose media are
- * downloaded already, and starts from `featuredId`.
+ * Returns the 5-minute version of `workout`, with one set of each exercise. It has only that
+ * workout's exercises, whose media are downloaded already, and keeps `newExerciseId`.
  */
 export function buildQuickWorkout(
   workout: readonly WorkoutExercise[],
-  featuredId: string,
+  newExerciseId: string | undefined,
   user: User,
 ): WorkoutExercise[] {
   const candidates = workout.map((item) => user.catalog.getExercise(item.exerciseId));
@@ -28,7 +28,7 @@ export function buildQuickWorkout(
       effort: 'normal',
       pace: user.pace,
       candidates,
-      requiredChoices: [candidates.filter((exercise) => exercise.id === featuredId)],
+      requiredChoices: [candidates.filter((exercise) => exercise.id === newExerciseId)],
       repeatCount: 1,
       setRanges: Object.fromEntries(candidates.map((exercise) => [exercise.id, oneSet])),
     },

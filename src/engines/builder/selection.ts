@@ -1,19 +1,22 @@
 import { hasAnyArea, isExtension, isLoadedFlexion, isMain } from '@/engines/exercises/traits';
 import { isAvailable } from '@/engines/training/steps';
-import { isKnown, type User } from '@/engines/training/user';
+import type { User } from '@/engines/training/user';
 import { getSetSeconds } from '@/engines/workout/durations';
 import type { Exercise, ExerciseRole } from '@/types/catalog';
 
 import { countItems, createItem, type ExerciseFilter, type Item } from './items';
-import { admitFrame, keepsLimits, keepsTimeLimits, type Limits } from './limits';
+import {
+  admitFrame,
+  getMaxMainSetCount,
+  keepsLimits,
+  keepsTimeLimits,
+  MAX_SET_COUNT,
+  type Limits,
+} from './limits';
 import { findBest, sortByScore } from './ranking';
 import { EFFORT_RULES, type WorkoutRequest } from './request';
 import { createBalanceScorer, getHistoryScore } from './score';
 
-export const MAX_SET_COUNT = 3;
-/** For an exercise that is unknown, or of `DEMANDING_DIFFICULTY` or more. */
-const MAX_DEMANDING_SET_COUNT = 2;
-const DEMANDING_DIFFICULTY = 4;
 const MAX_SUPPORTING_DIFFICULTY = 2;
 const FRAME_ROLES: readonly ExerciseRole[] = ['warmUp', 'coolDown'];
 
@@ -129,18 +132,13 @@ export function addUpTo(selection: Selection, count: number, filter: ExerciseFil
   }
 }
 
-function getMaxSetCount(exercise: Exercise, { request, user }: Selection): number {
-  if (!isMain(exercise)) return EFFORT_RULES[request.effort].maxMobilitySets;
-  const isDemanding = !isKnown(exercise, user) || exercise.difficulty >= DEMANDING_DIFFICULTY;
-  return isDemanding ? MAX_DEMANDING_SET_COUNT : MAX_SET_COUNT;
-}
-
 function canHaveSets({ exercise, amount }: Item, sets: number, selection: Selection): boolean {
-  const { effort, setRanges } = selection.request;
+  const { request, user } = selection;
+  const { maxMobilitySets, maxWorkSeconds } = EFFORT_RULES[request.effort];
   return (
-    sets <= getMaxSetCount(exercise, selection) &&
-    sets <= (setRanges?.[exercise.id]?.max ?? MAX_SET_COUNT) &&
-    sets * getSetSeconds(exercise, amount) <= EFFORT_RULES[effort].maxWorkSeconds
+    sets <= (isMain(exercise) ? getMaxMainSetCount(exercise, user) : maxMobilitySets) &&
+    sets <= (request.setRanges?.[exercise.id]?.max ?? MAX_SET_COUNT) &&
+    sets * getSetSeconds(exercise, amount) <= maxWorkSeconds
   );
 }
 

@@ -48,7 +48,8 @@ export function formatEnrollmentSummary(
 
 /** Returns "4 min to 8 min": the shortest and the longest of `days`. */
 export function formatDayLength(days: readonly WorkoutExercise[][], catalog: Catalog): string {
-  const durations = days.map((exercises) => getWorkoutSeconds(exercises, catalog));
+  // A challenge day has one set of each exercise, so the pace makes no difference.
+  const durations = days.map((exercises) => getWorkoutSeconds(exercises, catalog, 'normal'));
   const limits = [Math.min(...durations), Math.max(...durations)].map(formatMinutes);
   return [...new Set(limits)].join(' to ');
 }

@@ -4,14 +4,9 @@ import { isMain } from '@/engines/exercises/traits';
 import { isAvailable } from '@/engines/training/steps';
 import { isKnown, type User } from '@/engines/training/user';
 import type { Area, Exercise } from '@/types/catalog';
-import {
-  NAME_VARIANT_COUNT,
-  type PlanEffort,
-  type PlannedWorkout,
-  type Programme,
-  type WorkoutFocus,
-} from '@/types/programme';
+import type { PlannedWorkout, Programme } from '@/types/programme';
 import type { WorkoutExercise } from '@/types/workout';
+import { NAME_VARIANT_COUNT, type PlanEffort, type WorkoutFocus } from '@/types/workoutName';
 
 /** A workout for this many areas or more is named after one only if that has `MIN_FOCUS_SHARE`. */
 const WHOLE_BODY_AREA_COUNT = 3;

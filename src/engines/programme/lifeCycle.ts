@@ -1,43 +1,51 @@
 import { listLearnedIds } from '@/engines/training/recordWorkout';
 import { LEVEL_DIFFICULTY, type User } from '@/engines/training/user';
-import type { PlannedWorkout, Programme } from '@/types/programme';
+import type { Plan } from '@/types/plan';
+import type { Programme } from '@/types/programme';
 import type { TrainingState } from '@/types/training';
 import type { Workout } from '@/types/workout';
 
+import { planNextWorkout } from './planNextWorkout';
 import { estimateGoalDate, spreadWeekDays } from './schedule';
 import { selectTarget } from './target';
 
-type ProgrammeOptions = Pick<Programme, 'id' | 'profileId' | 'startDate'> &
-  Partial<Pick<Programme, 'weekDays' | 'startDifficulty' | 'previousWorkout'>>;
+/** Each absent property has the value that it has at the start of a first programme. */
+type PlanOptions = Pick<Programme, 'id' | 'profileId' | 'startDate'> &
+  Partial<Omit<Programme, 'targetExerciseId'>>;
 
-export function createProgramme(options: ProgrammeOptions, user: User): Programme {
+export function createPlan(options: PlanOptions, user: User): Plan {
   const { answers } = user;
   const { startDate, startDifficulty = LEVEL_DIFFICULTY[answers.level] } = options;
-  return {
-    ...options,
+  const programme: Programme = {
     estimatedGoalDate: estimateGoalDate(startDate, answers),
-    weekDays: options.weekDays ?? spreadWeekDays(startDate, answers.sessionsPerWeek),
-    startDifficulty,
-    targetExerciseId: selectTarget(startDifficulty, user)?.id,
+    weekDays: spreadWeekDays(startDate, answers.sessionsPerWeek),
     completedWorkoutCount: 0,
     playedSeconds: 0,
     learnedExerciseIds: [],
     isRecapDismissed: false,
+    ...options,
+    startDifficulty,
+    targetExerciseId: selectTarget(startDifficulty, user)?.id,
   };
+  return { ...programme, nextWorkout: planNextWorkout(programme, user) };
 }
 
-/** Counts `workout`, which was played from `planned`. `training` is the state from before it. */
-export function advanceProgramme(
-  programme: Programme,
-  { name, coverExerciseId }: PlannedWorkout,
-  workout: Workout & { playedSeconds: number },
+/**
+ * Counts the completed `workout`. `training` is the state from before it. The result still holds
+ * the workout that was played, which `refreshPlan` replaces.
+ */
+export function advancePlan(
+  plan: Plan,
+  workout: Workout,
+  playedSeconds: number,
   training: TrainingState,
-): Programme {
+): Plan {
+  const { name, coverExerciseId } = plan.nextWorkout;
   return {
-    ...programme,
-    completedWorkoutCount: programme.completedWorkoutCount + 1,
-    playedSeconds: programme.playedSeconds + workout.playedSeconds,
-    learnedExerciseIds: [...programme.learnedExerciseIds, ...listLearnedIds(training, workout)],
+    ...plan,
+    completedWorkoutCount: plan.completedWorkoutCount + 1,
+    playedSeconds: plan.playedSeconds + playedSeconds,
+    learnedExerciseIds: [...plan.learnedExerciseIds, ...listLearnedIds(training, workout)],
     previousWorkout: { name, coverExerciseId, date: workout.date },
   };
 }

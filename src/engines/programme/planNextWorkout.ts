@@ -1,5 +1,5 @@
 import { buildWorkout } from '@/engines/builder/buildWorkout';
-import { isPlayable } from '@/engines/training/steps';
+import { isExcluded } from '@/engines/training/steps';
 import type { User } from '@/engines/training/user';
 import type { PlannedWorkout, Programme, SwappedInExercise } from '@/types/programme';
 
@@ -18,10 +18,10 @@ export function planNextWorkout(
   earlierSwaps: readonly SwappedInExercise[] = [],
 ): PlannedWorkout {
   const user = getPlanUser(programme, requester);
-  const swappedIn = earlierSwaps.filter(
-    ({ exerciseId, date = user.date }) =>
-      date === user.date && isPlayable(user.catalog.getExercise(exerciseId), user),
-  );
+  const swappedIn = earlierSwaps.filter(({ exerciseId, date = user.date }) => {
+    const exercise = user.catalog.findExercise(exerciseId);
+    return date === user.date && exercise !== undefined && !isExcluded(exercise, user);
+  });
   const required = swappedIn.map(({ exerciseId }) => user.catalog.getExercise(exerciseId));
   const request = getPlanRequest(programme, required, user);
   const { exercises } = buildWorkout(request, user);

@@ -8,9 +8,10 @@ import { hasAnyArea, isMain } from '@/engines/exercises/traits';
 import { followsKnownStep, getPoints, isPlayable, UNLOCK_POINTS } from '@/engines/training/steps';
 import { isKnown, type User } from '@/engines/training/user';
 import type { Exercise } from '@/types/catalog';
-import { PHASES, type PlanEffort, type Programme } from '@/types/programme';
+import { PHASES, type Programme } from '@/types/programme';
 import type { RecentWorkout } from '@/types/training';
 import type { Rating } from '@/types/workout';
+import type { PlanEffort } from '@/types/workoutName';
 
 import { getPhaseIndex, getWeekIndex } from './position';
 import { listStepsToTarget } from './target';

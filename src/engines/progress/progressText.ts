@@ -67,7 +67,7 @@ export function formatWorkoutOutcome(workout: Workout, catalog: Catalog): string
   const finishedExercises = listFinishedExercises(workout);
   const size =
     workout.status === 'completed'
-      ? formatWorkoutSize(finishedExercises, catalog)
+      ? formatWorkoutSize(finishedExercises, catalog, 'normal')
       : `Unfinished · ${finishedExercises.length} of ${workout.exercises.length} exercises`;
   return workout.rating ? `${size} · ${RATING_LABELS[workout.rating]}` : size;
 }

@@ -1,6 +1,6 @@
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { AREAS, type Area, type Catalog, type Exercise } from '@/types/catalog';
-import type { WorkoutExercise } from '@/types/workout';
+import type { Pace, WorkoutExercise } from '@/types/workout';
 
 import { AREA_LABELS } from './labels';
 
@@ -50,7 +50,11 @@ export function formatSets(
 }
 
 /** Returns "13 min · 8 exercises". */
-export function formatWorkoutSize(exercises: readonly WorkoutExercise[], catalog: Catalog): string {
-  const duration = formatMinutes(getWorkoutSeconds(exercises, catalog));
+export function formatWorkoutSize(
+  exercises: readonly WorkoutExercise[],
+  catalog: Catalog,
+  pace: Pace,
+): string {
+  const duration = formatMinutes(getWorkoutSeconds(exercises, catalog, pace));
   return `${duration} · ${formatCount(exercises.length, 'exercise')}`;
 }

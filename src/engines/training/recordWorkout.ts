@@ -6,16 +6,6 @@ const RECENT_WORKOUT_COUNT = 12;
 /** What a finished exercise earns before any rating. */
 export const FINISHED_POINTS = 1;
 
-export const INITIAL_TRAINING: TrainingState = {
-  amounts: {},
-  justRightStreak: 0,
-  points: {},
-  steppedBackIds: [],
-  pendingIntroductionIds: [],
-  recentWorkouts: [],
-  lightWorkoutCount: 0,
-};
-
 export type PlayedWorkout = Pick<
   Workout,
   'id' | 'source' | 'status' | 'exercises' | 'finishedExerciseIds' | 'rating'

@@ -62,6 +62,15 @@ export function isUnlocked(exercise: Exercise, user: User): boolean {
   );
 }
 
+/** Returns true when one of her own choices keeps `exercise` out of the workouts of `user.date`. */
+export function isExcluded(exercise: Exercise, user: User): boolean {
+  return (
+    !isAllowed(exercise, user.preferences) ||
+    findDaySwapId(exercise, user) !== undefined ||
+    isSteppedBack(exercise, user)
+  );
+}
+
 /** Returns true when a workout of `user.date` may hold `exercise`, if need be as its new exercise. */
 export function isPlayable(exercise: Exercise, user: User): boolean {
   return findDaySwapId(exercise, user) === undefined && isUnlocked(exercise, user);
@@ -74,6 +83,14 @@ export function isAvailable(exercise: Exercise, user: User): boolean {
     !isAwaitingIntroduction(exercise, user) &&
     isPlayable(exercise, user)
   );
+}
+
+/** Returns the easier step that she can take in place of `exercise`, if there is one. */
+export function findStepBack(exercise: Exercise, user: User): Exercise | undefined {
+  const previousStep = findPreviousStep(exercise, user);
+  if (previousStep === undefined || isExcluded(exercise, user)) return undefined;
+  const isOpen = !isExcluded(previousStep, user) && !isAwaitingIntroduction(previousStep, user);
+  return isOpen ? previousStep : undefined;
 }
 
 /** Locks `exercise` and its later steps until the previous step has earned its points again. */

@@ -40,7 +40,10 @@ export function isAllowed(exercise: Exercise, preferences: ExercisePreferences):
 }
 
 /** Returns the replacement that she chose for `exercise` for `user.date` only. */
-export function findDaySwapId(exercise: Exercise, { preferences, date }: User): string | undefined {
+export function findDaySwapId(
+  exercise: Exercise,
+  { preferences, date }: Pick<User, 'preferences' | 'date'>,
+): string | undefined {
   const { daySwaps } = preferences;
   return daySwaps && daySwaps.date === date ? daySwaps.replacements[exercise.id] : undefined;
 }

@@ -27,7 +27,7 @@ export function getSetSeconds(exercise: Exercise, amount: number): number {
 export function getExerciseSeconds(
   { exerciseId, amount, sets }: WorkoutExercise,
   catalog: Catalog,
-  pace: Pace = 'normal',
+  pace: Pace,
 ): number {
   const exercise = catalog.getExercise(exerciseId);
   const switchSeconds = hasSideSwitch(exercise) ? SIDE_SWITCH_SECONDS : 0;
@@ -39,7 +39,7 @@ export function getExerciseSeconds(
 export function getWorkoutSeconds(
   exercises: readonly WorkoutExercise[],
   catalog: Catalog,
-  pace: Pace = 'normal',
+  pace: Pace,
 ): number {
   return exercises.reduce(
     (sum, item) => sum + getExerciseSeconds(item, catalog, pace),

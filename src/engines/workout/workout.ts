@@ -92,7 +92,7 @@ export function listExerciseLogs(workout: Workout): ExerciseLog[] {
 /** Returns the duration of the finished exercises, rests included. */
 export function getFinishedSeconds(workout: Workout, catalog: Catalog): number {
   return listFinishedExercises(workout).reduce(
-    (sum, item) => sum + getExerciseSeconds(item, catalog),
+    (sum, item) => sum + getExerciseSeconds(item, catalog, 'normal'),
     0,
   );
 }

@@ -1,48 +1,60 @@
 import { catalog } from '@/catalog/catalog';
-import { regenerateRotation } from '@/engines/plan/createPlan';
-import * as preferenceChanges from '@/engines/plan/preferenceChanges';
-import { applySwap, type Swap } from '@/engines/plan/swap';
-import { getPlanContext, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
+import * as preferenceChanges from '@/engines/exercises/preferenceChanges';
+import { getSwappedPreferences, swapInPlan, type Swap } from '@/engines/swaps/swap';
+import { applyStepBack, findStepBack } from '@/engines/training/steps';
+import { getUser, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
-import { getWeekWithoutUnplayedWorkouts } from '@/stores/workout/workoutActions';
 import { CAUTIONS, type Caution } from '@/types/catalog';
-import type { ExercisePreferences } from '@/types/plan';
 
-/** Saves `preferences` with a rotation that is chosen for them. Onboarding has no plan yet. */
-function saveWithNewRotation(runtime: Runtime, preferences: ExercisePreferences): void {
-  const records = { ...runtime.records.getState(), preferences };
-  if (!hasPlan(records)) return runtime.records.save({ preferences });
-  runtime.records.save({
-    preferences,
-    plan: regenerateRotation(records.plan, getPlanContext(records)),
-    weeks: [getWeekWithoutUnplayedWorkouts(runtime)],
-  });
-}
-
+/** Works during onboarding too, before there is a plan. */
 export function setCaution(runtime: Runtime, caution: Caution, isChosen: boolean): void {
   const { preferences } = runtime.records.getState();
   const cautions = CAUTIONS.filter((other) =>
     other === caution ? isChosen : preferences.cautions.includes(other),
   );
-  saveWithNewRotation(runtime, { ...preferences, cautions });
+  runtime.records.save({ preferences: { ...preferences, cautions } });
 }
 
-/** Changes nothing when `canHideExercise` is false. */
+/** Changes nothing when `canRemoveExercise` is false. */
 export function hideExercise(runtime: Runtime, exerciseId: string): void {
   const { preferences } = runtime.records.getState();
-  const result = preferenceChanges.hideExercise(preferences, exerciseId, catalog);
-  if (result.status === 'hidden') saveWithNewRotation(runtime, result.preferences);
+  if (!preferenceChanges.canRemoveExercise(preferences, exerciseId, catalog)) return;
+  runtime.records.save({ preferences: preferenceChanges.hideExercise(preferences, exerciseId) });
 }
 
 export function restoreExercises(runtime: Runtime, exerciseIds: readonly string[]): void {
   const { preferences } = runtime.records.getState();
-  saveWithNewRotation(runtime, exerciseIds.reduce(preferenceChanges.restoreExercise, preferences));
+  runtime.records.save({
+    preferences: exerciseIds.reduce(preferenceChanges.restoreExercise, preferences),
+  });
 }
 
-/** Keeps the rotation: the replacement takes the exercise's slots when a workout is built. */
+/** Changes nothing when `canRemoveExercise` is false. */
 export function swapExercise(runtime: Runtime, swap: Swap): void {
   const records = requirePlan(runtime.records.getState());
-  const today = runtime.services.clock.getToday();
-  const changes = applySwap(swap, today, records.plan, getPlanContext(records));
-  if (changes) runtime.records.save(changes);
+  if (!preferenceChanges.canRemoveExercise(records.preferences, swap.exerciseId, catalog)) return;
+  const user = getUser(records, runtime.services.clock.getToday());
+  runtime.records.save({
+    preferences: getSwappedPreferences(records.preferences, swap),
+    plan: swapInPlan(records.plan, swap, user),
+  });
+}
+
+/** Puts the previous step in place of an exercise, until that step has earned its points again. */
+export function stepBack(runtime: Runtime, exerciseId: string): void {
+  const records = requirePlan(runtime.records.getState());
+  const user = getUser(records, runtime.services.clock.getToday());
+  const exercise = catalog.getExercise(exerciseId);
+  const previousStep = findStepBack(exercise, user);
+  if (previousStep === undefined) return;
+  runtime.records.save({
+    training: applyStepBack(exercise, user),
+    plan: swapInPlan(records.plan, { exerciseId, replacementId: previousStep.id }, user),
+  });
+}
+
+/** Removes the swaps of any day but today, which also takes them out of the next workout. */
+export function expireDaySwaps({ records, services }: Runtime): void {
+  const { daySwaps, ...preferences } = records.getState().preferences;
+  if (daySwaps && daySwaps.date !== services.clock.getToday()) records.save({ preferences });
 }

@@ -1,15 +1,15 @@
 import { catalog } from '@/catalog/catalog';
+import { getShortfall, type Shortfall } from '@/engines/builder/shortfall';
 import { getDayStatus, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getDueDate, getHomeState } from '@/engines/home/homeState';
-import { canHideExercise } from '@/engines/plan/preferenceChanges';
-import { getChallengeShortfall, getShortfall, type Shortfall } from '@/engines/plan/shortfall';
-import { getTargetWorkout, type DatedTarget, type SwapScope } from '@/engines/plan/swap';
-import { getPlanContext, type PlanRecords } from '@/stores/plan/planSelectors';
+import { getChallengeShortfall } from '@/engines/swaps/challengeWorkout';
+import { getTargetWorkout } from '@/engines/swaps/swap';
+import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { findResumableWorkout } from '@/stores/workout/workoutSelectors';
 import type { CalendarDate } from '@/types/calendar';
-import type { ExercisePreferences, WorkoutTarget } from '@/types/plan';
+import type { WorkoutTarget } from '@/types/plan';
 import type { Workout, WorkoutDraft, WorkoutExercise } from '@/types/workout';
 
 type OverviewRecords = RecordsState & PlanRecords;
@@ -24,7 +24,10 @@ type WorkoutAvailability =
   | { kind: 'later'; draft?: undefined; dueDate: CalendarDate }
   | { kind: 'notJoined'; draft?: undefined };
 
-export interface WorkoutOverview extends DatedTarget {
+export interface WorkoutOverview {
+  target: WorkoutTarget;
+  /** The date on which it is played: today, unless it is due later. */
+  date: CalendarDate;
   availability: WorkoutAvailability;
   exercises: WorkoutExercise[];
   shortfall?: Shortfall;
@@ -38,9 +41,9 @@ function getPlanAvailability(records: OverviewRecords, today: CalendarDate): Wor
     case 'inProgress':
       return { kind: 'started', draft: state.workout };
     case 'workoutDay':
-      return { kind: 'due', draft: getPlanDraft(records, today) };
+      return { kind: 'due', draft: getPlanDraft(records) };
     case 'restDay':
-      return { kind: 'early', draft: getPlanDraft(records, today), dueDate };
+      return { kind: 'early', draft: getPlanDraft(records), dueDate };
     case 'done':
       return { kind: 'later', dueDate };
   }
@@ -66,38 +69,27 @@ export function getWorkoutOverview(
   target: WorkoutTarget,
   today: CalendarDate,
 ): WorkoutOverview {
-  const context = getPlanContext(records);
   const availability =
     target.kind === 'plan'
       ? getPlanAvailability(records, today)
       : getChallengeAvailability(records, target, today);
   // Today's day swaps do not apply to a workout that cannot be played today.
   const date = availability.kind === 'later' ? availability.dueDate : today;
-  const exercises =
-    availability.draft?.exercises ?? getTargetWorkout({ target, date }, records.plan, context);
-  const overview = { target, date, availability, exercises };
-  if (availability.kind === 'started') return overview;
+  if (availability.kind === 'started') {
+    return { target, date, availability, exercises: availability.draft.exercises };
+  }
 
+  const user = getUser(records, date);
+  const workout = getTargetWorkout(target, records.plan, user);
+  const exercises = [...workout.exercises];
   const shortfall =
     target.kind === 'plan'
-      ? getShortfall(records.plan, context)
+      ? getShortfall(exercises, workout, user)
       : getChallengeShortfall(
           catalog.getChallenge(target.challengeId),
           target.dayNumber,
           exercises,
-          context,
+          user,
         );
-  return { ...overview, shortfall };
-}
-
-/** A day swap would expire before a workout that is due later; a permanent one hides the exercise. */
-export function listSwapScopes(
-  { availability }: WorkoutOverview,
-  exerciseId: string,
-  preferences: ExercisePreferences,
-): SwapScope[] {
-  const scopes: SwapScope[] = [];
-  if (availability.kind === 'due') scopes.push('day');
-  if (canHideExercise(preferences, exerciseId, catalog)) scopes.push('permanent');
-  return scopes;
+  return { target, date, availability, exercises, shortfall };
 }

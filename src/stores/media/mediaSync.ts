@@ -19,7 +19,7 @@ function listUpcomingKeys(runtime: Runtime): string[] {
     const dayNumber = findNextDayNumber(enrollment, today);
     return dayNumber ? [getChallengeDraft(records, enrollment, dayNumber, today)] : [];
   });
-  const keys = [getPlanDraft(records, today), ...challengeDrafts].flatMap((draft) => {
+  const keys = [getPlanDraft(records), ...challengeDrafts].flatMap((draft) => {
     const exercises = draft.exercises.map(({ exerciseId }) => catalog.getExercise(exerciseId));
     return [
       ...exercises.flatMap(({ nameAudioKey, cueAudioKey }) => [nameAudioKey, cueAudioKey]),
@@ -31,8 +31,8 @@ function listUpcomingKeys(runtime: Runtime): string[] {
 
 /** Leaves out history, which changes at every checkpoint and selects no media. */
 function listPrefetchInputs(records: Records): unknown[] {
-  const { account, profile, plan, progression, preferences, activeEnrollments } = records;
-  return [account, profile, plan, progression, preferences, activeEnrollments];
+  const { account, profile, plan, training, preferences, activeEnrollments } = records;
+  return [account, profile, plan, training, preferences, activeEnrollments];
 }
 
 /** Pre-fetches upcoming media on Wi-Fi. A request during a run causes one more run after it. */

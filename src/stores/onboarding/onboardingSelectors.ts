@@ -1,10 +1,9 @@
 import { nanoid } from 'nanoid/non-secure';
 
-import { catalog } from '@/catalog/catalog';
-import { createPlan } from '@/engines/plan/createPlan';
 import { requireAnswers } from '@/engines/profile/onboardingSteps';
 import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
-import type { PlanRecords } from '@/stores/plan/planSelectors';
+import { createPlan } from '@/engines/programme/lifeCycle';
+import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
 import type { CalendarDate, Timestamp } from '@/types/calendar';
 import { onboardingDraftSchema, type OnboardingDraft } from '@/types/profile';
 import type { Records } from '@/types/records';
@@ -19,20 +18,20 @@ export function getOnboardingDraft({
   return onboarding ?? (profile ? onboardingDraftSchema.parse(profile) : INITIAL_DRAFT);
 }
 
-interface PlanSources extends Pick<Records, 'progression' | 'preferences'> {
+interface PlanSources extends Pick<Records, 'training' | 'preferences' | 'coach'> {
   draft: OnboardingDraft;
 }
 
 /** Returns the profile and plan that a complete draft leads to. Only the ids vary between calls. */
 export function createPlanRecords(
-  { draft, progression, preferences }: PlanSources,
+  { draft, training, preferences, coach }: PlanSources,
   startDate: CalendarDate,
   createdAt: Timestamp,
 ): PlanRecords {
   const profile = { ...requireAnswers(draft), id: nanoid(), createdAt };
   const plan = createPlan(
     { id: nanoid(), profileId: profile.id, startDate },
-    { answers: profile, progression, preferences, catalog },
+    getUser({ profile, training, preferences, coach }, startDate),
   );
-  return { profile, plan, progression, preferences };
+  return { profile, plan, training, preferences, coach };
 }

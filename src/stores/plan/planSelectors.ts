@@ -1,11 +1,12 @@
 import { catalog } from '@/catalog/catalog';
-import type { PlanContext } from '@/engines/plan/planContext';
+import type { User } from '@/engines/training/user';
+import type { CalendarDate } from '@/types/calendar';
 import type { Plan } from '@/types/plan';
 import type { Profile } from '@/types/profile';
 import type { Records } from '@/types/records';
 
 /** The records that workouts are derived from. They exist once onboarding is complete. */
-export interface PlanRecords extends Pick<Records, 'progression' | 'preferences'> {
+export interface PlanRecords extends Pick<Records, 'training' | 'preferences' | 'coach'> {
   profile: Profile;
   plan: Plan;
 }
@@ -23,6 +24,10 @@ export function requirePlan<State extends Partial<PlanRecords>>(
   return records;
 }
 
-export function getPlanContext({ profile, progression, preferences }: PlanRecords): PlanContext {
-  return { answers: profile, progression, preferences, catalog };
+/** The swaps that she made for `date` apply. */
+export function getUser(
+  { profile, training, preferences, coach }: Omit<PlanRecords, 'plan'>,
+  date: CalendarDate | undefined,
+): User {
+  return { answers: profile, training, preferences, pace: coach.pace, catalog, date };
 }

@@ -5,6 +5,7 @@ import { summarizeWeeks, updateSummary } from '@/engines/progress/historySummary
 import { createEmptyWeek } from '@/engines/progress/historyWeek';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { openRecordDatabase } from '@/storage/recordDatabase';
+import { getRefreshChanges } from '@/stores/plan/planChanges';
 import type { History, HistorySummary, HistoryWeek } from '@/types/history';
 import {
   DEFAULT_RECORDS,
@@ -91,6 +92,7 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
     const state = store.getState();
     const changes = {
       ...records,
+      ...getRefreshChanges(state, { ...state, ...records }),
       ...(weeks.length > 0 && { summary: weeks.reduce(stageWeek, state.summary) }),
       ...(unreadableKeys.length > 0 && getDamageChanges({ ...state, ...records })),
     };

@@ -2,15 +2,17 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { catalog } from '@/catalog/catalog';
 import { getTickChanges } from '@/engines/challenges/tickChanges';
-import { applyRating, listAmountChanges } from '@/engines/plan/rating';
 import { putWorkout } from '@/engines/progress/historyWeek';
 import { putWeeklyTarget } from '@/engines/progress/weekStreak';
+import { listAmountChanges } from '@/engines/training/amounts';
+import { applyRating } from '@/engines/training/rating';
 import {
   addFinishedExercises,
   applyWorkoutEnd,
   createWorkout,
   type WorkoutEndReason,
 } from '@/engines/workout/workout';
+import { getTrainingChanges } from '@/stores/plan/planChanges';
 import type { Runtime } from '@/stores/runtime';
 import type { HistoryWeek } from '@/types/history';
 import type { RecordChanges } from '@/types/records';
@@ -28,21 +30,14 @@ function getWeekWith(runtime: WorkoutRuntime, workout: Workout): HistoryWeek {
   return putWeeklyTarget(putWorkout(history.getWeek(workout.date), workout), plan);
 }
 
-/** Returns what a completed workout earns: the plan's next workout, or its challenge tick. */
-function getCompletionChanges(runtime: WorkoutRuntime, workout: Workout): RecordChanges {
-  const { plan, activeEnrollments, history } = runtime.records.getState();
+/** Returns the tick that a completed challenge workout earns. */
+function getChallengeChanges(runtime: WorkoutRuntime, workout: Workout): RecordChanges {
+  const { activeEnrollments, history } = runtime.records.getState();
   const { source, date } = workout;
-  if (source.kind === 'challenge') {
-    const tick = { dayNumber: source.dayNumber, date };
-    const request = {
-      enrollmentId: source.enrollmentId,
-      tick,
-      week: getWeekWith(runtime, workout),
-    };
-    return getTickChanges(request, activeEnrollments, history);
-  }
-  if (plan?.id !== source.planId) return {};
-  return { plan: { ...plan, completedWorkoutCount: plan.completedWorkoutCount + 1 } };
+  if (source.kind !== 'challenge') return {};
+  const tick = { dayNumber: source.dayNumber, date };
+  const request = { enrollmentId: source.enrollmentId, tick, week: getWeekWith(runtime, workout) };
+  return getTickChanges(request, activeEnrollments, history);
 }
 
 /** Returns today's workout in progress for the draft's source, or saves and returns a new one. */
@@ -83,7 +78,8 @@ export function endWorkout(
   if (ended === workout) return;
   runtime.records.save({
     weeks: [getWeekWith(runtime, ended)],
-    ...(ended.status === 'completed' && getCompletionChanges(runtime, ended)),
+    ...(ended.status !== 'inProgress' && getTrainingChanges(runtime.records.getState(), ended)),
+    ...(ended.status === 'completed' && getChallengeChanges(runtime, ended)),
   });
 }
 
@@ -98,21 +94,6 @@ export function expireWorkouts(runtime: WorkoutRuntime): void {
   }
 }
 
-/**
- * Returns the current week, in which each workout that was left with no finished exercise is
- * skipped. Saved with a new plan or new exclusions, it lets them apply to today's workouts.
- */
-export function getWeekWithoutUnplayedWorkouts(runtime: WorkoutRuntime): HistoryWeek {
-  const week = runtime.records.getState().history.getWeek(runtime.services.clock.getToday());
-  const { playingWorkoutId } = runtime.workoutSession.getState();
-  const workouts = week.workouts.map((workout): Workout =>
-    workout.finishedExerciseIds.length === 0 && workout.id !== playingWorkoutId
-      ? { ...workout, status: 'skipped' }
-      : workout,
-  );
-  return { ...week, workouts };
-}
-
 /** Answers a pending rating, at most once. An undefined `rating` declines it. */
 export function rateWorkout(
   runtime: WorkoutRuntime,
@@ -125,11 +106,11 @@ export function rateWorkout(
 
   const workout = { ...pendingWorkout, rating, isRatingPending: false };
   const exerciseIds = workout.exercises.map((item) => item.exerciseId);
-  const progression = rating
-    ? applyRating(records.progression, exerciseIds, rating, catalog)
-    : records.progression;
-  runtime.records.save({ weeks: [getWeekWith(runtime, workout)], progression });
+  const training = rating
+    ? applyRating(records.training, workout, rating, catalog)
+    : records.training;
+  runtime.records.save({ weeks: [getWeekWith(runtime, workout)], training });
 
-  const changes = listAmountChanges(records.progression, progression, exerciseIds, catalog);
+  const changes = listAmountChanges(records.training, training, exerciseIds, catalog);
   runtime.workoutSession.setState({ ratingResult: { workout, changes } });
 }

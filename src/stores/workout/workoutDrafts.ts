@@ -1,18 +1,17 @@
 import { catalog } from '@/catalog/catalog';
-import { getChallengeWorkout } from '@/engines/plan/challengeWorkout';
-import { getPlanWorkout } from '@/engines/plan/planWorkout';
+import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
 import { formatAreas } from '@/engines/text/format';
-import { getPlanContext, type PlanRecords } from '@/stores/plan/planSelectors';
+import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
 import type { CalendarDate } from '@/types/calendar';
 import type { ChallengeEnrollment } from '@/types/challenge';
 import type { WorkoutDraft } from '@/types/workout';
 
-/** Returns the next plan workout as it would be played on `date`. */
-export function getPlanDraft(records: PlanRecords, date: CalendarDate): WorkoutDraft {
+export function getPlanDraft({ plan, profile }: PlanRecords): WorkoutDraft {
+  const { exercises, name, newExerciseId } = plan.nextWorkout;
   return {
-    source: { kind: 'plan', planId: records.plan.id },
-    title: formatAreas(records.profile.areas),
-    exercises: getPlanWorkout(records.plan, date, getPlanContext(records)),
+    source: { kind: 'plan', planId: plan.id, name, newExerciseId },
+    title: formatAreas(profile.areas),
+    exercises,
   };
 }
 
@@ -27,6 +26,6 @@ export function getChallengeDraft(
   return {
     source: { kind: 'challenge', enrollmentId, challengeId, dayNumber },
     title: `${challenge.title}, day ${dayNumber}`,
-    exercises: getChallengeWorkout(challenge, dayNumber, date, getPlanContext(records)),
+    exercises: getChallengeWorkout(challenge, dayNumber, getUser(records, date)),
   };
 }

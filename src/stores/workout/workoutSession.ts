@@ -1,4 +1,4 @@
-import type { AmountChange } from '@/engines/plan/rating';
+import type { AmountChange } from '@/engines/training/amounts';
 import type { Workout } from '@/types/workout';
 
 export interface RatingResult {

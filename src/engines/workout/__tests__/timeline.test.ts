@@ -21,7 +21,7 @@ test('the segments are contiguous and total getWorkoutSeconds', () => {
 
   expect([0, ...segments.map((segment) => segment.endSeconds)]).toEqual([
     ...segments.map((segment) => segment.startSeconds),
-    getWorkoutSeconds(exercises, catalog),
+    getWorkoutSeconds(exercises, catalog, 'normal'),
   ]);
 });
 

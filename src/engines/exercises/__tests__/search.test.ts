@@ -1,7 +1,7 @@
 import { catalog } from '@/catalog/catalog';
 import type { Area } from '@/types/catalog';
 
-import { searchExercises } from '../exerciseSearch';
+import { searchExercises } from '../search';
 
 function searchIds(text: string, area?: Area) {
   return searchExercises({ text, area }, catalog).map((exercise) => exercise.id);

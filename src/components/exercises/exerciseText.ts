@@ -1,17 +1,16 @@
+import type { Shortfall, ShortfallReason } from '@/engines/builder/shortfall';
+import type { Exclusion } from '@/engines/exercises/exclusion';
 import { formatList } from '@/engines/text/format';
 import { AREA_LABELS, CAUTION_LABELS } from '@/engines/text/labels';
 import { CAUTIONS, type Caution, type Exercise } from '@/types/catalog';
-
-import type { Exclusion } from './exclusion';
-import type { Shortfall, ShortfallReason } from './shortfall';
 
 const SHORTFALL_TEXTS: Record<ShortfallReason, string> = {
   cautions: 'Only a few exercises suit what you go easy on, and we never put the others back.',
   hiddenExercises: 'Only a few exercises are left beside the ones you have hidden.',
   cautionsAndHiddenExercises:
     'Only a few exercises suit what you go easy on, and you have hidden some too.',
-  higherAmounts: 'Your amounts have grown, so fewer exercises and sets fit in your time.',
-  lowerAmounts: 'These exercises take less time than planned. It grows as your amounts go up.',
+  fewExercises: 'Only a few exercises suit this area and effort. Another area would add more.',
+  littleTime: 'Not every area fits in your time, so they take turns.',
 };
 
 /** Returns "Neck, wrists and knees", in the picker's order. */
@@ -25,10 +24,11 @@ export function formatExerciseAreas(exercise: Exercise): string {
   return exercise.areas.map((area) => AREA_LABELS[area]).join(' · ');
 }
 
-/** Returns "Hidden" or "Replaced by Clam", and undefined when the exercise is neither. */
-export function formatRemoval({ isRestorable, replacement }: Exclusion): string | undefined {
+/** Returns "Hidden", "Replaced by Clam" or "Swapped out for today", if one of them applies. */
+export function formatRemoval({ removal, replacement }: Exclusion): string | undefined {
+  if (removal === 'swappedForDay') return 'Swapped out for today';
   if (replacement) return `Replaced by ${replacement.name}`;
-  return isRestorable ? 'Hidden' : undefined;
+  return removal && 'Hidden';
 }
 
 /** Returns "Left out for your neck", and undefined when no chosen caution applies. */
@@ -37,15 +37,22 @@ export function formatCautionExclusion({ cautions }: Exclusion): string | undefi
   return `Left out for your ${formatCautions(cautions).toLowerCase()}`;
 }
 
-export function formatShortfall({ reason, isShorter, uncoveredAreas }: Shortfall): {
-  title: string;
-  text: string;
-} {
-  const text = SHORTFALL_TEXTS[reason];
-  if (uncoveredAreas.length === 0) return { title: 'This workout is shorter', text };
+function formatShortfallTitle({ isShorter, uncoveredAreas }: Shortfall): string {
+  if (uncoveredAreas.length === 0) {
+    return isShorter ? 'This workout is shorter' : 'This workout borrows from other areas';
+  }
   const areas = formatList(uncoveredAreas.map((area) => AREA_LABELS[area])).toLowerCase();
-  const title = isShorter
+  return isShorter
     ? `This workout is shorter, with nothing for your ${areas}`
     : `This workout has nothing for your ${areas}`;
-  return { title, text };
+}
+
+export function formatShortfall(shortfall: Shortfall): { title: string; text: string } {
+  const supportingText = shortfall.hasSupportingExercises
+    ? ' Gentle exercises for other areas support them.'
+    : '';
+  return {
+    title: formatShortfallTitle(shortfall),
+    text: SHORTFALL_TEXTS[shortfall.reason] + supportingText,
+  };
 }

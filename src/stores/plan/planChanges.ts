@@ -1,0 +1,31 @@
+import { catalog } from '@/catalog/catalog';
+import { advancePlan } from '@/engines/programme/lifeCycle';
+import { refreshPlan, type PlanState } from '@/engines/programme/refreshPlan';
+import { recordWorkout } from '@/engines/training/recordWorkout';
+import { getFinishedSeconds } from '@/engines/workout/workout';
+import type { RecordChanges, Records } from '@/types/records';
+import type { Workout } from '@/types/workout';
+
+import { getUser, hasPlan, type PlanRecords } from './planSelectors';
+
+/** The stored day swaps are today's: `expireDaySwaps` removes them when the date changes. */
+function getPlanState(records: PlanRecords): PlanState {
+  return { plan: records.plan, user: getUser(records, records.preferences.daySwaps?.date) };
+}
+
+/** Returns the plan that a save from `before` to `after` has to write as well, if it differs. */
+export function getRefreshChanges(before: Records, after: Records): RecordChanges {
+  if (!hasPlan(after)) return {};
+  const plan = refreshPlan(getPlanState(hasPlan(before) ? before : after), getPlanState(after));
+  return plan === after.plan ? {} : { plan };
+}
+
+/** Returns what `workout` earns when it becomes completed or skipped. */
+export function getTrainingChanges({ plan, training }: Records, workout: Workout): RecordChanges {
+  const { source, status } = workout;
+  const changes = { training: recordWorkout(training, workout) };
+  if (status !== 'completed' || source.kind !== 'plan' || source.planId !== plan?.id)
+    return changes;
+  const playedSeconds = getFinishedSeconds(workout, catalog);
+  return { ...changes, plan: advancePlan(plan, workout, playedSeconds, training) };
+}
