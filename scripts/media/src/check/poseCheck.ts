@@ -19,7 +19,10 @@ const LIMITS = {
   legOverlap: 0.035,
   /** Per frame squared. */
   acceleration: 0.035,
+  pelvisAcceleration: 0.01,
 };
+/** A point half a metre along the pelvis's axis, whose movement measures the pelvis's rotation. */
+const PELVIS_LEVER = new Vector3(0, 0.5, 0);
 const SKIN_VERTEX_STRIDE = 3;
 
 interface Measurement {
@@ -122,25 +125,30 @@ export function listViolations(measurementsByFrame: Measurement[][]): string[] {
   });
 }
 
-/** The largest second difference of a joint's position; a jump between solver solutions makes it spike. */
-function measureAcceleration(
-  previous: PosedFigure,
-  current: PosedFigure,
-  next: PosedFigure,
-): Measurement {
-  const accelerations = current.transforms.map(({ position }, bone) =>
-    position
-      .clone()
-      .multiplyScalar(-2)
-      .add(previous.transforms[bone].position)
-      .add(next.transforms[bone].position)
-      .length(),
+function measureSecondDifference([previous, current, next]: Vector3[]): number {
+  return previous.clone().add(next).addScaledVector(current, -2).length();
+}
+
+/** Takes three consecutive `frames`; a jump between solver solutions makes the results spike. */
+function measureAccelerations(frames: PosedFigure[]): Measurement[] {
+  const jointAccelerations = frames[0].transforms.map((_, bone) =>
+    measureSecondDifference(frames.map(({ transforms }) => transforms[bone].position)),
   );
-  return {
-    description: 'a joint jumps',
-    metres: Math.max(...accelerations),
-    limit: LIMITS.acceleration,
-  };
+  const levers = frames.map(({ transforms: [pelvis] }) =>
+    PELVIS_LEVER.clone().applyQuaternion(pelvis.orientation),
+  );
+  return [
+    {
+      description: 'a joint jumps',
+      metres: Math.max(...jointAccelerations),
+      limit: LIMITS.acceleration,
+    },
+    {
+      description: 'the pelvis jitters',
+      metres: measureSecondDifference(levers),
+      limit: LIMITS.pelvisAcceleration,
+    },
+  ];
 }
 
 /** `frames` spans the whole loop; undefined entries are skipped. */
@@ -156,7 +164,7 @@ export function checkFrames(
         posedFrames.at((index + step) % frames.length),
       );
       if (!frame || !posed) return [];
-      const measurements = previous && next ? [measureAcceleration(previous, posed, next)] : [];
+      const measurements = previous && next ? measureAccelerations([previous, posed, next]) : [];
       const isRepeatedPose = frames.indexOf(frame) < index;
       if (isRepeatedPose) return measurements;
       return measurements.concat(measurePose(rig, segments, frame, posed));

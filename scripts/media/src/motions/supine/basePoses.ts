@@ -51,14 +51,15 @@ export const LEGS_IN_TABLETOP: Pose = {
 
 /** Head and shoulder blades lifted, lower back on the mat. Lumbar flexion would lift the waist. */
 export const CURLED_TRUNK: Pose = {
-  pelvis: { pitch: -108 },
-  lumbar: { flex: -4 },
-  thoracic: { flex: 38 },
+  pelvis: { pitch: -107 },
+  lumbar: { flex: -2 },
+  thoracic: { flex: 40 },
   upperThoracic: { flex: 22 },
   neck: { flex: 20 },
   head: { flex: 7 },
 };
-export const CURLED_CONTACTS: Contacts = { waist: 'rest', pelvis: 'pin' };
+/** The pelvis is free: it touches the mat next to the waist, and the solver would oscillate between the two. */
+export const CURLED_CONTACTS: Contacts = { waist: 'pin' };
 
 /** Shoulders, hips and knees in one line. */
 export const HIPS_LIFTED: Pose = {

@@ -40,7 +40,7 @@ const obliqueCurl: Motion = {
 const crissCross: Motion = {
   id: 'criss-cross',
   camera: { azimuth: 14, elevation: 18 },
-  pose: mergePoses(HEAD_IN_HANDS_POSE, CURLED_TRUNK, LEGS_IN_TABLETOP, { hip: { flex: 77 } }),
+  pose: mergePoses(HEAD_IN_HANDS_POSE, CURLED_TRUNK, LEGS_IN_TABLETOP, { hip: { flex: 73 } }),
   contacts: { ...CURLED_CONTACTS, hand: BEHIND_HEAD },
   keyframes: createOutAndBack({
     pose: mergePoses(TRUNK_TURNED, {

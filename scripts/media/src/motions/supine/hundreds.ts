@@ -37,7 +37,7 @@ const hundred: Motion = {
   id: 'hundred',
   loopSeconds: BREATH_SECONDS,
   camera: { azimuth: 10, elevation: 12 },
-  pose: mergePoses(HUNDRED_POSE, LEGS_IN_TABLETOP, { pelvis: { pitch: -113 }, hip: { flex: 72 } }),
+  pose: mergePoses(HUNDRED_POSE, LEGS_IN_TABLETOP, { hip: { flex: 72 } }),
   contacts: CURLED_CONTACTS,
   keyframes: createArmBeats(),
 };
