@@ -3,13 +3,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { BackupPreview } from '@/components/backup/BackupPreview';
 import { PROBLEM_MESSAGES } from '@/components/backup/problemMessages';
+import { useBackupImport } from '@/components/backup/useBackupImport';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { TopBar } from '@/components/ui/TopBar';
-import { useBackupImport } from '@/hooks/useBackupImport';
 import { useRecords } from '@/hooks/useRecords';
 import { hasPlan } from '@/stores/plan/planSelectors';
 

@@ -2,7 +2,6 @@ import { catalog } from '@/catalog/catalog';
 import { addCalendarDays } from '@/engines/calendar/dates';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import type { RecordStore } from '@/services/recordStore/recordStore';
-import { endWorkout } from '@/stores/workout/workoutActions';
 import type { CalendarDate } from '@/types/calendar';
 import { AREAS, CAUTIONS, type Area } from '@/types/catalog';
 import type { PlanAnswers } from '@/types/profile';
@@ -13,6 +12,7 @@ import type { Switches } from '../switches';
 import {
   completeWorkouts,
   createSimulation,
+  endTrack,
   joinAndTick,
   playExercises,
   startPlan,
@@ -55,7 +55,7 @@ function simulateStartedWorkout(simulation: Simulation, today: CalendarDate): vo
 
 function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void {
   simulateSixWeeks(simulation, today);
-  endWorkout(simulation.runtime, playExercises(simulation, today), 'trackEnded');
+  endTrack(simulation.runtime, playExercises(simulation, today));
 }
 
 /** Repeats `rating` until the amounts reach their limits and Home offers another exercise. */

@@ -1,29 +1,27 @@
 import { createStore } from 'zustand/vanilla';
 
+import { catalog } from '@/catalog/catalog';
 import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
-import { createEnrollment, getUnlockDate } from '@/engines/challenges/enrollment';
-import { getTickChanges } from '@/engines/challenges/tickChanges';
+import { getUnlockDate } from '@/engines/challenges/enrollment';
 import { createPlan } from '@/engines/programme/lifeCycle';
 import { isWorkoutDay } from '@/engines/programme/schedule';
+import { getExerciseSeconds } from '@/engines/workout/durations';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
+import { joinChallenge, tickDay } from '@/stores/challenges/challengeActions';
 import { getUser, requirePlan } from '@/stores/plan/planSelectors';
 import { createRecordsStore } from '@/stores/records/recordsStore';
-import {
-  endWorkout,
-  finishExercises,
-  rateWorkout,
-  startWorkout,
-  type WorkoutRuntime,
-} from '@/stores/workout/workoutActions';
+import type { Runtime } from '@/stores/runtime';
+import { rateWorkout } from '@/stores/workout/ratingActions';
+import { dispatchWorkoutEvent, startWorkout } from '@/stores/workout/workoutActions';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import type { CalendarDate } from '@/types/calendar';
 import type { PlanAnswers } from '@/types/profile';
-import type { Rating } from '@/types/workout';
+import type { Rating, Workout } from '@/types/workout';
 
-/** A runtime on its own clock, in which the app's actions can be run on past dates. */
+/** The records of a runtime on its own clock, so that the app's actions can run on past dates. */
 export interface Simulation {
-  runtime: WorkoutRuntime;
+  runtime: Runtime;
   setDate(date: CalendarDate): void;
 }
 
@@ -39,7 +37,7 @@ export function createSimulation(recordStore: RecordStore, startDate: CalendarDa
       services: { clock },
       records: createRecordsStore(recordStore),
       workoutSession: createStore(() => ({})),
-    },
+    } as Runtime,
     setDate: (date) => (today = date),
   };
 }
@@ -65,6 +63,25 @@ export function startPlan(
   runtime.records.save({ profile, plan });
 }
 
+/** Saves what the player does for all or the first exercises of `workout`. */
+export function finishExercises(runtime: Runtime, workout: Workout, exerciseCount?: number): void {
+  const exercises = workout.exercises.slice(0, exerciseCount);
+  dispatchWorkoutEvent(runtime, workout.id, {
+    type: 'progressed',
+    finishedExerciseIds: exercises.map((item) => item.exerciseId),
+    skippedExerciseIds: [],
+    partialSets: {},
+    playedSeconds: exercises.reduce(
+      (sum, item) => sum + getExerciseSeconds(item, catalog, workout.pace),
+      0,
+    ),
+  });
+}
+
+export function endTrack(runtime: Runtime, workoutId: string): void {
+  dispatchWorkoutEvent(runtime, workoutId, { type: 'ended', reason: 'trackEnded' });
+}
+
 /** Starts the plan workout on `date`, finishes all or the first exercises, and returns its id. */
 export function playExercises(
   { runtime, setDate }: Simulation,
@@ -73,10 +90,9 @@ export function playExercises(
 ): string {
   setDate(date);
   const draft = getPlanDraft(requirePlan(runtime.records.getState()));
-  const { id, exercises } = startWorkout(runtime, draft);
-  const exerciseIds = exercises.slice(0, exerciseCount).map((item) => item.exerciseId);
-  finishExercises(runtime, id, exerciseIds);
-  return id;
+  const workout = startWorkout(runtime, draft);
+  finishExercises(runtime, workout, exerciseCount);
+  return workout.id;
 }
 
 /** Completes the last `workoutCount` scheduled workouts before `endDate`, cycling `ratings`. */
@@ -96,28 +112,24 @@ export function completeWorkouts(
 
   dates.forEach((date, workoutIndex) => {
     const id = playExercises(simulation, date);
-    endWorkout(runtime, id, 'trackEnded');
+    endTrack(runtime, id);
     rateWorkout(runtime, id, options.ratings[workoutIndex % options.ratings.length]);
   });
 }
 
 /** Joins a challenge on `startDate` and ticks each of `dayNumbers` on its own date. */
 export function joinAndTick(
-  { runtime: { records } }: Simulation,
+  { runtime, setDate }: Simulation,
   challengeId: string,
   startDate: CalendarDate,
   dayNumbers: readonly number[],
 ): void {
-  const enrollment = createEnrollment(`${challengeId}-${startDate}`, challengeId, startDate);
-  records.save({ activeEnrollments: [...records.getState().activeEnrollments, enrollment] });
+  setDate(startDate);
+  joinChallenge(runtime, challengeId);
+  const enrollment = runtime.records.getState().activeEnrollments.at(-1);
+  if (enrollment?.challengeId !== challengeId) throw new Error(`failed to join "${challengeId}"`);
   for (const dayNumber of dayNumbers) {
-    const { activeEnrollments, history } = records.getState();
-    const date = getUnlockDate(enrollment, dayNumber);
-    const request = {
-      enrollmentId: enrollment.id,
-      tick: { dayNumber, date },
-      week: history.getWeek(date),
-    };
-    records.save(getTickChanges(request, activeEnrollments, history));
+    setDate(getUnlockDate(enrollment, dayNumber));
+    tickDay(runtime, enrollment.id, dayNumber);
   }
 }

@@ -17,6 +17,9 @@ export const EXERCISE_SECONDS = 44;
 
 /** Starts today's plan workout with `exercises` in place of the generated ones. */
 export function startTestWorkout(runtime: Runtime, exercises: WorkoutExercise[]) {
-  const source = { kind: 'plan' as const, planId: runtime.records.getState().plan.id };
-  return startWorkout(runtime, { source, title: 'Glutes and thighs', exercises });
+  const { plan, profile } = runtime.records.getState();
+  return startWorkout(runtime, {
+    source: { kind: 'plan', planId: plan.id, areas: profile.areas },
+    exercises,
+  });
 }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
-import * as progressData from '@/engines/progress/progressData';
+import * as exerciseTrends from '@/engines/progress/exerciseTrends';
 import { joinChallenge } from '@/stores/challenges/challengeActions';
-import { rateWorkout } from '@/stores/workout/workoutActions';
+import { rateWorkout } from '@/stores/workout/ratingActions';
 import {
   advanceToLastDay,
   createActiveEnrollment,
@@ -206,7 +206,7 @@ describe('Progress', () => {
 
   it('reads the history again only when the tab regains focus', async () => {
     await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
-    const getProgressData = jest.spyOn(progressData, 'getProgressData');
+    const getProgressData = jest.spyOn(exerciseTrends, 'listExerciseTrends');
 
     await pressControl('Challenges', 'tab');
     await pressControl(/^Stand taller, 2 of 28/);

@@ -1,11 +1,13 @@
 import { useMemo, useState } from 'react';
 
-import { findFinishedEnrollment } from '@/engines/challenges/finishedChallenges';
+import { getCreditedDate, loadTicks } from '@/engines/challenges/enrollmentHistory';
 import { getChallengeDraft } from '@/stores/workout/workoutDrafts';
+import type { CalendarDate } from '@/types/calendar';
 import type { ChallengeEnrollment } from '@/types/challenge';
 import type { WorkoutDraft } from '@/types/workout';
 
 import { usePlanRecords, useRecords } from './useRecords';
+import { useRuntime } from './useRuntime';
 import { useToday } from './useToday';
 
 interface ShownEnrollment {
@@ -17,16 +19,22 @@ interface ShownEnrollment {
 
 /**
  * Returns the finished enrollment `finishedId`, or else the challenge's active enrollment, which
- * stays shown after its last tick has moved it to the past enrollments.
+ * stays shown after its last tick has completed it.
  */
 export function useShownEnrollment(challengeId: string, finishedId?: string): ShownEnrollment {
   const [shownId, setShownId] = useState(finishedId);
-  const enrollment = useRecords(({ activeEnrollments, history }) => {
-    const active = activeEnrollments.find((other) => other.challengeId === challengeId);
-    if (shownId === undefined || shownId === active?.id) return active;
-    const finished = findFinishedEnrollment(history, shownId);
-    return finished?.challengeId === challengeId ? finished : active;
-  });
+  const { records } = useRuntime();
+  const active = useRecords(({ activeEnrollments }) =>
+    activeEnrollments.find((other) => other.challengeId === challengeId),
+  );
+  const finished = useRecords(({ enrollments }) =>
+    enrollments.find(
+      (other) =>
+        other.id === shownId && other.challengeId === challengeId && other.status === 'completed',
+    ),
+  );
+  // The ticks of a finished enrollment change only together with its status.
+  const enrollment = finished ? loadTicks(records.getState(), finished) : active;
   if (enrollment && enrollment.id !== shownId) setShownId(enrollment.id);
   return { enrollment, showActive: () => setShownId(undefined) };
 }
@@ -42,4 +50,9 @@ export function useChallengeDraft(
     () => getChallengeDraft(records, { id, challengeId }, dayNumber, today),
     [records, id, challengeId, dayNumber, today],
   );
+}
+
+/** Returns the date that ticking the day by hand would credit. */
+export function useCreditedDate(enrollment: ChallengeEnrollment, dayNumber: number): CalendarDate {
+  return useRecords((records) => getCreditedDate(records, enrollment, dayNumber));
 }

@@ -19,9 +19,9 @@ function playStateHaptic({ segment, count }: PlayerState, previousState: PlayerS
 }
 
 /** Plays `workout`, with the screen kept awake, for as long as the component is mounted. */
-export function usePlayerSession(workout: Workout): PlayerController {
+export function usePlayerSession(workout: Workout, title: string): PlayerController {
   const runtime = useRuntime();
-  const [controller] = useState(() => createPlayerController(runtime, workout));
+  const [controller] = useState(() => createPlayerController(runtime, workout, title));
   // Deactivation rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => controller.open(), [controller]);

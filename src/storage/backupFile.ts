@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { mergeRecords } from '@/engines/backup/mergeRecords';
 import type { CalendarDate } from '@/types/calendar';
 import { calendarDateSchema } from '@/types/primitives';
 import type { RecordSnapshot } from '@/types/records';
@@ -51,7 +52,7 @@ function validateBackup(value: unknown): BackupResult {
   if (!body) return { problem: 'damaged' };
   const records = (body.version === 1 ? parseVersion1Snapshot : parseSnapshot)(body.records);
   return records && isSnapshotConsistent(records)
-    ? { backup: { exportedOn: body.exportedOn, records } }
+    ? { backup: { exportedOn: body.exportedOn, records: { ...records, ...mergeRecords(records) } } }
     : { problem: 'damaged' };
 }
 

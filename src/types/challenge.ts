@@ -4,7 +4,7 @@ import { calendarDateSchema, dayNumberSchema, idSchema } from './primitives';
 
 export const challengeTickSchema = z.object({
   dayNumber: dayNumberSchema,
-  /** The credited date: the cell's own date when ticked by hand, the workout's date when played. */
+  /** The credited date: that of the day's workout, or the day's own when none was played. */
   date: calendarDateSchema,
 });
 export type ChallengeTick = z.infer<typeof challengeTickSchema>;
@@ -13,9 +13,15 @@ const enrollmentSchema = z.object({
   id: idSchema,
   challengeId: idSchema,
   startDate: calendarDateSchema,
-  ticks: z.array(challengeTickSchema),
   status: z.enum(['active', 'completed', 'left']),
+  /** The date on which a completed enrollment got its last tick. */
+  finishDate: calendarDateSchema.optional(),
 });
-export type ChallengeEnrollment = z.infer<typeof enrollmentSchema>;
+export type StoredEnrollment = z.infer<typeof enrollmentSchema>;
+
+/** An enrollment with its ticks, which are stored in the weeks of history only. */
+export interface ChallengeEnrollment extends StoredEnrollment {
+  ticks: ChallengeTick[];
+}
 
 export const enrollmentsSchema = z.array(enrollmentSchema);

@@ -1,8 +1,14 @@
 import { z } from 'zod/v3';
 
 import type { CalendarDate } from './calendar';
-import { challengeTickSchema, type ChallengeEnrollment } from './challenge';
-import { calendarDateSchema, countSchema, idSchema } from './primitives';
+import { challengeTickSchema } from './challenge';
+import {
+  amountSchema,
+  calendarDateSchema,
+  countSchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
 import { workoutSchema } from './workout';
 
 const historyTickSchema = challengeTickSchema.extend({
@@ -27,18 +33,43 @@ export interface History {
   getWeek(date: CalendarDate): HistoryWeek;
   /** Returns the Monday of every stored week, oldest first, without loading the weeks. */
   listWeekStarts(): CalendarDate[];
-  /** Returns the completed and left enrollments, in the order in which they ended. */
-  listPastEnrollments(): ChallengeEnrollment[];
 }
 
-/** Totals over all weeks, updated with every save so that launch and Home load one week only. */
+/** Counts the workouts in which at least one set of the exercise was finished. */
+const exerciseSummarySchema = z.object({
+  finishedCount: countSchema,
+  firstAmount: amountSchema,
+  firstDate: calendarDateSchema,
+  latestAmount: amountSchema,
+  latestDate: calendarDateSchema,
+  /** Orders the workouts of `latestDate`. */
+  latestStartedAt: timestampSchema,
+  bestAmount: amountSchema,
+  /** The first date with `bestAmount`. */
+  bestDate: calendarDateSchema,
+  /** The amounts of the last few workouts, oldest first. */
+  recentAmounts: z.array(amountSchema),
+});
+export type ExerciseSummary = z.infer<typeof exerciseSummarySchema>;
+
+/** A function of the weeks, updated with every save, so that no screen has to load them all. */
 export const historySummarySchema = z.object({
+  /** Includes days after today; `countActiveDays` leaves them out. */
   activeDayCount: countSchema,
   completedWorkoutCount: countSchema,
-  /** The duration of every finished exercise, rests included. */
-  exerciseSeconds: countSchema,
-  lastCompletedWorkoutDate: calendarDateSchema.optional(),
+  playedSeconds: countSchema,
   /** The weeks that hold a workout in progress or one whose rating is pending. */
   openWeekStarts: z.array(calendarDateSchema),
+  /** The weeks that met their target, as `getWeekIndex` numbers them. */
+  metWeekIndexes: z.array(z.number().int()),
+  /** By enrollment id: the weeks that hold its ticks and workouts. */
+  challengeWeekStarts: z.record(idSchema, z.array(calendarDateSchema)),
+  /** By exercise id. An exercise with no finished set is absent. */
+  exercises: z.record(idSchema, exerciseSummarySchema),
 });
 export type HistorySummary = z.infer<typeof historySummarySchema>;
+
+export interface HistoryRecords {
+  history: History;
+  summary: HistorySummary;
+}

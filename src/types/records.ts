@@ -29,8 +29,7 @@ export const RECORD_TABLE = {
     isInBackup: true,
   },
   coach: { schema: coachSettingsSchema, defaultValue: DEFAULT_COACH_SETTINGS, isInBackup: true },
-  activeEnrollments: { schema: enrollmentsSchema, defaultValue: [], isInBackup: true },
-  pastEnrollments: { schema: enrollmentsSchema, defaultValue: [], isInBackup: true },
+  enrollments: { schema: enrollmentsSchema, defaultValue: [], isInBackup: true },
   summary: { schema: historySummarySchema, isInBackup: false },
   damage: { schema: damageSchema, defaultValue: NO_DAMAGE, isInBackup: false },
 } as const satisfies Record<string, RecordDefinition>;

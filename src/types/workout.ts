@@ -1,9 +1,11 @@
 import { z } from 'zod/v3';
 
-import type { CalendarDate } from './calendar';
+import type { CalendarDate, Timestamp } from './calendar';
+import { AREAS } from './catalog';
 import {
   amountSchema,
   calendarDateSchema,
+  countSchema,
   dayNumberSchema,
   idSchema,
   setCountSchema,
@@ -30,6 +32,7 @@ const workoutSourceSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('plan'),
     planId: idSchema,
+    areas: z.array(z.enum(AREAS)).min(1),
     /** Absent for a workout from format version 1. */
     name: workoutNameSchema.optional(),
     newExerciseId: idSchema.optional(),
@@ -47,13 +50,21 @@ export type WorkoutSource = z.infer<typeof workoutSourceSchema>;
 export const workoutSchema = z.object({
   id: idSchema,
   source: workoutSourceSchema,
-  title: z.string().max(100),
   /** The local date on which it started. */
   date: calendarDateSchema,
   status: z.enum(['inProgress', 'completed', 'skipped']),
   exercises: z.array(workoutExerciseSchema).min(1),
+  pace: z.enum(PACES),
   finishedExerciseIds: z.array(idSchema),
+  /** Its position is the first exercise that is neither finished nor skipped. */
+  skippedExerciseIds: z.array(idSchema),
+  /** The number of finished sets, by the id of an exercise that has sets left. */
+  partialSets: z.record(idSchema, setCountSchema),
+  /** The time for which its track played, without pauses and the parts that were skipped. */
+  playedSeconds: countSchema,
   startedAt: timestampSchema,
+  /** When it was last played. */
+  updatedAt: timestampSchema,
   completedAt: timestampSchema.optional(),
   /** True from the moment the rating is offered until it is given or declined. */
   isRatingPending: z.boolean(),
@@ -62,13 +73,14 @@ export const workoutSchema = z.object({
 export type Workout = z.infer<typeof workoutSchema>;
 
 /** A workout as it is offered, before it starts. An exercise appears at most once. */
-export type WorkoutDraft = Pick<Workout, 'source' | 'title' | 'exercises'>;
+export type WorkoutDraft = Pick<Workout, 'source' | 'exercises'>;
 
-/** A finished exercise of a workout. */
+/** An exercise of a workout with at least one finished set. */
 export interface ExerciseLog {
   workoutId: string;
   exerciseId: string;
   amountDone: number;
   setsDone: number;
   date: CalendarDate;
+  startedAt: Timestamp;
 }

@@ -15,7 +15,7 @@ import { exportBackup } from '@/stores/backup/backupActions';
 export default function BackupSettingsRoute(): ReactElement {
   const runtime = useRuntime();
   const { profile } = usePlanRecords();
-  const { activeEnrollments, history, summary } = useRecords((records) => records);
+  const { enrollments, summary } = useRecords((records) => records);
   const { pendingName, run } = useExclusiveTask<'export'>();
   const [hasExportFailed, setHasExportFailed] = useState(false);
 
@@ -61,7 +61,7 @@ export default function BackupSettingsRoute(): ReactElement {
       </Text>
       <BackupContents
         title="What it will hold"
-        records={{ profile, activeEnrollments, pastEnrollments: history.listPastEnrollments() }}
+        records={{ profile, enrollments }}
         summary={summary}
       />
       <Text variant="bodySmall" color="textMuted">

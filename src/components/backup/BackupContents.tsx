@@ -9,13 +9,14 @@ import type { RecordSnapshot } from '@/types/records';
 
 interface BackupContentsProps {
   title: string;
-  records: Pick<RecordSnapshot, 'profile' | 'activeEnrollments' | 'pastEnrollments'>;
+  records: Pick<RecordSnapshot, 'profile' | 'enrollments'>;
   summary: HistorySummary;
 }
 
 export function BackupContents({ title, records, summary }: BackupContentsProps): ReactElement {
-  const { profile, activeEnrollments, pastEnrollments } = records;
-  const completedCount = pastEnrollments.filter(({ status }) => status === 'completed').length;
+  const { profile, enrollments } = records;
+  const activeCount = enrollments.filter(({ status }) => status === 'active').length;
+  const completedCount = enrollments.filter(({ status }) => status === 'completed').length;
   return (
     <ListCard title={title}>
       <ListRow title="Plan" value={GOAL_LABELS[profile.goal]} icon="compass-outline" />
@@ -31,7 +32,7 @@ export function BackupContents({ title, records, summary }: BackupContentsProps)
       />
       <ListRow
         title="Challenges"
-        value={`${activeEnrollments.length} active, ${completedCount} completed`}
+        value={`${activeCount} active, ${completedCount} completed`}
         icon="flag-outline"
       />
     </ListCard>

@@ -44,7 +44,9 @@ export function ChallengesScreen(): ReactElement {
   // The finished challenges are below the catalogue, so the first frame does not wait to load them.
   const isAfterFirstFrame = useDeferredValue(true, false);
   const finishedEnrollments = useRecords(
-    useShallow((records) => (isAfterFirstFrame ? listFinishedEnrollments(records.history) : [])),
+    useShallow((records) =>
+      isAfterFirstFrame ? listFinishedEnrollments(records.enrollments) : [],
+    ),
   );
 
   const header = (

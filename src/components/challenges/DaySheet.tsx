@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { findTick, getUnlockDate } from '@/engines/challenges/enrollment';
+import { StartOverButton } from '@/components/workout/StartOverButton';
+import { findTick } from '@/engines/challenges/enrollment';
 import { formatPastDate } from '@/engines/text/formatDate';
+import { useCreditedDate } from '@/hooks/useChallenge';
 import { useToday } from '@/hooks/useToday';
+import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { DayExercisesCard, StartDayButton } from './DayControls';
@@ -21,8 +24,16 @@ export function DaySheet({ enrollment, dayNumber, onClose }: DaySheetProps): Rea
   const today = useToday();
   const actions = useChallengeActions();
   const tick = findTick(enrollment, dayNumber);
-  const date = tick?.date ?? getUnlockDate(enrollment, dayNumber);
+  const creditedDate = useCreditedDate(enrollment, dayNumber);
+  const date = tick?.date ?? creditedDate;
   const dateText = date === today ? 'today' : formatPastDate(date, today, 'weekdayDayMonth');
+  const { id: enrollmentId, challengeId } = enrollment;
+  const startedWorkout = useResumableWorkout({
+    kind: 'challenge',
+    enrollmentId,
+    challengeId,
+    dayNumber,
+  });
   const dayProps = { enrollment, dayNumber, onNavigate: onClose };
 
   function toggleTick(): void {
@@ -39,6 +50,7 @@ export function DaySheet({ enrollment, dayNumber, onClose }: DaySheetProps): Rea
       actions={
         <>
           {!tick && <StartDayButton {...dayProps} />}
+          {startedWorkout && <StartOverButton workout={startedWorkout} onNavigate={onClose} />}
           <Button
             title={tick ? 'Undo tick' : `Tick day ${dayNumber}`}
             variant="secondary"

@@ -6,7 +6,7 @@ import { CompletionHero } from '@/components/ui/CompletionHero';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { formatNextStep } from '@/engines/challenges/challengeText';
+import { formatFinishDate } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment } from '@/types/challenge';
@@ -40,7 +40,7 @@ export function FinishedChallenge({
       hero={
         <CompletionHero
           title={TITLE}
-          text={formatNextStep(enrollment, today)}
+          text={formatFinishDate(enrollment, today)}
           isAnimated={isFocused}
         />
       }

@@ -3,23 +3,23 @@ import type { ReactElement } from 'react';
 import { catalog } from '@/catalog/catalog';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatNextStep } from '@/engines/challenges/challengeText';
+import { formatFinishDate } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
-import type { ChallengeEnrollment } from '@/types/challenge';
+import type { StoredEnrollment } from '@/types/challenge';
 
 import { openFinishedEnrollment } from './challengeLinks';
 
 export function FinishedChallengeRow({
   enrollment,
 }: {
-  enrollment: ChallengeEnrollment;
+  enrollment: StoredEnrollment;
 }): ReactElement {
   const today = useToday();
   const { title, coverExerciseId } = catalog.getChallenge(enrollment.challengeId);
   return (
     <ListRow
       title={title}
-      description={formatNextStep(enrollment, today)}
+      description={formatFinishDate(enrollment, today)}
       leading={<ExerciseThumbnail exerciseId={coverExerciseId} />}
       onPress={() => openFinishedEnrollment(enrollment)}
     />

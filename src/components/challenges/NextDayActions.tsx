@@ -6,6 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatUnlockDate } from '@/engines/challenges/challengeText';
 import { getDayStatus } from '@/engines/challenges/enrollment';
+import { formatPastDate } from '@/engines/text/formatDate';
+import { useCreditedDate } from '@/hooks/useChallenge';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
@@ -23,6 +25,8 @@ export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): 
   const today = useToday();
   const { tick } = useChallengeActions();
   const status = getDayStatus(enrollment, dayNumber, today);
+  const date = useCreditedDate(enrollment, dayNumber);
+  const dateText = date === today ? 'today' : formatPastDate(date, today, 'dayMonth');
 
   if (status === 'locked') {
     return (
@@ -38,7 +42,7 @@ export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): 
     <>
       <StartDayButton enrollment={enrollment} dayNumber={dayNumber} />
       <Button
-        title={`Already done? Tick ${status === 'today' ? 'today' : `day ${dayNumber}`}`}
+        title={`Already done? Tick ${status === 'today' ? 'today' : `day ${dayNumber} for ${dateText}`}`}
         variant="link"
         onPress={() => tick(enrollment.id, dayNumber)}
       />

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import type { ChallengeEnrollment } from '@/types/challenge';
+import type { StoredEnrollment } from '@/types/challenge';
 
 export function openChallenge(challengeId: string): void {
   router.navigate(`/challenge/${challengeId}`);
 }
 
-export function openFinishedEnrollment({ id, challengeId }: ChallengeEnrollment): void {
+export function openFinishedEnrollment({ id, challengeId }: StoredEnrollment): void {
   router.navigate({
     pathname: '/challenge/[challengeId]',
     params: { challengeId, finishedId: id },

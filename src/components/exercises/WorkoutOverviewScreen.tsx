@@ -44,7 +44,7 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
   const title =
     target.kind === 'challenge'
       ? catalog.getChallenge(target.challengeId).title
-      : (availability.draft?.title ?? formatAreas(profile.areas));
+      : formatAreas(profile.areas);
   const sections = SECTIONS.map((section) => ({
     ...section,
     items: exercises.filter((item) => catalog.getExercise(item.exerciseId).role === section.role),

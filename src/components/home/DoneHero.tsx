@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { catalog } from '@/catalog/catalog';
 import { CompletionHero } from '@/components/ui/CompletionHero';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatDoneTitle } from '@/engines/home/homeState';
-import { formatWorkoutSize } from '@/engines/text/format';
-import { listFinishedExercises } from '@/engines/workout/workout';
+import { formatPlayedSize } from '@/engines/progress/progressText';
 import type { Workout } from '@/types/workout';
 
 interface DoneHeroProps {
@@ -16,7 +15,7 @@ export function DoneHero({ workout, isAnimated }: DoneHeroProps): ReactElement {
   return (
     <CompletionHero
       title={`${formatDoneTitle(workout)}`}
-      text={`${workout.title} · ${formatWorkoutSize(listFinishedExercises(workout), catalog, 'normal')}`}
+      text={`${formatWorkoutTitle(workout.source)} · ${formatPlayedSize(workout)}`}
       isAnimated={isAnimated}
     />
   );

@@ -4,10 +4,12 @@ import { WeekCard } from '@/components/progress/WeekCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import type { HomeState } from '@/engines/home/homeState';
+import { countActiveDays } from '@/engines/progress/activeDays';
 import { formatCount } from '@/engines/text/format';
 import { useHomeState } from '@/hooks/useHomeState';
 import { useRatingResult } from '@/hooks/useRatingResult';
 import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
 
 import { ActiveChallenges } from './ActiveChallenges';
 import { DoneHero } from './DoneHero';
@@ -39,10 +41,12 @@ function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }):
 
 function HomeContent({ planState }: { planState: HomeState }): ReactElement {
   const ratingResult = useRatingResult();
-  const activeDayCount = useRecords((records) => records.summary.activeDayCount);
+  const today = useToday();
+  const activeDayCount = useRecords((records) => countActiveDays(records, today));
 
   // A challenge workout gets its completion moment too, whatever the plan holds for today.
-  const isJustDone = ratingResult?.workout.status === 'completed';
+  const isJustDone =
+    ratingResult?.workout.status === 'completed' && ratingResult.workout.date === today;
   const state: HomeState = isJustDone ? { kind: 'done', workout: ratingResult.workout } : planState;
   const isDone = state.kind === 'done';
 

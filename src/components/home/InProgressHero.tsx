@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { catalog } from '@/catalog/catalog';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { StartOverButton } from '@/components/workout/StartOverButton';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatResumePosition } from '@/engines/home/homeState';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
-import { listUnfinishedExercises } from '@/engines/workout/workout';
+import { findResumeExercise } from '@/engines/workout/workout';
 import type { Workout } from '@/types/workout';
 
 import { HeroActions } from './HeroActions';
 import { HeroLayout } from './HeroLayout';
 
 export function InProgressHero({ workout }: { workout: Workout }): ReactElement {
-  const nextExercise = listUnfinishedExercises(workout)[0];
+  const nextExercise = findResumeExercise(workout);
   return (
     <HeroLayout
       overline="In progress"
-      title={workout.title}
+      title={formatWorkoutTitle(workout.source)}
       detail={<Text color="textMuted">{formatResumePosition(workout)}</Text>}
       pictureExerciseId={nextExercise?.exerciseId ?? getCoverExerciseId(workout.exercises, catalog)}
     >
@@ -26,6 +28,7 @@ export function InProgressHero({ workout }: { workout: Workout }): ReactElement 
         max={workout.exercises.length}
       />
       <HeroActions title="Resume" draft={workout} />
+      <StartOverButton workout={workout} />
     </HeroLayout>
   );
 }

@@ -16,9 +16,7 @@ import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
 export function JustFinishedChallenges(): ReactElement | null {
   const today = useToday();
   const enrollments = useRecords(
-    useShallow(({ activeEnrollments, history }) =>
-      listJustFinishedEnrollments(activeEnrollments, history, today),
-    ),
+    useShallow((records) => listJustFinishedEnrollments(records.enrollments, today)),
   );
   if (enrollments.length === 0) return null;
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { catalog } from '@/catalog/catalog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatWorkoutSize } from '@/engines/text/format';
 import { formatDate, formatUpcomingDay } from '@/engines/text/formatDate';
 import { useDueDate } from '@/hooks/useHomeState';
@@ -17,7 +18,8 @@ export function NextWorkoutRow(): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const dueDate = useDueDate();
-  const { title, exercises } = usePlanDraft();
+  const { source, exercises } = usePlanDraft();
+  const title = formatWorkoutTitle(source);
   const pace = usePace();
   return (
     <ListRow

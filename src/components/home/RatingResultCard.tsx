@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { catalog } from '@/catalog/catalog';
+import { getRatingSummary } from '@/components/rating/ratingSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
@@ -12,7 +13,6 @@ import { Divider } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntrance } from '@/components/ui/useEntrance';
-import { getRatingSummary } from '@/engines/home/ratingSummary';
 import { formatAmount } from '@/engines/text/format';
 import type { AmountChange } from '@/engines/training/amounts';
 import { durationsMs, spacing } from '@/theme';

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatResumePosition } from '@/engines/home/homeState';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
@@ -23,7 +24,7 @@ export function UnfinishedChallengeDays(): ReactElement | null {
         <ListRow
           key={workout.id}
           icon="play-circle"
-          title={`Resume ${workout.title}`}
+          title={`Resume ${formatWorkoutTitle(workout.source)}`}
           description={formatResumePosition(workout)}
           onPress={() => startWorkout(workout)}
         />

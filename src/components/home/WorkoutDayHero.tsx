@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
 import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
 
@@ -13,7 +14,7 @@ export function WorkoutDayHero(): ReactElement {
   return (
     <HeroLayout
       overline="Today's workout"
-      title={draft.title}
+      title={formatWorkoutTitle(draft.source)}
       detail={<WorkoutFacts exercises={draft.exercises} />}
       pictureExerciseId={getCoverExerciseId(draft.exercises, catalog)}
     >

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { goBack } from '@/components/ui/navigation';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { PlayerContext } from '@/hooks/usePlayer';
 import { usePlayerSession } from '@/hooks/usePlayerSession';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -16,7 +17,7 @@ import { PlayerView } from './PlayerView';
 /** Plays `workout` as it was on mount, then opens its rating or goes back. */
 export function Player({ workout }: { workout: Workout }): ReactElement {
   const { records } = useRuntime();
-  const controller = usePlayerSession(workout);
+  const controller = usePlayerSession(workout, formatWorkoutTitle(workout.source));
   const hasEnded = useStore(controller.store, (state) => state.phase === 'ended');
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
 

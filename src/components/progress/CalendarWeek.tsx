@@ -19,7 +19,14 @@ interface DayProps extends CalendarDay {
   onPress: () => void;
 }
 
-function Day({ date, isActive, joinsPrevious, joinsNext, onPress }: DayProps): ReactElement {
+function Day({
+  date,
+  isActive,
+  isPartlyDone,
+  joinsPrevious,
+  joinsNext,
+  onPress,
+}: DayProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const isToday = date === today;
@@ -27,11 +34,12 @@ function Day({ date, isActive, joinsPrevious, joinsNext, onPress }: DayProps): R
     formatPastDate(date, today, 'weekdayDayMonth'),
     isToday && 'today',
     isActive && 'active',
+    isPartlyDone && 'unfinished workout',
   ];
   return (
     <Touchable
       label={label.filter(Boolean).join(', ')}
-      disabled={date > today && !isActive}
+      disabled={date > today}
       onPress={onPress}
       style={[styles.column, styles.target]}
     >
@@ -45,6 +53,7 @@ function Day({ date, isActive, joinsPrevious, joinsNext, onPress }: DayProps): R
         >
           {formatDate(date, 'day')}
         </Text>
+        {isPartlyDone && <View style={styles.dot} />}
       </View>
     </Touchable>
   );
@@ -109,5 +118,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   active: { backgroundColor: colors.activeBand },
+  dot: {
+    position: 'absolute',
+    bottom: 1,
+    width: 5,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.success,
+  },
   today: { borderWidth: 2, borderColor: colors.primary },
 }));

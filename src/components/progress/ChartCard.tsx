@@ -1,11 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { addCalendarMonths } from '@/engines/calendar/months';
 import {
   formatAmountUnit,
   formatChange,
@@ -18,10 +17,12 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { AmountChart, MAX_CHART_POINT_COUNT } from './AmountChart';
+import { RECENT_MONTH_COUNT, type ExerciseLogRange } from './useExerciseLogs';
 
 /** Each value is a count of months; undefined is all history. */
 const RANGE_OPTIONS = [
   { value: 1, title: 'Month' },
+  { value: RECENT_MONTH_COUNT, title: 'Quarter' },
   { value: 12, title: 'Year' },
   { value: undefined, title: 'All' },
 ];
@@ -42,12 +43,7 @@ function ChangeBadge({ summary: { change, first } }: { summary: SeriesSummary })
   );
 }
 
-interface ChartCardProps {
-  exercise: Exercise;
-  series: Series;
-}
-
-function RangeChart({ exercise, series }: ChartCardProps): ReactElement {
+function RangeChart({ exercise, series }: { exercise: Exercise; series: Series }): ReactElement {
   const styles = useStyles();
   const summary = summarizeSeries(series);
   if (!summary) {
@@ -83,16 +79,16 @@ function RangeChart({ exercise, series }: ChartCardProps): ReactElement {
   );
 }
 
-export function ChartCard({ exercise, series }: ChartCardProps): ReactElement {
-  const today = useToday();
-  const [monthCount, setMonthCount] = useState<number>();
-  const startDate = monthCount === undefined ? undefined : addCalendarMonths(today, -monthCount);
+interface ChartCardProps {
+  exercise: Exercise;
+  range: ExerciseLogRange;
+}
+
+export function ChartCard({ exercise, range }: ChartCardProps): ReactElement {
+  const { logs, monthCount, setMonthCount } = range;
   return (
     <Card>
-      <RangeChart
-        exercise={exercise}
-        series={startDate ? series.filter((point) => point.date >= startDate) : series}
-      />
+      <RangeChart exercise={exercise} series={logs} />
       <SegmentedControl
         label="Range"
         options={RANGE_OPTIONS}

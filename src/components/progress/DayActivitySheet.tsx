@@ -6,12 +6,13 @@ import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { getDayActivity } from '@/engines/progress/monthCalendar';
 import { formatWorkoutOutcome } from '@/engines/progress/progressText';
 import { formatSets } from '@/engines/text/format';
 import { formatPastDate } from '@/engines/text/formatDate';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
-import { listFinishedExercises } from '@/engines/workout/workout';
+import { listExerciseLogs } from '@/engines/workout/workout';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import type { History } from '@/types/history';
@@ -22,14 +23,18 @@ function WorkoutCard({ workout }: { workout: Workout }): ReactElement {
   return (
     <ListCard>
       <ListRow
-        title={workout.title}
-        description={formatWorkoutOutcome(workout, catalog)}
+        title={formatWorkoutTitle(workout.source)}
+        description={formatWorkoutOutcome(workout)}
         leading={<ExerciseThumbnail exerciseId={coverExerciseId} />}
       />
-      {listFinishedExercises(workout).map((item) => {
-        const exercise = catalog.getExercise(item.exerciseId);
+      {listExerciseLogs(workout).map(({ exerciseId, amountDone, setsDone }) => {
+        const exercise = catalog.getExercise(exerciseId);
         return (
-          <ListRow key={exercise.id} title={exercise.name} value={formatSets(exercise, item)} />
+          <ListRow
+            key={exercise.id}
+            title={exercise.name}
+            value={formatSets(exercise, { amount: amountDone, sets: setsDone })}
+          />
         );
       })}
     </ListCard>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { groupLogsByExercise } from '@/engines/progress/exerciseLogs';
 import { formatLog } from '@/engines/progress/progressText';
 import { formatCount } from '@/engines/text/format';
 import { formatPastDate } from '@/engines/text/formatDate';
@@ -19,9 +18,11 @@ import { useFocusedRecords } from '@/hooks/useFocusedRecords';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
+import type { ExerciseSummary, History } from '@/types/history';
 import type { ExerciseLog } from '@/types/workout';
 
 import { ChartCard } from './ChartCard';
+import { useExerciseLogs } from './useExerciseLogs';
 
 const LATEST_LOG_COUNT = 10;
 /** Fits the longest word of a name, in points of unscaled text. */
@@ -45,16 +46,29 @@ function LatestLogs({ exercise, logs }: { exercise: Exercise; logs: ExerciseLog[
   );
 }
 
+interface ExerciseHistoryProps {
+  exercise: Exercise;
+  history: History;
+  summary: ExerciseSummary;
+}
+
+function ExerciseHistory({ exercise, history, summary }: ExerciseHistoryProps): ReactElement {
+  const range = useExerciseLogs(history, exercise.id, summary);
+  return (
+    <>
+      <ChartCard exercise={exercise} range={range} />
+      {range.logs.length > 0 && <LatestLogs exercise={exercise} logs={range.logs} />}
+    </>
+  );
+}
+
 export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): ReactElement {
-  const { history } = useFocusedRecords();
+  const { history, summary } = useFocusedRecords();
+  const exerciseSummary = summary.exercises[exercise.id];
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columnWidth = Math.min(width, sizes.maxContentWidth) - 2 * sizes.gutter;
   const pictureWidth = Math.min(columnWidth - TITLE_WIDTH * fontScale, MAX_PICTURE_WIDTH);
-  const logs = useMemo(
-    () => groupLogsByExercise(history).get(exercise.id) ?? [],
-    [history, exercise.id],
-  );
 
   return (
     <Screen
@@ -77,7 +91,9 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
             {exercise.name}
           </Text>
           <Text variant="bodySmall" color="textMuted">
-            {logs.length > 0 ? formatCount(logs.length, 'workout') : 'No workouts yet'}
+            {exerciseSummary
+              ? formatCount(exerciseSummary.finishedCount, 'workout')
+              : 'No workouts yet'}
           </Text>
         </View>
         {pictureWidth >= MIN_PICTURE_WIDTH && (
@@ -87,11 +103,8 @@ export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): Re
           />
         )}
       </View>
-      {logs.length > 0 ? (
-        <>
-          <ChartCard exercise={exercise} series={logs} />
-          <LatestLogs exercise={exercise} logs={logs} />
-        </>
+      {exerciseSummary ? (
+        <ExerciseHistory exercise={exercise} history={history} summary={exerciseSummary} />
       ) : (
         <Card>
           <CardHeading

@@ -7,10 +7,9 @@ import { catalog } from '@/catalog/catalog';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { getSparklineRange, plotSeries, toLinePath } from '@/engines/progress/chartLayout';
-import type { ExerciseTrend } from '@/engines/progress/progressData';
+import { plotSparkline, toLinePath } from '@/engines/progress/chartLayout';
+import type { ExerciseTrend } from '@/engines/progress/exerciseTrends';
 import { formatTrend } from '@/engines/progress/progressText';
-import type { Series } from '@/engines/progress/series';
 import { spacing, useTheme } from '@/theme';
 
 const WIDTH = 56;
@@ -20,9 +19,9 @@ const AREA = { left: 2, right: WIDTH - DOT_RADIUS, top: DOT_RADIUS, bottom: HEIG
 /** Below this screen width, in points of unscaled text, the name needs the picture's room. */
 const MIN_WIDTH_WITH_PICTURE = 360;
 
-function Sparkline({ series }: { series: Series }): ReactElement {
+function Sparkline({ amounts }: { amounts: number[] }): ReactElement {
   const { colors } = useTheme();
-  const points = plotSeries(series, getSparklineRange(series), AREA);
+  const points = plotSparkline(amounts, AREA);
   const lastPoint = points.at(-1);
   return (
     <Svg width={WIDTH} height={HEIGHT}>
@@ -52,7 +51,7 @@ export function ExerciseTrendRow({ trend }: { trend: ExerciseTrend }): ReactElem
       leading={hasPicture && <ExerciseThumbnail exerciseId={exercise.id} />}
       trailing={
         <View aria-hidden style={styles.trailing}>
-          <Sparkline series={trend.sparkline} />
+          <Sparkline amounts={trend.recentAmounts} />
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </View>
       }

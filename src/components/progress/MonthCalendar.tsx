@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { DAYS_PER_WEEK } from '@/engines/calendar/dates';
-import { addCalendarMonths, getMonthStart } from '@/engines/calendar/months';
+import { addCalendarMonths } from '@/engines/calendar/months';
 import { getMonthRange, listCalendarWeeks } from '@/engines/progress/monthCalendar';
 import { formatCount } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
@@ -26,18 +26,22 @@ export function MonthCalendar({ history }: { history: History }): ReactElement {
   const [selectedMonth, setSelectedMonth] = useState<CalendarDate>();
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
   const [isMonthSheetOpen, setIsMonthSheetOpen] = useState(false);
+  const [hasNavigated, setHasNavigated] = useState(false);
 
-  const month = selectedMonth ?? getMonthStart(today);
   const range = useMemo(() => getMonthRange(history, today), [history, today]);
-  const weeks = useMemo(() => listCalendarWeeks(history, month), [history, month]);
+  const month =
+    selectedMonth !== undefined && selectedMonth < range.last ? selectedMonth : range.last;
+  const weeks = useMemo(() => listCalendarWeeks(history, month, today), [history, month, today]);
   const activeDayCount = weeks.flat().filter((day) => day.isActive).length;
   const title = formatDate(month, 'monthYear');
   // On a narrow screen the card grows into the gutters, so that its days stay large enough to tap.
   const minWidth = Math.min(useWindowDimensions().width, DAYS_PER_WEEK * sizes.target);
-  useAnnouncement(selectedMonth && title);
+  useAnnouncement(hasNavigated ? title : undefined);
 
   function selectMonth(nextMonth: CalendarDate): void {
-    setSelectedMonth(nextMonth);
+    // The current month is no selection, so that the calendar follows today into the next one.
+    setSelectedMonth(nextMonth === range.last ? undefined : nextMonth);
+    setHasNavigated(true);
     setIsMonthSheetOpen(false);
   }
 

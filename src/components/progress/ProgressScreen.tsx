@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
+import { countActiveDays } from '@/engines/progress/activeDays';
+import { listExerciseTrends } from '@/engines/progress/exerciseTrends';
+import { countWeekStreak } from '@/engines/progress/weekStreak';
 import { useFocusedRecords } from '@/hooks/useFocusedRecords';
-import { useProgressData } from '@/hooks/useProgressData';
 import { useToday } from '@/hooks/useToday';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
@@ -45,25 +47,23 @@ function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElem
 }
 
 function ProgressList({ records }: { records: RecordsState }): ReactElement {
-  const { colors } = useTheme();
   const today = useToday();
   const { history, plan, summary } = requirePlan(records);
-  const data = useProgressData(history, plan);
+  const trends = listExerciseTrends(summary.exercises);
 
   const header = (
     <>
-      <TitleAndWeek activeDayCount={summary.activeDayCount} />
+      <TitleAndWeek activeDayCount={countActiveDays(records, today)} />
       <TotalsCard
         summary={summary}
-        weekStreak={data?.weekStreak}
+        weekStreak={countWeekStreak(records, plan, today)}
         currentWeek={history.getWeek(today)}
       />
       <MonthCalendar history={history} />
       <GoalCard />
       <View style={styles.exercises}>
         <SectionHeader title="Your exercises" />
-        {!data && <ActivityIndicator aria-label="Loading your exercises" color={colors.primary} />}
-        {data?.exerciseTrends.length === 0 && (
+        {trends.length === 0 && (
           <Text variant="bodySmall" color="textMuted">
             Finish a workout to see how each exercise grows.
           </Text>
@@ -75,7 +75,7 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
   return (
     <VirtualizedListCard
       header={header}
-      items={data?.exerciseTrends ?? []}
+      items={trends}
       getKey={(trend) => trend.exerciseId}
       renderRow={(trend) => <ExerciseTrendRow trend={trend} />}
     />
@@ -84,9 +84,9 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
 
 export function ProgressScreen(): ReactElement {
   const records = useFocusedRecords();
-  const { activeDayCount, exerciseSeconds } = records.summary;
+  const { activeDayCount, playedSeconds } = records.summary;
 
-  if (activeDayCount > 0 || exerciseSeconds > 0) {
+  if (activeDayCount > 0 || playedSeconds > 0) {
     return <Screen list={<ProgressList records={records} />} />;
   }
   return (

@@ -7,18 +7,18 @@ import { Text } from '@/components/ui/Text';
 import { formatTargetHint } from '@/engines/progress/progressText';
 import { countDaysToTarget, getWeeklyTarget } from '@/engines/progress/weekStreak';
 import { usePlanRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 import type { HistorySummary, HistoryWeek } from '@/types/history';
 
 interface TotalProps {
-  /** Undefined while it is loading. */
-  count: number | undefined;
+  count: number;
   singular: string;
   plural: string;
 }
 
 function Total({ count, singular, plural }: TotalProps): ReactElement {
-  const figure = count?.toLocaleString('en-GB') ?? '…';
+  const figure = count.toLocaleString('en-GB');
   const unit = count === 1 ? singular : plural;
   return (
     <View accessible role="img" aria-label={`${figure} ${unit}`} style={styles.total}>
@@ -34,26 +34,26 @@ function Total({ count, singular, plural }: TotalProps): ReactElement {
 
 interface TotalsCardProps {
   summary: HistorySummary;
-  weekStreak: number | undefined;
+  weekStreak: number;
   currentWeek: HistoryWeek;
 }
 
 export function TotalsCard({ summary, weekStreak, currentWeek }: TotalsCardProps): ReactElement {
   const { plan } = usePlanRecords();
+  const today = useToday();
   return (
     <Card>
       <View style={styles.totals}>
         <Total count={summary.completedWorkoutCount} singular="workout" plural="workouts" />
-        <Total
-          count={Math.round(summary.exerciseSeconds / 60)}
-          singular="minute"
-          plural="minutes"
-        />
+        <Total count={Math.round(summary.playedSeconds / 60)} singular="minute" plural="minutes" />
         <Total count={weekStreak} singular="week in a row" plural="weeks in a row" />
       </View>
       <Divider />
       <Text variant="caption" color="textMuted" align="center">
-        {formatTargetHint(countDaysToTarget(currentWeek, plan), getWeeklyTarget(currentWeek, plan))}
+        {formatTargetHint(
+          countDaysToTarget(currentWeek, plan, today),
+          getWeeklyTarget(currentWeek, plan),
+        )}
       </Text>
     </Card>
   );

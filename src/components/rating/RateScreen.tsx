@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatRatingSubtitle } from '@/components/rating/ratingSummary';
 import { Button } from '@/components/ui/Button';
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSpareHeight } from '@/components/ui/useSpareHeight';
-import { formatRatingSubtitle } from '@/engines/home/ratingSummary';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { useToday } from '@/hooks/useToday';
-import { rateWorkout } from '@/stores/workout/workoutActions';
+import { rateWorkout } from '@/stores/workout/ratingActions';
 import { spacing } from '@/theme';
 import { RATINGS, type Rating, type Workout } from '@/types/workout';
 

@@ -7,6 +7,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { CalendarDate, WeekDay } from '@/types/calendar';
 
 export const DAYS_PER_WEEK = 7;
+const REFERENCE_MONDAY = '2001-01-01';
 
 /** The days of the week in display order, Monday first. */
 export const WEEK_DAYS: readonly WeekDay[] = [1, 2, 3, 4, 5, 6, 0];
@@ -36,6 +37,11 @@ export function getWeekDay(date: CalendarDate): WeekDay {
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return toCalendarDate(startOfISOWeek(toLocalDate(date)));
+}
+
+/** Returns a number that is one higher for each following week. */
+export function getWeekIndex(date: CalendarDate): number {
+  return Math.floor(countDaysBetween(REFERENCE_MONDAY, date) / DAYS_PER_WEEK);
 }
 
 export function listDates(start: CalendarDate, dayCount: number): CalendarDate[] {

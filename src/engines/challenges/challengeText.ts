@@ -3,7 +3,7 @@ import { formatPastDate, formatUpcomingDate } from '@/engines/text/formatDate';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import type { CalendarDate } from '@/types/calendar';
 import type { Catalog, Challenge } from '@/types/catalog';
-import type { ChallengeEnrollment } from '@/types/challenge';
+import type { ChallengeEnrollment, StoredEnrollment } from '@/types/challenge';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { DAY_NUMBERS, findNextDayNumber, getDayStatus, getUnlockDate } from './enrollment';
@@ -23,12 +23,15 @@ export function formatUnlockDate(
   return `Day ${dayNumber} opens ${formatUpcomingDate(getUnlockDate(enrollment, dayNumber), today)}`;
 }
 
+/** Returns "Finished 15 February". */
+export function formatFinishDate(enrollment: StoredEnrollment, today: CalendarDate): string {
+  return `Finished ${formatPastDate(getFinishDate(enrollment), today, 'dayMonth')}`;
+}
+
 /** Returns "Day 11 is ready", "Day 5 is still open", "Day 12 opens tomorrow" or the finish date. */
 export function formatNextStep(enrollment: ChallengeEnrollment, today: CalendarDate): string {
   const dayNumber = findNextDayNumber(enrollment, today);
-  if (dayNumber === undefined) {
-    return `Finished ${formatPastDate(getFinishDate(enrollment), today, 'dayMonth')}`;
-  }
+  if (dayNumber === undefined) return formatFinishDate(enrollment, today);
   const status = getDayStatus(enrollment, dayNumber, today);
   if (status === 'locked') return formatUnlockDate(enrollment, dayNumber, today);
   return `Day ${dayNumber} is ${status === 'today' ? 'ready' : 'still open'}`;

@@ -1,7 +1,7 @@
 import { addCalendarDays, countDaysBetween } from '@/engines/calendar/dates';
 import type { CalendarDate } from '@/types/calendar';
 import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
-import type { ChallengeEnrollment, ChallengeTick } from '@/types/challenge';
+import type { ChallengeEnrollment, ChallengeTick, StoredEnrollment } from '@/types/challenge';
 
 export const MAX_ACTIVE_CHALLENGE_COUNT = 5;
 
@@ -16,15 +16,7 @@ export const DAY_NUMBERS: readonly number[] = Array.from(
   (_, dayIndex) => dayIndex + 1,
 );
 
-export function createEnrollment(
-  id: string,
-  challengeId: string,
-  startDate: CalendarDate,
-): ChallengeEnrollment {
-  return { id, challengeId, startDate, ticks: [], status: 'active' };
-}
-
-export function getUnlockDate(enrollment: ChallengeEnrollment, dayNumber: number): CalendarDate {
+export function getUnlockDate(enrollment: StoredEnrollment, dayNumber: number): CalendarDate {
   return addCalendarDays(enrollment.startDate, dayNumber - 1);
 }
 
@@ -69,20 +61,4 @@ export function findNextDayNumber(
   const untickedDays = DAY_NUMBERS.filter((dayNumber) => !isDayTicked(enrollment, dayNumber));
   const todayNumber = countDaysBetween(enrollment.startDate, today) + 1;
   return untickedDays.includes(todayNumber) ? todayNumber : untickedDays[0];
-}
-
-/** Returns `enrollment` with `tick`; the last tick completes it. */
-export function addTick(enrollment: ChallengeEnrollment, tick: ChallengeTick): ChallengeEnrollment {
-  const ticks = [...enrollment.ticks, tick];
-  const status = ticks.length === CHALLENGE_DAY_COUNT ? 'completed' : enrollment.status;
-  return { ...enrollment, ticks, status };
-}
-
-/** Returns `enrollment` without the tick of `dayNumber`, and therefore active. */
-export function removeTick(
-  enrollment: ChallengeEnrollment,
-  dayNumber: number,
-): ChallengeEnrollment {
-  const ticks = enrollment.ticks.filter((tick) => tick.dayNumber !== dayNumber);
-  return { ...enrollment, ticks, status: 'active' };
 }

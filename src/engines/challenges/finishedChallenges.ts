@@ -1,41 +1,27 @@
 import { addCalendarDays } from '@/engines/calendar/dates';
 import type { CalendarDate } from '@/types/calendar';
-import type { ChallengeEnrollment } from '@/types/challenge';
-import type { History } from '@/types/history';
+import type { StoredEnrollment } from '@/types/challenge';
+
+/** Returns the date of the last tick of a completed enrollment. */
+export function getFinishDate({ startDate, finishDate }: StoredEnrollment): CalendarDate {
+  return finishDate ?? startDate;
+}
 
 /** Returns the completed enrollments, latest first. */
-export function listFinishedEnrollments(history: History): ChallengeEnrollment[] {
-  return history
-    .listPastEnrollments()
+export function listFinishedEnrollments(
+  enrollments: readonly StoredEnrollment[],
+): StoredEnrollment[] {
+  return enrollments
     .filter((enrollment) => enrollment.status === 'completed')
+    .sort((first, second) => Date.parse(getFinishDate(first)) - Date.parse(getFinishDate(second)))
     .reverse();
 }
 
-export function findFinishedEnrollment(
-  history: History,
-  enrollmentId: string,
-): ChallengeEnrollment | undefined {
-  return listFinishedEnrollments(history).find(({ id }) => id === enrollmentId);
-}
-
-/** Returns the latest credited date. */
-export function getFinishDate({ startDate, ticks }: ChallengeEnrollment): CalendarDate {
-  return ticks.reduce((latest, { date }) => (date > latest ? date : latest), startDate);
-}
-
-/**
- * Returns the completed enrollments with a tick from today or yesterday, since a workout can end
- * after midnight. The past enrollments are loaded only when such a tick points to one.
- */
+/** Returns those that were completed today or yesterday, since a workout can end after midnight. */
 export function listJustFinishedEnrollments(
-  activeEnrollments: readonly ChallengeEnrollment[],
-  history: History,
+  enrollments: readonly StoredEnrollment[],
   today: CalendarDate,
-): ChallengeEnrollment[] {
-  const endedIds = [addCalendarDays(today, -1), today]
-    .flatMap((date) => history.getWeek(date).ticks.filter((tick) => tick.date === date))
-    .map((tick) => tick.enrollmentId)
-    .filter((enrollmentId) => !activeEnrollments.some(({ id }) => id === enrollmentId));
-  if (endedIds.length === 0) return [];
-  return listFinishedEnrollments(history).filter(({ id }) => endedIds.includes(id));
+): StoredEnrollment[] {
+  const yesterday = addCalendarDays(today, -1);
+  return enrollments.filter(({ finishDate }) => finishDate === today || finishDate === yesterday);
 }

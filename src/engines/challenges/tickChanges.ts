@@ -1,71 +1,64 @@
-import type { ChallengeEnrollment, ChallengeTick } from '@/types/challenge';
-import type { History, HistoryWeek } from '@/types/history';
+import type { CalendarDate } from '@/types/calendar';
+import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
+import type { ChallengeEnrollment, ChallengeTick, StoredEnrollment } from '@/types/challenge';
+import type { HistoryWeek } from '@/types/history';
 import type { RecordChanges } from '@/types/records';
 
-import { addTick, findTick, isDayTicked, removeTick } from './enrollment';
+import { isDayTicked } from './enrollment';
+
+export function updateEnrollment(
+  enrollments: readonly StoredEnrollment[],
+  enrollmentId: string,
+  changes: Partial<StoredEnrollment>,
+): StoredEnrollment[] {
+  return enrollments.map((other) => (other.id === enrollmentId ? { ...other, ...changes } : other));
+}
 
 interface TickRequest {
-  enrollmentId: string;
+  enrollment: ChallengeEnrollment;
   tick: ChallengeTick;
   /** The week that contains `tick.date`. */
   week: HistoryWeek;
+  today: CalendarDate;
 }
 
-/** Returns the records that a tick changes: none when the day is ticked or no longer joined. */
+/** Returns the records that a tick changes: none when the day is ticked. The last one completes. */
 export function getTickChanges(
-  { enrollmentId, tick, week }: TickRequest,
-  activeEnrollments: readonly ChallengeEnrollment[],
-  history: History,
+  enrollments: readonly StoredEnrollment[],
+  { enrollment, tick, week, today }: TickRequest,
 ): RecordChanges {
-  const enrollment = activeEnrollments.find(({ id }) => id === enrollmentId);
-  if (!enrollment || isDayTicked(enrollment, tick.dayNumber)) return {};
+  if (isDayTicked(enrollment, tick.dayNumber)) return {};
 
-  const ticked = addTick(enrollment, tick);
-  const historyTick = { ...tick, enrollmentId, challengeId: enrollment.challengeId };
-  const weeks = [{ ...week, ticks: [...week.ticks, historyTick] }];
-  if (ticked.status === 'completed') {
-    return {
-      weeks,
-      activeEnrollments: activeEnrollments.filter((other) => other !== enrollment),
-      pastEnrollments: [...history.listPastEnrollments(), ticked],
-    };
-  }
+  const { id: enrollmentId, challengeId } = enrollment;
+  const weeks = [{ ...week, ticks: [...week.ticks, { ...tick, enrollmentId, challengeId }] }];
+  if (enrollment.ticks.length + 1 < CHALLENGE_DAY_COUNT) return { weeks };
   return {
     weeks,
-    activeEnrollments: activeEnrollments.map((other) => (other === enrollment ? ticked : other)),
+    enrollments: updateEnrollment(enrollments, enrollmentId, {
+      status: 'completed',
+      finishDate: today,
+    }),
   };
 }
 
 /**
- * Returns the records that undoing a tick changes: none when the day is not ticked. A completed
- * `enrollment` becomes active again, so the caller checks `getActivationRefusal` first.
+ * Returns the records that undoing a tick changes. A completed `enrollment` becomes active again,
+ * so the caller checks `getActivationRefusal` first.
  */
 export function getUndoChanges(
-  enrollment: ChallengeEnrollment,
-  dayNumber: number,
-  activeEnrollments: readonly ChallengeEnrollment[],
-  history: History,
+  enrollments: readonly StoredEnrollment[],
+  { enrollment, tick, week }: Omit<TickRequest, 'today'>,
 ): RecordChanges {
-  const tick = findTick(enrollment, dayNumber);
-  if (!tick) return {};
-
-  const unticked = removeTick(enrollment, dayNumber);
-  const week = history.getWeek(tick.date);
   const ticks = week.ticks.filter(
-    (other) => other.enrollmentId !== enrollment.id || other.dayNumber !== dayNumber,
+    (other) => other.enrollmentId !== enrollment.id || other.dayNumber !== tick.dayNumber,
   );
   const weeks = [{ ...week, ticks }];
-  if (enrollment.status === 'completed') {
-    return {
-      weeks,
-      activeEnrollments: [...activeEnrollments, unticked],
-      pastEnrollments: history.listPastEnrollments().filter(({ id }) => id !== enrollment.id),
-    };
-  }
+  if (enrollment.status === 'active') return { weeks };
   return {
     weeks,
-    activeEnrollments: activeEnrollments.map((other) =>
-      other.id === enrollment.id ? unticked : other,
-    ),
+    enrollments: updateEnrollment(enrollments, enrollment.id, {
+      status: 'active',
+      finishDate: undefined,
+    }),
   };
 }

@@ -1,6 +1,7 @@
 import { getNextWorkoutDate, isWorkoutDay } from '@/engines/programme/schedule';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { formatDate } from '@/engines/text/formatDate';
+import { findResumeExercise, isResumable } from '@/engines/workout/workout';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
 import type { Plan } from '@/types/plan';
@@ -15,8 +16,7 @@ export type HomeState =
 /** `week` is the week that contains `today`. Challenge workouts do not affect the result. */
 export function getHomeState(plan: Plan, week: HistoryWeek, today: CalendarDate): HomeState {
   const startedWorkout = week.workouts.find(
-    ({ date, status, source }) =>
-      date === today && status === 'inProgress' && source.kind === 'plan',
+    (workout) => workout.date === today && workout.source.kind === 'plan' && isResumable(workout),
   );
   if (startedWorkout) return { kind: 'inProgress', workout: startedWorkout };
 
@@ -33,9 +33,10 @@ export function getDueDate(plan: Plan, week: HistoryWeek, today: CalendarDate): 
 }
 
 /** Returns "Pick up at exercise 4 of 10". */
-export function formatResumePosition({ exercises, finishedExerciseIds }: Workout): string {
-  const index = exercises.findIndex((item) => !finishedExerciseIds.includes(item.exerciseId));
-  const position = index === -1 ? exercises.length : index + 1;
+export function formatResumePosition(workout: Workout): string {
+  const { exercises } = workout;
+  const resumeExercise = findResumeExercise(workout);
+  const position = resumeExercise ? exercises.indexOf(resumeExercise) + 1 : exercises.length;
   return `Pick up at exercise ${position} of ${exercises.length}`;
 }
 

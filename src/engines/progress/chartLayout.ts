@@ -39,11 +39,15 @@ export function getAmountRange(series: Series): AmountRange {
   return { min: Math.min(...amounts), max: Math.max(...amounts) };
 }
 
-/** Returns a range of at least half the highest amount, so that a small change looks small. */
-export function getSparklineRange(series: Series): AmountRange {
-  const { min, max } = getAmountRange(series);
+/** Spaces `amounts` evenly, in a range of at least half the highest, so a small change looks small. */
+export function plotSparkline(amounts: readonly number[], area: PlotArea): PlotPoint[] {
+  const [min, max] = [Math.min(...amounts), Math.max(...amounts)];
   const padding = Math.max(0, max / 2 - (max - min)) / 2;
-  return { min: min - padding, max: max + padding };
+  return amounts.map((amount, index) => ({
+    x: interpolate(index, amounts.length - 1, area.left, area.right),
+    y: getAmountY(amount, { min: min - padding, max: max + padding }, area),
+    isAfterGap: false,
+  }));
 }
 
 /** Returns round amounts from 0 to the first one above `maxAmount`. */

@@ -1,23 +1,32 @@
+import { getWeekStart } from '@/engines/calendar/dates';
 import { listExerciseLogs } from '@/engines/workout/workout';
-import type { History } from '@/types/history';
-import type { ExerciseLog, Workout } from '@/types/workout';
+import type { CalendarDate } from '@/types/calendar';
+import type { History, HistoryWeek } from '@/types/history';
+import type { ExerciseLog } from '@/types/workout';
 
-function compareDates(first: Workout, second: Workout): number {
-  if (first.date === second.date) return 0;
-  return first.date < second.date ? -1 : 1;
+type LogTime = Pick<ExerciseLog, 'date' | 'startedAt'>;
+
+export function compareLogTimes(first: LogTime, second: LogTime): number {
+  const [firstKey, secondKey] = [first.date + first.startedAt, second.date + second.startedAt];
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
-/** Returns the logs of each exercise, oldest first, from one pass over all weeks. */
-export function groupLogsByExercise(history: History): Map<string, ExerciseLog[]> {
-  const logsByExerciseId = new Map<string, ExerciseLog[]>();
-  for (const weekStart of history.listWeekStarts()) {
-    // A week lists workouts as they were started, which is not by date after a clock set back.
-    const workouts = [...history.getWeek(weekStart).workouts].sort(compareDates);
-    for (const log of workouts.flatMap(listExerciseLogs)) {
-      const logs = logsByExerciseId.get(log.exerciseId);
-      if (logs) logs.push(log);
-      else logsByExerciseId.set(log.exerciseId, [log]);
-    }
-  }
-  return logsByExerciseId;
+/** Oldest first. A week lists workouts as they were saved, which differs after a clock change. */
+export function listWeekLogs(week: HistoryWeek): ExerciseLog[] {
+  return [...week.workouts].sort(compareLogTimes).flatMap(listExerciseLogs);
+}
+
+/** Returns an exercise's logs between two inclusive dates, oldest first. It loads those weeks only. */
+export function listLogsBetween(
+  history: History,
+  exerciseId: string,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): ExerciseLog[] {
+  const firstWeekStart = getWeekStart(startDate);
+  return history
+    .listWeekStarts()
+    .filter((weekStart) => weekStart >= firstWeekStart && weekStart <= endDate)
+    .flatMap((weekStart) => listWeekLogs(history.getWeek(weekStart)))
+    .filter((log) => log.exerciseId === exerciseId && log.date >= startDate && log.date <= endDate);
 }

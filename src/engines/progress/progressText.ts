@@ -1,17 +1,11 @@
-import {
-  formatAmount,
-  formatCount,
-  formatQuantity,
-  formatWorkoutSize,
-} from '@/engines/text/format';
+import { formatAmount, formatCount, formatMinutes } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
 import { RATING_LABELS } from '@/engines/text/labels';
-import { listFinishedExercises } from '@/engines/workout/workout';
-import type { Catalog, Exercise } from '@/types/catalog';
+import type { Exercise } from '@/types/catalog';
 import type { ExerciseLog, Workout } from '@/types/workout';
 
 import { getAmountRange } from './chartLayout';
-import type { ExerciseTrend } from './progressData';
+import type { ExerciseTrend } from './exerciseTrends';
 import { summarizeSeries, type Series, type SeriesPoint } from './series';
 
 /** Returns "Up 3", "Down 2" or "Steady". */
@@ -22,9 +16,9 @@ export function formatChange(change: number): string {
 
 /** Returns "8 reps · up 3". A single workout has no change to name. */
 export function formatTrend(exercise: Exercise, trend: ExerciseTrend): string {
-  const amount = formatQuantity(exercise, trend.last.amountDone);
-  if (trend.workoutCount === 1) return amount;
-  return `${amount} · ${formatChange(trend.change).toLowerCase()}`;
+  const amount = formatAmount(exercise, trend.latestAmount);
+  if (trend.finishedCount === 1) return amount;
+  return `${amount} · ${formatChange(trend.latestAmount - trend.firstAmount).toLowerCase()}`;
 }
 
 /** Returns the words after a large `amount`: "reps a set" or "sec a side". */
@@ -57,17 +51,21 @@ export function formatTargetHint(remainingDayCount: number, targetDayCount: numb
   return `${count} this week. Rest days never break your run.`;
 }
 
-/** Returns "3 sets of 8 reps" or "1 set of 20 sec". */
+/** Returns "3 sets of 8 reps" or "1 set of 20 sec each side". */
 export function formatLog(exercise: Exercise, { setsDone, amountDone }: ExerciseLog): string {
-  return `${formatCount(setsDone, 'set')} of ${formatQuantity(exercise, amountDone)}`;
+  return `${formatCount(setsDone, 'set')} of ${formatAmount(exercise, amountDone)}`;
+}
+
+/** Returns "13 min · 8 exercises": the time that was played, and the finished exercises. */
+export function formatPlayedSize({ playedSeconds, finishedExerciseIds }: Workout): string {
+  return `${formatMinutes(playedSeconds)} · ${formatCount(finishedExerciseIds.length, 'exercise')}`;
 }
 
 /** Returns "13 min · 8 exercises · Just right", or "Unfinished · 2 of 8 exercises". */
-export function formatWorkoutOutcome(workout: Workout, catalog: Catalog): string {
-  const finishedExercises = listFinishedExercises(workout);
+export function formatWorkoutOutcome(workout: Workout): string {
   const size =
     workout.status === 'completed'
-      ? formatWorkoutSize(finishedExercises, catalog, 'normal')
-      : `Unfinished · ${finishedExercises.length} of ${workout.exercises.length} exercises`;
+      ? formatPlayedSize(workout)
+      : `Unfinished · ${workout.finishedExerciseIds.length} of ${workout.exercises.length} exercises`;
   return workout.rating ? `${size} · ${RATING_LABELS[workout.rating]}` : size;
 }

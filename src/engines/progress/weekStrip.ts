@@ -4,7 +4,7 @@ import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
 import type { Plan } from '@/types/plan';
 
-import { getActiveDates } from './historyWeek';
+import { listActiveDatesUntil } from './historyWeek';
 
 export type WeekStripStatus = 'active' | 'planned' | 'missed' | 'rest';
 
@@ -19,10 +19,10 @@ export function listWeekStripDays(
   plan: Plan,
   today: CalendarDate,
 ): WeekStripDay[] {
-  const activeDates = getActiveDates(week);
+  const activeDates = listActiveDatesUntil(week, today);
 
   function getStatus(date: CalendarDate): WeekStripStatus {
-    if (activeDates.has(date)) return 'active';
+    if (activeDates.includes(date)) return 'active';
     if (!isWorkoutDay(plan, date)) return 'rest';
     return date < today ? 'missed' : 'planned';
   }

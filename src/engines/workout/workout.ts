@@ -1,98 +1,84 @@
-import type { CalendarDate, Timestamp } from '@/types/calendar';
-import type { Catalog } from '@/types/catalog';
-import type {
-  ExerciseLog,
-  Workout,
-  WorkoutDraft,
-  WorkoutExercise,
-  WorkoutSource,
-} from '@/types/workout';
+import type { ExerciseLog, Workout, WorkoutExercise, WorkoutSource } from '@/types/workout';
 
-import { getExerciseSeconds } from './durations';
+const COMPLETION_PERCENT = 80;
 
-export function createWorkout(
-  draft: WorkoutDraft,
-  start: { id: string; date: CalendarDate; startedAt: Timestamp },
-): Workout {
-  return {
-    ...draft,
-    ...start,
-    status: 'inProgress',
-    finishedExerciseIds: [],
-    isRatingPending: false,
-  };
+function getSourceKey(source: WorkoutSource): string {
+  switch (source.kind) {
+    case 'plan':
+      return source.kind;
+    case 'challenge':
+      return `${source.enrollmentId}/${source.dayNumber}`;
+  }
 }
 
-/** Returns whether both sources name the same slot: the plan, or one day of one enrollment. */
+/** Returns whether both sources name the plan, or the same day of the same enrollment. */
 export function isSameSource(first: WorkoutSource, second: WorkoutSource): boolean {
-  if (first.kind === 'plan' || second.kind === 'plan') return first.kind === second.kind;
-  return first.enrollmentId === second.enrollmentId && first.dayNumber === second.dayNumber;
-}
-
-export function addFinishedExercises(workout: Workout, exerciseIds: readonly string[]): Workout {
-  const finishedExerciseIds = [...new Set([...workout.finishedExerciseIds, ...exerciseIds])];
-  return { ...workout, finishedExerciseIds };
+  return getSourceKey(first) === getSourceKey(second);
 }
 
 export function listFinishedExercises(workout: Workout): WorkoutExercise[] {
   return workout.exercises.filter((item) => workout.finishedExerciseIds.includes(item.exerciseId));
 }
 
-export function listUnfinishedExercises(workout: Workout): WorkoutExercise[] {
-  return workout.exercises.filter((item) => !workout.finishedExerciseIds.includes(item.exerciseId));
+export function listSkippedExercises(workout: Workout): WorkoutExercise[] {
+  return workout.exercises.filter((item) => workout.skippedExerciseIds.includes(item.exerciseId));
 }
 
-/** Returns whether at least 80% of the exercises are finished. */
+/** Returns the exercises that are neither finished nor skipped. Resume starts at the first. */
+export function listRemainingExercises(workout: Workout): WorkoutExercise[] {
+  const passedIds = [...workout.finishedExerciseIds, ...workout.skippedExerciseIds];
+  return workout.exercises.filter((item) => !passedIds.includes(item.exerciseId));
+}
+
+/** Returns the exercise that Resume plays first: the first skipped one when no other remains. */
+export function findResumeExercise(workout: Workout): WorkoutExercise | undefined {
+  return listRemainingExercises(workout)[0] ?? listSkippedExercises(workout)[0];
+}
+
+export function countFinishedSets(workout: Workout, { exerciseId, sets }: WorkoutExercise): number {
+  return workout.finishedExerciseIds.includes(exerciseId)
+    ? sets
+    : (workout.partialSets[exerciseId] ?? 0);
+}
+
+/** Returns whether at least one set is finished. */
+export function hasProgress(workout: Workout): boolean {
+  return workout.exercises.some((item) => countFinishedSets(workout, item) > 0);
+}
+
+/** Returns how many more exercises have to be finished for the workout to count as completed. */
+export function countMissingExercises({
+  exercises,
+  finishedExerciseIds,
+}: Pick<Workout, 'exercises' | 'finishedExerciseIds'>): number {
+  const requiredCount = Math.ceil((exercises.length * COMPLETION_PERCENT) / 100);
+  return Math.max(0, requiredCount - finishedExerciseIds.length);
+}
+
 export function hasReachedCompletion(workout: Workout): boolean {
-  return workout.finishedExerciseIds.length * 5 >= workout.exercises.length * 4;
+  return countMissingExercises(workout) === 0;
 }
 
-/** A workout is rated once, also when it is resumed after its rating. */
-function offerRating(workout: Workout): Workout {
-  return { ...workout, isRatingPending: workout.rating === undefined };
+/** A workout with no finished set is not offered to be resumed: it is as if it had not started. */
+export function isResumable(workout: Workout): boolean {
+  return workout.status === 'inProgress' && hasProgress(workout);
 }
 
-export type WorkoutEndReason = 'trackEnded' | 'left' | 'dayEnded';
-
-/** Returns `workout` with the status and rating offer that it has after ending for `reason`. */
-export function applyWorkoutEnd(
-  workout: Workout,
-  reason: WorkoutEndReason,
-  endedAt: Timestamp,
-): Workout {
-  if (workout.status !== 'inProgress') return workout;
-  if (hasReachedCompletion(workout)) {
-    return offerRating({ ...workout, status: 'completed', completedAt: endedAt });
-  }
-  switch (reason) {
-    case 'trackEnded':
-      return offerRating(workout);
-    case 'left':
-      return workout;
-    case 'dayEnded':
-      return { ...workout, status: 'skipped' };
-  }
-}
-
-/** Returns whether the workout still needs something: to be resumed, expired or rated. */
+/** Returns whether the workout still needs something: to be resumed, ended or rated. */
 export function isWorkoutOpen(workout: Workout): boolean {
   return workout.status === 'inProgress' || workout.isRatingPending;
 }
 
+/** Returns one log for each exercise with a finished set. */
 export function listExerciseLogs(workout: Workout): ExerciseLog[] {
-  return listFinishedExercises(workout).map((item) => ({
-    workoutId: workout.id,
-    exerciseId: item.exerciseId,
-    amountDone: item.amount,
-    setsDone: item.sets,
-    date: workout.date,
-  }));
-}
-
-/** Returns the duration of the finished exercises, rests included. */
-export function getFinishedSeconds(workout: Workout, catalog: Catalog): number {
-  return listFinishedExercises(workout).reduce(
-    (sum, item) => sum + getExerciseSeconds(item, catalog, 'normal'),
-    0,
-  );
+  return workout.exercises
+    .map((item) => ({
+      workoutId: workout.id,
+      exerciseId: item.exerciseId,
+      amountDone: item.amount,
+      setsDone: countFinishedSets(workout, item),
+      date: workout.date,
+      startedAt: workout.startedAt,
+    }))
+    .filter((log) => log.setsDone > 0);
 }

@@ -6,16 +6,15 @@ import { planNextWorkout } from '@/engines/programme/planNextWorkout';
 import { applyRating } from '@/engines/training/rating';
 import { recordWorkout } from '@/engines/training/recordWorkout';
 import { isAllowed, isKnown, type User } from '@/engines/training/user';
-import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { DEFAULT_COACH_SETTINGS } from '@/types/coach';
 import { DEFAULT_PREFERENCES, type ExercisePreferences, type Plan } from '@/types/plan';
 import type { SwappedInExercise } from '@/types/programme';
 import type { RecordChanges } from '@/types/records';
 import { DEFAULT_TRAINING, type TrainingState } from '@/types/training';
+import type { Workout } from '@/types/workout';
 
-import type { Version1Records, Version1Week } from './version1';
-
-type Version1Workout = Version1Week['workouts'][number];
+import { migrateWorkout } from './historyStep';
+import type { Version1Records } from './version1';
 
 /** The lower-back caution excluded these in version 1, and does not in version 2. */
 const FORMER_LOWER_BACK_IDS = [
@@ -42,7 +41,7 @@ function migratePreferences(preferences: ExercisePreferences): ExercisePreferenc
     .reduce(hideExercise, { ...preferences, replacements: Object.fromEntries(replacements) });
 }
 
-function replayWorkout(training: TrainingState, workout: Version1Workout): TrainingState {
+function replayWorkout(training: TrainingState, workout: Workout): TrainingState {
   const recorded = recordWorkout(training, workout);
   return workout.rating ? applyRating(recorded, workout, workout.rating, catalog) : recorded;
 }
@@ -50,7 +49,7 @@ function replayWorkout(training: TrainingState, workout: Version1Workout): Train
 /** The history gives the points and the recent workouts. The stored amounts stay. */
 function migrateTraining(
   { progression, preferences }: Version1Records,
-  workouts: readonly Version1Workout[],
+  workouts: readonly Workout[],
 ): TrainingState {
   const replayed = workouts.reduce(replayWorkout, DEFAULT_TRAINING);
   const { amounts, justRightStreak, welcomeBackAnsweredDate } = progression ?? replayed;
@@ -87,18 +86,10 @@ function listSwappedIn(user: User): SwappedInExercise[] {
   });
 }
 
-function getFinishedSeconds({ exercises, finishedExerciseIds }: Version1Workout): number {
-  const finished = exercises.filter(
-    ({ exerciseId }) =>
-      finishedExerciseIds.includes(exerciseId) && catalog.findExercise(exerciseId),
-  );
-  return getWorkoutSeconds(finished, catalog, 'relaxed');
-}
-
 /** The completed workouts place the programme at the matching week. */
 function migrateToProgramme(
   stored: NonNullable<Version1Records['plan']>,
-  workouts: readonly Version1Workout[],
+  workouts: readonly Workout[],
   user: User,
 ): Plan {
   const { id, profileId, startDate, estimatedGoalDate, weekDays, completedWorkoutCount } = stored;
@@ -118,7 +109,7 @@ function migrateToProgramme(
       estimatedGoalDate,
       weekDays,
       completedWorkoutCount,
-      playedSeconds: planWorkouts.reduce((sum, workout) => sum + getFinishedSeconds(workout), 0),
+      playedSeconds: planWorkouts.reduce((sum, workout) => sum + workout.playedSeconds, 0),
       learnedExerciseIds: [...finishedIds].filter((exerciseId) => !earlierIds.has(exerciseId)),
     },
     user,
@@ -128,7 +119,7 @@ function migrateToProgramme(
 
 export function migratePlan(records: Version1Records): RecordChanges {
   const workouts = records.weeks
-    .flatMap((week) => week.workouts)
+    .flatMap((week) => week.workouts.map(migrateWorkout))
     .filter((workout) => workout.status !== 'inProgress');
   const training = migrateTraining(records, workouts);
   const preferences = records.preferences && migratePreferences(records.preferences);

@@ -25,7 +25,8 @@ import { answerOffer, answerWelcomeBack } from '@/stores/exercises/suggestionAct
 import { getWorkoutOverview, listSwapScopes } from '@/stores/exercises/workoutOverview';
 import { getPlanContext } from '@/stores/plan/planSelectors';
 import { changePlan } from '@/stores/settings/settingsActions';
-import { endWorkout, expireWorkouts, rateWorkout } from '@/stores/workout/workoutActions';
+import { rateWorkout } from '@/stores/workout/ratingActions';
+import { endWorkout, expireWorkouts } from '@/stores/workout/workoutActions';
 import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import { AREAS, CAUTIONS } from '@/types/catalog';
 import { GOALS, LEVELS, SESSION_MINUTES_OPTIONS } from '@/types/profile';

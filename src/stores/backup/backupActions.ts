@@ -1,3 +1,5 @@
+import { mergeRecords } from '@/engines/backup/mergeRecords';
+import { addEmptiedWeeks, listWeeks } from '@/engines/progress/historyWeek';
 import {
   MAX_BACKUP_BYTES,
   parseBackup,
@@ -8,14 +10,14 @@ import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import type { Runtime } from '@/stores/runtime';
-import { expireWorkouts } from '@/stores/workout/workoutActions';
+import { endInterruptedWorkouts } from '@/stores/workout/workoutActions';
 import { BACKUP_KEYS, type RecordSnapshot } from '@/types/records';
 
 /** Reads all of history. */
 export function createSnapshot(records: RecordsState): RecordSnapshot {
   const { history } = requirePlan(records);
   const entries = BACKUP_KEYS.map((key) => [key, records[key]]);
-  return { ...Object.fromEntries(entries), weeks: history.listWeekStarts().map(history.getWeek) };
+  return { ...Object.fromEntries(entries), weeks: listWeeks(history) };
 }
 
 /** Offers a backup file in the share sheet. Rejects when the file cannot be written or shared. */
@@ -39,12 +41,25 @@ export async function pickBackup({ services }: Runtime): Promise<BackupResult | 
   return parseBackup(text);
 }
 
-/** Replaces the plan and all history with `snapshot`. */
-export function importBackup(runtime: Runtime, snapshot: RecordSnapshot): void {
-  runtime.records.replaceAll(snapshot);
+/** Whose plan and settings an import keeps. */
+export type SettingsSource = 'phone' | 'backup';
+
+/** Merges the history of `snapshot` into the phone's, in one save. The sign-in stays. */
+export function importBackup(
+  runtime: Runtime,
+  snapshot: RecordSnapshot,
+  source: SettingsSource,
+): void {
+  const records = runtime.records.getState();
+  const merged = mergeRecords({ ...records, weeks: listWeeks(records.history) }, snapshot);
+  runtime.records.save({
+    ...(source === 'backup' && { ...snapshot, onboarding: undefined }),
+    ...merged,
+    weeks: addEmptiedWeeks(merged.weeks, records.history.listWeekStarts()),
+  });
   runtime.workoutSession.setState({ ratingResult: undefined });
   // The backup may hold a workout that was in progress on the day of the export.
-  expireWorkouts(runtime);
+  endInterruptedWorkouts(runtime);
   // A new phone has not been asked yet.
-  if (snapshot.profile.reminderTime) void requestReminderPermission(runtime);
+  if (runtime.records.getState().profile?.reminderTime) void requestReminderPermission(runtime);
 }

@@ -1,18 +1,19 @@
 import { expireDaySwaps } from '@/stores/exercises/preferenceActions';
 import type { Runtime } from '@/stores/runtime';
-import { expireWorkouts } from '@/stores/workout/workoutActions';
+import { endInterruptedWorkouts, expireWorkouts } from '@/stores/workout/workoutActions';
 
-/** Keeps `runtime.calendar` on today's date, and expires the workouts and swaps of earlier days. */
+/** Keeps `runtime.calendar` on today's date, and expires the workouts and swaps of other days. */
 export function startCalendarSync(runtime: Runtime): () => void {
   const { calendar, services, workoutSession } = runtime;
 
-  expireWorkouts(runtime);
+  endInterruptedWorkouts(runtime);
   expireDaySwaps(runtime);
   const unsubscribeFromClock = services.clock.subscribe(() => {
     const today = services.clock.getToday();
-    if (today === calendar.getState().today) return;
-    calendar.setState({ today });
-    workoutSession.setState({ ratingResult: undefined });
+    if (today !== calendar.getState().today) {
+      calendar.setState({ today });
+      workoutSession.setState({ ratingResult: undefined });
+    }
     expireWorkouts(runtime);
     expireDaySwaps(runtime);
   });

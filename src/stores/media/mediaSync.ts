@@ -4,9 +4,9 @@ import { catalog } from '@/catalog/catalog';
 import { findNextDayNumber } from '@/engines/challenges/enrollment';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { hasPlan } from '@/stores/plan/planSelectors';
+import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
-import type { Records } from '@/types/records';
 
 import { downloadMedia } from './mediaActions';
 
@@ -30,7 +30,7 @@ function listUpcomingKeys(runtime: Runtime): string[] {
 }
 
 /** Leaves out history, which changes at every checkpoint and selects no media. */
-function listPrefetchInputs(records: Records): unknown[] {
+function listPrefetchInputs(records: RecordsState): unknown[] {
   const { account, profile, plan, training, preferences, activeEnrollments } = records;
   return [account, profile, plan, training, preferences, activeEnrollments];
 }

@@ -1,8 +1,6 @@
-import { catalog } from '@/catalog/catalog';
 import { advancePlan } from '@/engines/programme/lifeCycle';
 import { refreshPlan, type PlanState } from '@/engines/programme/refreshPlan';
 import { recordWorkout } from '@/engines/training/recordWorkout';
-import { getFinishedSeconds } from '@/engines/workout/workout';
 import type { RecordChanges, Records } from '@/types/records';
 import type { Workout } from '@/types/workout';
 
@@ -26,6 +24,5 @@ export function getTrainingChanges({ plan, training }: Records, workout: Workout
   const changes = { training: recordWorkout(training, workout) };
   if (status !== 'completed' || source.kind !== 'plan' || source.planId !== plan?.id)
     return changes;
-  const playedSeconds = getFinishedSeconds(workout, catalog);
-  return { ...changes, plan: advancePlan(plan, workout, playedSeconds, training) };
+  return { ...changes, plan: advancePlan(plan, workout, workout.playedSeconds, training) };
 }

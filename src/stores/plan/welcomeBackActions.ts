@@ -1,16 +1,17 @@
 import { catalog } from '@/catalog/catalog';
+import { findLastActiveDate } from '@/engines/progress/activeDays';
 import { applyEasierRestart, shouldWelcomeBack } from '@/engines/training/easierRestart';
+import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import type { CalendarDate } from '@/types/calendar';
-import type { Records } from '@/types/records';
 
 import { requirePlan } from './planSelectors';
 
-export function isWelcomeBackDue(records: Records, today: CalendarDate): boolean {
+export function isWelcomeBackDue(records: RecordsState, today: CalendarDate): boolean {
   return shouldWelcomeBack({
     today,
     planStartDate: requirePlan(records).plan.startDate,
-    lastActiveDate: records.summary.lastCompletedWorkoutDate,
+    lastActiveDate: findLastActiveDate(records.history, today),
     answeredDate: records.training.welcomeBackAnsweredDate,
   });
 }

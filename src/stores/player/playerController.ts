@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { catalog } from '@/catalog/catalog';
+import type { WorkoutEndReason } from '@/engines/workout/lifeCycle';
 import {
   getPlaybackState,
   getPreviousItem,
@@ -8,15 +9,11 @@ import {
   listPassedExerciseIds,
 } from '@/engines/workout/playbackState';
 import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
-import {
-  addFinishedExercises,
-  listUnfinishedExercises,
-  type WorkoutEndReason,
-} from '@/engines/workout/workout';
+import { listRemainingExercises } from '@/engines/workout/workout';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { TrackWriteError, type TrackStatus } from '@/services/coachAudio/coachAudio';
 import type { Runtime } from '@/stores/runtime';
-import { endWorkout, finishExercises } from '@/stores/workout/workoutActions';
+import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
 import type { Workout } from '@/types/workout';
 
 import { composeTrack, readDeviceClip } from './composeTrack';
@@ -47,11 +44,15 @@ export interface PlayerController {
   getSegmentSeconds(): number;
 }
 
-export function createPlayerController(runtime: Runtime, workout: Workout): PlayerController {
+export function createPlayerController(
+  runtime: Runtime,
+  workout: Workout,
+  title: string,
+): PlayerController {
   const { coach } = runtime.records.getState();
   const timeline = buildTimeline(
     {
-      exercises: listUnfinishedExercises(workout),
+      exercises: listRemainingExercises(workout),
       pace: 'normal',
       mode: coach.mode,
       voice: 'female',
@@ -69,22 +70,28 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
     finishedExerciseIds: workout.finishedExerciseIds,
   }));
   const transport = createTransport(applyStatus);
-  const skippedExerciseIds = new Set<string>();
+  const skippedExerciseIds = new Set(workout.skippedExerciseIds);
   let session = new AbortController();
   let mediaFetch: WorkoutMediaFetch | undefined;
   let hasSavedEnd = false;
 
   function saveProgress(endReason?: WorkoutEndReason): void {
-    finishExercises(runtime, workout.id, store.getState().finishedExerciseIds);
-    if (endReason) endWorkout(runtime, workout.id, endReason);
+    dispatchWorkoutEvent(runtime, workout.id, {
+      type: 'progressed',
+      finishedExerciseIds: store.getState().finishedExerciseIds,
+      skippedExerciseIds: [...skippedExerciseIds],
+      partialSets: {},
+      playedSeconds: workout.playedSeconds + transport.getPositionSeconds(),
+    });
+    if (endReason) dispatchWorkoutEvent(runtime, workout.id, { type: 'ended', reason: endReason });
   }
 
   function applyStatus({ positionSeconds, isPlaying }: TrackStatus): void {
     const previousIds = store.getState().finishedExerciseIds;
-    const { finishedExerciseIds } = addFinishedExercises(
-      { ...workout, finishedExerciseIds: previousIds },
-      listPassedExerciseIds(timeline, positionSeconds).filter((id) => !skippedExerciseIds.has(id)),
+    const passedIds = listPassedExerciseIds(timeline, positionSeconds).filter(
+      (id) => !skippedExerciseIds.has(id),
     );
+    const finishedExerciseIds = [...new Set([...previousIds, ...passedIds])];
     const hasFinishedMore = finishedExerciseIds.length > previousIds.length;
     const playback = getPlaybackState(timeline, positionSeconds);
     store.setState({ ...playback, isPlaying, ...(hasFinishedMore && { finishedExerciseIds }) });
@@ -120,7 +127,7 @@ export function createPlayerController(runtime: Runtime, workout: Workout): Play
       const layout = await composeTrack(timeline, (clipId) => readDeviceClip(runtime, clipId));
       if (signal.aborted) return;
       const track = await runtime.services.coachAudio.openTrack(layout, {
-        title: workout.title,
+        title,
         keepsMusicPlaying: coach.music === 'own',
         onStatus: transport.receiveStatus,
         onError: handleFailure,

@@ -1,22 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { catalog } from '@/catalog/catalog';
+import { loadTicks } from '@/engines/challenges/enrollmentHistory';
 import { summarizeWeeks, updateSummary } from '@/engines/progress/historySummary';
-import { createEmptyWeek } from '@/engines/progress/historyWeek';
+import { listWeeks } from '@/engines/progress/historyWeek';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { openRecordDatabase } from '@/storage/recordDatabase';
 import { getRefreshChanges } from '@/stores/plan/planChanges';
-import type { History, HistorySummary, HistoryWeek } from '@/types/history';
-import {
-  DEFAULT_RECORDS,
-  type RecordChanges,
-  type RecordSnapshot,
-  type Records,
-} from '@/types/records';
+import type { ChallengeEnrollment } from '@/types/challenge';
+import type { History, HistoryRecords, HistorySummary, HistoryWeek } from '@/types/history';
+import { DEFAULT_RECORDS, type RecordChanges, type Records } from '@/types/records';
 
 export interface RecordsState extends Records {
   /** A new object after each change to history, so that it works as a memo dependency. */
   history: History;
+  /** Derived from `enrollments` and the ticks in `history`. */
+  activeEnrollments: ChallengeEnrollment[];
   /** Unless it is `written`, some changes are in memory only. `postponed` hides the notice. */
   writeStatus: 'written' | 'failed' | 'postponed';
 }
@@ -31,9 +29,15 @@ export interface RecordsStore extends StoreApi<RecordsState> {
   /** Writes the changes that a failed write left in memory. */
   retryWrite(): void;
   postponeWrite(): void;
-  /** Replaces the plan and all history. The sign-in stays. */
-  replaceAll(snapshot: RecordSnapshot): void;
   eraseAll(): void;
+}
+
+function listActiveEnrollments(
+  records: HistoryRecords & Pick<Records, 'enrollments'>,
+): ChallengeEnrollment[] {
+  return records.enrollments
+    .filter(({ status }) => status === 'active')
+    .map((enrollment) => loadTicks(records, enrollment));
 }
 
 export function createRecordsStore(recordStore: RecordStore): RecordsStore {
@@ -48,32 +52,36 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
   }
 
   function createHistory(): History {
-    const { getWeek, listWeekStarts } = database;
-    return { getWeek, listWeekStarts, listPastEnrollments: () => store.getState().pastEnrollments };
+    return { getWeek: database.getWeek, listWeekStarts: database.listWeekStarts };
   }
 
   function recountSummary(): HistorySummary {
-    return summarizeWeeks(database.listWeekStarts().map(database.getWeek), catalog);
+    return summarizeWeeks(listWeeks(database));
   }
 
   function loadState(): RecordsState {
-    const records = { ...DEFAULT_RECORDS, ...database.loadRecords() };
-    const summary = records.summary ?? recountSummary();
-    if (!records.summary && database.listWeekStarts().length > 0) database.stage({ summary });
+    const stored = { ...DEFAULT_RECORDS, ...database.loadRecords() };
+    const records = {
+      ...stored,
+      summary: stored.summary ?? recountSummary(),
+      history: createHistory(),
+    };
+    if (!stored.summary && database.listWeekStarts().length > 0)
+      database.stage({ summary: records.summary });
+    const activeEnrollments = listActiveEnrollments(records);
     // With unreadable values, the deferred save commits, together with their notice.
     const isWritten = unreadableKeys.length > 0 || database.commit();
-    return {
-      ...records,
-      summary,
-      history: createHistory(),
-      writeStatus: isWritten ? 'written' : 'failed',
-    };
+    return { ...records, activeEnrollments, writeStatus: isWritten ? 'written' : 'failed' };
   }
 
-  function stageWeek(summary: HistorySummary, week: HistoryWeek): HistorySummary {
-    const previousWeek = database.getWeek(week.weekStart);
-    database.stage({ weeks: [week] });
-    return updateSummary(summary, previousWeek, week, catalog);
+  /** Stages `weeks`, and returns the summary that counts them. */
+  function stageWeeks(weeks: HistoryWeek[]): HistorySummary {
+    let summary: HistorySummary | undefined = store.getState().summary;
+    for (const week of weeks) {
+      summary &&= updateSummary(summary, database.getWeek(week.weekStart), week);
+      database.stage({ weeks: [week] });
+    }
+    return summary ?? recountSummary();
   }
 
   /** Recounts without the unreadable values, and adds their keys to the notice. */
@@ -89,25 +97,23 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
   }
 
   function save({ weeks = [], ...records }: RecordChanges): void {
-    const state = store.getState();
+    const previous = store.getState();
+    const hasTickChange = weeks.some(
+      (week) => week.ticks !== database.getWeek(week.weekStart).ticks,
+    );
     const changes = {
       ...records,
-      ...getRefreshChanges(state, { ...state, ...records }),
-      ...(weeks.length > 0 && { summary: weeks.reduce(stageWeek, state.summary) }),
-      ...(unreadableKeys.length > 0 && getDamageChanges({ ...state, ...records })),
+      ...getRefreshChanges(previous, { ...previous, ...records }),
+      ...(weeks.length > 0 && { summary: stageWeeks(weeks) }),
+      ...(unreadableKeys.length > 0 && getDamageChanges({ ...previous, ...records })),
     };
     database.stage(changes);
-    store.setState({
-      ...changes,
-      history: changes.summary || changes.pastEnrollments ? createHistory() : state.history,
-      writeStatus: database.commit() ? 'written' : 'failed',
-    });
-  }
 
-  function replaceAll(snapshot: RecordSnapshot): void {
-    const weeks = [...database.listWeekStarts().map(createEmptyWeek), ...snapshot.weeks];
-    database.stage({ weeks });
-    save({ ...snapshot, weeks: [], summary: recountSummary(), onboarding: undefined });
+    const state = { ...previous, ...changes };
+    if (changes.summary) state.history = createHistory();
+    if (hasTickChange || changes.enrollments)
+      state.activeEnrollments = listActiveEnrollments(state);
+    store.setState({ ...state, writeStatus: database.commit() ? 'written' : 'failed' });
   }
 
   function eraseAll(): void {
@@ -122,7 +128,6 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
     save,
     retryWrite: () => save({}),
     postponeWrite: () => store.setState({ writeStatus: 'postponed' }),
-    replaceAll,
     eraseAll,
   };
 }

@@ -1,6 +1,5 @@
 import { catalog } from '@/catalog/catalog';
 import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
-import { formatAreas } from '@/engines/text/format';
 import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
 import type { CalendarDate } from '@/types/calendar';
 import type { ChallengeEnrollment } from '@/types/challenge';
@@ -9,8 +8,7 @@ import type { WorkoutDraft } from '@/types/workout';
 export function getPlanDraft({ plan, profile }: PlanRecords): WorkoutDraft {
   const { exercises, name, newExerciseId } = plan.nextWorkout;
   return {
-    source: { kind: 'plan', planId: plan.id, name, newExerciseId },
-    title: formatAreas(profile.areas),
+    source: { kind: 'plan', planId: plan.id, areas: profile.areas, name, newExerciseId },
     exercises,
   };
 }
@@ -25,7 +23,6 @@ export function getChallengeDraft(
   const challenge = catalog.getChallenge(challengeId);
   return {
     source: { kind: 'challenge', enrollmentId, challengeId, dayNumber },
-    title: `${challenge.title}, day ${dayNumber}`,
     exercises: getChallengeWorkout(challenge, dayNumber, getUser(records, date)),
   };
 }

@@ -1,9 +1,7 @@
-import { isSameSource, isWorkoutOpen } from '@/engines/workout/workout';
-import type { RecordsState } from '@/stores/records/recordsStore';
+import { isResumable, isSameSource, isWorkoutOpen } from '@/engines/workout/workout';
 import type { CalendarDate } from '@/types/calendar';
+import type { HistoryRecords } from '@/types/history';
 import type { Workout, WorkoutSource } from '@/types/workout';
-
-type HistoryRecords = Pick<RecordsState, 'history' | 'summary'>;
 
 export function listOpenWorkouts({ history, summary }: HistoryRecords): Workout[] {
   return summary.openWeekStarts.flatMap((weekStart) =>
@@ -15,9 +13,17 @@ export function findOpenWorkout(records: HistoryRecords, workoutId: string): Wor
   return listOpenWorkouts(records).find((workout) => workout.id === workoutId);
 }
 
-function listResumableWorkouts(records: HistoryRecords, today: CalendarDate): Workout[] {
-  return listOpenWorkouts(records).filter(
-    (workout) => workout.status === 'inProgress' && workout.date === today,
+/** Returns today's workout in progress for `source`, also when none of its sets is finished. */
+export function findStartedWorkout(
+  records: HistoryRecords,
+  source: WorkoutSource,
+  today: CalendarDate,
+): Workout | undefined {
+  return listOpenWorkouts(records).find(
+    (workout) =>
+      workout.status === 'inProgress' &&
+      workout.date === today &&
+      isSameSource(workout.source, source),
   );
 }
 
@@ -26,20 +32,17 @@ export function findResumableWorkout(
   source: WorkoutSource,
   today: CalendarDate,
 ): Workout | undefined {
-  return listResumableWorkouts(records, today).find((workout) =>
-    isSameSource(workout.source, source),
-  );
+  const workout = findStartedWorkout(records, source, today);
+  return workout && isResumable(workout) ? workout : undefined;
 }
 
-/** Leaves out the workouts of challenges that are no longer active. */
+/** Returns today's part-done workouts other than the plan's, which Home's hero shows. */
 export function listResumableChallengeWorkouts(
-  records: RecordsState,
+  records: HistoryRecords,
   today: CalendarDate,
 ): Workout[] {
-  return listResumableWorkouts(records, today).filter(
-    ({ source }) =>
-      source.kind === 'challenge' &&
-      records.activeEnrollments.some(({ id }) => id === source.enrollmentId),
+  return listOpenWorkouts(records).filter(
+    (workout) => isResumable(workout) && workout.date === today && workout.source.kind !== 'plan',
   );
 }
 

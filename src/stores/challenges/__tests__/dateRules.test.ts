@@ -10,7 +10,8 @@ import { listWeekStripDays } from '@/engines/progress/weekStrip';
 import { formatDate } from '@/engines/text/formatDate';
 import { getLocalDate } from '@/services/clock/deviceClock';
 import { createRuntime } from '@/stores/createRuntime';
-import { expireWorkouts, rateWorkout } from '@/stores/workout/workoutActions';
+import { rateWorkout } from '@/stores/workout/ratingActions';
+import { expireWorkouts } from '@/stores/workout/workoutActions';
 import {
   createZonedRuntime,
   HOUR_MS,

@@ -3,7 +3,7 @@ import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { startCalendarSync } from '@/stores/calendar/calendarSync';
 import { createRuntime } from '@/stores/createRuntime';
 import { createPlayerController } from '@/stores/player/playerController';
-import { rateWorkout } from '@/stores/workout/workoutActions';
+import { rateWorkout } from '@/stores/workout/ratingActions';
 import { findResumableWorkout, findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import {
   BRIDGE,

@@ -2,7 +2,8 @@ import { createRuntime, startRuntime } from '@/stores/createRuntime';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
-import { endWorkout, finishExercises, rateWorkout, startWorkout } from '../workoutActions';
+import { rateWorkout } from '../ratingActions';
+import { endWorkout, finishExercises, startWorkout } from '../workoutActions';
 import { findWorkoutToRate } from '../workoutSelectors';
 
 const TODAY = '2027-01-13';

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useRuntime } from '@/hooks/useRuntime';
 import type { BackupResult } from '@/storage/backupFile';
-import { importBackup, pickBackup } from '@/stores/backup/backupActions';
-
-import { useExclusiveTask } from './useExclusiveTask';
-import { useRuntime } from './useRuntime';
+import { importBackup, pickBackup, type SettingsSource } from '@/stores/backup/backupActions';
 
 interface BackupImport {
   /** The outcome for the last picked file. A cancelled picker leaves it as it is. */
@@ -12,8 +11,8 @@ interface BackupImport {
   isPicking: boolean;
   isImported: boolean;
   pickFile(): void;
-  /** Replaces the records with those of `result.backup`. */
-  importFile(): void;
+  /** Merges `result.backup` into the records. */
+  importFile(source: SettingsSource): void;
 }
 
 export function useBackupImport(): BackupImport {
@@ -29,10 +28,10 @@ export function useBackupImport(): BackupImport {
     });
   }
 
-  function importFile(): void {
+  function importFile(source: SettingsSource): void {
     const backup = result?.backup;
     if (!backup) return;
-    importBackup(runtime, backup.records);
+    importBackup(runtime, backup.records, source);
     setIsImported(true);
   }
 

@@ -1,3 +1,4 @@
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatPastDate } from '@/engines/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Rating, Workout } from '@/types/workout';
@@ -30,7 +31,7 @@ export function getRatingSummary(rating: Rating, changeCount: number): RatingSum
 }
 
 /** Names a workout of an earlier day, since several of those can await their ratings. */
-export function formatRatingSubtitle({ title, date }: Workout, today: CalendarDate): string {
+export function formatRatingSubtitle({ source, date }: Workout, today: CalendarDate): string {
   if (date === today) return 'Your answer shapes your next workout.';
-  return `${title} · ${formatPastDate(date, today, 'weekdayDayMonth')}`;
+  return `${formatWorkoutTitle(source)} · ${formatPastDate(date, today, 'weekdayDayMonth')}`;
 }

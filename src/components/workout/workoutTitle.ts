@@ -1,0 +1,13 @@
+import { catalog } from '@/catalog/catalog';
+import { formatWorkoutName } from '@/components/programme/workoutNames';
+import { formatAreas } from '@/engines/text/format';
+import type { WorkoutSource } from '@/types/workout';
+
+export function formatWorkoutTitle(source: WorkoutSource): string {
+  switch (source.kind) {
+    case 'plan':
+      return source.name ? formatWorkoutName(source.name) : formatAreas(source.areas);
+    case 'challenge':
+      return `${catalog.getChallenge(source.challengeId).title}, day ${source.dayNumber}`;
+  }
+}

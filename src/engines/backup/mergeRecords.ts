@@ -1,0 +1,19 @@
+import type { RecordSnapshot } from '@/types/records';
+
+import { mergeEnrollments } from './mergeEnrollments';
+import { mergeWeeks } from './mergeWeeks';
+
+/** The records that an import merges. It takes each of the others whole from one side. */
+export type MergedRecords = Pick<RecordSnapshot, 'weeks' | 'enrollments'>;
+
+/** Returns every entry of `sides` once. Of two equal states of an entry, the first side's wins. */
+export function mergeRecords(...sides: MergedRecords[]): MergedRecords {
+  const weeks = mergeWeeks(sides.flatMap((side) => side.weeks));
+  return {
+    weeks,
+    enrollments: mergeEnrollments(
+      sides.flatMap((side) => side.enrollments),
+      weeks,
+    ),
+  };
+}

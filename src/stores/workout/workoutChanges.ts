@@ -1,0 +1,48 @@
+import { getTickChanges } from '@/engines/challenges/tickChanges';
+import { putWorkout } from '@/engines/progress/historyWeek';
+import { putWeeklyTarget } from '@/engines/progress/weekStreak';
+import { getTrainingChanges } from '@/stores/plan/planChanges';
+import type { RecordsState } from '@/stores/records/recordsStore';
+import type { CalendarDate } from '@/types/calendar';
+import type { HistoryWeek } from '@/types/history';
+import type { RecordChanges } from '@/types/records';
+import type { Workout } from '@/types/workout';
+
+export function getWeekWith({ history, plan }: RecordsState, workout: Workout): HistoryWeek {
+  return putWeeklyTarget(putWorkout(history.getWeek(workout.date), workout), plan);
+}
+
+export function getWeekWithout({ history }: RecordsState, workout: Workout): HistoryWeek {
+  const week = history.getWeek(workout.date);
+  return { ...week, workouts: week.workouts.filter(({ id }) => id !== workout.id) };
+}
+
+function getChallengeChanges(
+  records: RecordsState,
+  workout: Workout,
+  today: CalendarDate,
+): RecordChanges {
+  const { source, date, status } = workout;
+  if (source.kind !== 'challenge' || status !== 'completed') return {};
+  const enrollment = records.activeEnrollments.find(({ id }) => id === source.enrollmentId);
+  if (!enrollment) return {};
+  const tick = { dayNumber: source.dayNumber, date };
+  return getTickChanges(records.enrollments, {
+    enrollment,
+    tick,
+    week: getWeekWith(records, workout),
+    today,
+  });
+}
+
+/** Returns what `workout` earns when it becomes completed or skipped, whatever its source. */
+export function getEndChanges(
+  records: RecordsState,
+  workout: Workout,
+  today: CalendarDate,
+): RecordChanges {
+  return {
+    ...getTrainingChanges(records, workout),
+    ...getChallengeChanges(records, workout, today),
+  };
+}
