@@ -42,7 +42,7 @@ const HANDS_ON_LOWER_BACK: Pose = {
 
 const doubleLegKick: Motion = {
   id: 'double-leg-kick',
-  peakTime: 0.75,
+  peakTime: 7 / 48,
   camera: { azimuth: 22, elevation: 18 },
   pose: mergePoses(PRONE_POSE, HANDS_ON_LOWER_BACK, { hip: { abduct: -3 } }),
   contacts: PRONE_CONTACTS,

@@ -40,7 +40,7 @@ const WAIST_LIFTED: Phase = {
 const assistedRollUp: Motion = {
   id: 'assisted-roll-up',
   loopSeconds: 12,
-  peakTime: 0.32,
+  peakTime: 0.26,
   camera: { azimuth: 12, elevation: 12 },
   pose: mergePoses(FEET_FORWARD_POSE, {
     shoulder: { flex: 2, abduct: 16, rotate: -25 },
