@@ -14,9 +14,8 @@ const MAX_STILL_BYTES = 13_000;
 const VIDEO_RATE_FACTORS = [24, 26, 28, 31];
 const STILL_RATE_FACTORS = [26, 29, 32, 35];
 
-const VIDEO_OPTIONS =
-  '-c:v libx264 -preset slow -tune animation -refs 8 -g 600 -an -movflags +faststart';
-const STILL_OPTIONS = '-c:v libaom-av1 -still-picture 1 -cpu-used 4';
+const VIDEO_OPTIONS = '-c:v libx264 -preset medium -tune animation -g 600 -an -movflags +faststart';
+const STILL_OPTIONS = '-c:v libaom-av1 -still-picture 1 -cpu-used 6';
 
 /** For each theme, the matrix that represents its background most closely in 8-bit limited range. */
 const COLOR_MATRICES: Record<ThemeName, string> = { light: 'smpte170m', dark: 'bt709' };

@@ -25,11 +25,20 @@ interface View {
   samples: SampleBuffer;
 }
 
-/** Replaces `coveredCount` quarters of `pixel` in each image; `sums` holds their sRGB sums per image. */
+/** Writes `colors` to `components` as 8-bit sRGB, three per theme. */
+function encodeColors(colors: Color[], components: Int32Array): void {
+  for (let theme = 0; theme < colors.length; theme++) {
+    components[theme * 3] = encodeSrgb(colors[theme].r);
+    components[theme * 3 + 1] = encodeSrgb(colors[theme].g);
+    components[theme * 3 + 2] = encodeSrgb(colors[theme].b);
+  }
+}
+
+/** Replaces `coveredCount` quarters of `pixel` in each image with their `sums`, and resets `sums`. */
 function blendSamples(
   images: Image[],
   pixel: number,
-  sums: Uint16Array,
+  sums: Int32Array,
   coveredCount: number,
 ): void {
   for (let theme = 0; theme < images.length; theme++) {
@@ -42,12 +51,27 @@ function blendSamples(
   }
 }
 
-function addSample(sums: Uint16Array, colors: Color[]): void {
-  for (let theme = 0; theme < colors.length; theme++) {
-    sums[theme * 3] += encodeSrgb(colors[theme].r);
-    sums[theme * 3 + 1] += encodeSrgb(colors[theme].g);
-    sums[theme * 3 + 2] += encodeSrgb(colors[theme].b);
+/** Returns the indices of the pixels that have a covered sample. */
+function listCoveredPixels({ triangleIds, width, height }: SampleBuffer): Uint32Array {
+  const coveredPixels = new Uint32Array(triangleIds.length / 4);
+  let coveredCount = 0;
+  let pixel = 0;
+  for (let y = 0; y < height; y += 2) {
+    for (let top = y * width; top < (y + 1) * width; top += 2, pixel++) {
+      // NO_TRIANGLE has every bit set.
+      const upperIds = triangleIds[top] & triangleIds[top + 1];
+      const lowerIds = triangleIds[top + width] & triangleIds[top + width + 1];
+      if ((upperIds & lowerIds) !== NO_TRIANGLE) coveredPixels[coveredCount++] = pixel;
+    }
   }
+  return coveredPixels.subarray(0, coveredCount);
+}
+
+function measureBounds(pixels: Uint32Array, width: number): Box2 {
+  const bounds = new Box2();
+  const point = new Vector2();
+  for (const pixel of pixels) bounds.expandByPoint(point.set(pixel % width, (pixel / width) | 0));
+  return bounds;
 }
 
 /** Returns the bounds of the drawn pixels. */
@@ -58,7 +82,7 @@ export function drawFigure(
   posed: PosedSurface,
   landmarks: Landmarks,
 ): Box2 {
-  const { width, height } = images[0];
+  const { width } = images[0];
   const { triangles } = surface;
   const { triangleIds, depths } = samples;
   const firstHullId = triangles.length;
@@ -75,35 +99,32 @@ export function drawFigure(
   );
 
   const fragment = new Fragment();
-  const shaded = images.map(() => new Color());
-  const sums = new Uint16Array(images.length * 3);
-  const bounds = new Box2();
-  const point = new Vector2();
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      let coveredCount = 0;
-      let shadedDepth = Infinity;
-      for (let corner = 0; corner < 4; corner++) {
-        const x = column * 2 + (corner & 1);
-        const y = row * 2 + (corner >> 1);
-        const id = triangleIds[y * samples.width + x];
-        if (id === NO_TRIANGLE) continue;
-        const depth = depths[y * samples.width + x];
-        if (id < firstHullId && Math.abs(depth - shadedDepth) > SHARED_SHADING_DEPTH) {
-          fragment.moveTo(surface, posed, projected, id, x, y);
-          shadeFragment(shaded, fragment, lighting, landmarks);
-          shadedDepth = depth;
-        }
-        addSample(
-          sums,
-          id < firstHullId ? shaded : getOutlineColors(surface, triangles[id - firstHullId]),
-        );
-        coveredCount++;
+  const colors = images.map(() => new Color());
+  const [shaded, outline, sums] = [0, 1, 2].map(() => new Int32Array(images.length * 3));
+  const drawPixel = (pixel: number): void => {
+    let coveredCount = 0;
+    let shadedDepth = Infinity;
+    for (let corner = 0; corner < 4; corner++) {
+      const x = (pixel % width) * 2 + (corner & 1);
+      const y = ((pixel / width) | 0) * 2 + (corner >> 1);
+      const id = triangleIds[y * samples.width + x];
+      if (id === NO_TRIANGLE) continue;
+      const depth = depths[y * samples.width + x];
+      if (id >= firstHullId) {
+        encodeColors(getOutlineColors(surface, triangles[id - firstHullId]), outline);
+      } else if (Math.abs(depth - shadedDepth) > SHARED_SHADING_DEPTH) {
+        fragment.moveTo(surface, posed, projected, id, x, y);
+        shadeFragment(colors, fragment, lighting, landmarks);
+        encodeColors(colors, shaded);
+        shadedDepth = depth;
       }
-      if (coveredCount === 0) continue;
-      blendSamples(images, row * width + column, sums, coveredCount);
-      bounds.expandByPoint(point.set(column, row));
+      const sample = id >= firstHullId ? outline : shaded;
+      for (let index = 0; index < sums.length; index++) sums[index] += sample[index];
+      coveredCount++;
     }
-  }
-  return bounds;
+    blendSamples(images, pixel, sums, coveredCount);
+  };
+  const coveredPixels = listCoveredPixels(samples);
+  coveredPixels.forEach(drawPixel);
+  return measureBounds(coveredPixels, width);
 }

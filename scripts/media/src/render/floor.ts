@@ -11,6 +11,8 @@ import { clamp, smoothstep } from '../geometry/scalar';
 const BORDER_FADE = 0.04;
 /** The mat is this much brighter at its near edge than in its middle. */
 const MAT_GRADIENT = 0.045;
+/** A weaker shadow changes a pixel by less than half of an 8-bit level. */
+const MIN_VISIBLE_SHADOW = 0.005;
 
 /** The part of the floor's image that does not depend on the pose. */
 interface FloorLayer {
@@ -130,7 +132,7 @@ export function drawFloor(layer: FloorLayer, floorShadow: Float32Array): Uint8Ar
     const shadow =
       (1 - v) * ((1 - u) * floorShadow[texel] + u * floorShadow[texel + 1]) +
       v * ((1 - u) * floorShadow[texel + columnCount] + u * floorShadow[texel + columnCount + 1]);
-    if (shadow === 0) continue;
+    if (shadow < MIN_VISIBLE_SHADOW) continue;
     for (let index = shadowPixels[entry] * 3; index < shadowPixels[entry] * 3 + 3; index++)
       pixels[index] = encodeSrgb(
         litColors[index] + shadow * (shadowedColors[index] - litColors[index]),
