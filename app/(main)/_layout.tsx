@@ -17,6 +17,7 @@ export default function MainLayout(): ReactElement {
         options={{ animation: 'fade', gestureEnabled: false, orientation: 'default' }}
       />
       <Stack.Screen name="rate" options={{ animation: 'fade', gestureEnabled: false }} />
+      <Stack.Screen name="recap" options={{ animation: 'fade', gestureEnabled: false }} />
     </Stack>
   );
 }

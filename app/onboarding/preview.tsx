@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CautionsRow } from '@/components/exercises/CautionsRow';
+import { catalog } from '@/catalog/catalog';
+import { GoalAreaNotice } from '@/components/fields/GoalAreaNotice';
 import { FirstWorkout } from '@/components/onboarding/FirstWorkout';
 import { GoalDateCard } from '@/components/onboarding/GoalDateCard';
+import { ProgrammeOutline } from '@/components/onboarding/ProgrammeOutline';
 import { ScheduleCard } from '@/components/onboarding/ScheduleCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { getGoalWeekCount } from '@/engines/programme/schedule';
+import { getProgrammePosition } from '@/engines/programme/position';
 import { formatAreas } from '@/engines/text/format';
 import { GOAL_LABELS, LEVEL_LABELS } from '@/engines/text/labels';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -19,17 +21,16 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus } from '@/hooks/useSignInStatus';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { finishOnboarding } from '@/stores/onboarding/onboardingActions';
-import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { spacing } from '@/theme';
 
 export default function PlanPreviewRoute(): ReactElement {
   const runtime = useRuntime();
-  const { goForward, goBack } = useOnboardingStep('preview');
+  const { saveAnswers, goForward, goBack } = useOnboardingStep('preview');
   const entitlement = useEntitlement();
   const signInStatus = useSignInStatus();
-  const records = usePlanPreview();
-  const { profile, plan } = records;
-  const firstWorkout = useMemo(() => getPlanDraft(records), [records]);
+  const { profile, plan } = usePlanPreview();
+  const { weeks } = getProgrammePosition(plan, profile, plan.startDate);
+  const target = catalog.exercises.find(({ id }) => id === plan.targetExerciseId);
   useSystemBack(goBack);
 
   function openNextPage(): void {
@@ -57,10 +58,15 @@ export default function PlanPreviewRoute(): ReactElement {
           {formatAreas(profile.areas)} · {LEVEL_LABELS[profile.level]}
         </Text>
       </View>
-      <GoalDateCard goalDate={plan.estimatedGoalDate} weekCount={getGoalWeekCount(profile)} />
+      <GoalAreaNotice
+        goal={profile.goal}
+        areas={profile.areas}
+        onChange={(areas) => saveAnswers({ areas })}
+      />
+      <GoalDateCard goalDate={plan.estimatedGoalDate} weekCount={weeks.length} />
+      <ProgrammeOutline weeks={weeks} target={target} />
       <ScheduleCard plan={plan} sessionMinutes={profile.sessionMinutes} />
-      <FirstWorkout exercises={firstWorkout.exercises} />
-      <CautionsRow />
+      <FirstWorkout exercises={plan.nextWorkout.exercises} />
     </Screen>
   );
 }

@@ -1,59 +1,74 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { ProgrammeLink } from '@/components/programme/ProgrammeLink';
 import { Column } from '@/components/ui/Column';
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { formatDate } from '@/engines/text/formatDate';
-import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 
-/** Keeps the hero's main button above the tab bar on a short screen. */
+/** The height that the rest of the hero and the tab bar need, so that the main button is in view. */
+const RESERVED_HEIGHT = 390;
+const MIN_PICTURE_HEIGHT = 120;
 const MAX_PICTURE_HEIGHT_RATIO = 0.38;
 
 interface HeroLayoutProps {
-  overline: string;
   title: string;
-  detail?: ReactNode;
+  /** One or two short lines under the title. */
+  details: string[];
+  badge?: ReactNode;
   pictureExerciseId: string;
   /** The hero's actions. */
   children: ReactNode;
 }
 
 export function HeroLayout({
-  overline,
   title,
-  detail,
+  details,
+  badge,
   pictureExerciseId,
   children,
 }: HeroLayoutProps): ReactElement {
-  const today = useToday();
   const { height } = useWindowDimensions();
+  const maxHeight = Math.min(height * MAX_PICTURE_HEIGHT_RATIO, height - RESERVED_HEIGHT);
   return (
     <View style={styles.hero}>
       <Column style={styles.heading}>
-        <SectionHeader
-          title={overline}
-          variant="overline"
-          detail={formatDate(today, 'shortWeekdayDayMonth')}
-        />
-        <Text variant="display" role="heading">
+        <ProgrammeLink />
+        <Text variant="display" role="heading" style={styles.title}>
           {title}
         </Text>
-        {detail}
+        <View style={styles.detailRow}>
+          <View style={styles.details}>
+            {details.map((detail) => (
+              <Text key={detail} variant="bodySmall" color="textMuted">
+                {detail}
+              </Text>
+            ))}
+          </View>
+          {badge}
+        </View>
       </Column>
-      <ExercisePicture
-        exerciseId={pictureExerciseId}
-        variant="stage"
-        style={{ maxHeight: height * MAX_PICTURE_HEIGHT_RATIO }}
-      />
-      <Column>{children}</Column>
+      {maxHeight >= MIN_PICTURE_HEIGHT && (
+        <ExercisePicture exerciseId={pictureExerciseId} variant="stage" style={{ maxHeight }} />
+      )}
+      <Column style={styles.actions}>{children}</Column>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: spacing.xxs, paddingBottom: spacing.md },
-  heading: { gap: spacing.xxs },
+  hero: { marginTop: -spacing.xs, paddingBottom: spacing.md },
+  heading: { gap: 0 },
+  title: { marginTop: -spacing.xxs },
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    paddingTop: spacing.xxs,
+  },
+  details: { flexShrink: 1 },
+  actions: { paddingTop: spacing.xxs },
 });

@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
+import { ProgrammeNotice } from '@/components/programme/ProgrammeNotice';
 import { WeekCard } from '@/components/progress/WeekCard';
-import { ListCard } from '@/components/ui/ListCard';
+import { useRecapPrompt } from '@/components/recap/useRecapPrompt';
 import { Screen } from '@/components/ui/Screen';
 import type { HomeState } from '@/engines/home/homeState';
 import { countActiveDays } from '@/engines/progress/activeDays';
@@ -13,7 +14,6 @@ import { useToday } from '@/hooks/useToday';
 
 import { ActiveChallenges } from './ActiveChallenges';
 import { DoneHero } from './DoneHero';
-import { GoalReachedCard } from './GoalReachedCard';
 import { HomeShortcuts } from './HomeShortcuts';
 import { InProgressHero } from './InProgressHero';
 import { JustFinishedChallenges } from './JustFinishedChallenges';
@@ -62,18 +62,14 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
       )}
       <UnfinishedChallengeDays />
       <PlanSuggestions />
-      <GoalReachedCard />
+      <ProgrammeNotice />
       <WeekCard
         title={activeDayCount > 0 ? formatCount(activeDayCount, 'active day') : 'This week'}
         formatDetail={(weekCount) =>
           activeDayCount > 0 ? `${weekCount} this week` : 'No active days yet'
         }
       />
-      {isDone && (
-        <ListCard>
-          <NextWorkoutRow />
-        </ListCard>
-      )}
+      {isDone && <NextWorkoutRow />}
       <SignInPrompt />
       <ActiveChallenges />
       <HomeShortcuts />
@@ -82,6 +78,7 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
+  useRecapPrompt();
   // Starting a workout changes the state. Deferring it lets the player's first frame come first.
   const planState = useDeferredValue(useHomeState());
   return useMemo(() => <HomeContent planState={planState} />, [planState]);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
+import { Badge } from '@/components/ui/Badge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
 import { StartOverButton } from '@/components/workout/StartOverButton';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatResumePosition } from '@/engines/home/homeState';
@@ -17,9 +17,9 @@ export function InProgressHero({ workout }: { workout: Workout }): ReactElement 
   const nextExercise = findResumeExercise(workout);
   return (
     <HeroLayout
-      overline="In progress"
       title={formatWorkoutTitle(workout.source)}
-      detail={<Text color="textMuted">{formatResumePosition(workout)}</Text>}
+      details={[formatResumePosition(workout)]}
+      badge={<Badge icon="pause" title="In progress" />}
       pictureExerciseId={nextExercise?.exerciseId ?? getCoverExerciseId(workout.exercises, catalog)}
     >
       <ProgressBar

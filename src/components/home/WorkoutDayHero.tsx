@@ -1,22 +1,37 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
-import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import { getCoverExerciseId } from '@/engines/workout/coverExercise';
+import { formatWorkoutName } from '@/components/programme/workoutNames';
+import { Badge } from '@/components/ui/Badge';
+import { formatAreas, formatWorkoutSize } from '@/engines/text/format';
+import { usePlanRecords } from '@/hooks/useRecords';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
+import type { PlannedWorkout } from '@/types/programme';
 
 import { HeroActions } from './HeroActions';
 import { HeroLayout } from './HeroLayout';
 
+function WorkoutBadge({ workout }: { workout: PlannedWorkout }): ReactElement | null {
+  if (workout.newExerciseId) {
+    const { name } = catalog.getExercise(workout.newExerciseId);
+    return <Badge icon="sparkles" title={`New today: ${name}`} />;
+  }
+  return workout.name.effort === 'light' ? <Badge icon="leaf-outline" title="Light day" /> : null;
+}
+
 export function WorkoutDayHero(): ReactElement {
+  const { plan, profile, coach } = usePlanRecords();
   const draft = usePlanDraft();
+  const workout = plan.nextWorkout;
   return (
     <HeroLayout
-      overline="Today's workout"
-      title={formatWorkoutTitle(draft.source)}
-      detail={<WorkoutFacts exercises={draft.exercises} />}
-      pictureExerciseId={getCoverExerciseId(draft.exercises, catalog)}
+      title={formatWorkoutName(workout.name)}
+      details={[
+        formatAreas(profile.areas),
+        formatWorkoutSize(workout.exercises, catalog, coach.pace),
+      ]}
+      badge={<WorkoutBadge workout={workout} />}
+      pictureExerciseId={workout.coverExerciseId}
     >
       <HeroActions title="Start" draft={draft} />
     </HeroLayout>

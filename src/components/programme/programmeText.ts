@@ -19,3 +19,8 @@ export function formatPathPosition({ target, isReached, stepNumber, steps }: Tar
   if (stepNumber === 0) return `Leads to: ${target.name}`;
   return `${target.name}: step ${stepNumber} of ${steps.length}`;
 }
+
+/** Returns "7 of 27". */
+export function formatWorkoutsDone({ completedCount, workoutCount }: ProgrammePosition): string {
+  return `${completedCount} of ${workoutCount}`;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProgrammeCard } from '@/components/programme/ProgrammeCard';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitRow } from '@/components/ui/SplitRow';
@@ -17,7 +18,6 @@ import { spacing } from '@/theme';
 
 import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
-import { GoalCard } from './GoalCard';
 import { MonthCalendar } from './MonthCalendar';
 import { TotalsCard } from './TotalsCard';
 import { WeekCard } from './WeekCard';
@@ -38,6 +38,7 @@ function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElem
           </Text>
         )}
       </SplitRow>
+      {activeDayCount > 0 && <ProgrammeCard />}
       <WeekCard
         title="This week"
         formatDetail={(weekCount) => (weekCount > 0 ? `${weekCount} active` : 'No active days yet')}
@@ -60,7 +61,6 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
         currentWeek={history.getWeek(today)}
       />
       <MonthCalendar history={history} />
-      <GoalCard />
       <View style={styles.exercises}>
         <SectionHeader title="Your exercises" />
         {trends.length === 0 && (

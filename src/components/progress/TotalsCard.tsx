@@ -11,26 +11,7 @@ import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 import type { HistorySummary, HistoryWeek } from '@/types/history';
 
-interface TotalProps {
-  count: number;
-  singular: string;
-  plural: string;
-}
-
-function Total({ count, singular, plural }: TotalProps): ReactElement {
-  const figure = count.toLocaleString('en-GB');
-  const unit = count === 1 ? singular : plural;
-  return (
-    <View accessible role="img" aria-label={`${figure} ${unit}`} style={styles.total}>
-      <Text variant="figure" color="primary">
-        {figure}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        {unit}
-      </Text>
-    </View>
-  );
-}
+import { Total } from './Total';
 
 interface TotalsCardProps {
   summary: HistorySummary;
@@ -61,5 +42,4 @@ export function TotalsCard({ summary, weekStreak, currentWeek }: TotalsCardProps
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  total: { flexGrow: 1, alignItems: 'center' },
 });

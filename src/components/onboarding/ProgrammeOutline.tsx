@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PHASE_DESCRIPTIONS } from '@/components/programme/programmeText';
+import { PHASE_LABELS } from '@/components/programme/workoutNames';
+import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { ProgrammeWeek } from '@/engines/programme/position';
+import { spacing } from '@/theme';
+import type { Exercise } from '@/types/catalog';
+import { PHASES } from '@/types/programme';
+
+interface ProgrammeOutlineProps {
+  weeks: ProgrammeWeek[];
+  target: Exercise | undefined;
+}
+
+/** The exercise that the programme leads to, and its three phases. */
+export function ProgrammeOutline({ weeks, target }: ProgrammeOutlineProps): ReactElement {
+  return (
+    <ListCard>
+      {target && (
+        <View accessible style={styles.target}>
+          <ExerciseThumbnail exerciseId={target.id} width={120} />
+          <View style={styles.texts}>
+            <Text variant="overline">Your target move</Text>
+            <Text variant="title">{target.name}</Text>
+            <Text variant="caption" color="textMuted">
+              We'll build up to it, step by step.
+            </Text>
+          </View>
+        </View>
+      )}
+      {PHASES.map((phase) => {
+        const weekNumbers = weeks
+          .filter((week) => week.phase === phase)
+          .map((week) => week.weekNumber);
+        return (
+          <ListRow
+            key={phase}
+            title={PHASE_LABELS[phase]}
+            description={PHASE_DESCRIPTIONS[phase]}
+            value={`Weeks ${weekNumbers[0]}–${weekNumbers.at(-1)}`}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+});

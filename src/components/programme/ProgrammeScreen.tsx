@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { GOAL_LABELS } from '@/engines/text/labels';
+import { usePlanRecords } from '@/hooks/useRecords';
+
+import { PathSteps } from './PathSteps';
+import { PhaseWeeks } from './PhaseWeeks';
+import { ProgrammeFigures } from './ProgrammeFigures';
+import { ProgrammeNotice } from './ProgrammeNotice';
+import { formatPathPosition, formatWeekPosition } from './programmeText';
+import { SecondAreaCard } from './SecondAreaCard';
+import { useProgrammePosition, useTargetPath } from './useProgramme';
+
+function TargetPathCard(): ReactElement | null {
+  const path = useTargetPath();
+  if (!path) return null;
+  return (
+    <Card>
+      <View>
+        <Text variant="overline">Your path</Text>
+        <Text variant="title" role="heading">
+          {formatPathPosition(path)}
+        </Text>
+      </View>
+      <PathSteps
+        steps={path.steps}
+        targetExerciseId={path.target.id}
+        onPress={(exerciseId) => router.navigate(`/exercise/${exerciseId}`)}
+      />
+    </Card>
+  );
+}
+
+export function ProgrammeScreen(): ReactElement {
+  const { plan, profile } = usePlanRecords();
+  const position = useProgrammePosition();
+  return (
+    <Screen
+      heroColor="primarySurface"
+      overlapsHero
+      header={
+        <TopBar
+          overline={`Programme · ${formatWeekPosition(position)}`}
+          title={GOAL_LABELS[profile.goal]}
+          isOnPrimarySurface
+        />
+      }
+      hero={<ProgrammeFigures position={position} goalDate={plan.estimatedGoalDate} />}
+    >
+      <PhaseWeeks position={position} />
+      <ProgrammeNotice />
+      <TargetPathCard />
+      <SecondAreaCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { isProgrammeFinished } from '@/engines/programme/position';
+import { getRecap } from '@/engines/programme/recap';
+import { usePlanRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSystemBack } from '@/hooks/useSystemBack';
+import { useUser } from '@/hooks/useUser';
+import { dismissRecap, startNextProgramme } from '@/stores/plan/planActions';
+import { spacing } from '@/theme';
+
+import { LearnedMovesCard } from './LearnedMovesCard';
+import { RecapTotalsCard } from './RecapTotalsCard';
+
+/** A programme lasts 7-12 weeks. */
+const WEEK_COUNT_WORDS: Record<number, string> = {
+  7: 'Seven',
+  8: 'Eight',
+  9: 'Nine',
+  10: 'Ten',
+  11: 'Eleven',
+  12: 'Twelve',
+};
+
+function RecapHeading({ weekCount }: { weekCount: number }): ReactElement {
+  return (
+    <Column style={styles.heading}>
+      <Text variant="overline" color="onPrimarySurfaceMuted" align="center">
+        Programme complete
+      </Text>
+      <Text variant="display" role="heading" color="onPrimarySurface" align="center">
+        {WEEK_COUNT_WORDS[weekCount]} weeks, done
+      </Text>
+      <Text color="onPrimarySurfaceMuted" align="center">
+        You kept showing up.
+      </Text>
+    </Column>
+  );
+}
+
+export function RecapScreen(): ReactElement {
+  const runtime = useRuntime();
+  const { plan, profile } = usePlanRecords();
+  const user = useUser();
+  // Read once, so that the screen keeps the finished programme while it closes.
+  const [recap] = useState(() => isProgrammeFinished(plan, profile) && getRecap(plan, user));
+
+  function closeRecap(): void {
+    dismissRecap(runtime);
+    router.dismissTo('/');
+  }
+
+  function startProgramme(): void {
+    startNextProgramme(runtime);
+    router.dismissTo('/');
+  }
+
+  useSystemBack(closeRecap);
+  if (!recap) return <Redirect href="/programme" />;
+  return (
+    <Screen
+      heroColor="primarySurface"
+      overlapsHero
+      hero={<RecapHeading weekCount={recap.weekCount} />}
+      footer={
+        <>
+          <Button title="Start your next programme" onPress={startProgramme} />
+          <Button title="Not just yet" variant="link" onPress={closeRecap} />
+        </>
+      }
+    >
+      <RecapTotalsCard recap={recap} />
+      {recap.learnedExercises.length > 0 && <LearnedMovesCard exercises={recap.learnedExercises} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

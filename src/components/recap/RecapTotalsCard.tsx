@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Total } from '@/components/progress/Total';
+import { Badge } from '@/components/ui/Badge';
+import { ExercisePicture } from '@/components/ui/ExercisePicture';
+import type { Recap } from '@/engines/programme/recap';
+import { createThemedStyles, spacing } from '@/theme';
+
+const PICTURE_HEIGHT = 180;
+
+/** The furthest step that she reached. It says "reached" of the target only when that is true. */
+export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
+  const styles = useStyles();
+  const { furthestStep, isTargetReached } = recap;
+  return (
+    <View style={styles.card}>
+      {furthestStep && (
+        <View style={styles.stage}>
+          <Badge
+            icon={isTargetReached ? 'star' : 'trending-up'}
+            title={
+              isTargetReached ? `${furthestStep.name} reached` : `As far as: ${furthestStep.name}`
+            }
+            style={styles.badge}
+          />
+          <ExercisePicture exerciseId={furthestStep.id} variant="panel" style={styles.picture} />
+        </View>
+      )}
+      <View style={styles.totals}>
+        <Total count={recap.completedCount} singular="workout" plural="workouts" />
+        <View style={styles.divider} />
+        <Total count={recap.minutes} singular="minute" plural="minutes" />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, cardSurface }) => ({
+  card: { ...cardSurface, overflow: 'hidden' },
+  stage: { backgroundColor: colors.stage },
+  badge: { alignSelf: 'flex-end', margin: spacing.sm, marginBottom: 0 },
+  picture: { minHeight: PICTURE_HEIGHT, aspectRatio: 350 / PICTURE_HEIGHT },
+  totals: { flexDirection: 'row', padding: spacing.sm },
+  divider: { width: 1, backgroundColor: colors.border },
+}));
