@@ -1,7 +1,8 @@
 import { Quaternion, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
 
-import { listViolations, measurePose } from './poseCheck';
+import { listViolations, measureAccelerations, measurePose } from './poseCheck';
+import { RADIANS_PER_DEGREE } from '../geometry/scalar';
 
 function createSlideFrames(...distances) {
   return distances.map((metres) => [{ description: 'footL slides', metres, limit: 0.003 }]);
@@ -75,5 +76,31 @@ describe('measurePose', () => {
     expect(checkFoot({ position: [0, 0, 0], segments })).toEqual([
       'footL intersects shinR by 50 mm at time 0.00 (limit 35 mm)',
     ]);
+  });
+});
+
+/** Checks three frames of a one-bone figure whose pelvis has each of `pitchDegrees` in turn. */
+function checkPelvisFrames(pitchDegrees) {
+  const frames = pitchDegrees.map((degrees) => ({
+    transforms: [
+      {
+        position: new Vector3(),
+        orientation: new Quaternion().setFromAxisAngle(
+          new Vector3(1, 0, 0),
+          degrees * RADIANS_PER_DEGREE,
+        ),
+      },
+    ],
+  }));
+  return listViolations([measureAccelerations(frames)]);
+}
+
+describe('measureAccelerations', () => {
+  it('accepts a pelvis that turns steadily', () => {
+    expect(checkPelvisFrames([0, 5, 10])).toEqual([]);
+  });
+
+  it('fails a pelvis that turns and returns within two frames', () => {
+    expect(checkPelvisFrames([0, 2, 0])).toEqual([expect.stringContaining('the pelvis jitters')]);
   });
 });

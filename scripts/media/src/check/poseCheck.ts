@@ -130,7 +130,7 @@ function measureSecondDifference([previous, current, next]: Vector3[]): number {
 }
 
 /** Takes three consecutive `frames`; a jump between solver solutions makes the results spike. */
-function measureAccelerations(frames: PosedFigure[]): Measurement[] {
+export function measureAccelerations(frames: PosedFigure[]): Measurement[] {
   const jointAccelerations = frames[0].transforms.map((_, bone) =>
     measureSecondDifference(frames.map(({ transforms }) => transforms[bone].position)),
   );

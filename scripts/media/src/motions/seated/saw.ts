@@ -8,7 +8,7 @@ const TURNED: Phase = { pose: TRUNK_TURNED };
 
 export const SAW: Motion = {
   id: 'saw',
-  camera: { azimuth: 148, elevation: 20 },
+  camera: { azimuth: 110, elevation: 17 },
   pose: mergePoses(LONG_SITTING_POSE, {
     shoulder: { flex: 90, abduct: 82 },
     elbow: { flex: 4, pronate: 85 },

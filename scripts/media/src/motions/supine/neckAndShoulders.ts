@@ -24,7 +24,7 @@ const chinNod: Motion = {
 const floorAngel: Motion = {
   id: 'floor-angel',
   peakTime: 0,
-  camera: { azimuth: 20, elevation: 50 },
+  camera: { azimuth: 8, elevation: 52 },
   pose: mergePoses(SUPINE_POSE, {
     scapula: { protract: -6 },
     shoulder: { flex: -14, abduct: 54, rotate: 106 },

@@ -45,7 +45,7 @@ const kneesToChest: Motion = {
 const chestOpener: Motion = {
   id: 'chest-opener',
   loopSeconds: BREATH_SECONDS,
-  camera: { azimuth: 22, elevation: 42 },
+  camera: { azimuth: 12, elevation: 42 },
   pose: mergePoses(SUPINE_POSE, {
     breath: { inhale: -0.3 },
     scapula: { protract: -6 },
