@@ -1,9 +1,9 @@
-import { isLoadedFlexion, isMain } from '@/engines/exercises/traits';
+import { isLoadedFlexion, isMain, listUncoveredAreas } from '@/engines/exercises/traits';
 import type { User } from '@/engines/training/user';
 import type { Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
-import { createItem, getTotalSeconds, toWorkoutExercise, type Item } from './items';
+import { createItem, getTotalSeconds, listExercises, toWorkoutExercise, type Item } from './items';
 import { getRelaxedLimits, getStrictLimits, type Limits } from './limits';
 import { orderItems } from './order';
 import { EFFORT_RULES, MIN_FILLED_SHARE, type WorkoutRequest } from './request';
@@ -53,6 +53,12 @@ function addRepeats(selection: Selection, count: number): void {
   addUpTo(selection, 1, isRepeat);
 }
 
+function coverAreas(selection: Selection): void {
+  for (const area of selection.request.areas) {
+    addUpTo(selection, 1, (exercise) => isMain(exercise) && exercise.areas.includes(area));
+  }
+}
+
 function addWarmUpAndCoolDown(selection: Selection): void {
   const { request, user } = selection;
   const maxSeconds = Math.max(MIN_FRAME_LIMIT_SECONDS, FRAME_SECONDS_PER_MINUTE * request.minutes);
@@ -66,14 +72,14 @@ function addWarmUpAndCoolDown(selection: Selection): void {
 function addPlannedCounts(selection: Selection): void {
   const { minutes, effort } = selection.request;
   const { mobilityShare } = EFFORT_RULES[effort];
-  const mainCount = (1 - mobilityShare) * (BASE_MAIN_COUNT + MAIN_COUNT_PER_MINUTE * minutes);
-  addUpTo(selection, Math.round(mainCount), isMain);
-
   const warmUpCount = Math.round(mobilityShare * WARM_UP_COUNT_PER_MINUTE * minutes);
   for (let count = 2; count <= warmUpCount; count += 1) {
     addUpTo(selection, count, (exercise) => exercise.role === 'warmUp');
     addUpTo(selection, count, (exercise) => exercise.role === 'coolDown');
   }
+
+  const mainCount = (1 - mobilityShare) * (BASE_MAIN_COUNT + MAIN_COUNT_PER_MINUTE * minutes);
+  addUpTo(selection, Math.round(mainCount), isMain);
 }
 
 function fillRemainingTime(selection: Selection): void {
@@ -90,6 +96,7 @@ function selectItems(request: WorkoutRequest, user: User, limits: Limits): Item[
   for (const choices of requiredChoices) addFirstFitting(selection, choices);
   addRepeats(selection, Math.min(1, repeatCount));
   addUpTo(selection, 1, isOpener);
+  coverAreas(selection);
   addWarmUpAndCoolDown(selection);
   addRepeats(selection, repeatCount);
   addPlannedCounts(selection);
@@ -104,13 +111,22 @@ function getSupportingShare({ effort }: WorkoutRequest, { preferences }: User): 
   return hasExclusions ? SUPPORTING_SHARE : 0;
 }
 
+function meetsRequest(items: readonly Item[], request: WorkoutRequest): boolean {
+  const exercises = listExercises(items);
+  const isMet = (choices: readonly Exercise[]): boolean =>
+    choices.length === 0 || choices.some((exercise) => exercises.includes(exercise));
+  return (
+    getTotalSeconds(items) >= MIN_FILLED_SHARE * request.minutes * 60 &&
+    listUncoveredAreas(exercises, request.areas).length === 0 &&
+    (request.requiredChoices ?? []).every(isMet)
+  );
+}
+
 /** Returns a workout for `request`. The same arguments always give the same workout. */
 export function buildWorkout(request: WorkoutRequest, requester: User): BuiltWorkout {
   const user = { ...requester, pace: request.pace };
-  const strictLimits = getStrictLimits(request);
-  const strictItems = selectItems(request, user, strictLimits);
-  const isFilled = getTotalSeconds(strictItems) >= MIN_FILLED_SHARE * strictLimits.totalSeconds;
-  const items = isFilled
+  const strictItems = selectItems(request, user, getStrictLimits(request));
+  const items = meetsRequest(strictItems, request)
     ? strictItems
     : selectItems(request, user, getRelaxedLimits(request, getSupportingShare(request, user)));
 

@@ -34,9 +34,12 @@ export interface Limits {
   positionChangeCount: number;
   flexionCount: number;
   wristCount: number;
+  /** For the candidates that she does not know. */
+  unknownDifficulty: number;
 }
 
-export function getStrictLimits({ areas, minutes, effort }: WorkoutRequest): Limits {
+export function getStrictLimits(request: WorkoutRequest): Limits {
+  const { areas, minutes, effort, maxUnknownDifficulty = Infinity } = request;
   const totalSeconds = minutes * 60;
   const mobilitySeconds = EFFORT_RULES[effort].mobilityShare * totalSeconds;
   return {
@@ -45,6 +48,7 @@ export function getStrictLimits({ areas, minutes, effort }: WorkoutRequest): Lim
     totalSeconds,
     mobilitySeconds: Math.max(MIN_MOBILITY_LIMIT_SECONDS, mobilitySeconds),
     supportingSeconds: 0,
+    unknownDifficulty: maxUnknownDifficulty,
     exerciseCount: BASE_EXERCISE_COUNT + EXERCISE_COUNT_PER_MINUTE * minutes,
   };
 }
@@ -54,6 +58,7 @@ export function getRelaxedLimits(request: WorkoutRequest, supportingShare: numbe
   const limits = getStrictLimits(request);
   return {
     ...limits,
+    unknownDifficulty: Infinity,
     supportingSeconds: supportingShare * limits.totalSeconds,
     exerciseCount: limits.exerciseCount + RELAXED_EXTRA_EXERCISE_COUNT,
     positionChangeCount: limits.positionChangeCount + RELAXED_EXTRA_POSITION_CHANGE_COUNT,

@@ -15,6 +15,8 @@ export interface WorkoutRequest {
   requiredChoices?: readonly (readonly Exercise[])[];
   /** The number of main exercises to take from the newest of `recentWorkouts`. By default 0. */
   repeatCount?: number;
+  /** An unknown exercise that is harder enters only as a required one, or at the relaxed limits. */
+  maxUnknownDifficulty?: number;
   /** Bounds on the number of sets, by exercise id. */
   setRanges?: Record<string, { min: number; max: number }>;
   /** The exercises to choose from, in place of those that are available to the user. */

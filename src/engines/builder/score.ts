@@ -1,4 +1,4 @@
-import { hasAnyArea, isMain, listUncoveredAreas } from '@/engines/exercises/traits';
+import { hasAnyArea, hasFirstArea, isMain, listUncoveredAreas } from '@/engines/exercises/traits';
 import { getPoints, UNLOCK_POINTS } from '@/engines/training/steps';
 import { isKnown, type User } from '@/engines/training/user';
 import type { Area, Exercise } from '@/types/catalog';
@@ -20,6 +20,7 @@ const SCORE_PER_OTHER_UNKNOWN = -1;
 const UNCOVERED_AREA_SCORE = 12;
 const USED_POSITION_SCORE = 1;
 const SCORE_PER_SAME_PROGRESSION = -2;
+const SECONDARY_AREA_SCORE = -1.5;
 const TRUNK_SUPPORTING_SCORE = -3;
 const OTHER_SUPPORTING_SCORE = -7;
 
@@ -48,8 +49,9 @@ function getKnownScore(exercise: Exercise, request: WorkoutRequest, user: User):
   );
 }
 
-function getSupportingScore(exercise: Exercise, areas: readonly Area[]): number {
-  if (hasAnyArea(exercise, areas)) return 0;
+function getAreaScore(exercise: Exercise, areas: readonly Area[]): number {
+  if (hasFirstArea(exercise, areas)) return 0;
+  if (hasAnyArea(exercise, areas)) return SECONDARY_AREA_SCORE;
   return hasAnyArea(exercise, TRUNK_AREAS) ? TRUNK_SUPPORTING_SCORE : OTHER_SUPPORTING_SCORE;
 }
 
@@ -59,7 +61,7 @@ export function getHistoryScore(exercise: Exercise, request: WorkoutRequest, use
   const familiarityScore = isKnown(exercise, user)
     ? getKnownScore(exercise, request, user)
     : UNKNOWN_SCORE + (difficulty + stepIndex) * UNKNOWN_SCORE_PER_STEP;
-  return familiarityScore + getSupportingScore(exercise, request.areas);
+  return familiarityScore + getAreaScore(exercise, request.areas);
 }
 
 /** Returns a function for the part of the score that depends on the `items` chosen so far. */

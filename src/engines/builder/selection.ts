@@ -1,10 +1,10 @@
 import { hasAnyArea, isExtension, isLoadedFlexion, isMain } from '@/engines/exercises/traits';
 import { isAvailable } from '@/engines/training/steps';
-import type { User } from '@/engines/training/user';
+import { isKnown, type User } from '@/engines/training/user';
 import { getSetSeconds } from '@/engines/workout/durations';
 import type { Exercise, ExerciseRole } from '@/types/catalog';
 
-import { countItems, createItem, type ExerciseFilter, type Item } from './items';
+import { countItems, createItem, getTotalSeconds, type ExerciseFilter, type Item } from './items';
 import {
   admitFrame,
   getMaxMainSetCount,
@@ -20,7 +20,9 @@ import { createBalanceScorer, getHistoryScore } from './score';
 const MAX_SUPPORTING_DIFFICULTY = 2;
 const FRAME_ROLES: readonly ExerciseRole[] = ['warmUp', 'coolDown'];
 
-interface Candidate extends Item {
+interface Candidate {
+  exercise: Exercise;
+  item: Item;
   historyScore: number;
 }
 
@@ -39,18 +41,30 @@ function createFirstItem(exercise: Exercise, request: WorkoutRequest, user: User
   return createItem(exercise, request.setRanges?.[exercise.id]?.min ?? 1, user);
 }
 
-function listCandidates(request: WorkoutRequest, user: User): Candidate[] {
-  const { maxDifficulty } = EFFORT_RULES[request.effort];
+function isCandidate(
+  exercise: Exercise,
+  request: WorkoutRequest,
+  user: User,
+  limits: Limits,
+): boolean {
+  if (!isMain(exercise)) return true;
+  const { difficulty } = exercise;
+  const canSupport = limits.supportingSeconds > 0 && difficulty <= MAX_SUPPORTING_DIFFICULTY;
+  return (
+    difficulty <= EFFORT_RULES[request.effort].maxDifficulty &&
+    (difficulty <= limits.unknownDifficulty || isKnown(exercise, user)) &&
+    (canSupport || hasAnyArea(exercise, request.areas))
+  );
+}
+
+function listCandidates(request: WorkoutRequest, user: User, limits: Limits): Candidate[] {
   const exercises =
     request.candidates ?? user.catalog.exercises.filter((exercise) => isAvailable(exercise, user));
   return exercises
-    .filter((exercise) => !isMain(exercise) || exercise.difficulty <= maxDifficulty)
-    .filter(
-      (exercise) =>
-        hasAnyArea(exercise, request.areas) || exercise.difficulty <= MAX_SUPPORTING_DIFFICULTY,
-    )
+    .filter((exercise) => isCandidate(exercise, request, user, limits))
     .map((exercise) => ({
-      ...createFirstItem(exercise, request, user),
+      exercise,
+      item: createFirstItem(exercise, request, user),
       historyScore: getHistoryScore(exercise, request, user),
     }));
 }
@@ -64,9 +78,11 @@ function findFrameItem(options: readonly Item[], request: WorkoutRequest): Item 
 }
 
 export function createSelection(request: WorkoutRequest, user: User, limits: Limits): Selection {
-  const candidates = listCandidates(request, user);
+  const candidates = listCandidates(request, user, limits);
   const frame = FRAME_ROLES.flatMap((role) => {
-    const options = candidates.filter((item) => item.exercise.role === role);
+    const options = candidates.flatMap(({ exercise, item }) =>
+      exercise.role === role ? item : [],
+    );
     return findFrameItem(options, request) ?? [];
   });
   return { request, user, limits: admitFrame(limits, frame), candidates, frame, items: [] };
@@ -79,15 +95,19 @@ export function completeFrame(items: readonly Item[], { frame }: Selection): Ite
   return [...items, ...frame.filter(isMissing)];
 }
 
-/** Returns the candidates that match `filter` and are not chosen yet, best first. */
+/** Returns the candidates that match `filter`, fit the time left and are not chosen, best first. */
 function rankCandidates(selection: Selection, filter: ExerciseFilter): Item[] {
-  const { candidates, items, request, user } = selection;
+  const { candidates, items, limits, request, user } = selection;
   const chosen = new Set(items.map((item) => item.exercise));
+  const secondsLeft = limits.totalSeconds - getTotalSeconds(items);
   const getBalanceScore = createBalanceScorer(items, request.areas, user);
   return sortByScore(
-    candidates.filter(({ exercise }) => filter(exercise) && !chosen.has(exercise)),
+    candidates.filter(
+      ({ exercise, item }) =>
+        item.seconds <= secondsLeft && !chosen.has(exercise) && filter(exercise),
+    ),
     ({ exercise, historyScore }) => historyScore + getBalanceScore(exercise),
-  );
+  ).map(({ item }) => item);
 }
 
 function addIfWithinLimits(selection: Selection, added: readonly Item[]): boolean {

@@ -25,3 +25,8 @@ export function hasAnyArea(exercise: Exercise, areas: readonly Area[]): boolean 
 export function listUncoveredAreas(exercises: readonly Exercise[], areas: readonly Area[]): Area[] {
   return areas.filter((area) => !exercises.some((exercise) => exercise.areas.includes(area)));
 }
+
+/** An exercise lists the area that it works most first. */
+export function hasFirstArea({ areas: [firstArea] }: Exercise, areas: readonly Area[]): boolean {
+  return firstArea !== undefined && areas.includes(firstArea);
+}

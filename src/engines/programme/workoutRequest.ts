@@ -4,7 +4,7 @@ import {
   SHORT_WORKOUT_MINUTES,
   type WorkoutRequest,
 } from '@/engines/builder/request';
-import { hasAnyArea, isMain } from '@/engines/exercises/traits';
+import { hasAnyArea, hasFirstArea, isMain } from '@/engines/exercises/traits';
 import { followsKnownStep, getPoints, isPlayable, UNLOCK_POINTS } from '@/engines/training/steps';
 import { isKnown, type User } from '@/engines/training/user';
 import type { Exercise } from '@/types/catalog';
@@ -25,7 +25,8 @@ const MAX_NEW_DIFFICULTY_AFTER_TOO_HARD = 1;
 const SHORT_WORKOUT_REPEAT_COUNT = 2;
 const LONG_WORKOUT_REPEAT_COUNT = 3;
 /** Each outweighs the terms after it in the ranking of new exercises. */
-const NEW_MAIN_SCORE = 20;
+const NEW_MAIN_SCORE = 40;
+const FIRST_AREA_SCORE = 20;
 const NEXT_STEP_SCORE = 10;
 
 /** What the programme's position and her latest ratings allow in the next workout. */
@@ -36,7 +37,8 @@ interface Stage {
   effort: PlanEffort;
   maxNewDifficulty: number;
   target?: Exercise;
-  canIntroduceTarget: boolean;
+  /** 0 in the last phase, which is the one that introduces the target. */
+  phasesLeftCount: number;
 }
 
 function getStage(programme: Programme, { answers, training, catalog }: User): Stage {
@@ -51,25 +53,24 @@ function getStage(programme: Programme, { answers, training, catalog }: User): S
     training.lightWorkoutCount > 0 ||
     hasStreak('tooHard') ||
     LIGHT_WORKOUT_INDEXES[answers.sessionsPerWeek]?.includes(indexInWeek);
-  const phaseIndex =
-    getPhaseIndex(getWeekIndex(programme, answers), answers) + (hasStreak('tooEasy') ? 1 : 0);
-  const isLastPhase = phaseIndex >= LAST_PHASE_INDEX;
-  const fullEffort = isLastPhase && !wasTooHard ? 'strong' : 'normal';
-  const phaseDifficulty = programme.startDifficulty + Math.min(phaseIndex, LAST_PHASE_INDEX);
+  const ownPhaseIndex = getPhaseIndex(getWeekIndex(programme, answers), answers);
+  const phaseIndex = Math.min(ownPhaseIndex + (hasStreak('tooEasy') ? 1 : 0), LAST_PHASE_INDEX);
+  const fullEffort = phaseIndex === LAST_PHASE_INDEX && !wasTooHard ? 'strong' : 'normal';
+  const phaseDifficulty = programme.startDifficulty + phaseIndex;
   return {
     recentWorkouts,
     indexInWeek,
     effort: isLight ? 'light' : fullEffort,
     maxNewDifficulty: wasTooHard ? MAX_NEW_DIFFICULTY_AFTER_TOO_HARD : phaseDifficulty,
     target: catalog.exercises.find(({ id }) => id === programme.targetExerciseId),
-    canIntroduceTarget: isLastPhase,
+    phasesLeftCount: LAST_PHASE_INDEX - phaseIndex,
   };
 }
 
 function isSuitable(exercise: Exercise, stage: Stage, user: User): boolean {
   const canIntroduce =
     exercise.difficulty <= stage.maxNewDifficulty &&
-    (exercise !== stage.target || stage.canIntroduceTarget);
+    (exercise !== stage.target || stage.phasesLeftCount === 0);
   return (
     hasAnyArea(exercise, user.answers.areas) &&
     exercise.difficulty <= EFFORT_RULES[stage.effort].maxDifficulty &&
@@ -78,10 +79,14 @@ function isSuitable(exercise: Exercise, stage: Stage, user: User): boolean {
   );
 }
 
-/** Returns her hardest step towards the target, in every second workout, or two of three at first. */
+/**
+ * Returns her hardest step towards the target when it is due: in every second workout, and in two
+ * of three until it has its points. While more steps than phases are left, that is every workout.
+ */
 function findDueGoalStep(stage: Stage, user: User): Exercise | undefined {
   if (stage.target === undefined || stage.effort === 'light') return undefined;
-  const goalStep = listStepsToTarget(stage.target, user).findLast(
+  const steps = listStepsToTarget(stage.target, user);
+  const goalStep = steps.findLast(
     (step) =>
       isSuitable(step, stage, user) && (isKnown(step, user) || followsKnownStep(step, user)),
   );
@@ -91,7 +96,9 @@ function findDueGoalStep(stage: Stage, user: User): Exercise | undefined {
     (workout) => goalStep.id in workout.setCounts,
   );
   const isStillLearning = getPoints(goalStep, user) < UNLOCK_POINTS;
-  return !isInPrevious || (isStillLearning && !isInBeforePrevious) ? goalStep : undefined;
+  const isBehind = steps.length - 1 - steps.indexOf(goalStep) > stage.phasesLeftCount;
+  const isDue = !isInPrevious || (isStillLearning && (isBehind || !isInBeforePrevious));
+  return isDue ? goalStep : undefined;
 }
 
 /** A new exercise stays due until a workout has had one. */
@@ -100,7 +107,10 @@ function isNewExerciseDue({ recentWorkouts, indexInWeek }: Stage): boolean {
   return recentWorkouts.length > 0 && !workoutsSinceDue.some((workout) => workout.hasNewExercise);
 }
 
-/** Main exercises come first: the next steps, hardest first, and then the others, easiest first. */
+/**
+ * Main exercises come first, and among them those that mainly work a chosen area. Then come the
+ * next steps, hardest first, and last the others, easiest first.
+ */
 function rankNewExercises(stage: Stage, user: User): Exercise[] {
   const options = user.catalog.exercises.filter(
     (exercise) => !isKnown(exercise, user) && isSuitable(exercise, stage, user),
@@ -109,6 +119,7 @@ function rankNewExercises(stage: Stage, user: User): Exercise[] {
     options,
     (exercise) =>
       (isMain(exercise) ? NEW_MAIN_SCORE : 0) +
+      (hasFirstArea(exercise, user.answers.areas) ? FIRST_AREA_SCORE : 0) +
       (followsKnownStep(exercise, user)
         ? NEXT_STEP_SCORE + exercise.difficulty
         : -exercise.difficulty),
@@ -150,6 +161,7 @@ export function getPlanRequest(
       needsNewExercise ? rankNewExercises(stage, user) : [],
     ],
     repeatCount: isShort ? SHORT_WORKOUT_REPEAT_COUNT : LONG_WORKOUT_REPEAT_COUNT,
+    maxUnknownDifficulty: stage.maxNewDifficulty,
     setRanges: getSetRanges(stage),
   };
 }
