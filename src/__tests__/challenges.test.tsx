@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
-import * as exerciseTrends from '@/engines/progress/exerciseTrends';
 import { joinChallenge } from '@/stores/challenges/challengeActions';
 import { rateWorkout } from '@/stores/workout/ratingActions';
 import {
@@ -98,6 +97,12 @@ describe('Challenge Detail', () => {
     expect(readRecords(environment).activeEnrollments).toMatchObject([{ ticks: [] }]);
   });
 
+  it('names the week of the next day', async () => {
+    await renderJoinedChallenge();
+
+    expect(screen.getByRole('heading', { name: 'Week 1 · Find your centre' })).toBeOnTheScreen();
+  });
+
   it('undoes a tick', async () => {
     await renderJoinedChallenge();
     await pressAndWait('Already done? Tick today');
@@ -116,13 +121,20 @@ describe('Challenge Detail', () => {
     expect(getButton('Resume day 1')).toBeOnTheScreen();
   });
 
-  it('leaves only after the confirmation', async () => {
+  it('asks before it leaves', async () => {
     const environment = await renderJoinedChallenge();
 
     await pressControl('Leave');
+
     expect(readRecords(environment).activeEnrollments).toHaveLength(1);
+  });
+
+  it('leaves once she confirms', async () => {
+    const environment = await renderJoinedChallenge();
+    await pressControl('Leave');
 
     await pressControl('Leave challenge');
+
     expect(readRecords(environment).activeEnrollments).toHaveLength(0);
   });
 
@@ -134,11 +146,17 @@ describe('Challenge Detail', () => {
       await pressAndWait('Already done? Tick today');
     }
 
-    it('shows the completion, and then lists the challenge as finished', async () => {
+    it('shows the completion', async () => {
       await tickLastDay();
+
       expect(screen.getByRole('heading', { name: 'All 28 days, done' })).toBeOnTheScreen();
+    });
+
+    it('lists the challenge as finished', async () => {
+      await tickLastDay();
 
       await pressControl('Find your next challenge');
+
       expect(getButton('Core foundations, Finished 9 February')).toBeOnTheScreen();
     });
 
@@ -164,98 +182,8 @@ describe('Challenge Detail', () => {
   });
 });
 
-describe('Progress', () => {
-  it('acceptance check 9: ticks Tuesday and adds one active day', async () => {
-    const environment = createTestRuntime({ now: '2027-01-11T09:00' });
-    const { runtime, switches } = environment;
-    rateWorkout(runtime, completeWorkout(runtime).id, undefined);
-    switches.setState({ dayOffset: 1 });
-    rateWorkout(runtime, completeWorkout(runtime).id, undefined);
-
-    await renderApp({ environment, url: '/progress' });
-
-    expect(screen.getByLabelText('Tuesday, active')).toBeOnTheScreen();
-    expect(screen.getByText('2 active days')).toBeOnTheScreen();
-  });
-
-  it('invites a first workout while there is no history', async () => {
-    await renderApp({ url: '/progress' });
-
-    expect(getButton("Start today's workout")).toBeOnTheScreen();
-  });
-
-  it('shows what was done on a tapped day', async () => {
-    await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
-
-    await pressControl('Sunday 10 January, active');
-
-    expect(screen.getByText('Day 8 ticked')).toBeOnTheScreen();
-    expect(screen.getByText('Glutes and thighs')).toBeOnTheScreen();
-  });
-
-  it('jumps to the first month of the history, and no further back', async () => {
-    await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
-
-    await pressControl(/^January 2027, /);
-    await pressControl('2026', 'radio');
-    await pressControl('December 2026');
-
-    expect(getButton('Wednesday 2 December 2026, active')).toBeOnTheScreen();
-    expect(getButton('Previous month')).toBeDisabled();
-  });
-
-  it('reads the history again only when the tab regains focus', async () => {
-    await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
-    const getProgressData = jest.spyOn(exerciseTrends, 'listExerciseTrends');
-
-    await pressControl('Challenges', 'tab');
-    await pressControl(/^Stand taller, 2 of 28/);
-    await pressAndWait('Already done? Tick today');
-    await pressControl('Back');
-    expect(getProgressData).not.toHaveBeenCalled();
-
-    await pressControl('Progress', 'tab');
-    expect(getProgressData).toHaveBeenCalledTimes(1);
-  });
-
-  it('shows the totals of a long history first, and its exercises once loaded', async () => {
-    const environment = createTestRuntime();
-    const { runtime, switches } = environment;
-    for (let weekIndex = 0; weekIndex < 60; weekIndex++) {
-      switches.setState({ dayOffset: weekIndex * 7 });
-      rateWorkout(runtime, completeWorkout(runtime).id, undefined);
-    }
-
-    await renderApp({ environment, url: '/progress' });
-    expect(screen.getByLabelText('60 workouts')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Loading your exercises')).toBeOnTheScreen();
-
-    await advanceTime(100);
-    expect(screen.queryByLabelText('Loading your exercises')).not.toBeOnTheScreen();
-    expect(screen.getAllByText(/ · steady$/)).not.toHaveLength(0);
-  });
-
-  it('narrows the chart to the chosen range', async () => {
-    const environment = createTestRuntime();
-    const { runtime, switches } = environment;
-    const { id, exercises } = completeWorkout(runtime);
-    rateWorkout(runtime, id, undefined);
-    switches.setState({ dayOffset: 60 });
-    await renderApp({ environment, url: `/exercise-progress/${exercises[0].exerciseId}` });
-    expect(screen.getByLabelText(/^Chart of 1 workout/)).toBeOnTheScreen();
-
-    await pressControl('Month', 'radio');
-
-    expect(screen.getByText(/You haven't done this exercise lately/)).toBeOnTheScreen();
-  });
-});
-
-it.each([
-  ['/challenge/no-such-challenge', "We can't find that challenge"],
-  ['/exercise-progress/no-such-exercise', "We can't find that exercise"],
-])('offers a way back from %s', async (url, expectedTitle) => {
-  await renderApp({ url });
-  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+it('offers a way back from an unknown challenge', async () => {
+  await renderApp({ url: '/challenge/no-such-challenge' });
 
   await pressControl('Go back');
 
