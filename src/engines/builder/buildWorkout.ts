@@ -72,14 +72,14 @@ function addWarmUpAndCoolDown(selection: Selection): void {
 function addPlannedCounts(selection: Selection): void {
   const { minutes, effort } = selection.request;
   const { mobilityShare } = EFFORT_RULES[effort];
+  const mainCount = (1 - mobilityShare) * (BASE_MAIN_COUNT + MAIN_COUNT_PER_MINUTE * minutes);
+  addUpTo(selection, Math.round(mainCount), isMain);
+
   const warmUpCount = Math.round(mobilityShare * WARM_UP_COUNT_PER_MINUTE * minutes);
   for (let count = 2; count <= warmUpCount; count += 1) {
     addUpTo(selection, count, (exercise) => exercise.role === 'warmUp');
     addUpTo(selection, count, (exercise) => exercise.role === 'coolDown');
   }
-
-  const mainCount = (1 - mobilityShare) * (BASE_MAIN_COUNT + MAIN_COUNT_PER_MINUTE * minutes);
-  addUpTo(selection, Math.round(mainCount), isMain);
 }
 
 function fillRemainingTime(selection: Selection): void {

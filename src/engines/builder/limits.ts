@@ -13,7 +13,6 @@ const BASE_EXERCISE_COUNT = 4;
 const EXERCISE_COUNT_PER_MINUTE = 0.6;
 const MIN_MOBILITY_LIMIT_SECONDS = 120;
 const MAX_PROGRESSION_STEP_COUNT = 2;
-/** For the main exercises of each position except supine. */
 const MAX_POSITION_EXERCISE_COUNT = 3;
 export const MAX_SET_COUNT = 3;
 /** For an exercise that is unknown, or of `DEMANDING_DIFFICULTY` or more. */
@@ -22,6 +21,7 @@ const DEMANDING_DIFFICULTY = 4;
 
 const RELAXED_EXTRA_EXERCISE_COUNT = 2;
 const RELAXED_EXTRA_POSITION_CHANGE_COUNT = 1;
+const RELAXED_EXTRA_POSITION_EXERCISE_COUNT = 1;
 
 /** Each number is a maximum for the whole workout. */
 export interface Limits {
@@ -32,6 +32,8 @@ export interface Limits {
   supportingSeconds: number;
   exerciseCount: number;
   positionChangeCount: number;
+  /** For the main exercises of each position except supine. */
+  positionExerciseCount: number;
   flexionCount: number;
   wristCount: number;
   /** For the candidates that she does not know. */
@@ -48,6 +50,7 @@ export function getStrictLimits(request: WorkoutRequest): Limits {
     totalSeconds,
     mobilitySeconds: Math.max(MIN_MOBILITY_LIMIT_SECONDS, mobilitySeconds),
     supportingSeconds: 0,
+    positionExerciseCount: MAX_POSITION_EXERCISE_COUNT,
     unknownDifficulty: maxUnknownDifficulty,
     exerciseCount: BASE_EXERCISE_COUNT + EXERCISE_COUNT_PER_MINUTE * minutes,
   };
@@ -62,6 +65,7 @@ export function getRelaxedLimits(request: WorkoutRequest, supportingShare: numbe
     supportingSeconds: supportingShare * limits.totalSeconds,
     exerciseCount: limits.exerciseCount + RELAXED_EXTRA_EXERCISE_COUNT,
     positionChangeCount: limits.positionChangeCount + RELAXED_EXTRA_POSITION_CHANGE_COUNT,
+    positionExerciseCount: limits.positionExerciseCount + RELAXED_EXTRA_POSITION_EXERCISE_COUNT,
   };
 }
 
@@ -96,7 +100,7 @@ export function keepsTimeLimits(items: readonly Item[], limits: Limits): boolean
 }
 
 /** Returns true when `items` has too many main exercises that resemble `added`. */
-function isOverused(added: Exercise, items: readonly Item[]): boolean {
+function isOverused(added: Exercise, items: readonly Item[], limits: Limits): boolean {
   const isSameProgression = (other: Exercise): boolean =>
     other.progressionId === added.progressionId;
   const isSamePosition = (other: Exercise): boolean =>
@@ -105,7 +109,7 @@ function isOverused(added: Exercise, items: readonly Item[]): boolean {
     isMain(added) &&
     (countItems(items, isSameProgression) > MAX_PROGRESSION_STEP_COUNT ||
       (added.position !== 'supine' &&
-        countItems(items, isSamePosition) > MAX_POSITION_EXERCISE_COUNT))
+        countItems(items, isSamePosition) > limits.positionExerciseCount))
   );
 }
 
@@ -116,7 +120,7 @@ export function keepsLimits(items: readonly Item[], added: Exercise, limits: Lim
     keepsTimeLimits(items, limits) &&
     countItems(items, isLoadedFlexion) <= limits.flexionCount &&
     countItems(items, isWristLoaded) <= limits.wristCount &&
-    !isOverused(added, items);
+    !isOverused(added, items, limits);
   if (!keepsTotals) return false;
 
   const orderedItems = orderItems(items);

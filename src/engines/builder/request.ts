@@ -29,7 +29,7 @@ interface EffortRules {
   /** The share of the time that warm-ups and cool-downs may take. */
   mobilityShare: number;
   maxMobilitySets: number;
-  /** An exercise gains a set only while its moving time stays within this. */
+  /** The moving time of all the sets of one exercise. */
   maxWorkSeconds: number;
   /** Added to a known exercise's score for each difficulty above 1. */
   difficultyScore: number;

@@ -1,10 +1,9 @@
-import { hasAnyArea, hasFirstArea, isMain, listUncoveredAreas } from '@/engines/exercises/traits';
-import { getPoints, UNLOCK_POINTS } from '@/engines/training/steps';
+import { hasAnyArea, hasFirstArea } from '@/engines/exercises/traits';
 import { isKnown, type User } from '@/engines/training/user';
 import type { Area, Exercise } from '@/types/catalog';
 import type { RecentWorkout } from '@/types/training';
 
-import { countItems, listExercises, type Item } from './items';
+import { countItems, type Item } from './items';
 import { EFFORT_RULES, type WorkoutRequest } from './request';
 
 // A score of 1 is the value of one more workout since an exercise was last played.
@@ -12,13 +11,9 @@ const MAX_RECENCY_SCORE = 8;
 const LAST_WORKOUT_SCORE = -1;
 const LAST_TWO_WORKOUTS_SCORE = -6;
 const SCORE_PER_RECENT_USE = -0.5;
-const STILL_LEARNING_SCORE = 1;
-const OUTGROWN_SCORE = -1;
 const UNKNOWN_SCORE = 2;
 const UNKNOWN_SCORE_PER_STEP = -0.5;
 const SCORE_PER_OTHER_UNKNOWN = -1;
-const UNCOVERED_AREA_SCORE = 12;
-const USED_POSITION_SCORE = 1;
 const SCORE_PER_SAME_PROGRESSION = -2;
 const SECONDARY_AREA_SCORE = -1.5;
 const TRUNK_SUPPORTING_SCORE = -3;
@@ -37,14 +32,8 @@ function getRecencyScore(exercise: Exercise, recentWorkouts: readonly RecentWork
 }
 
 function getKnownScore(exercise: Exercise, request: WorkoutRequest, user: User): number {
-  const isStillLearning = isMain(exercise) && getPoints(exercise, user) < UNLOCK_POINTS;
-  const isOutgrown = user.catalog
-    .listSteps(exercise)
-    .some((step) => step.difficulty > exercise.difficulty && isKnown(step, user));
   return (
     getRecencyScore(exercise, request.recentWorkouts ?? user.training.recentWorkouts) +
-    (isStillLearning ? STILL_LEARNING_SCORE : 0) +
-    (isOutgrown ? OUTGROWN_SCORE : 0) +
     (exercise.difficulty - 1) * EFFORT_RULES[request.effort].difficultyScore
   );
 }
@@ -67,19 +56,13 @@ export function getHistoryScore(exercise: Exercise, request: WorkoutRequest, use
 /** Returns a function for the part of the score that depends on the `items` chosen so far. */
 export function createBalanceScorer(
   items: readonly Item[],
-  areas: readonly Area[],
   user: User,
 ): (exercise: Exercise) => number {
-  const exercises = listExercises(items);
-  const uncoveredAreas = listUncoveredAreas(exercises.filter(isMain), areas);
-  const positions = exercises.map((exercise) => exercise.position);
-  const progressionIds = exercises.flatMap((exercise) => exercise.progressionId ?? []);
+  const progressionIds = items.flatMap(({ exercise }) => exercise.progressionId ?? []);
   const settledShare = Math.min(1, user.training.recentWorkouts.length / SETTLING_WORKOUT_COUNT);
   const unknownCount = countItems(items, (exercise) => !isKnown(exercise, user));
 
   return (exercise) =>
-    (isMain(exercise) && hasAnyArea(exercise, uncoveredAreas) ? UNCOVERED_AREA_SCORE : 0) +
-    (positions.includes(exercise.position) ? USED_POSITION_SCORE : 0) +
     (isKnown(exercise, user) ? 0 : settledShare * unknownCount * SCORE_PER_OTHER_UNKNOWN) +
     progressionIds.filter((id) => id === exercise.progressionId).length *
       SCORE_PER_SAME_PROGRESSION;

@@ -1,4 +1,5 @@
 import { hasAnyArea, isExtension, isLoadedFlexion, isMain } from '@/engines/exercises/traits';
+import { getCurrentAmount } from '@/engines/training/amounts';
 import { isAvailable } from '@/engines/training/steps';
 import { isKnown, type User } from '@/engines/training/user';
 import { getSetSeconds } from '@/engines/workout/durations';
@@ -49,9 +50,11 @@ function isCandidate(
 ): boolean {
   if (!isMain(exercise)) return true;
   const { difficulty } = exercise;
+  const { maxDifficulty, maxWorkSeconds } = EFFORT_RULES[request.effort];
   const canSupport = limits.supportingSeconds > 0 && difficulty <= MAX_SUPPORTING_DIFFICULTY;
   return (
-    difficulty <= EFFORT_RULES[request.effort].maxDifficulty &&
+    difficulty <= maxDifficulty &&
+    getSetSeconds(exercise, getCurrentAmount(user.training, exercise)) <= maxWorkSeconds &&
     (difficulty <= limits.unknownDifficulty || isKnown(exercise, user)) &&
     (canSupport || hasAnyArea(exercise, request.areas))
   );
@@ -97,10 +100,10 @@ export function completeFrame(items: readonly Item[], { frame }: Selection): Ite
 
 /** Returns the candidates that match `filter`, fit the time left and are not chosen, best first. */
 function rankCandidates(selection: Selection, filter: ExerciseFilter): Item[] {
-  const { candidates, items, limits, request, user } = selection;
+  const { candidates, items, limits, user } = selection;
   const chosen = new Set(items.map((item) => item.exercise));
   const secondsLeft = limits.totalSeconds - getTotalSeconds(items);
-  const getBalanceScore = createBalanceScorer(items, request.areas, user);
+  const getBalanceScore = createBalanceScorer(items, user);
   return sortByScore(
     candidates.filter(
       ({ exercise, item }) =>
