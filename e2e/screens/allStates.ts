@@ -3,12 +3,14 @@ import { exercisesStates } from './exercisesStates';
 import { homeStates } from './homeStates';
 import { onboardingStates } from './onboardingStates';
 import { playerStates } from './playerStates';
+import { programmeStates } from './programmeStates';
 import { progressStates } from './progressStates';
 import { settingsStates } from './settingsStates';
 
 export const allStates = [
   ...onboardingStates,
   ...homeStates,
+  ...programmeStates,
   ...playerStates,
   ...challengesStates,
   ...progressStates,

@@ -28,7 +28,7 @@ export const progressStates: ScreenState[] = [
     name: 'progress-exercises',
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: '/progress' });
-      await page.getByText(/^Estimated goal date/).evaluate((text) => text.scrollIntoView());
+      await page.getByText('Your exercises').evaluate((text) => text.scrollIntoView());
     },
   },
   {
