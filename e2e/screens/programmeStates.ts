@@ -8,7 +8,10 @@ const path = '/programme';
 
 export const programmeStates: ScreenState[] = [
   { name: 'programme-first-day', open: (page) => openScenario(page, 'subscribed', { path }) },
-  { name: 'programme-six-weeks', open: (page) => openScenario(page, 'history-six-weeks', { path }) },
+  {
+    name: 'programme-six-weeks',
+    open: (page) => openScenario(page, 'history-six-weeks', { path }),
+  },
   { name: 'programme-one-area', open: (page) => openScenario(page, 'all-cautions', { path }) },
   {
     name: 'programme-level-cautions',

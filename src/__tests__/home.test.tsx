@@ -25,7 +25,7 @@ describe('Home', () => {
   it("names the workout's areas", async () => {
     await renderApp();
 
-    expect(screen.getByText('Glutes and thighs')).toBeOnTheScreen();
+    expect(screen.getByText(/^Glutes and thighs · \d+ min · \d+ exercises$/)).toBeOnTheScreen();
   });
 
   it('turns over to a rest day at midnight while open', async () => {

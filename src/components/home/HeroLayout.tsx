@@ -8,14 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme';
 
 /** The height that the rest of the hero and the tab bar need, so that the main button is in view. */
-const RESERVED_HEIGHT = 390;
+const RESERVED_HEIGHT = 350;
 const MIN_PICTURE_HEIGHT = 120;
 const MAX_PICTURE_HEIGHT_RATIO = 0.38;
 
 interface HeroLayoutProps {
   title: string;
-  /** One or two short lines under the title. */
-  details: string[];
+  detail: string;
   badge?: ReactNode;
   pictureExerciseId: string;
   /** The hero's actions. */
@@ -24,7 +23,7 @@ interface HeroLayoutProps {
 
 export function HeroLayout({
   title,
-  details,
+  detail,
   badge,
   pictureExerciseId,
   children,
@@ -39,13 +38,9 @@ export function HeroLayout({
           {title}
         </Text>
         <View style={styles.detailRow}>
-          <View style={styles.details}>
-            {details.map((detail) => (
-              <Text key={detail} variant="bodySmall" color="textMuted">
-                {detail}
-              </Text>
-            ))}
-          </View>
+          <Text variant="bodySmall" color="textMuted" style={styles.detail}>
+            {detail}
+          </Text>
           {badge}
         </View>
       </Column>
@@ -66,9 +61,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xxs,
+    gap: 6,
     paddingTop: spacing.xxs,
   },
-  details: { flexShrink: 1 },
+  detail: { flexShrink: 1 },
   actions: { paddingTop: spacing.xxs },
 });

@@ -18,7 +18,7 @@ export function InProgressHero({ workout }: { workout: Workout }): ReactElement 
   return (
     <HeroLayout
       title={formatWorkoutTitle(workout.source)}
-      details={[formatResumePosition(workout)]}
+      detail={formatResumePosition(workout)}
       badge={<Badge icon="pause" title="In progress" />}
       pictureExerciseId={nextExercise?.exerciseId ?? getCoverExerciseId(workout.exercises, catalog)}
     >

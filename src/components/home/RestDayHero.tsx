@@ -11,7 +11,7 @@ export function RestDayHero(): ReactElement {
   const draft = usePlanDraft();
   const startWorkout = useStartWorkout();
   return (
-    <HeroLayout details={['Rest day']} title="Time to recover" pictureExerciseId="childs-pose">
+    <HeroLayout detail="Rest day" title="Time to recover" pictureExerciseId="childs-pose">
       <NextWorkoutRow />
       <Button title="Train anyway" variant="secondary" onPress={() => startWorkout(draft)} />
     </HeroLayout>

@@ -26,10 +26,7 @@ export function WorkoutDayHero(): ReactElement {
   return (
     <HeroLayout
       title={formatWorkoutName(workout.name)}
-      details={[
-        formatAreas(profile.areas),
-        formatWorkoutSize(workout.exercises, catalog, coach.pace),
-      ]}
+      detail={`${formatAreas(profile.areas)} · ${formatWorkoutSize(workout.exercises, catalog, coach.pace)}`}
       badge={<WorkoutBadge workout={workout} />}
       pictureExerciseId={workout.coverExerciseId}
     >

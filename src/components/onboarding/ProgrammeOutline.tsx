@@ -23,12 +23,12 @@ export function ProgrammeOutline({ weeks, target }: ProgrammeOutlineProps): Reac
     <ListCard>
       {target && (
         <View accessible style={styles.target}>
-          <ExerciseThumbnail exerciseId={target.id} width={120} />
+          <ExerciseThumbnail exerciseId={target.id} width={108} />
           <View style={styles.texts}>
             <Text variant="overline">Your target move</Text>
             <Text variant="title">{target.name}</Text>
             <Text variant="caption" color="textMuted">
-              We'll build up to it, step by step.
+              One step at a time.
             </Text>
           </View>
         </View>

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { GOAL_LABELS } from '@/engines/text/labels';
 import { usePlanRecords } from '@/hooks/useRecords';
 
@@ -40,6 +42,8 @@ function TargetPathCard(): ReactElement | null {
 export function ProgrammeScreen(): ReactElement {
   const { plan, profile } = usePlanRecords();
   const position = useProgrammePosition();
+  const isWide = useIsWide();
+  const phaseWeeks = <PhaseWeeks position={position} />;
   return (
     <Screen
       heroColor="primarySurface"
@@ -51,9 +55,14 @@ export function ProgrammeScreen(): ReactElement {
           isOnPrimarySurface
         />
       }
-      hero={<ProgrammeFigures position={position} goalDate={plan.estimatedGoalDate} />}
+      hero={
+        <>
+          <ProgrammeFigures position={position} goalDate={plan.estimatedGoalDate} />
+          {isWide && <Column>{phaseWeeks}</Column>}
+        </>
+      }
     >
-      <PhaseWeeks position={position} />
+      {!isWide && phaseWeeks}
       <ProgrammeNotice />
       <TargetPathCard />
       <SecondAreaCard />

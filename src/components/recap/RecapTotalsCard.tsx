@@ -7,8 +7,6 @@ import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import type { Recap } from '@/engines/programme/recap';
 import { createThemedStyles, spacing } from '@/theme';
 
-const PICTURE_HEIGHT = 180;
-
 /** The furthest step that she reached. It says "reached" of the target only when that is true. */
 export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
   const styles = useStyles();
@@ -24,7 +22,7 @@ export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
             }
             style={styles.badge}
           />
-          <ExercisePicture exerciseId={furthestStep.id} variant="panel" style={styles.picture} />
+          <ExercisePicture exerciseId={furthestStep.id} variant="panel" />
         </View>
       )}
       <View style={styles.totals}>
@@ -39,8 +37,7 @@ export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
 const useStyles = createThemedStyles(({ colors, cardSurface }) => ({
   card: { ...cardSurface, overflow: 'hidden' },
   stage: { backgroundColor: colors.stage },
-  badge: { alignSelf: 'flex-end', margin: spacing.sm, marginBottom: 0 },
-  picture: { minHeight: PICTURE_HEIGHT, aspectRatio: 350 / PICTURE_HEIGHT },
+  badge: { alignSelf: 'flex-end', margin: spacing.sm, marginBottom: -spacing.xs, zIndex: 1 },
   totals: { flexDirection: 'row', padding: spacing.sm },
   divider: { width: 1, backgroundColor: colors.border },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -7,6 +7,9 @@ import { ExerciseThumbnail } from './ExerciseThumbnail';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Leaves the text enough room on a small phone. */
+const MAX_PICTURE_WIDTH_RATIO = 0.25;
 
 interface PictureRowProps {
   exerciseId: string;
@@ -30,11 +33,15 @@ export function PictureRow({
   children,
 }: PictureRowProps): ReactElement {
   const styles = useStyles();
+  const maxPictureWidth = useWindowDimensions().width * MAX_PICTURE_WIDTH_RATIO;
   const label = [overline, title, description].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <ExerciseThumbnail exerciseId={exerciseId} width={pictureWidth} />
+        <ExerciseThumbnail
+          exerciseId={exerciseId}
+          width={Math.min(pictureWidth, maxPictureWidth)}
+        />
         <View style={styles.texts}>
           {overline && <Text variant="overline">{overline}</Text>}
           <Text variant="label">{title}</Text>
