@@ -1,6 +1,7 @@
 import type { Catalog, Challenge, Exercise } from '@/types/catalog';
 
 import challengesJson from './challenges.json';
+import { coachCatalog } from './coachCatalog';
 import exercisesJson from './exercises.json';
 
 function getEntry<Entry>(entriesById: Map<string, Entry>, id: string): Entry {
@@ -30,6 +31,7 @@ export function createCatalog(exercises: Exercise[], challenges: Challenge[]): C
   return {
     exercises,
     challenges,
+    coach: coachCatalog,
     findExercise: (exerciseId) => exercisesById.get(exerciseId),
     getExercise: (exerciseId) => getEntry(exercisesById, exerciseId),
     listSteps: (exercise) => stepsByProgressionId.get(exercise.progressionId) ?? [],

@@ -1,3 +1,5 @@
+import type { CoachCatalog } from './coaching';
+
 export const AREAS = ['belly', 'glutes', 'thighs', 'arms', 'back', 'posture'] as const;
 export type Area = (typeof AREAS)[number];
 
@@ -68,6 +70,7 @@ export interface Challenge {
 export interface Catalog {
   exercises: readonly Exercise[];
   challenges: readonly Challenge[];
+  coach: CoachCatalog;
   findExercise(exerciseId: string): Exercise | undefined;
   getExercise(exerciseId: string): Exercise;
   /** Returns the progression of `exercise`, easiest first. It is empty unless the role is `main`. */

@@ -1,76 +1,83 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { catalog } from '@/catalog/catalog';
-import { voiceAssets } from '@/catalog/voiceAssets';
-import { voiceCueTexts } from '@/catalog/voiceCues';
-
-import { findSlotOverruns, listSlots } from '../../../scripts/media/src/voice/slots';
+import { clipAssets } from '@/catalog/clipAssets';
+import { isBundledClip, SAMPLE_CLIP_ID } from '@/catalog/coachCatalog';
+import clips from '@/catalog/coaching/clips.json';
+import { getClipKey, getMusicKey } from '@/engines/script/mediaKeys';
+import { COACH_VOICES, MUSIC_LOOP_IDS } from '@/types/coach';
+import { buildTestTimeline, createExercise } from '@dev/testing/scriptFixtures';
 
 const BUNDLED_DIRECTORY = join(__dirname, '../../../assets/voice');
 const MEDIA_DIRECTORY = join(__dirname, '../../../server/media');
-const WAV_HEADER_BYTES = 44;
-const BYTES_PER_SECOND = 32_000;
+const FRAME_BYTES = 144;
+const FRAME_HEADER = 0xfff364c4;
+const BYTES_PER_SECOND = 6000;
 
-const cueIds = Object.keys(voiceCueTexts);
-const bundledFileNames = cueIds.map((cueId) => `${cueId}.wav`);
-const audioKeys = catalog.exercises.flatMap(({ nameAudioKey, cueAudioKey }) => [
-  nameAudioKey,
-  cueAudioKey,
-]);
+const bundledIds = Object.keys(clips.bundled);
+const downloadedIds = Object.keys(clips.downloaded);
 
-function readClip(fileName) {
-  const directory = bundledFileNames.includes(fileName) ? BUNDLED_DIRECTORY : MEDIA_DIRECTORY;
-  return readFileSync(join(directory, fileName));
+function readClip(clipId, voice) {
+  return readFileSync(
+    join(isBundledClip(clipId) ? BUNDLED_DIRECTORY : MEDIA_DIRECTORY, getClipKey(clipId, voice)),
+  );
 }
 
-function getClipSeconds(clipId) {
-  return (readClip(`${clipId}.wav`).length - WAV_HEADER_BYTES) / BYTES_PER_SECOND;
+function getTotalBytes(clipIds) {
+  return COACH_VOICES.flatMap((voice) =>
+    clipIds.map((clipId) => readClip(clipId, voice).length),
+  ).reduce((sum, bytes) => sum + bytes);
 }
 
-function listWavFiles(directory) {
-  return readdirSync(directory).filter((fileName) => fileName.endsWith('.wav'));
+function isValidClip(clipId, voice) {
+  const bytes = readClip(clipId, voice);
+  const frameOffsets = Array.from(
+    { length: bytes.length / FRAME_BYTES },
+    (_, index) => index * FRAME_BYTES,
+  );
+  return (
+    bytes.length === Math.round(catalog.coach.getClipSeconds(clipId, voice) * BYTES_PER_SECOND) &&
+    // The byte after the header is 0 when the frame borrows no bits from earlier frames.
+    frameOffsets.every(
+      (offset) => bytes.readUInt32BE(offset) === FRAME_HEADER && bytes[offset + 4] === 0,
+    )
+  );
 }
 
-test('assets/voice holds exactly the clips of voiceCues.json', () => {
-  expect(new Set(listWavFiles(BUNDLED_DIRECTORY))).toEqual(new Set(bundledFileNames));
+describe.each(COACH_VOICES)('the %s voice', (voice) => {
+  test('every clip is independent MP3 frames, and as long as the catalog says', () => {
+    expect(
+      [...bundledIds, ...downloadedIds].filter((clipId) => !isValidClip(clipId, voice)),
+    ).toEqual([]);
+  });
+
+  test('every bundled clip has an asset', () => {
+    expect(new Set(Object.keys(clipAssets[voice]))).toEqual(new Set(bundledIds));
+  });
 });
 
-test('server/media holds exactly the audio keys of the exercises', () => {
-  expect(new Set(listWavFiles(MEDIA_DIRECTORY))).toEqual(new Set(audioKeys));
+test('counts, amounts, tones, closings and the sample need no download', () => {
+  const { cues } = buildTestTimeline(
+    catalog.exercises.map(({ id, maxAmount }) => createExercise(id, maxAmount, 3)),
+  );
+  const clipIds = cues
+    .filter(({ kind }) => ['count', 'amount', 'tone', 'closing'].includes(kind))
+    .flatMap((cue) => cue.clipIds);
+
+  expect([...clipIds, SAMPLE_CLIP_ID].filter((clipId) => !isBundledClip(clipId))).toEqual([]);
 });
 
-test('voiceAssets has an entry for every cue', () => {
-  expect(Object.keys(voiceAssets)).toEqual(cueIds);
+test('the bundled clips total at most 1 MB', () => {
+  expect(getTotalBytes(bundledIds)).toBeLessThanOrEqual(1_000_000);
 });
 
-test('the bundled clips total at most 1.2 MB', () => {
-  const totalBytes = bundledFileNames.reduce((sum, fileName) => sum + readClip(fileName).length, 0);
-  expect(totalBytes).toBeLessThanOrEqual(1_200_000);
+test('the downloaded clips total at most 38 MB', () => {
+  expect(getTotalBytes(downloadedIds)).toBeLessThanOrEqual(38_000_000);
 });
 
-test('every clip sequence fits its slot', () => {
-  expect(findSlotOverruns(listSlots(cueIds, catalog.exercises), getClipSeconds)).toEqual([]);
+test.each(MUSIC_LOOP_IDS)('%s is an MPEG-4 audio file', (loopId) => {
+  expect(readFileSync(join(MEDIA_DIRECTORY, getMusicKey(loopId))).toString('ascii', 4, 11)).toBe(
+    'ftypM4A',
+  );
 });
-
-test.each([...bundledFileNames, ...audioKeys])(
-  '%s is mono 16-bit PCM at 16 kHz with a 44-byte header',
-  (fileName) => {
-    const clip = readClip(fileName);
-    expect({
-      chunkIds: [0, 8, 12, 36].map((offset) => clip.toString('ascii', offset, offset + 4)),
-      formatTag: clip.readUInt16LE(20),
-      channelCount: clip.readUInt16LE(22),
-      sampleRate: clip.readUInt32LE(24),
-      bitsPerSample: clip.readUInt16LE(34),
-      dataBytes: clip.readUInt32LE(40),
-    }).toEqual({
-      chunkIds: ['RIFF', 'WAVE', 'fmt ', 'data'],
-      formatTag: 1,
-      channelCount: 1,
-      sampleRate: 16_000,
-      bitsPerSample: 16,
-      dataBytes: clip.length - WAV_HEADER_BYTES,
-    });
-  },
-);

@@ -15,6 +15,7 @@ export type CueKind =
   | 'tip'
   | 'encouragement'
   | 'progress'
+  | 'entry'
   | 'exit'
   | 'lesson'
   | 'closing';

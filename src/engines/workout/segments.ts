@@ -94,3 +94,7 @@ export function listSegments(
   segments.push({ kind: 'closing', startSeconds, endSeconds });
   return segments;
 }
+
+export function listItems(segments: readonly Segment[]): TimelineExercise[] {
+  return segments.flatMap((segment) => (segment.kind === 'introduction' ? [segment.item] : []));
+}

@@ -1,7 +1,8 @@
-// Usage: npm run voice:check [-- <clip id>...]
+// Usage: npm run voice:check [-- <clip key>...]
 import { clips, getClip, type Clip } from './clips';
 import { transcribeClips } from './pocketSphinx';
 import { countWordErrors, splitWords } from './wordErrors';
+import { COACH_VOICES } from '../../../../src/types/coach';
 
 interface Recognition {
   clip: Clip;
@@ -9,6 +10,9 @@ interface Recognition {
   wordCount: number;
   errorCount: number;
 }
+
+/** A general language model rarely predicts a lone number or an exercise's name. */
+const IDENTIFIED_KINDS = ['bundled', 'name'];
 
 function recognizeClips(selectedClips: Clip[], phrases?: string[]): Recognition[] {
   return transcribeClips(selectedClips, phrases).map((transcript, index) => {
@@ -19,48 +23,42 @@ function recognizeClips(selectedClips: Clip[], phrases?: string[]): Recognition[
   });
 }
 
-function printWordErrorRate(label: string, recognitions: Recognition[]): void {
-  const wordCount = recognitions.reduce((sum, item) => sum + item.wordCount, 0);
-  const errorCount = recognitions.reduce((sum, item) => sum + item.errorCount, 0);
-  const percent = ((100 * errorCount) / wordCount).toFixed(1);
-  console.log(`Word error rate, ${label}: ${percent}% (${errorCount} of ${wordCount} words)`);
-}
-
 function printMismatches(recognitions: Recognition[]): void {
   for (const { clip, transcript } of recognitions.filter(({ errorCount }) => errorCount > 0)) {
-    console.log(`${clip.id}\n  expected:   ${clip.text}\n  recognized: ${transcript}`);
+    console.log(`${clip.key}\n  expected:   ${clip.text}\n  recognized: ${transcript}`);
   }
 }
 
-/**
- * A general language model rarely predicts an isolated number or exercise name, so these clips
- * are also recognized against the texts of all clips of their kind.
- */
-function checkIdentification(kind: Clip['kind'], selectedClips: Clip[]): void {
-  const phrases = clips.filter((clip) => clip.kind === kind).map(({ text }) => text);
+function checkWordErrorRate(label: string, selectedClips: Clip[]): void {
+  const recognitions = recognizeClips(selectedClips);
+  const wordCount = recognitions.reduce((sum, item) => sum + item.wordCount, 0);
+  const errorCount = recognitions.reduce((sum, item) => sum + item.errorCount, 0);
+  const percent = ((100 * errorCount) / wordCount).toFixed(1);
+  printMismatches(recognitions);
+  console.log(`Word error rate, ${label}: ${percent}% (${errorCount} of ${wordCount} words)`);
+}
+
+function checkIdentification(label: string, selectedClips: Clip[], phrases: string[]): void {
   const recognitions = recognizeClips(selectedClips, phrases);
   const correctCount = recognitions.filter(({ errorCount }) => errorCount === 0).length;
   printMismatches(recognitions);
-  console.log(
-    `Identified among ${phrases.length} ${kind} texts: ${correctCount} of ${recognitions.length}`,
-  );
+  console.log(`Identified, ${label}: ${correctCount} of ${recognitions.length}`);
 }
 
-const clipIds = process.argv.slice(2);
-const checkedClips = clipIds.length > 0 ? clipIds.map(getClip) : clips;
-const transcriptions = recognizeClips(checkedClips);
+const spokenClips = clips.filter(({ text }) => text !== '');
+const keys = process.argv.slice(2);
+const checkedClips = keys.length > 0 ? keys.map(getClip) : spokenClips;
 
-printMismatches(transcriptions);
-printWordErrorRate('all clips', transcriptions);
-for (const kind of new Set(checkedClips.map((clip) => clip.kind))) {
-  printWordErrorRate(
-    `${kind} clips`,
-    transcriptions.filter(({ clip }) => clip.kind === kind),
-  );
-  if (kind !== 'cue') {
-    checkIdentification(
-      kind,
-      checkedClips.filter((clip) => clip.kind === kind),
-    );
+for (const voice of COACH_VOICES) {
+  const voiceClips = checkedClips.filter((clip) => clip.voice === voice);
+  for (const kind of new Set(voiceClips.map((clip) => clip.kind))) {
+    const label = `${voice} voice, ${kind} clips`;
+    const selectedClips = voiceClips.filter((clip) => clip.kind === kind);
+    if (IDENTIFIED_KINDS.includes(kind)) {
+      const texts = spokenClips.filter((clip) => clip.kind === kind).map(({ text }) => text);
+      checkIdentification(label, selectedClips, [...new Set(texts)]);
+    } else {
+      checkWordErrorRate(label, selectedClips);
+    }
   }
 }

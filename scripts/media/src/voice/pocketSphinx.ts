@@ -13,11 +13,16 @@ const GENERAL_ENGLISH_OPTIONS = {
   '-lm': join(MODEL_DIRECTORY, 'en-us.lm.bin'),
   '-dict': DICTIONARY_PATH,
 };
+const SAMPLE_RATE = '16000';
 /** The recognizer expects the silence that trimming removed. */
-const PADDING_SECONDS = '0.3';
+const PADDING_FILTER = 'adelay=300,apad=pad_dur=0.3';
 
 /** Words of exercise names that the recognizer's dictionary lacks, with their phones. */
-const EXTRA_DICTIONARY_ENTRIES = ['glute G L UW T'];
+const EXTRA_DICTIONARY_ENTRIES = [
+  'breaststroke B R EH S T S T R OW K',
+  'flexor F L EH K S ER',
+  'glute G L UW T',
+];
 
 /** Writes the files that restrict recognition to `phrases`, and returns their options. */
 function writeGrammarFiles(directory: string, phrases: string[]): Record<string, string> {
@@ -31,7 +36,7 @@ function writeGrammarFiles(directory: string, phrases: string[]): Record<string,
 }
 
 /**
- * Returns the recognized text of each clip, in the order of `clips`. With `phrases`, the
+ * Returns the recognized text of each clip, in the order of `clips`, which share one voice. With `phrases`, the
  * recognizer chooses among them; without, it uses its general English language model.
  */
 export function transcribeClips(clips: Clip[], phrases?: string[]): string[] {
@@ -39,7 +44,8 @@ export function transcribeClips(clips: Clip[], phrases?: string[]): string[] {
   try {
     for (const { id, filePath } of clips) {
       const paddedPath = join(directory, `${id}.raw`);
-      execFileSync('sox', [filePath, paddedPath, 'pad', PADDING_SECONDS, PADDING_SECONDS]);
+      const options = ['-af', PADDING_FILTER, '-ar', SAMPLE_RATE, '-f', 's16le'];
+      execFileSync('ffmpeg', ['-v', 'error', '-i', filePath, ...options, paddedPath]);
     }
     const controlPath = join(directory, 'clips.txt');
     const hypothesisPath = join(directory, 'hypotheses.txt');

@@ -1,45 +1,51 @@
-// Usage: npm run voice [-- <clip id>...]
-//        npm run voice -- <clip id> --recording <audio file>
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+// Usage: npm run voice [-- <clip key>...]
+//        npm run voice -- <clip key> --recording <audio file>
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { readDurationSeconds, writeClipFile } from './audio';
-import { clips, getClip, slots, type Clip } from './clips';
-import { synthesizeSpeech } from './festival';
-import { findSlotOverruns } from './slots';
-import { findStaleClips, saveTextHash } from './textHashes';
+import { writeSpeechClip, writeToneClip } from './audio';
+import { removeUnusedFiles, writeCatalogFiles } from './catalogFiles';
+import { clips, getClip, type Clip } from './clips';
+import { synthesizeWithFestival, type SpeechJob } from './festival';
+import { synthesizeWithRhVoice } from './rhVoice';
+import { findStaleClips, saveTextHashes } from './textHashes';
+import { TONE_CLIP_ID } from '../../../../src/engines/script/mediaKeys';
+import { COACH_VOICES, type CoachVoice } from '../../../../src/types/coach';
 
-function saveClip(clip: Clip, sourcePath: string): void {
-  mkdirSync(dirname(clip.filePath), { recursive: true });
-  writeClipFile(sourcePath, clip.filePath);
-  saveTextHash(clip);
-  console.log(`${clip.id}: ${readDurationSeconds(clip.filePath).toFixed(2)} s`);
-}
+const SYNTHESIZERS: Record<CoachVoice, (jobs: SpeechJob[]) => void> = {
+  female: synthesizeWithFestival,
+  male: synthesizeWithRhVoice,
+};
 
-function synthesizeClips(selectedClips: Clip[]): void {
-  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'matwell-voice-'));
+function synthesizeSpeech(voice: CoachVoice, speechClips: Clip[]): void {
+  const directory = mkdtempSync(join(tmpdir(), 'matwell-voice-'));
   try {
-    for (const clip of selectedClips) {
-      const speechPath = join(temporaryDirectory, `${clip.id}.wav`);
-      synthesizeSpeech(clip.text, speechPath);
-      saveClip(clip, speechPath);
-    }
+    const jobs = speechClips.map(({ text }, index) => ({
+      // Festival reads bytes, so a typographic apostrophe would be spelled out.
+      text: text.replaceAll('’', "'"),
+      outputPath: join(directory, `${index}.wav`),
+    }));
+    SYNTHESIZERS[voice](jobs);
+    jobs.forEach(({ outputPath }, index) =>
+      writeSpeechClip(outputPath, speechClips[index].filePath),
+    );
   } finally {
-    rmSync(temporaryDirectory, { recursive: true });
+    rmSync(directory, { recursive: true });
   }
 }
 
-function checkSlots(): void {
-  const overruns = findSlotOverruns(slots, (clipId) =>
-    readDurationSeconds(getClip(clipId).filePath),
-  );
-  if (overruns.length > 0) {
-    console.error(overruns.join('\n'));
-    process.exitCode = 1;
-  } else {
-    console.log(`All ${clips.length} clips fit their slots.`);
+function synthesizeClips(selectedClips: Clip[]): void {
+  for (const { id, filePath } of selectedClips) {
+    if (id === TONE_CLIP_ID) writeToneClip(filePath);
+  }
+  const speechClips = selectedClips.filter(({ id }) => id !== TONE_CLIP_ID);
+  for (const voice of COACH_VOICES) {
+    synthesizeSpeech(
+      voice,
+      speechClips.filter((clip) => clip.voice === voice),
+    );
   }
 }
 
@@ -47,13 +53,16 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { recording: { type: 'string' } },
 });
-const namedClips = positionals.map(getClip);
+const selectedClips = positionals.length > 0 ? positionals.map(getClip) : findStaleClips(clips);
 
 if (values.recording === undefined) {
-  synthesizeClips(namedClips.length > 0 ? namedClips : findStaleClips(clips));
-} else if (namedClips.length === 1) {
-  saveClip(namedClips[0], values.recording);
+  synthesizeClips(selectedClips);
+} else if (positionals.length === 1) {
+  writeSpeechClip(values.recording, selectedClips[0].filePath);
 } else {
-  throw new Error(`--recording requires exactly 1 clip id, received ${namedClips.length}`);
+  throw new Error(`--recording requires exactly 1 clip key, received ${positionals.length}`);
 }
-checkSlots();
+saveTextHashes(selectedClips);
+removeUnusedFiles();
+writeCatalogFiles();
+console.log(`Wrote ${selectedClips.length} of ${clips.length} clips.`);

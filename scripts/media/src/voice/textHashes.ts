@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
-import type { Clip } from './clips';
+import { clips, type Clip } from './clips';
 
-/** Maps each clip id to the hash of the text that its file speaks. */
+/** Maps each clip's key to the hash of the text that its file speaks. */
 const HASHES_URL = new URL('clipTextHashes.json', import.meta.url);
 
 function hashText(text: string): string {
@@ -15,14 +15,17 @@ function readTextHashes(): Record<string, string> {
 }
 
 /** Returns the clips whose file is missing or speaks another text. */
-export function findStaleClips(clips: Clip[]): Clip[] {
+export function findStaleClips(candidates: Clip[]): Clip[] {
   const hashes = readTextHashes();
-  return clips.filter(
-    (clip) => hashes[clip.id] !== hashText(clip.text) || !existsSync(clip.filePath),
+  return candidates.filter(
+    (clip) => hashes[clip.key] !== hashText(clip.text) || !existsSync(clip.filePath),
   );
 }
 
-export function saveTextHash(clip: Clip): void {
-  const hashes = { ...readTextHashes(), [clip.id]: hashText(clip.text) };
-  writeFileSync(HASHES_URL, `${JSON.stringify(hashes, null, 2)}\n`);
+/** Records the texts of `writtenClips`, and drops the entries of clips that no longer exist. */
+export function saveTextHashes(writtenClips: Clip[]): void {
+  const hashes = readTextHashes();
+  for (const { key, text } of writtenClips) hashes[key] = hashText(text);
+  const keys = clips.map(({ key }) => key).sort();
+  writeFileSync(HASHES_URL, `${JSON.stringify(hashes, keys, 2)}\n`);
 }

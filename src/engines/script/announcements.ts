@@ -1,0 +1,66 @@
+import { CLOSING_SECONDS } from '@/engines/workout/durations';
+import type { TimelineExercise } from '@/engines/workout/segments';
+import type { Catalog } from '@/types/catalog';
+
+import { chooseHistoryFacts } from './historyFacts';
+import { createLine, type Line, type Speaker } from './line';
+import { createNewExerciseLine, findNewExerciseId, listOpeningLines } from './opening';
+import type { TimelineRequest } from './request';
+
+/** Halfway is announced at an introduction within this fraction of the track from its middle. */
+const HALFWAY_TOLERANCE = 0.1;
+
+/** What an introduction says about the workout, besides its own exercise. */
+export interface Announcements {
+  item: TimelineExercise;
+  /** Before the exercise's name. */
+  leadingLines: Line[];
+  /** After its amount. */
+  historyLine?: Line;
+}
+
+function findHalfwayItem(
+  items: readonly TimelineExercise[],
+  durationSeconds: number,
+): TimelineExercise | undefined {
+  const getDistance = ({ startSeconds }: TimelineExercise): number =>
+    Math.abs(startSeconds / durationSeconds - 1 / 2);
+  return items
+    .filter((item) => getDistance(item) <= HALFWAY_TOLERANCE)
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+/** Returns the announcements of each of `items`, in the same order. */
+export function listAnnouncements(
+  speaker: Speaker,
+  request: TimelineRequest,
+  items: readonly TimelineExercise[],
+  catalog: Catalog,
+): Announcements[] {
+  const { phrases } = speaker.coach;
+  const { mode, opening } = request;
+  const durationSeconds = (items.at(-1)?.endSeconds ?? 0) + CLOSING_SECONDS;
+  const newExerciseId = findNewExerciseId(request);
+  const facts = chooseHistoryFacts(speaker, request);
+  const halfwayItem =
+    mode === 'full' && opening.kind !== 'resume'
+      ? findHalfwayItem(items, durationSeconds)
+      : undefined;
+
+  return items.map((item, index) => {
+    const isNew = item.exercise.id === newExerciseId;
+    const leadingLines: Line[] = [];
+    if (index === 0) {
+      leadingLines.push(...listOpeningLines(speaker, request, durationSeconds));
+      if (newExerciseId && !isNew)
+        leadingLines.push(createNewExerciseLine(speaker, newExerciseId, catalog));
+    } else if (index === items.length - 1) {
+      if (mode !== 'countsOnly')
+        leadingLines.push(createLine(speaker, 'progress', phrases.lastExercise));
+    } else if (item === halfwayItem) {
+      leadingLines.push(createLine(speaker, 'progress', phrases.workoutHalfway));
+    }
+    if (isNew) leadingLines.push(createLine(speaker, 'progress', phrases.newExercise));
+    return { item, leadingLines, historyLine: facts.get(item.exercise.id) };
+  });
+}

@@ -1,0 +1,92 @@
+import { getCycleSeconds } from '@/engines/workout/breaths';
+
+import { pickVariant, type ExerciseContext } from './exerciseContext';
+import { createCountLine, createLine } from './line';
+import { addDeferredLine, addPhaseCues, addTip, fillQuietStretches } from './reminders';
+import { addLine, type Schedule } from './schedule';
+
+/** The exit takes the place of "two, one". */
+const COUNTED_LAST_SECONDS = [5, 4, 3];
+const WARNING_SECONDS = 5;
+/** The exit ends this long before the set does. */
+const EXIT_MARGIN_SECONDS = 0.1;
+const MIN_SECONDS_FOR_HALFWAY = 15;
+const MIN_SECONDS_FOR_TEN_LEFT = 40;
+/** A statement about the time ends within this long of the moment that it names. */
+const PROGRESS_SECONDS = 3;
+/** The time that she has to get into a hold before the first tip. */
+const ENTRY_SECONDS = 2.5;
+
+/** An effort is counted down; a stretch or a flowing movement gets one calm warning. */
+function addEnding(schedule: Schedule, context: ExerciseContext): void {
+  const { speaker, item, texts } = context;
+  const { phrases } = speaker.coach;
+  const { endSeconds } = schedule;
+  const exitLine =
+    pickVariant(context, 'exit', texts.exit ? [texts.exit] : []) ??
+    pickVariant(context, 'exit', phrases.exits);
+  if (exitLine) addLine(schedule, exitLine, endSeconds - exitLine.seconds - EXIT_MARGIN_SECONDS);
+
+  if (item.exercise.role === 'main' && texts.entry) {
+    for (const count of COUNTED_LAST_SECONDS) {
+      addLine(
+        schedule,
+        createCountLine(speaker, count),
+        endSeconds - count,
+        endSeconds - count + 1,
+      );
+    }
+  } else {
+    addLine(
+      schedule,
+      createLine(speaker, 'amount', phrases.fiveSecondsLeft),
+      endSeconds - WARNING_SECONDS,
+    );
+  }
+}
+
+function addProgressCues(schedule: Schedule, context: ExerciseContext): void {
+  const { speaker, item } = context;
+  const { halfway, tenSecondsLeft } = speaker.coach.phrases;
+  if (item.amount >= MIN_SECONDS_FOR_HALFWAY) {
+    const seconds = schedule.startSeconds + item.amount / 2;
+    addLine(
+      schedule,
+      pickVariant(context, 'progress', halfway),
+      seconds,
+      seconds + PROGRESS_SECONDS,
+    );
+  }
+  if (item.amount >= MIN_SECONDS_FOR_TEN_LEFT) {
+    const seconds = schedule.endSeconds - 10;
+    addLine(
+      schedule,
+      createLine(speaker, 'amount', tenSecondsLeft),
+      seconds,
+      seconds + PROGRESS_SECONDS,
+    );
+  }
+}
+
+/** Writes a hold, or a movement that flows through its phases until the time is up. */
+export function addTimedSet(schedule: Schedule, context: ExerciseContext): void {
+  const { speaker, mode, item, texts } = context;
+  const { phrases } = speaker.coach;
+  const { startSeconds } = schedule;
+  const cycleSeconds = getCycleSeconds(texts.phases);
+  const isCuedFlow = mode === 'full' && !texts.entry;
+
+  if (isCuedFlow) addPhaseCues(schedule, context, startSeconds);
+  else addLine(schedule, createLine(speaker, 'entry', texts.entry ?? phrases.begin), startSeconds);
+  addEnding(schedule, context);
+  addProgressCues(schedule, context);
+  if (mode !== 'full') return;
+
+  // The second cycle is cued only where it ends before the last seconds.
+  const hasSecondCycle = item.amount >= 2 * cycleSeconds + WARNING_SECONDS;
+  if (hasSecondCycle) addPhaseCues(schedule, context, startSeconds + cycleSeconds);
+  const cuedSeconds = (hasSecondCycle ? 2 : 1) * cycleSeconds;
+  addTip(schedule, context, startSeconds + (isCuedFlow ? cuedSeconds : ENTRY_SECONDS));
+  addDeferredLine(schedule, context, startSeconds + item.amount / 2);
+  fillQuietStretches(schedule, context, phrases.holdEncouragements);
+}
