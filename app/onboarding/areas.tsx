@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AreasField } from '@/components/fields/AreasField';
+import { GoalAreaFormNotice } from '@/components/fields/GoalAreaFormNotice';
 import { QuestionScreen } from '@/components/onboarding/QuestionScreen';
 
 export default function AreasRoute(): ReactElement {
@@ -11,6 +12,7 @@ export default function AreasRoute(): ReactElement {
       subtitle="Choose one area or several."
     >
       <AreasField />
+      <GoalAreaFormNotice />
     </QuestionScreen>
   );
 }

@@ -7,6 +7,7 @@ import { ExerciseDemo } from '@/components/media/ExerciseDemo';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { goBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
@@ -19,9 +20,12 @@ import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
 
+import { BestAmountRow } from './BestAmountRow';
 import { ExerciseInstructions } from './ExerciseInstructions';
 import { formatCautionExclusion, formatExerciseAreas, formatRemoval } from './exerciseText';
 import { HideExerciseSheet } from './HideExerciseSheet';
+import { ProgressionCard } from './ProgressionCard';
+import { StepBackButton } from './StepBackButton';
 import { useRestoreExercises } from './useRestoreExercises';
 
 interface ExerciseDetailScreenProps {
@@ -74,7 +78,13 @@ export function ExerciseDetailScreen({
         <Text variant="overline">{formatExerciseAreas(exercise)}</Text>
       </View>
       {removalText && (
-        <Banner icon="eye-off-outline" title={removalText} text="It isn't in your new workouts.">
+        <Banner
+          icon="eye-off-outline"
+          title={removalText}
+          text={
+            exclusion.removal === 'hidden' ? "It isn't in your workouts." : "It's back tomorrow."
+          }
+        >
           <Button title="Bring back" variant="link" onPress={() => restoreExercises([exercise])} />
         </Banner>
       )}
@@ -86,7 +96,14 @@ export function ExerciseDetailScreen({
         />
       )}
       <ExerciseInstructions exercise={exercise} />
-      {!removalText && (
+      <BestAmountRow exercise={exercise} />
+      <ProgressionCard exercise={exercise} />
+      <StepBackButton
+        exercise={exercise}
+        isInWorkout={workoutExercise !== undefined}
+        onSteppedBack={workoutExercise && goBack}
+      />
+      {exclusion.removal !== 'hidden' && (
         <Button
           title="Hide from my workouts"
           icon="eye-off-outline"

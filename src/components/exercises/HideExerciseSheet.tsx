@@ -51,7 +51,7 @@ export function HideExerciseSheet({
   return (
     <ConfirmationSheet
       title={reason?.title ?? `Hide ${exercise.name}?`}
-      text={`${prefix}If you hide it, we'll plan your workouts and challenges again without it. A workout you've already started stays as it is.`}
+      text={`${prefix}If you hide it, it leaves your workouts and challenges, and the rest of any workout you've started.`}
       confirmTitle="Hide exercise"
       cancelTitle="Keep it"
       onConfirm={handleHide}

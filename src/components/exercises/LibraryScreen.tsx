@@ -31,7 +31,7 @@ export function LibraryScreen(): ReactElement {
           <TopBar title="Exercises" />
           <TextField
             label="Search exercises"
-            placeholder="Search by name"
+            placeholder="Search by name or area"
             icon="search-outline"
             value={searchText}
             onChangeText={setSearchText}

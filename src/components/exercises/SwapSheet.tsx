@@ -17,6 +17,7 @@ import type { WorkoutOverview } from '@/stores/exercises/workoutOverview';
 import { getUser } from '@/stores/plan/planSelectors';
 import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
+import type { WorkoutExercise } from '@/types/workout';
 
 import { HideExerciseSheet } from './HideExerciseSheet';
 
@@ -38,6 +39,13 @@ const NO_OPTION_REASON = {
 const DUE_INTRODUCTION = 'These work the same area and fit your time.';
 const LATER_INTRODUCTION =
   "This workout isn't due today, so a swap is for good. On the day, you can swap for that day only.";
+
+/** Returns "8 reps", after "Easier" or "Harder" when the difficulty differs from the original's. */
+function formatOption(candidate: Exercise, option: WorkoutExercise, original: Exercise): string {
+  const amount = formatSets(candidate, option);
+  if (candidate.difficulty === original.difficulty) return amount;
+  return `${candidate.difficulty < original.difficulty ? 'Easier' : 'Harder'} · ${amount}`;
+}
 
 interface SwapSheetProps {
   exercise: Exercise;
@@ -107,7 +115,7 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
             <ChoiceRow
               key={candidate.id}
               title={candidate.name}
-              description={formatSets(candidate, option)}
+              description={formatOption(candidate, option, exercise)}
               leading={<ExerciseThumbnail exerciseId={candidate.id} />}
               isSelected={option === selected}
               onPress={() => setSelectedId(candidate.id)}

@@ -12,6 +12,8 @@ interface WorkoutExerciseListProps {
   title?: string;
   exercises: readonly WorkoutExercise[];
   finishedExerciseIds?: readonly string[];
+  /** The exercise that the workout announces as new. */
+  newExerciseId?: string;
   onPress?: (exerciseId: string) => void;
 }
 
@@ -19,6 +21,7 @@ export function WorkoutExerciseList({
   title,
   exercises,
   finishedExerciseIds = [],
+  newExerciseId,
   onPress,
 }: WorkoutExerciseListProps): ReactElement {
   return (
@@ -27,11 +30,13 @@ export function WorkoutExerciseList({
         const exercise = catalog.getExercise(item.exerciseId);
         const isFinished = finishedExerciseIds.includes(exercise.id);
         const amount = formatSets(exercise, item);
+        const isNew = exercise.id === newExerciseId && !isFinished;
         return (
           <ListRow
             key={exercise.id}
             title={exercise.name}
             description={isFinished ? `Done · ${amount}` : amount}
+            badge={isNew ? 'New' : undefined}
             leading={<ExerciseThumbnail exerciseId={exercise.id} />}
             trailing={
               isFinished ? <Icon name="checkmark-circle" size={24} color="success" /> : undefined

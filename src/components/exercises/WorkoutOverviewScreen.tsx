@@ -6,10 +6,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
+import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { formatAreas } from '@/engines/text/format';
 import { formatUpcomingDay } from '@/engines/text/formatDate';
-import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { usePlanDraft } from '@/hooks/useWorkoutDraft';
 import { useWorkoutOverview } from '@/hooks/useWorkoutOverview';
 import type { WorkoutOverview } from '@/stores/exercises/workoutOverview';
 import { spacing } from '@/theme';
@@ -37,14 +38,16 @@ function formatOverline({ target, availability }: WorkoutOverview, today: Calend
 
 export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): ReactElement {
   const today = useToday();
-  const { profile } = usePlanRecords();
+  const planSource = usePlanDraft().source;
   const overview = useWorkoutOverview(target);
   const { availability, exercises, shortfall } = overview;
   const startedWorkout = availability.kind === 'started' ? availability.draft : undefined;
+  const source = startedWorkout?.source ?? planSource;
+  const planned = target.kind === 'plan' && source.kind === 'plan' ? source : undefined;
   const title =
     target.kind === 'challenge'
       ? catalog.getChallenge(target.challengeId).title
-      : formatAreas(profile.areas);
+      : formatWorkoutTitle(source);
   const sections = SECTIONS.map((section) => ({
     ...section,
     items: exercises.filter((item) => catalog.getExercise(item.exerciseId).role === section.role),
@@ -65,6 +68,12 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
         <Text variant="headline" role="heading" align="center">
           {title}
         </Text>
+        {planned?.name && (
+          <Text variant="label" color="accent" align="center">
+            {formatAreas(planned.areas)}
+            {planned.name.effort === 'light' && ' · A light day'}
+          </Text>
+        )}
         <WorkoutFacts exercises={exercises} />
         <Text variant="caption" color="textMuted" align="center">
           {startedWorkout ? 'Tap an exercise to watch it.' : 'Tap an exercise to watch or swap it.'}
@@ -76,6 +85,7 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
           key={section.role}
           title={section.title}
           exercises={section.items}
+          newExerciseId={planned?.newExerciseId}
           finishedExerciseIds={startedWorkout?.finishedExerciseIds}
           onPress={(exerciseId) => openWorkoutExercise(exerciseId, target)}
         />

@@ -7,7 +7,12 @@ import { estimateGoalDate, getGoalWeekCount } from '@/engines/programme/schedule
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import { changePlan, getChangedProfile, type PlanChanges } from '@/stores/plan/planActions';
+import {
+  changePlan,
+  getChangedProfile,
+  needsNewProgramme,
+  type PlanChanges,
+} from '@/stores/plan/planActions';
 
 import {
   SettingsFormScreen,
@@ -25,11 +30,21 @@ function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactE
   const records = usePlanRecords();
   const profile = getChangedProfile(records, changes);
   const goalDate = estimateGoalDate(useToday(), profile);
+  if (!needsNewProgramme(records.profile, profile)) {
+    return (
+      <ConfirmationSheet
+        {...handlers}
+        title="Update your plan?"
+        text="Your programme carries on from where you are, with the same goal date."
+        confirmTitle="Update plan"
+      />
+    );
+  }
   return (
     <ConfirmationSheet
       {...handlers}
       title="Start a new plan?"
-      text="It begins today. Your history, your challenges and the reps and holds you've built up all stay."
+      text="It begins today, at week 1. Your history, your challenges, the moves you've learned and the reps and holds you've built up all stay."
       confirmTitle="Start new plan"
     >
       <GoalDateCard
@@ -48,11 +63,11 @@ function selectPlanChanges(values: SettingsValues): PlanChanges {
 
 type PlanFormScreenProps = Omit<SettingsFormScreenProps, 'onSave' | 'renderConfirmation'>;
 
-/** A form whose fields shape the plan. Saving it starts a new plan, after a confirmation. */
+/** A form whose fields shape the plan. Saving it needs a confirmation. */
 export function PlanFormScreen(props: PlanFormScreenProps): ReactElement {
   const runtime = useRuntime();
 
-  function startNewPlan(values: SettingsValues): void {
+  function savePlan(values: SettingsValues): void {
     changePlan(runtime, selectPlanChanges(values));
     showToast('Your new plan is ready');
   }
@@ -60,7 +75,7 @@ export function PlanFormScreen(props: PlanFormScreenProps): ReactElement {
   return (
     <SettingsFormScreen
       {...props}
-      onSave={startNewPlan}
+      onSave={savePlan}
       renderConfirmation={(values, handlers) => (
         <PlanChangeSheet changes={selectPlanChanges(values)} {...handlers} />
       )}

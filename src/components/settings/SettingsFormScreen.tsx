@@ -19,8 +19,6 @@ export type SettingsValues = AnswerValues & Pick<Plan, 'weekDays'>;
 export interface SettingsFormScreenProps {
   title: string;
   subtitle: string;
-  /** Gives the button this title, and enables it without an edit. */
-  actionTitle?: string;
   /** Saves valid values, or throws `RecordWriteError`. */
   onSave: (values: SettingsValues) => void;
   /** Returns a sheet that must be confirmed before `onSave` runs. */
@@ -36,7 +34,6 @@ export interface SettingsFormScreenProps {
 export function SettingsFormScreen({
   title,
   subtitle,
-  actionTitle,
   onSave,
   renderConfirmation,
   children,
@@ -75,13 +72,7 @@ export function SettingsFormScreen({
     <Screen
       scrollRef={scrollRef}
       header={<TopBar title={title} />}
-      footer={
-        <Button
-          title={actionTitle ?? 'Save'}
-          isDisabled={!isDirty && !actionTitle}
-          onPress={handleSave}
-        />
-      }
+      footer={<Button title="Save" isDisabled={!isDirty} onPress={handleSave} />}
     >
       <Text color="textMuted" style={styles.subtitle}>
         {subtitle}

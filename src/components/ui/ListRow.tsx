@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,6 +13,8 @@ interface ListRowProps {
   description?: string;
   /** The current value, at the end of the row. */
   value?: string;
+  /** A word that marks the row, at its end. */
+  badge?: string;
   icon?: IconName;
   /** A picture in place of `icon`; it makes the title bold. */
   leading?: ReactNode;
@@ -26,6 +29,7 @@ export function ListRow({
   title,
   description,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -53,12 +57,13 @@ export function ListRow({
           </Text>
         )}
       </View>
+      {badge && <Badge title={badge} tone="selected" />}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
-  const label = [title, value, description].filter(Boolean).join(', ');
+  const label = [title, value, description, badge].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
       {content}

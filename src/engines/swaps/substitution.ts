@@ -1,4 +1,5 @@
 import { createItem, listExercises, type Item } from '@/engines/builder/items';
+import { getMaxMainSetCount } from '@/engines/builder/limits';
 import { sortByScore } from '@/engines/builder/ranking';
 import { hasAnyArea, isLoadedFlexion, isMain } from '@/engines/exercises/traits';
 import { findPreviousStep, isExcluded, isSteppedBack } from '@/engines/training/steps';
@@ -80,6 +81,16 @@ function listSubstitutes(original: Exercise, rules: SubstitutionRules, user: Use
   return ranked.flatMap((candidate) => resolveExercise(candidate, user) ?? []);
 }
 
+/** Returns as many sets of `substitute` as fit the time of `original`, and at least one. */
+function createSubstituteItem(substitute: Exercise, original: Item, user: User): Item {
+  const maxSetCount = Math.min(original.sets, getMaxMainSetCount(substitute, user));
+  for (let sets = maxSetCount; sets > 1; sets -= 1) {
+    const item = createItem(substitute, sets, user);
+    if (item.seconds <= original.seconds) return item;
+  }
+  return createItem(substitute, 1, user);
+}
+
 /**
  * Replaces each of `items` for which `rules.isReplaced` holds with her chosen replacement, or else the
  * most similar exercise that the workout lacks, and drops it when there is none.
@@ -106,6 +117,6 @@ export function substituteItems(
       listSubstitutes(item.exercise, rules, user).find((other) => !used.includes(other));
     if (substitute === undefined) return [];
     used.push(substitute);
-    return createItem(substitute, item.sets, user);
+    return createSubstituteItem(substitute, item, user);
   });
 }

@@ -1,10 +1,28 @@
 import { catalog } from '@/catalog/catalog';
 import * as preferenceChanges from '@/engines/exercises/preferenceChanges';
+import { listExclusionEvents } from '@/engines/swaps/startedWorkout';
 import { getSwappedPreferences, swapInPlan, type Swap } from '@/engines/swaps/swap';
 import { applyStepBack, findStepBack } from '@/engines/training/steps';
-import { getUser, requirePlan } from '@/stores/plan/planSelectors';
+import { getUser, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
+import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
+import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { CAUTIONS, type Caution } from '@/types/catalog';
+import type { RecordChanges } from '@/types/records';
+
+/** Saves `changes`, and takes what they exclude out of the workouts that are part-way through. */
+function saveExclusions(runtime: Runtime, changes: RecordChanges): void {
+  runtime.records.save(changes);
+  const records = runtime.records.getState();
+  if (!hasPlan(records)) return;
+  const user = getUser(records, runtime.services.clock.getToday());
+  for (const workout of listOpenWorkouts(records)) {
+    if (workout.status !== 'inProgress') continue;
+    for (const event of listExclusionEvents(workout, user)) {
+      dispatchWorkoutEvent(runtime, workout.id, event);
+    }
+  }
+}
 
 /** Works during onboarding too, before there is a plan. */
 export function setCaution(runtime: Runtime, caution: Caution, isChosen: boolean): void {
@@ -12,14 +30,14 @@ export function setCaution(runtime: Runtime, caution: Caution, isChosen: boolean
   const cautions = CAUTIONS.filter((other) =>
     other === caution ? isChosen : preferences.cautions.includes(other),
   );
-  runtime.records.save({ preferences: { ...preferences, cautions } });
+  saveExclusions(runtime, { preferences: { ...preferences, cautions } });
 }
 
 /** Changes nothing when `canRemoveExercise` is false. */
 export function hideExercise(runtime: Runtime, exerciseId: string): void {
   const { preferences } = runtime.records.getState();
   if (!preferenceChanges.canRemoveExercise(preferences, exerciseId, catalog)) return;
-  runtime.records.save({ preferences: preferenceChanges.hideExercise(preferences, exerciseId) });
+  saveExclusions(runtime, { preferences: preferenceChanges.hideExercise(preferences, exerciseId) });
 }
 
 export function restoreExercises(runtime: Runtime, exerciseIds: readonly string[]): void {
@@ -34,7 +52,7 @@ export function swapExercise(runtime: Runtime, swap: Swap): void {
   const records = requirePlan(runtime.records.getState());
   if (!preferenceChanges.canRemoveExercise(records.preferences, swap.exerciseId, catalog)) return;
   const user = getUser(records, runtime.services.clock.getToday());
-  runtime.records.save({
+  saveExclusions(runtime, {
     preferences: getSwappedPreferences(records.preferences, swap),
     plan: swapInPlan(records.plan, swap, user),
   });
@@ -47,7 +65,7 @@ export function stepBack(runtime: Runtime, exerciseId: string): void {
   const exercise = catalog.getExercise(exerciseId);
   const previousStep = findStepBack(exercise, user);
   if (previousStep === undefined) return;
-  runtime.records.save({
+  saveExclusions(runtime, {
     training: applyStepBack(exercise, user),
     plan: swapInPlan(records.plan, { exerciseId, replacementId: previousStep.id }, user),
   });
