@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
-import { NO_ENTITLEMENT, type Billing } from '@/services/billing/billing';
+import { BILLING_TIMEOUT_MS, NO_ENTITLEMENT, type Billing } from '@/services/billing/billing';
 import type { Clock } from '@/services/clock/clock';
 import type { Entitlement, Product } from '@/types/subscription';
 
@@ -16,9 +16,12 @@ const PRODUCTS: Omit<Product, 'trialDayCount'>[] = [
 
 /** A store driven by `switches`. It never renews, so a trial or period lapses at its end. */
 export function createFakeBilling(switches: SwitchesStore, clock: Clock): Billing {
-  function throwOnFault(fault: Switches['billingFault'] = 'unreachable'): void {
+  async function throwOnFault(fault: Switches['billingFault'] = 'unreachable'): Promise<void> {
     const { billingFault } = switches.getState();
-    if (billingFault === fault || billingFault === 'unreachable') {
+    if (billingFault === 'unresponsive') {
+      await new Promise((resolve) => setTimeout(resolve, BILLING_TIMEOUT_MS));
+    }
+    if ([fault, 'unreachable', 'unresponsive'].includes(billingFault)) {
       throw new Error(`fake billing failed because billingFault is "${billingFault}"`);
     }
   }
@@ -49,28 +52,33 @@ export function createFakeBilling(switches: SwitchesStore, clock: Clock): Billin
 
   return {
     async getProducts() {
-      throwOnFault();
+      await throwOnFault();
       if (switches.getState().billingFault === 'unavailable') return [];
       const trialDayCount = isEligibleForTrial() ? TRIAL_DAY_COUNT : 0;
       return PRODUCTS.map((product) => ({ ...product, trialDayCount }));
     },
     async purchase(productId) {
-      throwOnFault('failingPurchase');
-      if (switches.getState().billingFault !== 'cancelledPurchase') {
+      await throwOnFault('failingPurchase');
+      if (!PRODUCTS.some(({ id }) => id === productId)) {
+        throw new Error(`productId "${productId}" is not a product of the fake store`);
+      }
+      const { billingFault } = switches.getState();
+      if (billingFault === 'pendingPurchase') return { ...readEntitlement(), isPending: true };
+      if (billingFault !== 'cancelledPurchase') {
         const entitlement = isEligibleForTrial() ? 'trial' : 'active';
         switches.setState({ entitlement, productId, purchasedAt: clock.getNow().toISOString() });
       }
       return readEntitlement();
     },
     async restore() {
-      throwOnFault('failingRestore');
+      await throwOnFault('failingRestore');
       if (switches.getState().entitlement === 'restorable') {
         switches.setState({ entitlement: 'active' });
       }
       return readEntitlement();
     },
     async getEntitlement() {
-      throwOnFault();
+      await throwOnFault();
       return readEntitlement();
     },
   };

@@ -7,9 +7,11 @@ export const SWITCH_OPTIONS = {
   billingFault: [
     'none',
     'cancelledPurchase',
+    'pendingPurchase',
     'failingPurchase',
     'failingRestore',
     'unreachable',
+    'unresponsive',
     'unavailable',
   ],
   reminderPermission: ['granted', 'denied'],

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCodePageRestoration } from '@/components/account/useCodePage';
 import { useStackOptions } from '@/components/app/useStackOptions';
 import { useReminderTaps } from '@/hooks/useReminderTaps';
 
@@ -9,6 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout(): ReactElement {
   useReminderTaps();
+  useCodePageRestoration();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />

@@ -4,5 +4,5 @@ import { SignInFlow } from '@/components/account/SignInFlow';
 import { goBack } from '@/components/ui/navigation';
 
 export default function SignInRoute(): ReactElement {
-  return <SignInFlow onSignedIn={goBack} onContinueOffline={goBack} onBack={goBack} />;
+  return <SignInFlow onDone={goBack} onBack={goBack} />;
 }

@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { SignInFlow } from '@/components/account/SignInFlow';
 import { useOnboardingStep } from '@/hooks/useOnboarding';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSignInStatus } from '@/hooks/useSignInStatus';
 import { finishOnboarding } from '@/stores/onboarding/onboardingActions';
 
-export default function OnboardingSignInRoute(): ReactElement {
+/** Once the plan is saved, the root layout's guard opens Home. */
+export default function OnboardingSignInRoute(): ReactElement | null {
   const runtime = useRuntime();
   const { goBack } = useOnboardingStep('sign-in', 'preview');
+  // True if a code was accepted after she had left. Read once, so that no late response navigates.
+  const [wasSignedIn] = useState(useSignInStatus() === 'signedIn');
 
-  /** Once the plan is saved, the root layout's guard opens Home. */
-  function savePlan(): void {
-    finishOnboarding(runtime);
-  }
+  useEffect(() => {
+    if (wasSignedIn) finishOnboarding(runtime);
+  }, [runtime, wasSignedIn]);
 
-  return <SignInFlow onSignedIn={savePlan} onContinueOffline={savePlan} onBack={goBack} />;
+  if (wasSignedIn) return null;
+  return <SignInFlow onDone={() => finishOnboarding(runtime)} onBack={goBack} />;
 }

@@ -1,3 +1,4 @@
+import { accountStates } from './accountStates';
 import { challengesStates } from './challengesStates';
 import { exercisesStates } from './exercisesStates';
 import { homeStates } from './homeStates';
@@ -9,6 +10,7 @@ import { settingsStates } from './settingsStates';
 
 export const allStates = [
   ...onboardingStates,
+  ...accountStates,
   ...homeStates,
   ...programmeStates,
   ...playerStates,

@@ -12,6 +12,18 @@ export async function blockApiPath(page: Page, path: string) {
   return () => page.unroute(getApiUrl(path));
 }
 
+/** Lets the next request to `path` reach the server, and drops its response. */
+export async function loseNextResponse(page: Page, path: string) {
+  await page.route(
+    getApiUrl(path),
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
 /** Answers requests to `path` with an error in the server's format. */
 export async function refuseApiPath(
   page: Page,

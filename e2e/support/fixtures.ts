@@ -37,6 +37,10 @@ export async function pressControl(
   await page.getByRole(role, { name, exact: true }).click();
 }
 
+export async function expectText(page: Page, text: string | RegExp) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
 /** Sets a switch in the dev panel while the app runs. */
 export async function setSwitch(page: Page, groupName: string | RegExp, option: string) {
   await pressControl(page, 'Open dev panel');

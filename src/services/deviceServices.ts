@@ -20,7 +20,7 @@ export function createDeviceServices(
   const secureStore = overrides.secureStore ?? createDeviceSecureStore();
   const tokenStore = overrides.tokenStore ?? createTokenStore(secureStore);
   return {
-    api: overrides.api ?? createHttpApi(apiUrl, tokenStore),
+    api: overrides.api ?? createHttpApi(apiUrl, tokenStore, secureStore),
     backupFileStore: overrides.backupFileStore ?? createDeviceBackupFileStore(),
     billing: overrides.billing ?? createUnavailableBilling(),
     clock: overrides.clock ?? createDeviceClock(),

@@ -1,6 +1,6 @@
 import type { z } from 'zod/v3';
 
-import { accountSchema } from './account';
+import { accountSchema, pendingCodeSchema } from './account';
 import { enrollmentsSchema } from './challenge';
 import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
@@ -20,6 +20,7 @@ interface RecordDefinition {
 export const RECORD_TABLE = {
   onboarding: { schema: onboardingDraftSchema, isInBackup: false },
   account: { schema: accountSchema, isInBackup: false },
+  pendingCode: { schema: pendingCodeSchema, isInBackup: false },
   profile: { schema: profileSchema, isInBackup: true },
   plan: { schema: planSchema, isInBackup: true },
   training: { schema: trainingSchema, defaultValue: DEFAULT_TRAINING, isInBackup: true },

@@ -16,7 +16,7 @@ export default function BackupSettingsRoute(): ReactElement {
   const runtime = useRuntime();
   const { profile } = usePlanRecords();
   const { enrollments, summary } = useRecords((records) => records);
-  const { pendingName, run } = useExclusiveTask<'export'>();
+  const { pendingName, runTask } = useExclusiveTask<'export'>();
   const [hasExportFailed, setHasExportFailed] = useState(false);
 
   async function shareBackup(): Promise<void> {
@@ -38,7 +38,7 @@ export default function BackupSettingsRoute(): ReactElement {
             title="Export a backup"
             icon="share-outline"
             isBusy={pendingName === 'export'}
-            onPress={() => void run('export', shareBackup)}
+            onPress={() => void runTask('export', shareBackup)}
           />
           <Button
             title="Import a backup"

@@ -1,59 +1,78 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiFailureBanner } from '@/components/account/ApiFailureBanner';
+import { ApiFailureBanner, mayHaveCode } from '@/components/account/ApiFailureBanner';
 import { CodeStep } from '@/components/account/CodeStep';
 import { DeletionSummary } from '@/components/account/DeletionSummary';
+import {
+  ACCOUNT_TEXTS,
+  CODE_REASON,
+  describeFailedDeletion,
+  LOCAL_TEXTS,
+} from '@/components/account/deletionText';
+import { useApiRequest } from '@/components/account/useApiRequest';
+import { useCodePage } from '@/components/account/useCodePage';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
 import { TopBar } from '@/components/ui/TopBar';
-import { useApiRequest } from '@/hooks/useApiRequest';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { deleteAccount } from '@/stores/account/deletionActions';
+import { useSignInStatus } from '@/hooks/useSignInStatus';
+import { deleteAccount, deleteAccountWithCode } from '@/stores/account/deletionActions';
 import { spacing } from '@/theme';
 
-const ACCOUNT_TEXTS = {
-  title: 'Delete account',
-  action: 'Delete account and data',
-  question: 'Delete your account?',
-  confirmation: 'Delete for good',
-  result: 'Your account and data are deleted',
-};
-
-const LOCAL_TEXTS: typeof ACCOUNT_TEXTS = {
-  title: 'Erase data',
-  action: 'Erase data on this phone',
-  question: 'Erase your data?',
-  confirmation: 'Erase for good',
-  result: 'Your data is erased from this phone',
-};
-
+/** Once the records are erased, the root layout's guard opens Welcome. */
 export default function DeleteAccountRoute(): ReactElement {
   const runtime = useRuntime();
   const email = useRecords((records) => records.account?.email);
-  const { pendingName, failure, send } = useApiRequest<'delete'>();
-  const [stage, setStage] = useState<'summary' | 'confirmation' | 'code'>('summary');
+  const isExpired = useSignInStatus() === 'expired';
+  const { pendingName, failure, sendRequest, clearFailure } = useApiRequest<'delete'>();
+  const { recipient, openCodePage, closeCodePage } = useCodePage('deleteAccount');
+  const [isConfirming, setIsConfirming] = useState(false);
   const texts = email ? ACCOUNT_TEXTS : LOCAL_TEXTS;
 
-  /** Once the records are erased, the root layout's guard opens Welcome. */
+  function describeConsequence(): string {
+    return describeFailedDeletion(runtime.account.getState().hasTokens);
+  }
+
+  function showUnfinishedToast(): void {
+    showToast("Deletion isn't finished", describeConsequence());
+  }
+
+  function showCodeStep(): void {
+    clearFailure();
+    if (email) openCodePage(email);
+  }
+
   function requestDeletion(): void {
-    setStage('summary');
-    void send('delete', async () => {
-      if ((await deleteAccount(runtime)) === 'codeSent') setStage('code');
-      else showToast(texts.result);
+    setIsConfirming(false);
+    sendRequest('delete', () => deleteAccount(runtime), {
+      onSuccess: (outcome) => (outcome === 'deleted' ? showToast(texts.result) : showCodeStep()),
+      onLateSuccess: (outcome) =>
+        outcome === 'deleted' ? showToast(texts.result) : showUnfinishedToast(),
+      onLateFailure: showUnfinishedToast,
     });
   }
 
-  if (stage === 'code' && email) {
+  if (recipient) {
     return (
       <CodeStep
-        email={email}
-        submitTitle={texts.action}
-        onVerified={requestDeletion}
-        onBack={() => setStage('summary')}
+        email={recipient}
+        action={{
+          title: ACCOUNT_TEXTS.action,
+          variant: 'destructive',
+          reason: CODE_REASON,
+          async submitCode(code) {
+            await deleteAccountWithCode(runtime, recipient, code);
+            showToast(ACCOUNT_TEXTS.result);
+          },
+          describeConsequence,
+          onLateFailure: showUnfinishedToast,
+        }}
+        onCodeResent={openCodePage}
+        onBack={closeCodePage}
       />
     );
   }
@@ -65,12 +84,12 @@ export default function DeleteAccountRoute(): ReactElement {
         <View style={styles.footer}>
           {failure && (
             <ApiFailureBanner
-              error={failure.error}
-              consequence="Deletion wasn't confirmed, so your account and data are kept."
+              failure={failure}
+              consequence={describeConsequence()}
               onRetry={requestDeletion}
             >
-              {failure.error.code === 'rate_limited' && (
-                <Button title="I have a code" variant="link" onPress={() => setStage('code')} />
+              {isExpired && mayHaveCode(failure) && (
+                <Button title="I have a code" variant="link" onPress={showCodeStep} />
               )}
             </ApiFailureBanner>
           )}
@@ -78,20 +97,20 @@ export default function DeleteAccountRoute(): ReactElement {
             title={texts.action}
             variant="destructive"
             isBusy={!!pendingName}
-            onPress={() => setStage('confirmation')}
+            onPress={() => setIsConfirming(true)}
           />
         </View>
       }
     >
       <DeletionSummary email={email} />
-      {stage === 'confirmation' && (
+      {isConfirming && (
         <ConfirmationSheet
           title={texts.question}
           text="This can't be undone. To keep your history, export a backup from Settings first."
           confirmTitle={texts.confirmation}
           isDestructive
           onConfirm={requestDeletion}
-          onCancel={() => setStage('summary')}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </Screen>

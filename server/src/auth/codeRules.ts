@@ -1,7 +1,7 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 
 import { addMilliseconds, MINUTE_MS } from '../clock.js';
-import { CODE_LENGTH } from '../common/inputRules.js';
+import { CODE_LENGTH, CODE_TTL_MINUTES } from '../common/signInRules.js';
 
 /** A code is valid only for the purpose that its mail states. */
 export type CodePurpose = 'signIn' | 'deleteAccount';
@@ -26,7 +26,6 @@ export interface CodeState {
   failuresExpireAt: Date;
 }
 
-export const CODE_TTL_MINUTES = 10;
 export const MAX_FAILURE_COUNT = 5;
 /** For each purpose. The chance of a guess grows with this number. */
 const MAX_LIVE_CODE_COUNT = 3;

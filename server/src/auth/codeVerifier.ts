@@ -8,7 +8,6 @@ import { hashCode, type CodeRequest } from './codeRequest.js';
 import {
   applyFailure,
   applySuccess,
-  CODE_TTL_MINUTES,
   getLockWaitMs,
   isCodeValid,
   type CodePurpose,
@@ -16,6 +15,7 @@ import {
 import { computeHmac, hashEmail } from './hashing.js';
 import { createLimitPolicy } from './limitPolicy.js';
 import { consumeLimits } from './rateLimitRepository.js';
+import { CODE_TTL_MINUTES } from '../common/signInRules.js';
 import type { Database, Queryable } from '../database/database.js';
 
 /** How long an attempt can be repeated. A repeated deletion only shows its confirmation. */

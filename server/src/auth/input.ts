@@ -1,5 +1,5 @@
 import { ApiError } from '../apiError.js';
-import { CODE_LENGTH, isValidEmail, normalizeEmail, normalizeText } from '../common/inputRules.js';
+import { CODE_LENGTH, isValidEmail, normalizeEmail, normalizeText } from '../common/signInRules.js';
 
 const CODE_PATTERN = new RegExp(`^\\d{${CODE_LENGTH}}$`);
 

@@ -1,4 +1,5 @@
-import { CODE_TTL_MINUTES, type CodePurpose } from '../auth/codeRules.js';
+import type { CodePurpose } from '../auth/codeRules.js';
+import { CODE_TTL_MINUTES } from '../common/signInRules.js';
 import { resolvePackagePath } from '../paths.js';
 import { renderTemplate } from '../templates.js';
 import type { Mail } from './mailer.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ApiError } from '../apiError.js';
-import { CODE_TTL_MINUTES } from '../auth/codeRules.js';
 import { formatWait } from '../common/formatWait.js';
+import { CODE_TTL_MINUTES } from '../common/signInRules.js';
 import { renderTemplate } from '../templates.js';
 
 export interface DeletionForm {

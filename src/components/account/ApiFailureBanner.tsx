@@ -2,27 +2,40 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { formatWait } from '@/engines/account/formatWait';
-import type { ApiError } from '@/services/api/api';
+import type { ApiErrorCode } from '@/services/api/api';
 
-function describeFailure({ code, retryAfterSeconds }: ApiError): { title: string; text: string } {
-  const waitText = `Try again ${retryAfterSeconds ? `in ${formatWait(retryAfterSeconds)}` : 'later'}.`;
+import type { ApiFailure } from './useApiRequest';
+import { formatWait } from '../../../server/src/common/formatWait';
+
+function describeFailure(
+  code: ApiErrorCode,
+  waitSeconds?: number,
+): { title: string; advice: string } {
+  const waitText = `Try again ${waitSeconds ? `in ${formatWait(waitSeconds)}` : 'later'}.`;
   switch (code) {
     case 'unreachable':
-      return { title: "Can't reach the server", text: 'Check your connection and retry.' };
+      return { title: "Can't reach the server", advice: 'Check your connection and retry.' };
     case 'email_locked':
-      return { title: 'Too many wrong codes', text: `${waitText} You'll need a new code.` };
+      return { title: 'Too many wrong codes', advice: `${waitText} You'll need a new code.` };
     case 'rate_limited':
-      return { title: 'Please wait a little', text: waitText };
+      return { title: 'Please wait a little', advice: waitText };
     case 'mail_unavailable':
-      return { title: "We couldn't send the e-mail", text: 'Check the address, or retry shortly.' };
+      return {
+        title: "We couldn't send the e-mail",
+        advice: 'Check the address, or retry shortly.',
+      };
     default:
-      return { title: 'Something went wrong', text: 'Please retry in a moment.' };
+      return { title: 'Something went wrong', advice: 'Please retry in a moment.' };
   }
 }
 
+/** Whether a code may be in her inbox although the request for one has failed. */
+export function mayHaveCode({ error }: ApiFailure): boolean {
+  return ['rate_limited', 'unreachable', 'mail_unavailable'].includes(error.code);
+}
+
 interface ApiFailureBannerProps {
-  error: ApiError;
+  failure: ApiFailure;
   /** What the failure means for the user; it comes before the advice. */
   consequence?: string;
   onRetry: () => void;
@@ -31,15 +44,22 @@ interface ApiFailureBannerProps {
 }
 
 export function ApiFailureBanner({
-  error,
+  failure: { error, waitSeconds },
   consequence,
   onRetry,
   children,
 }: ApiFailureBannerProps): ReactElement {
-  const { title, text } = describeFailure(error);
-  const canRetryNow = error.retryAfterSeconds === undefined;
+  const { title, advice } = describeFailure(error.code, waitSeconds);
+  const { advice: initialAdvice } = describeFailure(error.code, error.retryAfterSeconds);
+  const prefix = consequence ? `${consequence} ` : '';
+  const canRetryNow = waitSeconds === undefined;
   return (
-    <Banner tone="error" title={title} text={consequence ? `${consequence} ${text}` : text}>
+    <Banner
+      tone="error"
+      title={title}
+      text={prefix + advice}
+      announcement={`${title}. ${prefix}${initialAdvice}`}
+    >
       {(children || canRetryNow) && (
         <>
           {children}

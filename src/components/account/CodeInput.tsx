@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { getFieldSurface } from '@/components/ui/TextField';
-import { CODE_LENGTH, parseCodeInput } from '@/engines/account/signInInput';
+import { parseCodeInput } from '@/engines/account/codeInput';
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
+
+import { CODE_LENGTH } from '../../../server/src/common/signInRules';
 
 interface CodeInputProps {
   code: string;
@@ -19,6 +21,11 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : -1;
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (isInvalid) inputRef.current?.focus();
+  }, [isInvalid]);
 
   return (
     <View style={styles.field}>
@@ -38,6 +45,7 @@ export function CodeInput({ code, isInvalid, onChange, onSubmit }: CodeInputProp
       </View>
       {/* No maxLength: it would cut a code that is pasted with spaces. */}
       <TextInput
+        ref={inputRef}
         aria-label="Code"
         autoFocus
         caretHidden

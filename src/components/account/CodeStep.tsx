@@ -5,90 +5,121 @@ import { Button } from '@/components/ui/Button';
 import { InlineError } from '@/components/ui/InlineError';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
 import { TopBar } from '@/components/ui/TopBar';
-import { CODE_LENGTH } from '@/engines/account/signInInput';
-import { useApiRequest } from '@/hooks/useApiRequest';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
+import { isApiError } from '@/services/api/api';
 
 import { ApiFailureBanner } from './ApiFailureBanner';
 import { CodeInput } from './CodeInput';
 import { SignInHeading } from './SignInHeading';
+import { useApiRequest } from './useApiRequest';
+import { CODE_LENGTH, CODE_TTL_MINUTES } from '../../../server/src/common/signInRules';
+
+const VALIDITY_TEXT = `The code works for ${CODE_TTL_MINUTES} minutes.`;
+const RESENT_TEXT = `A new code is on its way. Each one works for ${CODE_TTL_MINUTES} minutes.`;
+
+/** What the code is for. */
+interface CodeAction {
+  title: string;
+  variant?: 'destructive';
+  /** Why a code is needed, where she has not asked for one. */
+  reason?: string;
+  submitCode(code: string): Promise<void>;
+  /** Returns what a failure of `submitCode` means for her. */
+  describeConsequence?(): string;
+  onSuccess?(): void;
+  onLateFailure?(): void;
+}
 
 interface CodeStepProps {
-  /** The address that a code has just been sent to. */
+  /** The address that a code has been sent to. */
   email: string;
-  submitTitle: string;
+  action: CodeAction;
   /** A link button that is offered with every failure but a wrong code. */
   fallbackAction?: ReactNode;
-  /** Called once the tokens are stored. */
-  onVerified: () => void;
+  onCodeResent: (email: string) => void;
   onChangeEmail?: () => void;
   onBack: () => void;
 }
 
 export function CodeStep({
   email,
-  submitTitle,
+  action,
   fallbackAction,
-  onVerified,
+  onCodeResent,
   onChangeEmail,
   onBack,
 }: CodeStepProps): ReactElement {
   const { api } = useRuntime().services;
-  const { pendingName, failure, send, clearFailure } = useApiRequest<'verify' | 'resend'>();
+  const { pendingName, failure, sendRequest, clearFailure } = useApiRequest<'submit' | 'resend'>();
   const [code, setCode] = useState('');
+  const [isResent, setIsResent] = useState(false);
   useSystemBack(onBack);
+  useAnnouncement(isResent ? RESENT_TEXT : undefined);
 
   const isWrongCode = failure?.error.code === 'invalid_code';
-  // Sending a refused code again would use up one of the five tries.
-  const canSubmit = code.length === CODE_LENGTH && !isWrongCode;
+  const canSubmit = code.length === CODE_LENGTH;
 
   function editCode(editedCode: string): void {
     setCode(editedCode);
-    clearFailure();
+    if (isWrongCode) clearFailure();
   }
 
-  function verifyCode(): void {
+  /** Empties the field after a refusal, so that the next digits replace the refused code. */
+  async function checkCode(): Promise<void> {
+    try {
+      await action.submitCode(code);
+    } catch (error) {
+      if (isApiError(error, 'invalid_code') || isApiError(error, 'email_locked')) setCode('');
+      throw error;
+    }
+  }
+
+  function submitCode(): void {
     if (!canSubmit) return;
     // The keyboard would cover an error and its Retry.
     Keyboard.dismiss();
-    void send('verify', async () => {
-      await api.verifyCode(email, code);
-      onVerified();
-    });
+    setIsResent(false);
+    sendRequest('submit', checkCode, action);
   }
 
   function resendCode(): void {
     Keyboard.dismiss();
-    void send('resend', async () => {
-      await api.requestCode(email);
-      setCode('');
-      showToast('A new code is on its way', 'The earlier one no longer works.');
+    setIsResent(false);
+    sendRequest('resend', () => api.requestCode(email), {
+      onSuccess() {
+        setIsResent(true);
+        onCodeResent(email);
+      },
     });
   }
 
   return (
     <Screen
       header={<TopBar onLeadingPress={onBack} />}
+      firstColumn={
+        <SignInHeading title="Check your e-mail">
+          {action.reason && `${action.reason} `}
+          Enter the six-digit code we sent to{'\n'}
+          <Text variant="label">{email}</Text>
+        </SignInHeading>
+      }
       footer={
         <Button
-          title={submitTitle}
+          title={action.title}
+          variant={action.variant}
           isDisabled={!canSubmit}
-          isBusy={pendingName === 'verify'}
-          onPress={verifyCode}
+          isBusy={pendingName === 'submit'}
+          onPress={submitCode}
         />
       }
     >
-      <SignInHeading title="Check your e-mail">
-        Enter the six-digit code we sent to{'\n'}
-        <Text variant="label">{email}</Text>
-      </SignInHeading>
-      <CodeInput code={code} isInvalid={isWrongCode} onChange={editCode} onSubmit={verifyCode} />
+      <CodeInput code={code} isInvalid={isWrongCode} onChange={editCode} onSubmit={submitCode} />
       {!failure && (
         <Text variant="caption" color="textMuted" align="center">
-          The code works for 10 minutes.
+          {isResent ? RESENT_TEXT : VALIDITY_TEXT}
         </Text>
       )}
       {isWrongCode && (
@@ -98,8 +129,9 @@ export function CodeStep({
       )}
       {failure && !isWrongCode && (
         <ApiFailureBanner
-          error={failure.error}
-          onRetry={failure.name === 'verify' ? verifyCode : resendCode}
+          failure={failure}
+          consequence={failure.name === 'submit' ? action.describeConsequence?.() : undefined}
+          onRetry={failure.name === 'submit' ? submitCode : resendCode}
         >
           {fallbackAction}
         </ApiFailureBanner>

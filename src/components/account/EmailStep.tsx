@@ -7,13 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
-import { isValidEmail, normalizeEmail } from '@/engines/account/signInInput';
-import { useApiRequest } from '@/hooks/useApiRequest';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
 
-import { ApiFailureBanner } from './ApiFailureBanner';
+import { ApiFailureBanner, mayHaveCode } from './ApiFailureBanner';
 import { SignInHeading } from './SignInHeading';
+import { useApiRequest } from './useApiRequest';
+import { isValidEmail, normalizeEmail } from '../../../server/src/common/signInRules';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com';
 
@@ -32,7 +32,7 @@ export function EmailStep({
   onBack,
 }: EmailStepProps): ReactElement {
   const { api } = useRuntime().services;
-  const { pendingName, failure, send, clearFailure } = useApiRequest<'requestCode'>();
+  const { pendingName, failure, sendRequest, clearFailure } = useApiRequest<'requestCode'>();
   const { control, handleSubmit } = useForm({
     defaultValues: { email: initialEmail },
     shouldFocusError: false,
@@ -58,9 +58,8 @@ export function EmailStep({
     // The keyboard would cover an error and its Retry.
     Keyboard.dismiss();
     void handleSubmit(() =>
-      send('requestCode', async () => {
-        await api.requestCode(email);
-        onCodeSent(email);
+      sendRequest('requestCode', () => api.requestCode(email), {
+        onSuccess: () => onCodeSent(email),
       }),
     )();
   }
@@ -68,11 +67,13 @@ export function EmailStep({
   return (
     <Screen
       header={<TopBar onLeadingPress={onBack} />}
+      firstColumn={
+        <SignInHeading title="Sign in to Matwell">
+          We'll e-mail you a code. Signing in lets you download the videos and coaching.
+        </SignInHeading>
+      }
       footer={<Button title="Send code" isBusy={!!pendingName} onPress={requestCode} />}
     >
-      <SignInHeading title="Sign in to Matwell">
-        We'll e-mail you a code. Signing in lets you download the videos and coaching.
-      </SignInHeading>
       <LabelledField label="E-mail" error={error}>
         <TextField
           label="E-mail"
@@ -89,8 +90,8 @@ export function EmailStep({
         />
       </LabelledField>
       {failure && !isRefused && (
-        <ApiFailureBanner error={failure.error} onRetry={requestCode}>
-          {failure.error.code === 'rate_limited' && (
+        <ApiFailureBanner failure={failure} onRetry={requestCode}>
+          {mayHaveCode(failure) && (
             <Button title="I have a code" variant="link" onPress={() => onCodeSent(email)} />
           )}
           {fallbackAction}

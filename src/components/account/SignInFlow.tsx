@@ -3,57 +3,53 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { saveAccount } from '@/stores/account/accountActions';
+import { signIn } from '@/stores/account/accountActions';
+import { clearPendingCode } from '@/stores/account/pendingCode';
 
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { useCodePage } from './useCodePage';
 
 interface SignInFlowProps {
-  onSignedIn: () => void;
-  onContinueOffline: () => void;
+  /** Called once she has signed in, or has chosen to continue offline. */
+  onDone: () => void;
   onBack: () => void;
 }
 
-export function SignInFlow({
-  onSignedIn,
-  onContinueOffline,
-  onBack,
-}: SignInFlowProps): ReactElement {
+export function SignInFlow({ onDone, onBack }: SignInFlowProps): ReactElement {
   const runtime = useRuntime();
-  const knownEmail = useRecords((records) => records.account?.email);
-  const [email, setEmail] = useState(knownEmail ?? '');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const knownEmail = useRecords((records) => records.pendingCode?.email ?? records.account?.email);
+  const [initialEmail, setInitialEmail] = useState(knownEmail ?? '');
+  const { recipient, openCodePage, closeCodePage } = useCodePage('signIn');
 
-  function showCodeStep(recipient: string): void {
-    setEmail(recipient);
-    setIsCodeSent(true);
+  function showCodeStep(email: string): void {
+    setInitialEmail(email);
+    openCodePage(email);
   }
 
-  function showEmailStep(): void {
-    setIsCodeSent(false);
+  function finishFlow(): void {
+    clearPendingCode(runtime);
+    onDone();
   }
 
-  function completeSignIn(): void {
-    saveAccount(runtime, email);
-    onSignedIn();
-  }
+  const offlineAction = <Button title="Continue offline" variant="link" onPress={finishFlow} />;
 
-  const offlineAction = (
-    <Button title="Continue offline" variant="link" onPress={onContinueOffline} />
-  );
-
-  return isCodeSent ? (
+  return recipient ? (
     <CodeStep
-      email={email}
-      submitTitle="Sign in"
+      email={recipient}
+      action={{
+        title: 'Sign in',
+        submitCode: (code) => signIn(runtime, recipient, code),
+        onSuccess: finishFlow,
+      }}
       fallbackAction={offlineAction}
-      onVerified={completeSignIn}
-      onChangeEmail={showEmailStep}
-      onBack={showEmailStep}
+      onCodeResent={openCodePage}
+      onChangeEmail={closeCodePage}
+      onBack={closeCodePage}
     />
   ) : (
     <EmailStep
-      initialEmail={email}
+      initialEmail={initialEmail}
       fallbackAction={offlineAction}
       onCodeSent={showCodeStep}
       onBack={onBack}

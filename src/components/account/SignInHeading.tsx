@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
-import { CODE_LENGTH } from '@/engines/account/signInInput';
 import { spacing, useTheme } from '@/theme';
+
+import { CODE_LENGTH } from '../../../server/src/common/signInRules';
 
 /** On a shorter screen, or with larger text, the picture would push the field behind the keyboard. */
 const MIN_WINDOW_HEIGHT_FOR_PICTURE = 760;

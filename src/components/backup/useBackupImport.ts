@@ -17,12 +17,12 @@ interface BackupImport {
 
 export function useBackupImport(): BackupImport {
   const runtime = useRuntime();
-  const { pendingName, run } = useExclusiveTask<'pick'>();
+  const { pendingName, runTask } = useExclusiveTask<'pick'>();
   const [result, setResult] = useState<BackupResult>();
   const [isImported, setIsImported] = useState(false);
 
   function pickFile(): void {
-    void run('pick', async () => {
+    void runTask('pick', async () => {
       const pickedResult = await pickBackup(runtime);
       if (pickedResult) setResult(pickedResult);
     });

@@ -53,7 +53,7 @@ export function QuestionScreen({
 }: QuestionScreenProps): ReactElement {
   const form = useForm({ defaultValues: getAnswerValues(useOnboardingDraft()) });
   const { saveAnswers, goForward, goBack } = useOnboardingStep(question);
-  const { run } = useExclusiveTask<'submit'>();
+  const { runTask } = useExclusiveTask<'submit'>();
   const scrollRef = useRef<ScrollView>(null);
   const selectAnswers = ANSWER_SELECTORS[question];
   const questionNumber = ONBOARDING_QUESTIONS.indexOf(question) + 1;
@@ -84,7 +84,7 @@ export function QuestionScreen({
   }
 
   function handleNext(): void {
-    void run('submit', form.handleSubmit(submitAnswers, scrollToError));
+    void runTask('submit', form.handleSubmit(submitAnswers, scrollToError));
   }
 
   return (

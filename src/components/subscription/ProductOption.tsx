@@ -5,13 +5,10 @@ import { Choice } from '@/components/ui/Choice';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
-import {
-  describeProduct,
-  formatPrice,
-  PERIOD_LABELS,
-} from '@/engines/subscription/subscriptionText';
 import { spacing } from '@/theme';
 import type { Product } from '@/types/subscription';
+
+import { describeProduct, formatPrice, PERIOD_LABELS } from './subscriptionText';
 
 interface ProductOptionProps {
   product: Product;

@@ -6,16 +6,17 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeEntitlement } from '@/engines/subscription/subscriptionText';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { useProducts } from '@/hooks/useProducts';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import { useTransaction } from '@/hooks/useTransaction';
 import { useTheme } from '@/theme';
 
 import { openSubscriptionManagement } from './subscriptionManagement';
+import { describeEntitlement, describeTrialDeadline } from './subscriptionText';
 import { TransactionNotice } from './TransactionNotice';
+import { useNow } from './useNow';
+import { useProducts } from './useProducts';
+import { useTransaction } from './useTransaction';
 
 export function SubscriptionSection(): ReactElement {
   const { colors } = useTheme();
@@ -25,6 +26,7 @@ export function SubscriptionSection(): ReactElement {
   const { pendingKind, result, restore } = useTransaction();
   const period = products.find(({ id }) => id === entitlement.productId)?.period;
   const status = describeEntitlement(entitlement, period, useToday());
+  const trialDeadline = describeTrialDeadline(entitlement, useNow());
 
   return (
     <>
@@ -35,7 +37,7 @@ export function SubscriptionSection(): ReactElement {
           description={
             source === 'storeUnreachable'
               ? "Can't reach the store. This is the last known status."
-              : undefined
+              : trialDeadline
           }
         />
         {!entitlement.active && (

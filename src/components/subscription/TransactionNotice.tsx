@@ -2,9 +2,15 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import type { TransactionResult } from '@/hooks/useTransaction';
 import type { TransactionOutcome } from '@/stores/subscription/subscriptionActions';
 import type { TransactionKind } from '@/stores/subscription/subscriptionStore';
+
+import type { TransactionResult } from './useTransaction';
+
+const PENDING_NOTICE = {
+  title: 'Your purchase is waiting for approval',
+  text: 'Your plan unlocks as soon as the store confirms it.',
+};
 
 const NOTICES: Record<
   TransactionKind,
@@ -12,11 +18,16 @@ const NOTICES: Record<
 > = {
   purchase: {
     entitled: { title: "You're subscribed" },
+    pending: PENDING_NOTICE,
     inactive: { title: 'Purchase cancelled', text: "You haven't been charged." },
-    failed: { title: "The purchase didn't go through", text: 'Check your connection and retry.' },
+    failed: {
+      title: "The store didn't confirm the purchase",
+      text: 'Check your connection and retry.',
+    },
   },
   restore: {
     entitled: { title: 'Purchases restored', text: 'Your subscription is active.' },
+    pending: PENDING_NOTICE,
     inactive: {
       title: 'Nothing to restore',
       text: "This phone's store account has no active Matwell subscription.",

@@ -3,26 +3,29 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatPrice, getTrialDates } from '@/engines/subscription/subscriptionText';
+import { toCalendarDate } from '@/engines/calendar/dates';
+import { getCancellationDeadline, getTrialEnd } from '@/engines/subscription/trial';
 import { formatDate } from '@/engines/text/formatDate';
-import { useToday } from '@/hooks/useToday';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Product } from '@/types/subscription';
 
+import { formatMoment, formatPrice } from './subscriptionText';
+import { useNow } from './useNow';
+
 export function TrialTimeline({ product }: { product: Product }): ReactElement {
   const styles = useStyles();
-  const { cancelDate, billingDate } = getTrialDates(product, useToday());
+  const trialEnd = getTrialEnd(useNow(), product.trialDayCount);
   const events: { icon: IconName; title: string; text: string }[] = [
     { icon: 'lock-open', title: 'Today', text: 'Your plan and all challenges unlock.' },
     {
       icon: 'calendar-clear-outline',
-      title: formatDate(cancelDate, 'weekdayDayMonth'),
-      text: 'Cancel by this day to pay nothing.',
+      title: formatMoment(getCancellationDeadline(trialEnd)),
+      text: 'Cancel by this time to pay nothing.',
     },
     {
       icon: 'card-outline',
-      title: formatDate(billingDate, 'weekdayDayMonth'),
-      text: `Your ${product.period} begins and ${formatPrice(product)} is billed.`,
+      title: formatDate(toCalendarDate(trialEnd), 'weekdayDayMonth'),
+      text: `Your ${product.period} begins, at ${formatPrice(product)}.`,
     },
   ];
 

@@ -12,6 +12,8 @@ interface BannerProps {
   text?: string;
   tone?: 'info' | 'error';
   icon?: IconName;
+  /** What a screen reader says when it appears, for a `text` that keeps changing. */
+  announcement?: string;
   /** Link buttons, shown in a row under the text. */
   children?: ReactNode;
 }
@@ -21,11 +23,12 @@ export function Banner({
   text,
   tone = 'info',
   icon = tone === 'error' ? 'alert-circle' : 'information-circle-outline',
+  announcement = text ? `${title}. ${text}` : title,
   children,
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const isError = tone === 'error';
-  useAnnouncement(text ? `${title}. ${text}` : title);
+  useAnnouncement(announcement);
   return (
     <View role="alert" style={[styles.banner, isError && styles.error]}>
       <View style={styles.message}>

@@ -19,7 +19,7 @@ interface ScreenProps {
   overlapsHero?: boolean;
   /** For a screen without `hero`: content above `children`, or beside them in a wide window. */
   firstColumn?: ReactNode;
-  /** Stays below the scrolling content and above the keyboard. A tab has none. */
+  /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   /** Replaces the scroll view with a virtualized list, which applies `columnLayout` itself. */
   list?: ReactNode;
@@ -99,8 +99,8 @@ export function Screen({
             </Column>
           </ScrollView>
         )}
-        {!hasTabBar && (
-          <View style={[styles.bottomEdge, { paddingBottom: insets.bottom }]}>
+        {(footer || !hasTabBar) && (
+          <View style={[styles.bottomEdge, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
             {footer && <Column style={styles.footer}>{footer}</Column>}
           </View>
         )}

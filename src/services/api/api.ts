@@ -30,7 +30,7 @@ export interface MediaRequest {
  */
 export interface Api {
   requestCode(email: string): Promise<void>;
-  /** Stores the tokens on success. */
+  /** Stores the tokens on success. After a lost response, it succeeds again with the same code. */
   verifyCode(email: string, code: string): Promise<void>;
   /** Clears the tokens, whether or not the server can be told. */
   signOut(): Promise<void>;

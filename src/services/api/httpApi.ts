@@ -1,15 +1,15 @@
 import { z } from 'zod/v3';
 
+import type { SecureStore } from '@/services/secureStore/secureStore';
 import { tokenPairSchema, type TokenPair, type TokenStore } from '@/services/tokenStore/tokenStore';
 
 import { ApiError, isApiError, type Api } from './api';
 import { createHttpClient } from './httpClient';
+import { sendWithIdempotencyKey } from './idempotencyKey';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
 type Headers = Record<string, string>;
-
-const REQUEST_TIMEOUT_MS = 10_000;
 
 const manifestSchema: z.ZodType<Schemas['MediaManifest']> = z.object({
   files: z.array(z.object({ key: z.string(), size: z.number(), md5: z.string() })),
@@ -22,9 +22,9 @@ function createAuthorizationHeaders({ accessToken }: TokenPair): Headers {
 export function createHttpApi(
   baseUrl: string | undefined,
   tokenStore: TokenStore,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  secureStore: SecureStore,
 ): Api {
-  const client = createHttpClient(baseUrl, timeoutMs);
+  const client = createHttpClient(baseUrl);
   let pendingRefresh: Promise<void> | undefined;
 
   function requireTokens(): TokenPair {
@@ -56,10 +56,12 @@ export function createHttpApi(
     }
   }
 
-  async function sendAuthorized<Body>(send: (headers: Headers) => Promise<Body>): Promise<Body> {
+  async function sendAuthorizedRequest<Body>(
+    sendRequest: (headers: Headers) => Promise<Body>,
+  ): Promise<Body> {
     const tokens = requireTokens();
     try {
-      return await send(createAuthorizationHeaders(tokens));
+      return await sendRequest(createAuthorizationHeaders(tokens));
     } catch (error) {
       if (!isApiError(error, 'unauthorized')) throw error;
     }
@@ -69,18 +71,20 @@ export function createHttpApi(
       });
       await pendingRefresh;
     }
-    return send(createAuthorizationHeaders(requireTokens()));
+    return sendRequest(createAuthorizationHeaders(requireTokens()));
   }
 
   return {
     requestCode(email) {
       const data: Schemas['CodeRequest'] = { email };
-      return client.send({ method: 'POST', url: '/auth/code', data });
+      return client.sendRequest({ method: 'POST', url: '/auth/code', data });
     },
     async verifyCode(email, code) {
-      const data: Schemas['VerifyRequest'] = { email, code };
-      const request = { method: 'POST', url: '/auth/verify', data };
-      tokenStore.set(await client.fetchJson(request, tokenPairSchema));
+      const tokens = await sendWithIdempotencyKey(secureStore, (idempotencyKey) => {
+        const data: Schemas['VerifyRequest'] = { email, code, idempotencyKey };
+        return client.fetchJson({ method: 'POST', url: '/auth/verify', data }, tokenPairSchema);
+      });
+      tokenStore.set(tokens);
     },
     async signOut() {
       const tokens = tokenStore.get();
@@ -88,16 +92,18 @@ export function createHttpApi(
       if (!tokens) return;
       const data: Schemas['RefreshTokenRequest'] = { refreshToken: tokens.refreshToken };
       // A token that the server is not told about expires on its own.
-      await client.send({ method: 'POST', url: '/auth/logout', data }).catch(() => undefined);
+      await client
+        .sendRequest({ method: 'POST', url: '/auth/logout', data })
+        .catch(() => undefined);
     },
     async deleteAccount() {
-      await sendAuthorized((headers) =>
-        client.send({ method: 'DELETE', url: '/account', headers }),
+      await sendAuthorizedRequest((headers) =>
+        client.sendRequest({ method: 'DELETE', url: '/account', headers }),
       );
       await tokenStore.clear();
     },
     async getMediaManifest() {
-      const manifest = await sendAuthorized((headers) =>
+      const manifest = await sendAuthorizedRequest((headers) =>
         client.fetchJson({ url: '/media/manifest', headers }, manifestSchema),
       );
       return manifest.files;

@@ -4,6 +4,8 @@ import { z } from 'zod/v3';
 import { ApiError } from './api';
 import type { components } from './schema';
 
+const REQUEST_TIMEOUT_MS = 10_000;
+
 const errorSchema: z.ZodType<Omit<components['schemas']['ApiError'], 'message'>> = z.object({
   code: z.enum([
     'invalid_request',
@@ -27,7 +29,7 @@ const errorSchema: z.ZodType<Omit<components['schemas']['ApiError'], 'message'>>
 export interface HttpClient {
   getUrl(path: string): string;
   /** Sends a request that the server answers with 204. */
-  send(request: AxiosRequestConfig): Promise<void>;
+  sendRequest(request: AxiosRequestConfig): Promise<void>;
   /** Sends a request that the server answers with a JSON body of `schema`. */
   fetchJson<Body>(request: AxiosRequestConfig, schema: z.ZodType<Body>): Promise<Body>;
 }
@@ -37,14 +39,14 @@ function createResponseError({ data }: AxiosResponse<unknown>): ApiError {
   return new ApiError(error?.code ?? 'unreachable', error?.retryAfterSeconds);
 }
 
-export function createHttpClient(baseUrl: string | undefined, timeoutMs: number): HttpClient {
+export function createHttpClient(baseUrl: string | undefined): HttpClient {
   const client = axios.create({ baseURL: baseUrl, validateStatus: null });
 
   async function getResponse(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     if (!baseUrl) throw new ApiError('unreachable');
     // On iOS the `timeout` option limits idle time only, so a slow body would never end.
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       return await client.request({ ...request, signal: controller.signal });
     } catch {
@@ -56,7 +58,7 @@ export function createHttpClient(baseUrl: string | undefined, timeoutMs: number)
 
   return {
     getUrl: (path) => client.getUri({ url: path }),
-    async send(request) {
+    async sendRequest(request) {
       const response = await getResponse(request);
       if (response.status !== 204) throw createResponseError(response);
     },

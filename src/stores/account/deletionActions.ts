@@ -17,7 +17,7 @@ async function eraseLocalData(runtime: Runtime): Promise<void> {
 
 /**
  * Erases the local data only after the server has confirmed. A 401 is no confirmation: then a code
- * is mailed to the account's own address, and the caller tries again once it is verified.
+ * is mailed to the account's own address, for `deleteAccountWithCode`.
  * Any other failure rejects with its `ApiError`. Without an account, only local data is erased.
  */
 export async function deleteAccount(runtime: Runtime): Promise<'deleted' | 'codeSent'> {
@@ -32,4 +32,16 @@ export async function deleteAccount(runtime: Runtime): Promise<'deleted' | 'code
   }
   await eraseLocalData(runtime);
   return 'deleted';
+}
+
+/** A retry skips the code once it has signed her in, since a code works only once. */
+export async function deleteAccountWithCode(
+  runtime: Runtime,
+  email: string,
+  code: string,
+): Promise<void> {
+  const { api, tokenStore } = runtime.services;
+  if (!tokenStore.get()) await api.verifyCode(email, code);
+  await api.deleteAccount();
+  await eraseLocalData(runtime);
 }

@@ -1,16 +1,18 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { applyOfflineExpiry } from '@/engines/subscription/entitlement';
+import type { PurchaseResult } from '@/services/billing/billing';
 import type { Runtime } from '@/stores/runtime';
 import type { Entitlement } from '@/types/subscription';
 
 import { readCachedEntitlement, writeCachedEntitlement } from './entitlementCache';
 import type { SubscriptionState, TransactionKind } from './subscriptionStore';
 
-const STORE_ANSWER_TIMEOUT_MS = 10_000;
+/** How long a screen waits for the store. A later answer still replaces its fallback. */
+export const STORE_ANSWER_TIMEOUT_MS = 10_000;
 
 /** `inactive`: the purchase was cancelled, or there was nothing to restore. */
-export type TransactionOutcome = 'entitled' | 'inactive' | 'failed';
+export type TransactionOutcome = 'entitled' | 'pending' | 'inactive' | 'failed';
 
 function setEntitlement(
   { subscription }: Runtime,
@@ -62,19 +64,23 @@ export async function refreshEntitlement(runtime: Runtime): Promise<void> {
 async function runTransaction(
   runtime: Runtime,
   transaction: TransactionKind,
-  request: () => Promise<Entitlement>,
+  request: () => Promise<PurchaseResult>,
 ): Promise<TransactionOutcome | undefined> {
   const { subscription } = runtime;
   if (subscription.getState().transaction) return undefined;
   subscription.setState({ transaction });
-  const entitlement = await request().catch(() => undefined);
+  const result = await request().catch(() => undefined);
   subscription.setState({ transaction: undefined });
 
-  if (!entitlement) return 'failed';
-  if (!entitlement.active) return 'inactive';
-  incrementRequestCount(runtime);
-  applyStoreAnswer(runtime, entitlement);
-  return 'entitled';
+  if (!result) return 'failed';
+  const { isPending, ...entitlement } = result;
+  // The result of a purchase that did not happen says nothing about an earlier subscription.
+  if (entitlement.active || transaction === 'restore') {
+    incrementRequestCount(runtime);
+    applyStoreAnswer(runtime, entitlement);
+  }
+  if (entitlement.active) return 'entitled';
+  return isPending ? 'pending' : 'inactive';
 }
 
 export function purchaseProduct(

@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
 
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useRuntime } from '@/hooks/useRuntime';
+import { STORE_ANSWER_TIMEOUT_MS } from '@/stores/subscription/subscriptionActions';
 import type { Product } from '@/types/subscription';
 
-import { useEntitlement } from './useEntitlement';
-import { useRuntime } from './useRuntime';
-
-interface ProductsState {
+export interface ProductsState {
   /** `loaded` with no product means that purchases are unavailable. */
   status: 'loading' | 'loaded' | 'failed';
   products: Product[];
 }
 
 const LOADING_STATE: ProductsState = { status: 'loading', products: [] };
+const FAILED_STATE: ProductsState = { status: 'failed', products: [] };
 
 /** Loads the store's products, and again when the entitlement, and with it the trial, changes. */
 export function useProducts(): ProductsState & { reload: () => void } {
@@ -22,12 +23,18 @@ export function useProducts(): ProductsState & { reload: () => void } {
 
   useEffect(() => {
     let isCurrent = true;
+    const timer = setTimeout(() => setState(FAILED_STATE), STORE_ANSWER_TIMEOUT_MS);
+    function applyAnswer(answer: ProductsState): void {
+      clearTimeout(timer);
+      if (isCurrent) setState(answer);
+    }
     billing.getProducts().then(
-      (products) => isCurrent && setState({ status: 'loaded', products }),
-      () => isCurrent && setState({ status: 'failed', products: [] }),
+      (products) => applyAnswer({ status: 'loaded', products }),
+      () => applyAnswer(FAILED_STATE),
     );
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
   }, [billing, entitlement, reloadCount]);
 

@@ -1,23 +1,26 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useNotice } from '@/hooks/useNotice';
+import { useRuntime } from '@/hooks/useRuntime';
 import {
   purchaseProduct,
   restorePurchases,
   type TransactionOutcome,
 } from '@/stores/subscription/subscriptionActions';
 import type { TransactionKind } from '@/stores/subscription/subscriptionStore';
-
-import { useRuntime } from './useRuntime';
+import type { Entitlement } from '@/types/subscription';
 
 export interface TransactionResult {
   kind: TransactionKind;
   outcome: TransactionOutcome;
+  /** The entitlement that was in force when the transaction ended. */
+  entitlement: Entitlement;
 }
 
 interface Transaction {
   pendingKind?: TransactionKind;
-  /** The result of the latest transaction that this component started. */
+  /** The result of the latest transaction that this component started, until the entitlement changes. */
   result?: TransactionResult;
   purchase(productId: string): void;
   restore(): void;
@@ -26,7 +29,8 @@ interface Transaction {
 export function useTransaction(): Transaction {
   const runtime = useRuntime();
   const pendingKind = useStore(runtime.subscription, (state) => state.transaction);
-  const [result, setResult] = useState<TransactionResult>();
+  const entitlement = useEntitlement();
+  const [result, setResult] = useNotice<TransactionResult>();
 
   async function trackResult(
     kind: TransactionKind,
@@ -34,12 +38,13 @@ export function useTransaction(): Transaction {
   ): Promise<void> {
     setResult(undefined);
     const outcome = await request;
-    if (outcome) setResult({ kind, outcome });
+    if (outcome)
+      setResult({ kind, outcome, entitlement: runtime.subscription.getState().entitlement });
   }
 
   return {
     pendingKind,
-    result,
+    result: result?.entitlement === entitlement ? result : undefined,
     purchase: (productId) => void trackResult('purchase', purchaseProduct(runtime, productId)),
     restore: () => void trackResult('restore', restorePurchases(runtime)),
   };

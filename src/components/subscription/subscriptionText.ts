@@ -1,10 +1,12 @@
-import { addCalendarDays, countDaysBetween, toCalendarDate } from '@/engines/calendar/dates';
+import { format } from 'date-fns/format';
+
+import { countDaysBetween, toCalendarDate } from '@/engines/calendar/dates';
+import { hasLapsed } from '@/engines/subscription/entitlement';
+import { getCancellationDeadline } from '@/engines/subscription/trial';
 import { formatCount } from '@/engines/text/format';
 import { formatDate } from '@/engines/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Entitlement, Product } from '@/types/subscription';
-
-import { hasLapsed } from './entitlement';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -42,15 +44,19 @@ export function describeBillingTerms(product: Product): string {
   return `${charge}. Renews automatically until you cancel in your store account.`;
 }
 
-/** The stores renew up to 24 hours before a trial ends, so the last day to cancel is a day early. */
-export function getTrialDates(
-  { trialDayCount }: Product,
-  today: CalendarDate,
-): { cancelDate: CalendarDate; billingDate: CalendarDate } {
-  return {
-    cancelDate: addCalendarDays(today, trialDayCount - 1),
-    billingDate: addCalendarDays(today, trialDayCount),
-  };
+/** Returns "Tuesday 12 January, 09:26". It drops the seconds, so a deadline is never shown late. */
+export function formatMoment(moment: Date): string {
+  return `${formatDate(toCalendarDate(moment), 'weekdayDayMonth')}, ${format(moment, 'HH:mm')}`;
+}
+
+/** Returns the deadline of a running trial, until it has passed. */
+export function describeTrialDeadline(
+  { active, inTrial, expiresAt }: Entitlement,
+  now: Date,
+): string | undefined {
+  if (!active || !inTrial || !expiresAt) return undefined;
+  const deadline = getCancellationDeadline(new Date(expiresAt));
+  return now < deadline ? `Cancel by ${formatMoment(deadline)} to pay nothing.` : undefined;
 }
 
 /** `period` is undefined while the store's products are unknown. */

@@ -1,6 +1,7 @@
 // The app imports this module too, so it imports nothing.
 
 export const CODE_LENGTH = 6;
+export const CODE_TTL_MINUTES = 10;
 
 const MAX_EMAIL_LENGTH = 254;
 

@@ -1,4 +1,4 @@
-import { describeEntitlement } from '@/engines/subscription/subscriptionText';
+import { describeEntitlement } from '@/components/subscription/subscriptionText';
 
 const TODAY = '2027-01-13';
 
