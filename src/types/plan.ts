@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { CAUTIONS } from './catalog';
+import type { ClassSelection } from './classes';
 import { calendarDateSchema, idSchema } from './primitives';
 import { plannedWorkoutSchema, programmeSchema } from './programme';
 
@@ -28,4 +29,6 @@ export const DEFAULT_PREFERENCES: ExercisePreferences = {
 
 /** Names a workout that need not be started or joined. A `WorkoutSource` is assignable to it. */
 export type WorkoutTarget =
-  { kind: 'plan' } | { kind: 'challenge'; challengeId: string; dayNumber: number };
+  | { kind: 'plan' }
+  | { kind: 'challenge'; challengeId: string; dayNumber: number }
+  | { kind: 'class'; selection: ClassSelection };

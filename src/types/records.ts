@@ -2,9 +2,12 @@ import type { z } from 'zod/v3';
 
 import { accountSchema, pendingCodeSchema } from './account';
 import { enrollmentsSchema } from './challenge';
+import { checkInLogSchema, DEFAULT_CHECK_IN_LOG } from './checkIns';
+import { classChoicesSchema, DEFAULT_CLASS_CHOICES } from './classes';
 import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
 import { historySummarySchema, type HistoryWeek } from './history';
+import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
 import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
 import { onboardingDraftSchema, profileSchema } from './profile';
 import { DEFAULT_TRAINING, trainingSchema } from './training';
@@ -31,6 +34,17 @@ export const RECORD_TABLE = {
   },
   coach: { schema: coachSettingsSchema, defaultValue: DEFAULT_COACH_SETTINGS, isInBackup: true },
   enrollments: { schema: enrollmentsSchema, defaultValue: [], isInBackup: true },
+  classChoices: {
+    schema: classChoicesSchema,
+    defaultValue: DEFAULT_CLASS_CHOICES,
+    isInBackup: true,
+  },
+  lessons: {
+    schema: lessonProgressSchema,
+    defaultValue: DEFAULT_LESSON_PROGRESS,
+    isInBackup: true,
+  },
+  checkIns: { schema: checkInLogSchema, defaultValue: DEFAULT_CHECK_IN_LOG, isInBackup: true },
   summary: { schema: historySummarySchema, isInBackup: false },
   damage: { schema: damageSchema, defaultValue: NO_DAMAGE, isInBackup: false },
 } as const satisfies Record<string, RecordDefinition>;

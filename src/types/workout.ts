@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import type { CalendarDate, Timestamp } from './calendar';
 import { AREAS } from './catalog';
+import { classSelectionSchema } from './classes';
 import {
   amountSchema,
   calendarDateSchema,
@@ -43,6 +44,7 @@ const workoutSourceSchema = z.discriminatedUnion('kind', [
     challengeId: idSchema,
     dayNumber: dayNumberSchema,
   }),
+  z.object({ kind: z.literal('class'), selection: classSelectionSchema }),
 ]);
 export type WorkoutSource = z.infer<typeof workoutSourceSchema>;
 

@@ -44,14 +44,16 @@ export function OverviewActions({ overview }: { overview: WorkoutOverview }): Re
   return (
     <>
       <Button title={START_TITLES[kind]} icon="play" onPress={() => startWorkout(draft)} />
-      {kind !== 'started' && hasQuickVersion(draft.exercises, user) && (
-        <Button
-          title="Short on time?"
-          icon="timer-outline"
-          variant="link"
-          onPress={() => setIsQuickSheetOpen(true)}
-        />
-      )}
+      {kind !== 'started' &&
+        draft.source.kind !== 'class' &&
+        hasQuickVersion(draft.exercises, user) && (
+          <Button
+            title="Short on time?"
+            icon="timer-outline"
+            variant="link"
+            onPress={() => setIsQuickSheetOpen(true)}
+          />
+        )}
       {isQuickSheetOpen && (
         <QuickWorkoutSheet draft={draft} onClose={() => setIsQuickSheetOpen(false)} />
       )}

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
+import { READY_MADE_TEXTS } from '@/components/classes/classText';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
+import { getStillnessSeconds } from '@/engines/classes/classWorkout';
 import { formatAreas } from '@/engines/text/format';
 import { formatUpcomingDay } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
@@ -32,6 +34,7 @@ const SECTIONS: { role: ExerciseRole; title: string }[] = [
 function formatOverline({ target, availability }: WorkoutOverview, today: CalendarDate): string {
   if (target.kind === 'challenge') return `Day ${target.dayNumber} of ${CHALLENGE_DAY_COUNT}`;
   if (availability.kind === 'started') return 'In progress';
+  if (target.kind === 'class') return 'Class';
   const dueDate = 'dueDate' in availability ? availability.dueDate : today;
   return `${formatUpcomingDay(dueDate, today)}'s workout`;
 }
@@ -42,16 +45,22 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
   const overview = useWorkoutOverview(target);
   const { availability, exercises, shortfall } = overview;
   const startedWorkout = availability.kind === 'started' ? availability.draft : undefined;
-  const source = startedWorkout?.source ?? planSource;
+  const source = target.kind === 'class' ? target : (startedWorkout?.source ?? planSource);
   const planned = target.kind === 'plan' && source.kind === 'plan' ? source : undefined;
   const title =
     target.kind === 'challenge'
       ? catalog.getChallenge(target.challengeId).title
       : formatWorkoutTitle(source);
-  const sections = SECTIONS.map((section) => ({
+  const readyMade =
+    target.kind === 'class' && target.selection.kind === 'readyMade'
+      ? READY_MADE_TEXTS[target.selection.id]
+      : undefined;
+  const roleSections = SECTIONS.map((section) => ({
     ...section,
     items: exercises.filter((item) => catalog.getExercise(item.exerciseId).role === section.role),
   })).filter(({ items }) => items.length > 0);
+  // A ready-made class has an order of its own, in which the roles mix.
+  const sections = readyMade ? [{ title: readyMade.description, items: exercises }] : roleSections;
 
   return (
     <Screen
@@ -74,7 +83,12 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
             {planned.name.effort === 'light' && ' · A light day'}
           </Text>
         )}
-        <WorkoutFacts exercises={exercises} />
+        <WorkoutFacts exercises={exercises} stillnessSeconds={getStillnessSeconds(target)} />
+        {readyMade?.note && (
+          <Text variant="bodySmall" align="center">
+            {readyMade.note}
+          </Text>
+        )}
         <Text variant="caption" color="textMuted" align="center">
           {startedWorkout ? 'Tap an exercise to watch it.' : 'Tap an exercise to watch or swap it.'}
         </Text>
@@ -82,7 +96,7 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
       {shortfall && <ShortfallNotice shortfall={shortfall} />}
       {sections.map((section) => (
         <WorkoutExerciseList
-          key={section.role}
+          key={section.title}
           title={section.title}
           exercises={section.items}
           newExerciseId={planned?.newExerciseId}

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
+import { ClassesRow } from '@/components/classes/ClassesRow';
 import { ProgrammeNotice } from '@/components/programme/ProgrammeNotice';
 import { WeekCard } from '@/components/progress/WeekCard';
 import { useRecapPrompt } from '@/components/recap/useRecapPrompt';
@@ -70,6 +71,7 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
         }
       />
       {isDone && <NextWorkoutRow />}
+      <ClassesRow />
       <SignInPrompt />
       <ActiveChallenges />
       <HomeShortcuts />

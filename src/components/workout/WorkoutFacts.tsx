@@ -19,12 +19,17 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   );
 }
 
+interface WorkoutFactsProps {
+  exercises: WorkoutExercise[];
+  stillnessSeconds?: number;
+}
+
 /** The duration and exercise count of a workout. */
-export function WorkoutFacts({ exercises }: { exercises: WorkoutExercise[] }): ReactElement {
-  const pace = usePace();
+export function WorkoutFacts({ exercises, stillnessSeconds = 0 }: WorkoutFactsProps): ReactElement {
+  const seconds = getWorkoutSeconds(exercises, catalog, usePace()) + stillnessSeconds;
   return (
     <View style={styles.facts}>
-      <Fact icon="time-outline" text={formatMinutes(getWorkoutSeconds(exercises, catalog, pace))} />
+      <Fact icon="time-outline" text={formatMinutes(seconds)} />
       <Fact icon="layers-outline" text={formatCount(exercises.length, 'exercise')} />
     </View>
   );

@@ -1,4 +1,5 @@
 import { catalog } from '@/catalog/catalog';
+import { formatClassTitle } from '@/components/classes/classText';
 import { formatWorkoutName } from '@/components/programme/workoutNames';
 import { formatAreas } from '@/engines/text/format';
 import type { WorkoutSource } from '@/types/workout';
@@ -9,5 +10,7 @@ export function formatWorkoutTitle(source: WorkoutSource): string {
       return source.name ? formatWorkoutName(source.name) : formatAreas(source.areas);
     case 'challenge':
       return `${catalog.getChallenge(source.challengeId).title}, day ${source.dayNumber}`;
+    case 'class':
+      return formatClassTitle(source.selection);
   }
 }

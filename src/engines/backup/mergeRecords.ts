@@ -1,10 +1,11 @@
 import type { RecordSnapshot } from '@/types/records';
 
+import { mergeCheckIns } from './mergeCheckIns';
 import { mergeEnrollments } from './mergeEnrollments';
 import { mergeWeeks } from './mergeWeeks';
 
 /** The records that an import merges. It takes each of the others whole from one side. */
-export type MergedRecords = Pick<RecordSnapshot, 'weeks' | 'enrollments'>;
+export type MergedRecords = Pick<RecordSnapshot, 'weeks' | 'enrollments' | 'lessons' | 'checkIns'>;
 
 /** Returns every entry of `sides` once. Of two equal states of an entry, the first side's wins. */
 export function mergeRecords(...sides: MergedRecords[]): MergedRecords {
@@ -15,5 +16,10 @@ export function mergeRecords(...sides: MergedRecords[]): MergedRecords {
       sides.flatMap((side) => side.enrollments),
       weeks,
     ),
+    lessons: {
+      finishedIds: [...new Set(sides.flatMap((side) => side.lessons.finishedIds))],
+      isOfferAnswered: sides.some((side) => side.lessons.isOfferAnswered),
+    },
+    checkIns: mergeCheckIns(sides.map((side) => side.checkIns)),
   };
 }

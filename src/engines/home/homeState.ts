@@ -42,6 +42,7 @@ export function formatResumePosition(workout: Workout): string {
 
 /** Returns "Wednesday, done", or "Day 3, done" for a challenge, since the plan may still be due. */
 export function formatDoneTitle({ source, date }: Workout): string {
+  if (source.kind === 'class') return 'Class, done';
   const day = source.kind === 'plan' ? formatDate(date, 'weekday') : `Day ${source.dayNumber}`;
   return `${day}, done`;
 }

@@ -1,3 +1,4 @@
+import { getClassWorkout } from '@/engines/classes/classWorkout';
 import {
   canRemoveExercise,
   swapForDay,
@@ -25,6 +26,7 @@ export interface Swap {
 export function getTargetWorkout(target: WorkoutTarget, plan: Plan, user: User): SwappableWorkout {
   const { areas, sessionMinutes: minutes } = user.answers;
   if (target.kind === 'plan') return { exercises: plan.nextWorkout.exercises, areas, minutes };
+  if (target.kind === 'class') return getClassWorkout(target.selection, user);
   const challenge = user.catalog.getChallenge(target.challengeId);
   const exercises = getChallengeWorkout(challenge, target.dayNumber, user);
   return { exercises, areas: [challenge.area], minutes };
@@ -73,7 +75,7 @@ export function listSwapOptions(
   const workout = getTargetWorkout(target, plan, user);
   if (target.kind === 'plan') return listReplacements(workout, original, getPlanUser(plan, user));
 
-  // A challenge day is derived, so a swap is tried out: it can interact with the substitutes.
+  // A challenge day or a class is derived, so a swap is tried out: it can interact with the substitutes.
   const keptIds = workout.exercises
     .map((item) => item.exerciseId)
     .filter((id) => id !== original.id);

@@ -8,10 +8,15 @@ function getSourceKey(source: WorkoutSource): string {
       return source.kind;
     case 'challenge':
       return `${source.enrollmentId}/${source.dayNumber}`;
+    case 'class': {
+      const { selection } = source;
+      if (selection.kind === 'readyMade') return selection.id;
+      return `${selection.focus}/${selection.minutes}/${selection.effort}`;
+    }
   }
 }
 
-/** Returns whether both sources name the plan, or the same day of the same enrollment. */
+/** Returns whether both sources name the plan, the same class, or the same day of the same enrollment. */
 export function isSameSource(first: WorkoutSource, second: WorkoutSource): boolean {
   return getSourceKey(first) === getSourceKey(second);
 }

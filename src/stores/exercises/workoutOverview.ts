@@ -1,6 +1,7 @@
 import { catalog } from '@/catalog/catalog';
 import { getShortfall, type Shortfall } from '@/engines/builder/shortfall';
 import { getDayStatus, getUnlockDate } from '@/engines/challenges/enrollment';
+import { getClassWorkout } from '@/engines/classes/classWorkout';
 import { getDueDate, getHomeState } from '@/engines/home/homeState';
 import { getChallengeShortfall } from '@/engines/swaps/challengeWorkout';
 import { getTargetWorkout } from '@/engines/swaps/swap';
@@ -9,6 +10,7 @@ import type { RecordsState } from '@/stores/records/recordsStore';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { findResumableWorkout } from '@/stores/workout/workoutSelectors';
 import type { CalendarDate } from '@/types/calendar';
+import type { ClassSelection } from '@/types/classes';
 import type { WorkoutTarget } from '@/types/plan';
 import type { Workout, WorkoutDraft, WorkoutExercise } from '@/types/workout';
 
@@ -64,11 +66,33 @@ function getChallengeAvailability(
   return workout ? { kind: 'started', draft: workout } : { kind: 'due', draft };
 }
 
+/** A class can be played on any day. */
+function getClassOverview(
+  records: OverviewRecords,
+  selection: ClassSelection,
+  date: CalendarDate,
+): WorkoutOverview {
+  const target = { kind: 'class', selection } as const;
+  const workout = findResumableWorkout(records, target, date);
+  if (workout) {
+    return {
+      target,
+      date,
+      availability: { kind: 'started', draft: workout },
+      exercises: workout.exercises,
+    };
+  }
+  const { exercises, shortfall } = getClassWorkout(selection, getUser(records, date));
+  const draft = { source: target, exercises };
+  return { target, date, availability: { kind: 'due', draft }, exercises, shortfall };
+}
+
 export function getWorkoutOverview(
   records: OverviewRecords,
   target: WorkoutTarget,
   today: CalendarDate,
 ): WorkoutOverview {
+  if (target.kind === 'class') return getClassOverview(records, target.selection, today);
   const availability =
     target.kind === 'plan'
       ? getPlanAvailability(records, today)

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { SplitRow } from '@/components/ui/SplitRow';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { spacing } from '@/theme';
+
+import { CustomClassCard } from './CustomClassCard';
+import { TileRow } from './TileRow';
+import { useReadyMadeCards } from './useReadyMadeCards';
+
+const READY_MADE_TILE_WIDTH = 144;
+
+export function ClassesScreen(): ReactElement {
+  const readyMadeCards = useReadyMadeCards();
+  return (
+    <Screen header={<TopBar title="Classes" />} firstColumn={<CustomClassCard />}>
+      <SplitRow>
+        <Text variant="title" role="heading">
+          Ready-made
+        </Text>
+        <Button
+          title={`See all ${readyMadeCards.length}`}
+          variant="link"
+          onPress={() => router.navigate('/ready-made')}
+          style={styles.link}
+        />
+      </SplitRow>
+      <TileRow tiles={readyMadeCards} tileWidth={READY_MADE_TILE_WIDTH} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+});
