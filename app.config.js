@@ -1,7 +1,9 @@
 const path = require('node:path');
 
-const PAGE_COLOR = '#F7F3ED';
+/** The same values as in src/theme/colors.ts. */
+const PAGE_COLORS = { light: '#F7F3ED', dark: '#181318' };
 const PRIMARY_COLOR = '#4A3048';
+const TIME_PICKER_COLORS = { light: PRIMARY_COLOR, dark: '#B06A8F' };
 
 /** The app template and libraries declare these. The file picker and share sheet need none. */
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -29,8 +31,8 @@ module.exports = function createConfig({ projectRoot }) {
     platforms: ['ios', 'android'],
     // The stack navigators keep every screen but the player in portrait.
     orientation: 'default',
-    userInterfaceStyle: 'light',
-    backgroundColor: PAGE_COLOR,
+    // No `backgroundColor`: it has one value, which would flash in the other theme.
+    userInterfaceStyle: 'automatic',
     icon: resolvePath('assets/icon.png'),
     ios: { bundleIdentifier: 'app.matwell', supportsTablet: true },
     android: {
@@ -49,7 +51,25 @@ module.exports = function createConfig({ projectRoot }) {
       ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
-        { image: resolvePath('assets/splash.png'), imageWidth: 120, backgroundColor: PAGE_COLOR },
+        {
+          image: resolvePath('assets/splash.png'),
+          imageWidth: 120,
+          backgroundColor: PAGE_COLORS.light,
+          dark: { image: resolvePath('assets/splash.png'), backgroundColor: PAGE_COLORS.dark },
+        },
+      ],
+      // An app that Xcode 27 builds crashes at launch on iOS 27 without a scene manifest.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        '@react-native-community/datetimepicker',
+        {
+          android: {
+            timePicker: {
+              headerBackground: TIME_PICKER_COLORS,
+              numbersSelectorColor: TIME_PICKER_COLORS,
+            },
+          },
+        },
       ],
       [
         'expo-audio',

@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+/** Ships only ES modules, which Jest must transform. */
+const UNTRANSPILED_PACKAGE = '@lodev09/react-native-true-sheet';
+
 /** Returns the Jest project that runs the tests of `testMatch` under the preset of `platform`. */
 function createProject(platform, testMatch) {
   return {
@@ -7,7 +10,9 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
-    transformIgnorePatterns,
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGE}|`),
+    ),
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',

@@ -26,7 +26,7 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
-    locale: 'en-US',
+    locale: 'en-GB',
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: chromiumPath,

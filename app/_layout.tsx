@@ -1,13 +1,13 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
-import { StorageNoticeHost } from '@/components/app/StorageNoticeHost';
+import { StorageNotices } from '@/components/app/StorageNotices';
+import { SystemTheme } from '@/components/app/SystemTheme';
 import { useStackOptions } from '@/components/app/useStackOptions';
 import { iconFontAssets } from '@/components/ui/Icon';
-import { ToastHost } from '@/components/ui/Toast';
+import { ToastTimer } from '@/components/ui/Toast';
 import { useRecords } from '@/hooks/useRecords';
 import { hasPlan } from '@/stores/plan/planSelectors';
 import { fontAssets } from '@/theme';
@@ -26,8 +26,7 @@ export default function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <StorageNoticeHost>
-      <StatusBar style="auto" />
+    <SystemTheme>
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(main)" />
@@ -36,7 +35,8 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      <ToastHost />
-    </StorageNoticeHost>
+      <ToastTimer />
+      <StorageNotices />
+    </SystemTheme>
   );
 }

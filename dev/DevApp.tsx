@@ -42,7 +42,7 @@ export function DevApp({ environment }: { environment: DevEnvironment }): ReactE
   return (
     <SafeAreaProvider>
       {!scenarioRequest && <App services={environment.services} />}
-      <ThemeProvider>
+      <ThemeProvider appearance={environment.services.appearance}>
         <DevTools
           environment={environment}
           onSelectScenario={(name) => setScenarioRequest({ name })}

@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { createBrowserBackupFileStore } from './browser/browserBackupFileStore';
 import { createBrowserMediaServices } from './browser/browserMediaServices';
 import { launchParameters } from './browser/launchParameters';
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeNetwork } from './fakeNetwork';
 import { addStorageFault, createFakeSecureStore } from './fakeRecordStores';
@@ -15,7 +16,7 @@ import { createFakeReminders } from './fakeReminders';
 import { createShiftedClock } from './shiftedClock';
 import { createSwitchesStore, type SwitchesStore } from './switches';
 
-const IS_BROWSER = Platform.OS === 'web';
+export const IS_BROWSER = Platform.OS === 'web';
 
 export interface DevEnvironment {
   apiUrl: string;
@@ -46,6 +47,7 @@ function getDevHost(): string {
 function createBrowserStandIns(switches: SwitchesStore): Partial<Services> {
   return {
     ...createBrowserMediaServices(switches),
+    appearance: createFakeAppearance(),
     backupFileStore: createBrowserBackupFileStore(),
     secureStore: createFakeSecureStore(createDeviceRecordStore('secure')),
   };

@@ -5,7 +5,12 @@ import type { SwitchesStore } from './switches';
 
 type ReminderCall =
   | { method: 'requestPermission' | 'cancel' }
-  | { method: 'schedule'; time: TimeOfDay; dates: readonly CalendarDate[] };
+  | {
+      method: 'schedule';
+      time: TimeOfDay;
+      dates: readonly CalendarDate[];
+      firstWorkoutName?: string;
+    };
 
 interface FakeReminders extends Reminders {
   /** Every call that would prompt the user or change the pending reminders, oldest first. */
@@ -25,8 +30,8 @@ export function createFakeReminders(switches: SwitchesStore): FakeReminders {
       calls.push({ method: 'requestPermission' });
       return switches.getState().reminderPermission;
     },
-    async schedule(time, dates) {
-      calls.push({ method: 'schedule', time, dates });
+    async schedule(time, dates, firstWorkoutName) {
+      calls.push({ method: 'schedule', time, dates, firstWorkoutName });
     },
     async cancel() {
       calls.push({ method: 'cancel' });

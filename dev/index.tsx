@@ -5,13 +5,15 @@ import './browser/launchParameters';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
+import { BrowserControls } from './browser/BrowserControls';
 import { DevApp } from './DevApp';
-import { createDevEnvironment } from './devEnvironment';
+import { createDevEnvironment, IS_BROWSER } from './devEnvironment';
 
 const environment = createDevEnvironment();
 
 function Root(): ReactElement {
-  return <DevApp environment={environment} />;
+  const app = <DevApp environment={environment} />;
+  return IS_BROWSER ? <BrowserControls>{app}</BrowserControls> : app;
 }
 
 registerRootComponent(Root);

@@ -9,10 +9,16 @@ interface IntrospectedConfig {
   _internal: {
     modResults: {
       ios: {
-        infoPlist: { UIBackgroundModes?: string[]; NSMicrophoneUsageDescription?: string };
+        infoPlist: {
+          UIBackgroundModes?: string[];
+          NSMicrophoneUsageDescription?: string;
+          UIUserInterfaceStyle?: string;
+          UIApplicationSceneManifest?: unknown;
+        };
         entitlements: Record<string, unknown>;
       };
       android: {
+        colorsNight: { resources: { color?: ManifestElement[] } };
         manifest: {
           manifest: {
             'uses-permission': ManifestElement[];
@@ -37,6 +43,11 @@ function checkRequirements(config: IntrospectedConfig): Record<string, boolean> 
   return {
     'iOS UIBackgroundModes includes audio': !!ios.infoPlist.UIBackgroundModes?.includes('audio'),
     'iOS has no NSMicrophoneUsageDescription': !('NSMicrophoneUsageDescription' in ios.infoPlist),
+    'iOS has a UIApplicationSceneManifest': !!ios.infoPlist.UIApplicationSceneManifest,
+    'iOS UIUserInterfaceStyle is Automatic': ios.infoPlist.UIUserInterfaceStyle === 'Automatic',
+    "Android's splash screen has a night colour": !!android.colorsNight.resources.color?.some(
+      ({ $ }) => $.name === 'splashscreen_background',
+    ),
     'iOS has no aps-environment entitlement': !('aps-environment' in ios.entitlements),
     "Android declares expo-audio's mediaPlayback service": services.some(
       ({ $ }) =>

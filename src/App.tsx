@@ -3,20 +3,20 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
-import { ThemeProvider } from '@/components/app/ThemeProvider';
+import { setRegionalFormat } from '@/engines/text/formatDate';
+import { readRegionalFormat } from '@/services/regionalFormat/readRegionalFormat';
 import type { Services } from '@/services/services';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 
 // The root layout hides the splash screen once the fonts are loaded.
 void preventAutoHideAsync();
+setRegionalFormat(readRegionalFormat());
 
 export function App({ services }: { services: Services }): ReactElement {
   return (
     <RuntimeProvider services={services}>
-      <ThemeProvider>
-        <ExpoRoot context={routeContext} />
-      </ThemeProvider>
+      <ExpoRoot context={routeContext} />
     </RuntimeProvider>
   );
 }

@@ -17,7 +17,7 @@ export default function ReminderRoute(): ReactElement {
     <QuestionScreen
       question="reminder"
       title="When shall we remind you?"
-      subtitle="One gentle nudge, on workout days only."
+      subtitle="One gentle nudge around this time, on workout days only."
       onSubmit={requestPermission}
     >
       <ReminderTimeField />

@@ -4,6 +4,7 @@ import { createRuntime } from '@/stores/createRuntime';
 import { createFakeApi } from './fakeApi';
 import { createFakeBackupFileStore } from './fakeBackupFileStore';
 import { createFakeMediaServices } from './fakeMediaServices';
+import { createFakeAppearance } from '../fakeAppearance';
 import { createFakeBilling } from '../fakeBilling';
 import { createFakeNetwork } from '../fakeNetwork';
 import {
@@ -40,6 +41,7 @@ export function createTestEnvironment({
   const services = {
     ...createFakeMediaServices(),
     api: createFakeApi(tokenStore),
+    appearance: createFakeAppearance(),
     backupFileStore: createFakeBackupFileStore(),
     billing: createFakeBilling(switches, clock),
     clock,

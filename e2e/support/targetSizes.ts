@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { sizes } from '../../src/theme/layout';
 
-const CONTROL_ROLES = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'];
-const CONTROL_SELECTOR = `:is(input, ${CONTROL_ROLES.map((role) => `[role="${role}"]`).join(', ')}):not([data-testid="dev-handle"])`;
+const CONTROL_ROLES = ['button', 'link', 'radio', 'checkbox', 'tab'];
+// A switch's target is its whole row.
+const CONTROL_SELECTOR = `:is(input, ${CONTROL_ROLES.map((role) => `[role="${role}"]`).join(', ')}):not([role="switch"], [data-testid="dev-handle"])`;
 
 /** Returns a finding for each rendered control that is narrower or shorter than `sizes.target`. */
 export function findSmallTargets(page: Page): Promise<string[]> {

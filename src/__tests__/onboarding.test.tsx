@@ -178,8 +178,12 @@ describe('the reminder', () => {
       switches: { reminderPermission: 'denied' },
     });
 
-    await pressControl('One hour later');
-    await pressControl('Five minutes earlier');
+    fireEvent(
+      screen.getByLabelText('Remind me around'),
+      'valueChange',
+      {},
+      new Date('2027-01-13T19:55'),
+    );
     await pressControl('Next');
 
     expect(environment.services.reminders.calls).toContainEqual({ method: 'requestPermission' });

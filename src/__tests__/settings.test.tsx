@@ -64,7 +64,7 @@ describe('the reminder', () => {
     await pressControl(/^Morning/, 'radio');
     await pressControl('Save');
 
-    expect(screen.getByRole('button', { name: 'Reminder time, 07:30' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Reminder time, Around 07:30' })).toBeOnTheScreen();
     expect(services.reminders.calls).toContainEqual(expect.objectContaining({ time: '07:30' }));
   });
 

@@ -1,4 +1,5 @@
 import { createHttpApi } from './api/httpApi';
+import { createDeviceAppearance } from './appearance/deviceAppearance';
 import { createDeviceBackupFileStore } from './backupFileStore/deviceBackupFileStore';
 import { createUnavailableBilling } from './billing/unavailableBilling';
 import { createDeviceClock } from './clock/deviceClock';
@@ -21,6 +22,7 @@ export function createDeviceServices(
   const tokenStore = overrides.tokenStore ?? createTokenStore(secureStore);
   return {
     api: overrides.api ?? createHttpApi(apiUrl, tokenStore, secureStore),
+    appearance: overrides.appearance ?? createDeviceAppearance(),
     backupFileStore: overrides.backupFileStore ?? createDeviceBackupFileStore(),
     billing: overrides.billing ?? createUnavailableBilling(),
     clock: overrides.clock ?? createDeviceClock(),

@@ -1,4 +1,5 @@
 import type { Api } from './api/api';
+import type { Appearance } from './appearance/appearance';
 import type { BackupFileStore } from './backupFileStore/backupFileStore';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
@@ -14,6 +15,7 @@ import type { TokenStore } from './tokenStore/tokenStore';
 /** Every outside dependency of the app. An entry point or a test hands them to `<App>`. */
 export interface Services {
   api: Api;
+  appearance: Appearance;
   backupFileStore: BackupFileStore;
   billing: Billing;
   clock: Clock;

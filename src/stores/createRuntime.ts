@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import { createAccountStore } from './account/accountStore';
 import { startAccountSync } from './account/accountSync';
+import { startAppearanceSync } from './appearance/appearanceSync';
 import { startCalendarSync } from './calendar/calendarSync';
 import { createMediaStore } from './media/mediaStore';
 import { startMediaSync } from './media/mediaSync';
@@ -34,6 +35,7 @@ export function createRuntime(services: Services): Runtime {
 export function startRuntime(runtime: Runtime): () => void {
   const stopFunctions = [
     startRecordsSync(runtime),
+    startAppearanceSync(runtime),
     startCalendarSync(runtime),
     startAccountSync(runtime),
     startSubscriptionSync(runtime),

@@ -12,7 +12,10 @@ export const LIGHT_COLORS = {
   decoration: '#E2AEB0',
   /** For outlines only: its contrast is too low for text. */
   controlBorder: '#8C7E84',
-  scrim: 'rgba(39, 29, 37, 0.45)',
+  /** The track of a switch that is on. Its thumb is pale in both themes. */
+  switchTrack: '#4A3048',
+  /** Dims the screen behind a sheet, which sets the opacity. */
+  scrim: '#271D25',
   transparent: 'transparent',
 
   text: '#271D25',
@@ -46,7 +49,8 @@ export const DARK_COLORS: Colors = {
   activeBand: '#465B42',
   decoration: '#B9808A',
   controlBorder: '#9C8D97',
-  scrim: 'rgba(0, 0, 0, 0.6)',
+  switchTrack: '#B06A8F',
+  scrim: '#000000',
   transparent: 'transparent',
 
   text: '#F6EEEA',

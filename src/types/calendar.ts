@@ -9,3 +9,9 @@ export type TimeOfDay = string;
 
 /** A day of the week, 0-6, where 0 is Sunday. */
 export type WeekDay = number;
+
+/** How the phone writes dates and times. Month and day names are English in every region. */
+export interface RegionalFormat {
+  isMonthFirst: boolean;
+  uses24HourClock: boolean;
+}

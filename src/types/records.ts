@@ -11,6 +11,7 @@ import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
 import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
 import { onboardingDraftSchema, profileSchema } from './profile';
 import { DEFAULT_TRAINING, trainingSchema } from './training';
+import { appearanceSettingsSchema, DEFAULT_APPEARANCE_SETTINGS } from './theme';
 
 interface RecordDefinition {
   schema: z.ZodTypeAny;
@@ -45,6 +46,11 @@ export const RECORD_TABLE = {
     isInBackup: true,
   },
   checkIns: { schema: checkInLogSchema, defaultValue: DEFAULT_CHECK_IN_LOG, isInBackup: true },
+  appearance: {
+    schema: appearanceSettingsSchema,
+    defaultValue: DEFAULT_APPEARANCE_SETTINGS,
+    isInBackup: false,
+  },
   summary: { schema: historySummarySchema, isInBackup: false },
   damage: { schema: damageSchema, defaultValue: NO_DAMAGE, isInBackup: false },
 } as const satisfies Record<string, RecordDefinition>;

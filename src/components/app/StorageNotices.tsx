@@ -1,5 +1,5 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/Banner';
@@ -10,7 +10,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { dismissDamageNotice } from '@/stores/records/damageActions';
 import { spacing } from '@/theme';
 
-/** Tells the user about a failed write or a record that could not be read. */
+/** Tells the user about a failed write or a record that could not be read, above any sheet. */
 export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
@@ -19,8 +19,8 @@ export function StorageNotices(): ReactElement | null {
 
   if (!isWriteNoticeShown && unreadableKeys.length === 0) return null;
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
-      <Column>
+    <TrueSheetOverlay>
+      <Column style={{ marginTop: insets.top + spacing.xs }}>
         {isWriteNoticeShown ? (
           <Banner
             tone="error"
@@ -40,8 +40,6 @@ export function StorageNotices(): ReactElement | null {
           </Banner>
         )}
       </Column>
-    </View>
+    </TrueSheetOverlay>
   );
 }
-
-const styles = StyleSheet.create({ overlay: { position: 'absolute', left: 0, right: 0 } });

@@ -1,9 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 
+import type { Appearance } from '@/services/appearance/appearance';
 import { ThemeNameContext } from '@/theme';
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+interface ThemeProviderProps {
+  appearance: Appearance;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
+  const themeName = useSyncExternalStore(appearance.subscribe, appearance.getThemeName);
   return <ThemeNameContext value={themeName}>{children}</ThemeNameContext>;
 }

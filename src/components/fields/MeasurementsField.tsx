@@ -4,12 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import {
-  parseHeight,
-  parseWeight,
-  switchUnitSystem,
-  type MeasurementValues,
-} from '@/engines/profile/measurements';
+import { parseHeight, parseWeight, type MeasurementValues } from '@/engines/profile/measurements';
+import { switchUnitSystem } from '@/engines/profile/switchUnitSystem';
 import { spacing } from '@/theme';
 import type { UnitSystem } from '@/types/profile';
 
@@ -83,15 +79,16 @@ function QuantityField({ label, names }: { label: string; names: InputName[] }):
 }
 
 export function MeasurementsField(): ReactElement {
-  const { getValues, reset } = useFormContext<MeasurementValues>();
+  const { formState, getValues, reset } = useFormContext<MeasurementValues>();
   const unitSystem = useWatch<MeasurementValues, 'unitSystem'>({ name: 'unitSystem' });
   const { height, weight } = QUANTITY_INPUT_NAMES[unitSystem];
 
   function selectUnitSystem(selectedSystem: UnitSystem): void {
     if (selectedSystem === unitSystem) return;
     const values = getValues();
+    const changes = switchUnitSystem(values, selectedSystem, formState.defaultValues ?? {});
     // One update for all inputs, which also clears the errors that name the previous unit.
-    reset({ ...values, ...switchUnitSystem(values, selectedSystem) }, { keepDefaultValues: true });
+    reset({ ...values, ...changes }, { keepDefaultValues: true });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createElement, use, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -7,12 +7,13 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
+import { formatTime } from '@/engines/text/formatDate';
 import { spacing } from '@/theme';
 import type { TimeOfDay } from '@/types/calendar';
 
 import type { AnswerValues } from './answerValues';
 import { FieldGroup } from './FieldGroup';
-import { TimeStepper } from './TimeStepper';
+import { TimePickerContext } from './TimePicker';
 
 const PRESETS: { title: string; time: TimeOfDay; icon: IconName }[] = [
   { title: 'Morning', time: '07:30', icon: 'partly-sunny-outline' },
@@ -22,6 +23,7 @@ const PRESETS: { title: string; time: TimeOfDay; icon: IconName }[] = [
 
 export function ReminderTimeField(): ReactElement {
   const { field } = useController<AnswerValues, 'reminderTime'>({ name: 'reminderTime' });
+  const timePicker = use(TimePickerContext);
   const [timeBeforeOff, setTimeBeforeOff] = useState(DEFAULT_REMINDER_TIME);
 
   function toggleReminder(): void {
@@ -37,7 +39,7 @@ export function ReminderTimeField(): ReactElement {
           return (
             <Choice
               key={time}
-              label={`${title}, ${time}`}
+              label={`${title}, ${formatTime(time)}`}
               role="radio"
               isSelected={isSelected}
               onPress={() => field.onChange(time)}
@@ -46,13 +48,18 @@ export function ReminderTimeField(): ReactElement {
               <Icon name={isSelected ? 'checkmark-circle' : icon} size={26} />
               <Text variant="labelSmall">{title}</Text>
               <Text variant="caption" color="textMuted">
-                {time}
+                {formatTime(time)}
               </Text>
             </Choice>
           );
         })}
       </FieldGroup>
-      {field.value && <TimeStepper time={field.value} onChange={field.onChange} />}
+      {field.value &&
+        createElement(timePicker, {
+          label: 'Remind me around',
+          time: field.value,
+          onChange: field.onChange,
+        })}
       <ChoiceRow
         title="No reminder"
         role="checkbox"

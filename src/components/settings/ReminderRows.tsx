@@ -7,6 +7,7 @@ import { Divider } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatTime } from '@/engines/text/formatDate';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -72,7 +73,7 @@ export function ReminderRows(): ReactElement {
           <Divider />
           <LinkRow
             title="Reminder time"
-            value={reminderTime}
+            value={`Around ${formatTime(reminderTime)}`}
             icon="time-outline"
             href="/settings/reminder"
           />

@@ -28,6 +28,7 @@ export function ConfirmationSheet({
     <Sheet
       {...sheetProps}
       onClose={onCancel}
+      isDismissible={!isBusy}
       actions={
         <>
           <Button

@@ -7,6 +7,8 @@ import { createThemedStyles, sizes, spacing, useTheme } from '@/theme';
 import { Column } from './Column';
 import { HeroPane, HeroPanel, type HeroColor } from './ScreenHero';
 import { TabBarPresenceContext } from './TabBarPresenceContext';
+import { Text } from './Text';
+import { ToastSlot } from './Toast';
 import { useIsWide } from './useIsWide';
 
 interface ScreenProps {
@@ -17,6 +19,8 @@ interface ScreenProps {
   heroColor?: HeroColor;
   /** Pulls the first card of `children` up over the edge of `hero`. */
   overlapsHero?: boolean;
+  /** A tab's large title, which scrolls with the content and spans both columns. */
+  title?: string;
   /** For a screen without `hero`: content above `children`, or beside them in a wide window. */
   firstColumn?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
@@ -33,6 +37,7 @@ export function Screen({
   hero,
   heroColor = 'stage',
   overlapsHero = false,
+  title,
   firstColumn,
   footer,
   list,
@@ -82,6 +87,13 @@ export function Screen({
                 {hero}
               </HeroPanel>
             )}
+            {title && (
+              <Column style={[styles.title, hasTwoColumns && styles.wide]}>
+                <Text variant="display" role="heading">
+                  {title}
+                </Text>
+              </Column>
+            )}
             <Column
               style={[
                 styles.content,
@@ -99,6 +111,7 @@ export function Screen({
             </Column>
           </ScrollView>
         )}
+        <ToastSlot />
         {(footer || !hasTabBar) && (
           <View style={[styles.bottomEdge, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
             {footer && <Column style={styles.footer}>{footer}</Column>}
@@ -113,6 +126,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
   main: { flex: 1, overflow: 'hidden' },
   header: { paddingBottom: spacing.xs },
+  title: { paddingTop: spacing.xs },
   scroll: { flexGrow: 1 },
   centred: { justifyContent: 'center' },
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },

@@ -1,81 +1,88 @@
-import { use, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { radii, sizes, spacing, useTheme } from '@/theme';
 
-import { SheetOverlayContext } from './SheetOverlayContext';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 interface SheetProps {
   title: string;
+  /** At the end of the title's line, such as a `Badge`. */
+  titleAccessory?: ReactNode;
   text?: string;
+  /** Called once the user has dragged the sheet shut, tapped beside it or pressed Android's Back. */
   onClose: () => void;
+  /** Must be false while `onClose` would not remove the sheet. */
+  isDismissible?: boolean;
   /** Buttons that stay visible under the scrolling `children`. */
   actions?: ReactNode;
   children?: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is rendered. The scrim and Android Back close it. */
-export function Sheet({ title, text, onClose, actions, children }: SheetProps): ReactElement {
-  const styles = useStyles();
+/** The system's bottom sheet, as tall as its content and open for as long as it is rendered. */
+export function Sheet({
+  title,
+  titleAccessory,
+  text,
+  onClose,
+  isDismissible = true,
+  actions,
+  children,
+}: SheetProps): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const overlay = use(SheetOverlayContext);
+  const { height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
+    <TrueSheet
+      detents={['auto']}
+      initialDetentIndex={0}
+      initialDetentAnimated={!isMotionReduced}
+      dismissible={isDismissible}
+      scrollableRef={scrollRef}
+      maxContentWidth={sizes.maxContentWidth}
+      maxContentHeight={height - insets.top - insets.bottom - spacing.md}
+      cornerRadius={radii.stage}
+      backgroundColor={colors.page}
+      backgroundStyle={{ backgroundColor: colors.page }}
+      dimColor={colors.scrim}
+      grabberOptions={{ color: colors.controlBorder, adaptive: false }}
+      accessibilityOptions={{ paneTitle: title }}
+      footer={actions ? <View style={styles.actions}>{actions}</View> : undefined}
+      onDidDismiss={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}
-        >
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text variant="headline" role="heading">
-              {title}
-            </Text>
-            {text && <Text color="textMuted">{text}</Text>}
-            {children}
-          </ScrollView>
-          {actions && <View style={styles.actions}>{actions}</View>}
-        </View>
-      </View>
-      {overlay}
-    </Modal>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <SplitRow style={styles.heading}>
+          <Text variant="headline" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </SplitRow>
+        {text && <Text color="textMuted">{text}</Text>}
+        {children}
+      </ScrollView>
+    </TrueSheet>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  sheet: {
-    flexShrink: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    overflow: 'hidden',
-    paddingTop: spacing.xl,
-    borderTopLeftRadius: radii.stage,
-    borderTopRightRadius: radii.stage,
-    backgroundColor: colors.page,
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.sm,
   },
-  content: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
+  heading: { alignItems: 'center' },
+  title: { flexShrink: 1 },
   actions: {
     gap: spacing.xs,
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.xs,
-    backgroundColor: colors.page,
-    boxShadow: shadows.scrollEdge,
+    paddingBottom: spacing.sm,
   },
-}));
+});

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Pressable, Switch } from 'react-native';
 
-import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
+import { useTheme } from '@/theme';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   title: string;
@@ -16,10 +14,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-const THUMB_SIZE = 22;
-const THUMB_TRAVEL = 20;
-
-/** A list row that is one switch, so that the whole row is the target. */
+/** A list row with the system's switch. The whole row is its touch target. */
 export function SwitchRow({
   title,
   description,
@@ -27,53 +22,25 @@ export function SwitchRow({
   isOn,
   onChange,
 }: SwitchRowProps): ReactElement {
-  const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  const thumbPosition = {
-    transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
-    transitionProperty: 'transform',
-    transitionDuration: isMotionReduced ? 0 : durationsMs.select,
-  } as const;
-
+  const { colors } = useTheme();
   return (
-    <Touchable
-      label={title}
-      accessibilityHint={description}
-      role="switch"
-      aria-checked={isOn}
-      haptic="selection"
-      onPress={() => onChange(!isOn)}
-    >
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
       <ListRow
         title={title}
         description={description}
         icon={icon}
-        value={isOn ? 'On' : 'Off'}
         trailing={
-          <View style={[styles.track, isOn && styles.trackOn]}>
-            <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbPosition]} />
-          </View>
+          <Switch
+            aria-label={title}
+            accessibilityHint={description}
+            value={isOn}
+            trackColor={{ false: colors.controlBorder, true: colors.switchTrack }}
+            thumbColor={colors.onPrimarySurface}
+            ios_backgroundColor={colors.controlBorder}
+            onValueChange={onChange}
+          />
         }
       />
-    </Touchable>
+    </Pressable>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    padding: spacing.xxs - 1,
-    paddingRight: spacing.xxs - 1 + THUMB_TRAVEL,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.track,
-  },
-  trackOn: { borderColor: colors.primary, backgroundColor: colors.primary },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: radii.pill,
-    backgroundColor: colors.controlBorder,
-  },
-  thumbOn: { backgroundColor: colors.onPrimary },
-}));

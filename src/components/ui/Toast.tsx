@@ -1,44 +1,98 @@
-import type { ReactElement } from 'react';
-import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { create } from 'zustand';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
-import { Banner } from './Banner';
 import { Column } from './Column';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+import { FADE_IN } from './useEntrance';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Shows a short message over the current screen. A tap or the timeout hides it. */
+interface ToastMessage {
+  title: string;
+  text?: string;
+}
+
+const useToastStore = create<{ message?: ToastMessage }>(() => ({}));
+
+/** Shows a short message on the current screen. A tap or the timeout hides it. */
 export function showToast(title: string, text?: string): void {
-  showMessage({ message: title, description: text });
+  useToastStore.setState({ message: { title, text } });
 }
 
-function Toast({ message }: MessageComponentProps): ReactElement {
+function hideToast(): void {
+  useToastStore.setState({ message: undefined });
+}
+
+function formatMessage({ title, text }: ToastMessage): string {
+  return text ? `${title}. ${text}` : title;
+}
+
+/** Announces each toast and hides it in time. It is mounted once, since a toast outlives screens. */
+export function ToastTimer(): null {
+  const message = useToastStore((state) => state.message);
+  useAnnouncement(message && formatMessage(message));
+  useEffect(() => {
+    if (!message) return undefined;
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+  useEffect(() => hideToast, []);
+  return null;
+}
+
+function Toast({ message }: { message: ToastMessage }): ReactElement | null {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  if (!useIsFocused()) return null;
   return (
-    <Column style={{ paddingTop: insets.top + spacing.xs }}>
-      <Column style={styles.toast}>
-        <Banner title={message.message} text={message.description} />
+    <Animated.View role="alert" entering={FADE_IN} style={styles.slot}>
+      <Column>
+        <Touchable label={formatMessage(message)} onPress={hideToast} style={styles.toast}>
+          <View style={styles.texts}>
+            <Text variant="labelSmall" color="onPrimarySurface">
+              {message.title}
+            </Text>
+            {message.text && (
+              <Text variant="caption" color="onPrimarySurfaceMuted">
+                {message.text}
+              </Text>
+            )}
+          </View>
+          <Icon name="close" size={18} color="onPrimarySurfaceMuted" />
+        </Touchable>
       </Column>
-    </Column>
+    </Animated.View>
   );
 }
 
-export function ToastHost(): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  return (
-    <FlashMessage
-      position="top"
-      duration={TOAST_DURATION_MS}
-      animated={!isMotionReduced}
-      MessageComponent={Toast}
-    />
-  );
+/** Where a screen shows the toast. It takes its own space, so that it covers no control. */
+export function ToastSlot(): ReactElement | null {
+  const message = useToastStore((state) => state.message);
+  return message ? <Toast message={message} /> : null;
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
-  toast: { paddingHorizontal: 0, borderRadius: radii.cell, boxShadow: shadows.button },
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  slot: {
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.page,
+    boxShadow: shadows.scrollEdge,
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.target,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.cell,
+    backgroundColor: colors.primarySurface,
+  },
+  texts: { flex: 1 },
 }));

@@ -76,11 +76,16 @@ function checkRange(
   return isInRange ? { value: Math.min(max, Math.max(min, roundToDecimals(value, 2))) } : { error };
 }
 
-function getHeightText({ unitSystem, centimetres, feet, inches }: MeasurementValues): string {
+export function getHeightText({
+  unitSystem,
+  centimetres,
+  feet,
+  inches,
+}: MeasurementValues): string {
   return (unitSystem === 'metric' ? centimetres : `${feet} ${inches}`).trim();
 }
 
-function getWeightText({ unitSystem, kilograms, pounds }: MeasurementValues): string {
+export function getWeightText({ unitSystem, kilograms, pounds }: MeasurementValues): string {
   return (unitSystem === 'metric' ? kilograms : pounds).trim();
 }
 
@@ -137,39 +142,4 @@ export function getMeasurementValues({
     kilograms: formatDecimal(weightKg),
     pounds: formatDecimal(weightKg && weightKg / KG_PER_POUND),
   };
-}
-
-/**
- * Returns the inputs of `unitSystem` that change when the user switches to it. A valid quantity is
- * converted, unless the text already there converts to it, which would only add a rounding error.
- * Invalid text moves over as typed, since it was probably meant in the other unit.
- */
-export function switchUnitSystem(
-  values: MeasurementValues,
-  unitSystem: UnitSystem,
-): Partial<MeasurementValues> {
-  const isMetric = unitSystem === 'metric';
-  const source = getMeasurementValues(parseMeasurements(values));
-  const target = getMeasurementValues({
-    ...parseMeasurements({ ...values, unitSystem }),
-    unitSystem: values.unitSystem,
-  });
-
-  function convertHeight(): Partial<MeasurementValues> {
-    const text = getHeightText(values);
-    if (parseHeight(values).value === undefined) {
-      return isMetric ? { centimetres: text } : { feet: text, inches: '' };
-    }
-    if (getHeightText(source) === getHeightText(target)) return {};
-    const { centimetres, feet, inches } = source;
-    return isMetric ? { centimetres } : { feet, inches };
-  }
-
-  function convertWeight(): Partial<MeasurementValues> {
-    const name = isMetric ? 'kilograms' : 'pounds';
-    if (parseWeight(values).value === undefined) return { [name]: getWeightText(values) };
-    return getWeightText(source) === getWeightText(target) ? {} : { [name]: source[name] };
-  }
-
-  return { unitSystem, ...convertHeight(), ...convertWeight() };
 }

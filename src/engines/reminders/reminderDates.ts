@@ -1,10 +1,15 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import { DAYS_PER_WEEK, listDates } from '@/engines/calendar/dates';
+import { toReferenceInstant } from '@/engines/profile/timeOfDay';
 import { isWorkoutDay } from '@/engines/programme/schedule';
 import type { CalendarDate, TimeOfDay } from '@/types/calendar';
 import type { Plan } from '@/types/plan';
 
 /** At six workouts a week this is 24 notifications; iOS keeps at most 64. */
 const SCHEDULED_DAY_COUNT = 4 * DAYS_PER_WEEK;
+/** Android 12 and later may deliver a reminder this late, so it stays due for as long. */
+const MAX_DELAY_MINUTES = 60;
 
 interface ReminderRequest {
   plan: Pick<Plan, 'startDate' | 'weekDays'>;
@@ -22,7 +27,11 @@ export function listReminderDates({
   currentTime,
   hasTrainedToday,
 }: ReminderRequest): CalendarDate[] {
-  const isDueToday = !hasTrainedToday && currentTime < reminderTime;
+  const delayMinutes = differenceInMinutes(
+    toReferenceInstant(currentTime),
+    toReferenceInstant(reminderTime),
+  );
+  const isDueToday = !hasTrainedToday && delayMinutes <= MAX_DELAY_MINUTES;
   return listDates(today, SCHEDULED_DAY_COUNT).filter(
     (date) => isWorkoutDay(plan, date) && (date !== today || isDueToday),
   );

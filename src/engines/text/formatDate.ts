@@ -2,7 +2,8 @@ import { format } from 'date-fns/format';
 
 import { countDaysBetween, DAYS_PER_WEEK, toLocalDate } from '@/engines/calendar/dates';
 import { getYear } from '@/engines/calendar/months';
-import type { CalendarDate } from '@/types/calendar';
+import { toReferenceInstant } from '@/engines/profile/timeOfDay';
+import type { CalendarDate, RegionalFormat, TimeOfDay } from '@/types/calendar';
 
 const DATE_PATTERNS = {
   weekday: 'EEEE',
@@ -20,8 +21,33 @@ const DATE_PATTERNS = {
   narrowWeekday: 'EEEEE',
 } as const;
 
-export function formatDate(date: CalendarDate, pattern: keyof typeof DATE_PATTERNS): string {
-  return format(toLocalDate(date), DATE_PATTERNS[pattern]);
+type DatePattern = keyof typeof DATE_PATTERNS;
+
+const MONTH_FIRST_PATTERNS: Record<DatePattern, string> = {
+  ...DATE_PATTERNS,
+  dayMonth: 'MMMM d',
+  shortDayMonth: 'MMM d',
+  weekdayDayMonth: 'EEEE, MMMM d',
+  shortWeekdayDayMonth: 'EEE, MMMM d',
+  dayMonthYear: 'MMMM d, yyyy',
+  shortDayMonthYear: 'MMM d, yyyy',
+};
+
+let regionalFormat: RegionalFormat = { isMonthFirst: false, uses24HourClock: true };
+
+/** Sets the format of every date and time that follows. The app calls it once, at launch. */
+export function setRegionalFormat(phoneFormat: RegionalFormat): void {
+  regionalFormat = phoneFormat;
+}
+
+/** Returns "18:00" or "6:00 PM". */
+export function formatTime(time: TimeOfDay): string {
+  return regionalFormat.uses24HourClock ? time : format(toReferenceInstant(time), 'h:mm a');
+}
+
+export function formatDate(date: CalendarDate, pattern: DatePattern): string {
+  const patterns = regionalFormat.isMonthFirst ? MONTH_FIRST_PATTERNS : DATE_PATTERNS;
+  return format(toLocalDate(date), patterns[pattern]);
 }
 
 /** Returns "Today", "Tomorrow", "Friday" within a week, and "17 March" after that. */
@@ -45,5 +71,6 @@ export function formatPastDate(
   pattern: 'shortDayMonth' | 'dayMonth' | 'weekdayDayMonth',
 ): string {
   const text = formatDate(date, pattern);
-  return getYear(date) === getYear(today) ? text : `${text} ${getYear(date)}`;
+  if (getYear(date) === getYear(today)) return text;
+  return `${text}${regionalFormat.isMonthFirst ? ',' : ''} ${getYear(date)}`;
 }

@@ -2,11 +2,14 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  getAllScheduledNotificationsAsync,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
+  type NotificationContentInput,
   type NotificationPermissionsStatus,
   type SchedulableNotificationTriggerInput,
 } from 'expo-notifications';
@@ -18,11 +21,13 @@ import type { ReminderPermission, Reminders } from './reminders';
 
 const CHANNEL_ID = 'workout-reminders';
 
-const CONTENT = {
-  title: 'Time for your workout',
-  body: 'Your mat is ready when you are.',
-  sound: true,
-};
+function createContent(workoutName: string | undefined): NotificationContentInput {
+  return {
+    title: workoutName ? `Today: ${workoutName}` : 'Time for your workout',
+    body: 'Your mat is ready when you are.',
+    sound: true,
+  };
+}
 
 /** Creates the Android channel if it is missing, and returns whether the user has turned it off. */
 async function prepareChannel(): Promise<{ isBlocked: boolean }> {
@@ -62,10 +67,20 @@ function createTrigger(time: TimeOfDay, date: CalendarDate): SchedulableNotifica
 async function replaceNotifications(
   time: TimeOfDay,
   dates: readonly CalendarDate[],
+  firstWorkoutName: string | undefined,
 ): Promise<void> {
-  await cancelAllScheduledNotificationsAsync();
-  for (const date of dates) {
-    await scheduleNotificationAsync({ content: CONTENT, trigger: createTrigger(time, date) });
+  // A reminder's local date and time is its identifier, so scheduling it again replaces it.
+  const getIdentifier = (date: CalendarDate): string => `${date}T${time}`;
+  const identifiers = dates.map(getIdentifier);
+  for (const { identifier } of await getAllScheduledNotificationsAsync()) {
+    if (!identifiers.includes(identifier)) await cancelScheduledNotificationAsync(identifier);
+  }
+  for (const date of dates.filter((date) => new Date(`${date}T${time}`) > new Date())) {
+    await scheduleNotificationAsync({
+      identifier: getIdentifier(date),
+      content: createContent(date === dates[0] ? firstWorkoutName : undefined),
+      trigger: createTrigger(time, date),
+    });
   }
 }
 
@@ -85,7 +100,7 @@ export function createDeviceReminders(): Reminders {
       resolvePermission(() =>
         requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
       ),
-    schedule: (time, dates) => enqueueOperation(() => replaceNotifications(time, dates)),
+    schedule: (...request) => enqueueOperation(() => replaceNotifications(...request)),
     cancel: () => enqueueOperation(() => cancelAllScheduledNotificationsAsync()),
     // A tap that launches the app needs no event: a launch opens Home.
     subscribeToTaps(listener) {

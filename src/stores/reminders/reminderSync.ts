@@ -1,5 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
+import { getTimeOfDay } from '@/engines/profile/timeOfDay';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { listReminderDates } from '@/engines/reminders/reminderDates';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
@@ -28,7 +27,7 @@ function getReminderSchedule(runtime: Runtime): ReminderSchedule | null {
     plan,
     reminderTime: profile.reminderTime,
     today,
-    currentTime: lightFormat(clock.getNow(), 'HH:mm'),
+    currentTime: getTimeOfDay(clock.getNow()),
     hasTrainedToday:
       isPlaying || findCompletedPlanWorkout(history.getWeek(today), today) !== undefined,
   });

@@ -5,6 +5,7 @@ import type { Runtime } from '@/stores/runtime';
 import type { TimeOfDay } from '@/types/calendar';
 import type { CoachSettings } from '@/types/coach';
 import type { Profile } from '@/types/profile';
+import type { ThemePreference } from '@/types/theme';
 
 /** Saves the parts of the profile that the plan does not depend on. */
 export function updateProfile(
@@ -32,4 +33,8 @@ export function switchReminder(runtime: Runtime, isOn: boolean): void {
 
 export function updateCoachSettings({ records }: Runtime, changes: Partial<CoachSettings>): void {
   records.save({ coach: { ...records.getState().coach, ...changes } });
+}
+
+export function setThemePreference({ records }: Runtime, theme: ThemePreference): void {
+  records.save({ appearance: { theme } });
 }

@@ -3,8 +3,8 @@ import {
   parseHeight,
   parseMeasurements,
   parseWeight,
-  switchUnitSystem,
 } from '@/engines/profile/measurements';
+import { switchUnitSystem } from '@/engines/profile/switchUnitSystem';
 
 function createValues(inputs) {
   return { ...getMeasurementValues({}), ...inputs };
@@ -14,8 +14,8 @@ function createImperialValues(inputs) {
   return createValues({ unitSystem: 'imperial', ...inputs });
 }
 
-function applySwitch(values, unitSystem) {
-  return { ...values, ...switchUnitSystem(values, unitSystem) };
+function applySwitch(values, unitSystem, savedValues = createValues({})) {
+  return { ...values, ...switchUnitSystem(values, unitSystem, savedValues) };
 }
 
 describe('parseWeight', () => {
@@ -112,9 +112,36 @@ describe('switchUnitSystem', () => {
     expect(applySwitch(editedValues, 'metric').centimetres).toBe('172.7');
   });
 
-  it('moves invalid text over as typed', () => {
-    const values = applySwitch(createValues({ centimetres: "5'6", kilograms: '640' }), 'imperial');
+  it.each([
+    [{ centimetres: '5 ft 4 in' }, { feet: '5', inches: '4' }],
+    [{ kilograms: '140' }, { pounds: '140' }],
+    [{ kilograms: '140 lbs' }, { pounds: '140' }],
+  ])('case 74: shows %j, typed under Metric, as %j', (typedInputs, expectedInputs) => {
+    expect(applySwitch(createValues(typedInputs), 'imperial')).toMatchObject(expectedInputs);
+  });
 
-    expect(values).toMatchObject({ feet: "5'6", pounds: '640' });
+  it('converts a weight that was typed with its unit', () => {
+    expect(applySwitch(createValues({ kilograms: '70 kg' }), 'imperial').pounds).toBe('154.3');
+  });
+
+  it('converts a saved weight that is valid in both units', () => {
+    const savedValues = getMeasurementValues({ weightKg: 70 });
+
+    expect(applySwitch(savedValues, 'imperial', savedValues).pounds).toBe('154.3');
+  });
+
+  it('clears a quantity that was cleared in the other unit', () => {
+    const savedValues = getMeasurementValues({ heightCm: 168, weightKg: 70 });
+    const clearedValues = { ...savedValues, centimetres: '', kilograms: '' };
+
+    const values = applySwitch(clearedValues, 'imperial', savedValues);
+
+    expect(values).toMatchObject({ feet: '', inches: '', pounds: '' });
+  });
+
+  it('moves text that is invalid in both units over as typed', () => {
+    const values = applySwitch(createValues({ centimetres: '17', kilograms: '640' }), 'imperial');
+
+    expect(values).toMatchObject({ feet: '17', pounds: '640' });
   });
 });

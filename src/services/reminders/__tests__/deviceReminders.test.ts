@@ -8,6 +8,8 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -37,17 +39,28 @@ const EXPECTED_TRIGGERS = {
   android: { type: 'date', date: new Date(2027, 0, 13, 18, 5), channelId: 'workout-reminders' },
 };
 
-let pendingTriggers;
+const pendingRequests = new Map();
+
+function listPendingTriggers() {
+  return [...pendingRequests.values()].map(({ trigger }) => trigger);
+}
 
 beforeEach(() => {
   jest.resetAllMocks();
-  pendingTriggers = [];
-  notifications.scheduleNotificationAsync.mockImplementation(async ({ trigger }) => {
-    pendingTriggers.push(trigger);
-  });
-  notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => {
-    pendingTriggers = [];
-  });
+  jest.useFakeTimers({ now: new Date('2027-01-10T09:00') });
+  pendingRequests.clear();
+  notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
+    pendingRequests.set(request.identifier, request),
+  );
+  notifications.getAllScheduledNotificationsAsync.mockImplementation(async () => [
+    ...pendingRequests.values(),
+  ]);
+  notifications.cancelScheduledNotificationAsync.mockImplementation(async (identifier) =>
+    pendingRequests.delete(identifier),
+  );
+  notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
+    pendingRequests.clear(),
+  );
 });
 
 describe(`deviceReminders on ${Platform.OS}`, () => {
@@ -60,7 +73,30 @@ describe(`deviceReminders on ${Platform.OS}`, () => {
   it('schedules a reminder at the local time of its date', async () => {
     await createDeviceReminders().schedule('18:05', ['2027-01-13']);
 
-    expect(pendingTriggers).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
+    expect(listPendingTriggers()).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
+  });
+
+  it('names the workout in the first reminder only', async () => {
+    await createDeviceReminders().schedule('18:05', ['2027-01-11', '2027-01-13'], 'Steady centre');
+
+    const titles = [...pendingRequests.values()].map(({ content }) => content.title);
+    expect(titles).toEqual(['Today: Steady centre', 'Time for your workout']);
+  });
+
+  it('keeps a reminder that is due and not delivered yet', async () => {
+    const reminders = createDeviceReminders();
+    await reminders.schedule('18:05', ['2027-01-13']);
+    jest.setSystemTime(new Date('2027-01-13T18:30'));
+
+    await reminders.schedule('18:05', ['2027-01-13']);
+
+    expect(listPendingTriggers()).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
+  });
+
+  it('schedules no reminder for a time that has passed', async () => {
+    await createDeviceReminders().schedule('08:30', ['2027-01-10']);
+
+    expect(listPendingTriggers()).toEqual([]);
   });
 
   it('keeps only the later of two overlapping schedules', async () => {
@@ -71,7 +107,7 @@ describe(`deviceReminders on ${Platform.OS}`, () => {
       reminders.schedule('18:05', ['2027-01-13']),
     ]);
 
-    expect(pendingTriggers).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
+    expect(listPendingTriggers()).toEqual([EXPECTED_TRIGGERS[Platform.OS]]);
   });
 
   it('leaves nothing pending when cancelled during a schedule', async () => {
@@ -79,7 +115,7 @@ describe(`deviceReminders on ${Platform.OS}`, () => {
 
     await Promise.all([reminders.schedule('07:00', ['2027-01-11']), reminders.cancel()]);
 
-    expect(pendingTriggers).toEqual([]);
+    expect(listPendingTriggers()).toEqual([]);
   });
 
   it('schedules again after a failed call', async () => {
@@ -89,7 +125,7 @@ describe(`deviceReminders on ${Platform.OS}`, () => {
 
     await reminders.schedule('18:05', ['2027-01-13']);
 
-    expect(pendingTriggers).toHaveLength(1);
+    expect(listPendingTriggers()).toHaveLength(1);
   });
 
   it('passes a tap on to the listener', () => {
