@@ -9,3 +9,8 @@ jest.mock('expo-video', () => require('./expoVideoMock'));
 jest.mock('@lodev09/react-native-true-sheet', () =>
   require('@lodev09/react-native-true-sheet/mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

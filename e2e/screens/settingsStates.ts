@@ -22,6 +22,16 @@ async function previewBackup(page: Page) {
   await expect(page.getByText('What it holds')).toBeVisible();
 }
 
+/** Keeps a toast on the screen for as long as a capture takes. */
+function disableLongTimeouts(page: Page) {
+  return page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    Reflect.set(window, 'setTimeout', (handler: () => void, delayMs = 0) =>
+      delayMs < 3000 ? startTimer(handler, delayMs) : 0,
+    );
+  });
+}
+
 export const settingsStates: ScreenState[] = [
   { name: 'settings', open: (page) => openPath(page, '/settings') },
   {
@@ -60,6 +70,24 @@ export const settingsStates: ScreenState[] = [
       await editGoal(page);
       await pressControl(page, 'Save');
       await expect(page.getByText('Start a new plan?')).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-toast',
+    async open(page) {
+      await editGoal(page);
+      await pressControl(page, 'Save');
+      await disableLongTimeouts(page);
+      await pressControl(page, 'Start new plan');
+      await expect(page.getByText('Your new plan is ready')).toBeVisible();
+    },
+  },
+  {
+    name: 'settings-dev-panel',
+    async open(page) {
+      await openPath(page, '/settings');
+      await pressControl(page, 'Open dev panel');
+      await expect(page.getByRole('dialog')).toBeVisible();
     },
   },
   {

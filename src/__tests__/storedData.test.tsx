@@ -1,6 +1,6 @@
+import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
 import { screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Modal } from 'react-native';
 
 import sampleBackup from '@/storage/__tests__/samples/backup-v1.json';
 import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
@@ -162,8 +162,8 @@ describe('the Retry of a failed save', () => {
 
     await pressControl('Close');
 
-    const sheet = within(screen.UNSAFE_getByType(Modal));
-    expect(sheet.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    const overlay = within(screen.UNSAFE_getByType(TrueSheetOverlay));
+    expect(overlay.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it('keeps a played workout when another action fails after it', async () => {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
@@ -17,11 +17,14 @@ import { Wordmark } from './Wordmark';
 
 /** The height of everything but the picture. */
 const CONTENT_HEIGHT = 590;
+/** A lower window has room for the notice and Continue only. */
+const MIN_HEIGHT_FOR_BENEFITS = 480;
 
 export function Welcome(): ReactElement {
   const { clock } = useRuntime().services;
   const isAcknowledged = useOnboardingDraft().safetyAcknowledgedAt !== undefined;
   const { saveAnswers, goForward } = useOnboardingStep('welcome');
+  const { height } = useWindowDimensions();
   const pictureHeight = useSpareHeight(CONTENT_HEIGHT);
 
   function toggleAcknowledgement(): void {
@@ -50,7 +53,7 @@ export function Welcome(): ReactElement {
       <Text variant="display" role="heading">
         Pilates that starts where you are
       </Text>
-      <BenefitList />
+      {height >= MIN_HEIGHT_FOR_BENEFITS && <BenefitList />}
       <SafetyCard isAcknowledged={isAcknowledged} onToggle={toggleAcknowledgement} />
       <View style={styles.actions}>
         <Button title="Continue" isDisabled={!isAcknowledged} onPress={() => goForward()} />
