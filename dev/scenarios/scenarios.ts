@@ -2,6 +2,8 @@ import { catalog } from '@/catalog/catalog';
 import { addCalendarDays } from '@/engines/calendar/dates';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import type { RecordStore } from '@/services/recordStore/recordStore';
+import { hideExercise, setCaution, swapExercise } from '@/stores/exercises/preferenceActions';
+import { startNextProgramme } from '@/stores/plan/planActions';
 import type { CalendarDate } from '@/types/calendar';
 import { AREAS, CAUTIONS, type Area } from '@/types/catalog';
 import type { PlanAnswers } from '@/types/profile';
@@ -9,6 +11,7 @@ import type { Rating } from '@/types/workout';
 
 import { createMemoryRecordStore } from '../fakeRecordStores';
 import type { Switches } from '../switches';
+import { repeatHistory } from './repeatHistory';
 import {
   completeWorkouts,
   createSimulation,
@@ -58,36 +61,43 @@ function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void
   endTrack(simulation.runtime, playExercises(simulation, today));
 }
 
-/** Repeats `rating` until the amounts reach their limits and Home offers another exercise. */
-function simulateLimits(simulation: Simulation, today: CalendarDate, rating: Rating): void {
-  startPlan(simulation, ANSWERS, addCalendarDays(today, -42));
-  completeWorkouts(simulation, { endDate: today, workoutCount: 18, ratings: [rating] });
+/** Completes the last `workoutCount` workouts that were due in the `dayCount` days before today. */
+function simulateProgramme(dayCount: number, workoutCount: number): Scenario['simulate'] {
+  return (simulation, today) => {
+    startPlan(simulation, ANSWERS, addCalendarDays(today, -dayCount));
+    completeWorkouts(simulation, { endDate: today, workoutCount, ratings: ['justRight'] });
+  };
 }
 
 /** Few arm exercises are left for a long workout, so the overview has a shortfall to explain. */
 function simulateExclusions(simulation: Simulation, today: CalendarDate): void {
+  const { runtime } = simulation;
   startPlan(simulation, { ...ANSWERS, areas: ['arms'], sessionMinutes: 20 }, today);
-  simulation.runtime.records.save({
-    preferences: {
-      cautions: [...CAUTIONS],
-      hiddenExerciseIds: ['inner-thigh-lift', 'side-lying-triceps-press'],
-      replacements: { bridge: 'bridge-hold' },
-    },
-  });
+  for (const caution of CAUTIONS) setCaution(runtime, caution, true);
+  hideExercise(runtime, 'inner-thigh-lift');
+  hideExercise(runtime, 'side-lying-triceps-press');
+  swapExercise(runtime, { exerciseId: 'bridge', replacementId: 'bridge-hold' });
 }
 
+/** Plays one programme, copies it to fill the years, and plays three weeks of the latest one. */
 function simulateTenYears(simulation: Simulation, today: CalendarDate): void {
-  const startDate = addCalendarDays(today, -522 * 7);
+  const programmeDayCount = 49;
+  const copyCount = 70;
+  const latestStartDate = addCalendarDays(today, -21);
+  const startDate = addCalendarDays(latestStartDate, -(copyCount + 1) * programmeDayCount);
   startPlan(simulation, { ...ANSWERS, sessionsPerWeek: 6 }, startDate);
-  completeWorkouts(simulation, { endDate: today, workoutCount: 3000, ratings: LEVEL_RATINGS });
+  const endDate = addCalendarDays(startDate, programmeDayCount);
+  completeWorkouts(simulation, { endDate, workoutCount: 42, ratings: LEVEL_RATINGS });
+  repeatHistory(simulation.runtime, programmeDayCount, copyCount);
+
+  simulation.setDate(latestStartDate);
+  startNextProgramme(simulation.runtime);
+  completeWorkouts(simulation, { endDate: today, workoutCount: 18, ratings: LEVEL_RATINGS });
+
   for (let challengeIndex = 0; challengeIndex < 100; challengeIndex++) {
     const challengeId = getChallengeId(AREAS[challengeIndex % AREAS.length] ?? 'belly');
-    joinAndTick(
-      simulation,
-      challengeId,
-      addCalendarDays(startDate, challengeIndex * 36),
-      DAY_NUMBERS,
-    );
+    const joinDate = addCalendarDays(startDate, challengeIndex * 34);
+    joinAndTick(simulation, challengeId, joinDate, DAY_NUMBERS);
   }
   joinTwoChallenges(simulation, today);
 }
@@ -107,14 +117,9 @@ export const SCENARIOS = {
   'history-ten-years': { entitlement: 'active', simulate: simulateTenYears },
   'workout-in-progress': { entitlement: 'active', simulate: simulateStartedWorkout },
   'rating-pending': { entitlement: 'active', simulate: simulateEndedWorkout },
-  'always-too-easy': {
-    entitlement: 'active',
-    simulate: (simulation, today) => simulateLimits(simulation, today, 'tooEasy'),
-  },
-  'always-too-hard': {
-    entitlement: 'active',
-    simulate: (simulation, today) => simulateLimits(simulation, today, 'tooHard'),
-  },
+  'last-workout': { entitlement: 'active', simulate: simulateProgramme(60, 26) },
+  'programme-finished': { entitlement: 'active', simulate: simulateProgramme(63, 27) },
+  'goal-date-passed': { entitlement: 'active', simulate: simulateProgramme(70, 19) },
   'all-cautions': { entitlement: 'active', simulate: simulateExclusions },
   lapsed: { entitlement: 'lapsed', simulate: simulateSixWeeks },
 } satisfies Record<string, Scenario>;

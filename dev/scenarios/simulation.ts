@@ -3,13 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import { catalog } from '@/catalog/catalog';
 import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
 import { getUnlockDate } from '@/engines/challenges/enrollment';
-import { createPlan } from '@/engines/programme/lifeCycle';
 import { isWorkoutDay } from '@/engines/programme/schedule';
 import { getExerciseSeconds } from '@/engines/workout/durations';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { joinChallenge, tickDay } from '@/stores/challenges/challengeActions';
-import { getUser, requirePlan } from '@/stores/plan/planSelectors';
+import { finishOnboarding, updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
+import { requirePlan } from '@/stores/plan/planSelectors';
 import { createRecordsStore } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { rateWorkout } from '@/stores/workout/ratingActions';
@@ -42,25 +42,19 @@ export function createSimulation(recordStore: RecordStore, startDate: CalendarDa
   };
 }
 
+/** Finishes onboarding with `answers` on `startDate`. */
 export function startPlan(
-  { runtime }: Simulation,
+  { runtime, setDate }: Simulation,
   answers: PlanAnswers,
   startDate: CalendarDate,
 ): void {
-  const createdAt = toLocalDate(startDate).toISOString();
-  const profile = {
+  setDate(startDate);
+  updateOnboardingDraft(runtime, {
     ...answers,
-    id: 'scenario-profile',
-    unitSystem: 'metric' as const,
-    reminderTime: '18:00',
-    safetyAcknowledgedAt: createdAt,
-    createdAt,
-  };
-  const plan = createPlan(
-    { id: 'scenario-plan', profileId: profile.id, startDate },
-    getUser({ ...runtime.records.getState(), profile }, startDate),
-  );
-  runtime.records.save({ profile, plan });
+    unitSystem: 'metric',
+    safetyAcknowledgedAt: toLocalDate(startDate).toISOString(),
+  });
+  finishOnboarding(runtime);
 }
 
 /** Saves what the player does for all or the first exercises of `workout`. */
@@ -95,6 +89,16 @@ export function playExercises(
   return workout.id;
 }
 
+export function completeAndRate(
+  simulation: Simulation,
+  date: CalendarDate,
+  rating: Rating | undefined,
+): void {
+  const workoutId = playExercises(simulation, date);
+  endTrack(simulation.runtime, workoutId);
+  rateWorkout(simulation.runtime, workoutId, rating);
+}
+
 /** Completes the last `workoutCount` scheduled workouts before `endDate`, cycling `ratings`. */
 export function completeWorkouts(
   simulation: Simulation,
@@ -110,11 +114,9 @@ export function completeWorkouts(
     .filter((date) => isWorkoutDay(plan, date))
     .slice(-options.workoutCount);
 
-  dates.forEach((date, workoutIndex) => {
-    const id = playExercises(simulation, date);
-    endTrack(runtime, id);
-    rateWorkout(runtime, id, options.ratings[workoutIndex % options.ratings.length]);
-  });
+  dates.forEach((date, workoutIndex) =>
+    completeAndRate(simulation, date, options.ratings[workoutIndex % options.ratings.length]),
+  );
 }
 
 /** Joins a challenge on `startDate` and ticks each of `dayNumbers` on its own date. */

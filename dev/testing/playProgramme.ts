@@ -15,7 +15,7 @@ export function playNextWorkout(before: PlanState, rating: Rating | undefined): 
   const { exercises } = plan.nextWorkout;
   const workout = {
     id: `${plan.id}-${plan.completedWorkoutCount}`,
-    source: { kind: 'plan', planId: plan.id },
+    source: { kind: 'plan', planId: plan.id, areas: user.answers.areas },
     date: START_DATE,
     status: 'completed',
     exercises,
@@ -25,7 +25,7 @@ export function playNextWorkout(before: PlanState, rating: Rating | undefined): 
   const recorded = recordWorkout(user.training, workout);
   const training = rating ? applyRating(recorded, workout, rating, user.catalog) : recorded;
   const after = {
-    plan: advancePlan(plan, workout, workout.playedSeconds, user.training),
+    plan: advancePlan(plan, workout, user.training),
     user: { ...user, training },
   };
   return { ...after, plan: refreshPlan(before, after) };

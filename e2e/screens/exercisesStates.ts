@@ -40,6 +40,7 @@ async function openSwapSheet(page: Page) {
 
 const OPENERS: Record<string, ScreenState['open']> = {
   overview: openPath('subscribed', '/workout'),
+  'overview-new-move': openPath('history-six-weeks', '/workout'),
   'overview-started': openPath('workout-in-progress', '/workout'),
   'overview-shorter': openPath('all-cautions', '/workout'),
   'overview-rest-day': openRestDayOverview,
@@ -90,13 +91,19 @@ const OPENERS: Record<string, ScreenState['open']> = {
   },
   hidden: openPath('all-cautions', '/settings/hidden-exercises'),
   'hidden-empty': openPath('subscribed', '/settings/hidden-exercises'),
-  async 'offer-harder'(page) {
-    await openScenario(page, 'always-too-easy');
-    await showText(page, /^Keep /);
+  async 'detail-progression'(page) {
+    await openScenario(page, 'history-six-weeks', { path: '/exercise/marching-bridge' });
+    await showText(page, 'Hide from my workouts');
   },
-  async 'offer-easier'(page) {
-    await openScenario(page, 'always-too-hard');
-    await showText(page, /^Keep /);
+  async 'step-back'(page) {
+    await openScenario(page, 'history-six-weeks', { path: '/exercise/marching-bridge' });
+    await pressControl(page, 'Too hard? Take a step back');
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+  async 'goal-untrained'(page) {
+    await openOnboardingStep(page, 'areas');
+    await pressControl(page, 'Arms', 'checkbox');
+    await expect(page.getByText("This plan won't train your goal")).toBeVisible();
   },
   async 'welcome-back'(page) {
     await openScenario(page, 'subscribed');

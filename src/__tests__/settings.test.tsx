@@ -120,6 +120,39 @@ describe('a plan change', () => {
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
+
+  it('keeps the programme when only the workout length changes', async () => {
+    const environment = await openSubject(/^Schedule/, { scenario: 'history-six-weeks' });
+    await pressControl(/^20 min/, 'radio');
+    await pressControl('Save');
+
+    await pressControl('Update plan');
+
+    expect(readRecords(environment)).toMatchObject({
+      profile: { sessionMinutes: 20 },
+      plan: { completedWorkoutCount: 18 },
+    });
+  });
+
+  it('stays on the form after "Keep editing"', async () => {
+    await openSubject(/^Goal/);
+    await pressControl('Better posture', 'radio');
+
+    await pressControl('Back');
+    await pressControl('Keep editing');
+
+    expect(screen.getByRole('radio', { name: 'Better posture' })).toBeChecked();
+  });
+
+  it('changes nothing after "Discard changes"', async () => {
+    await openSubject(/^Goal/);
+    await pressControl('Better posture', 'radio');
+
+    await pressControl('Back');
+    await pressControl('Discard changes');
+
+    expect(screen.getByRole('button', { name: 'Goal, Toned glutes' })).toBeOnTheScreen();
+  });
 });
 
 describe('height and weight', () => {

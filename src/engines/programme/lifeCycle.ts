@@ -1,4 +1,4 @@
-import { listLearnedIds } from '@/engines/training/recordWorkout';
+import { listLearnedIds, type PlayedWorkout } from '@/engines/training/recordWorkout';
 import { LEVEL_DIFFICULTY, type User } from '@/engines/training/user';
 import type { Plan } from '@/types/plan';
 import type { Programme } from '@/types/programme';
@@ -36,15 +36,14 @@ export function createPlan(options: PlanOptions, user: User): Plan {
  */
 export function advancePlan(
   plan: Plan,
-  workout: Workout,
-  playedSeconds: number,
+  workout: PlayedWorkout & Pick<Workout, 'date' | 'playedSeconds'>,
   training: TrainingState,
 ): Plan {
   const { name, coverExerciseId } = plan.nextWorkout;
   return {
     ...plan,
     completedWorkoutCount: plan.completedWorkoutCount + 1,
-    playedSeconds: plan.playedSeconds + playedSeconds,
+    playedSeconds: plan.playedSeconds + workout.playedSeconds,
     learnedExerciseIds: [...plan.learnedExerciseIds, ...listLearnedIds(training, workout)],
     previousWorkout: { name, coverExerciseId, date: workout.date },
   };

@@ -24,5 +24,5 @@ export function getTrainingChanges({ plan, training }: Records, workout: Workout
   const changes = { training: recordWorkout(training, workout) };
   if (status !== 'completed' || source.kind !== 'plan' || source.planId !== plan?.id)
     return changes;
-  return { ...changes, plan: advancePlan(plan, workout, workout.playedSeconds, training) };
+  return { ...changes, plan: advancePlan(plan, workout, training) };
 }
