@@ -34,7 +34,7 @@ const pelvicTilts: Motion = {
       lumbar: { flex: 26 },
       hip: { flex: 31 },
     },
-    contacts: { waist: 'rest' },
+    contacts: { waist: 'rest', pelvis: 'free' },
   }),
   arrows: [
     { at: 'pelvis', path: TILT_PATH, during: OUTWARD_PHASE },
