@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/components/programme/workoutNames';
+import { formatWorkoutName } from '@/catalog/workoutNames';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { changePlan } from '@/stores/plan/planActions';
 import { rateWorkout } from '@/stores/workout/ratingActions';

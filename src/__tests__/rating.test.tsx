@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/components/programme/workoutNames';
+import { formatWorkoutName } from '@/catalog/workoutNames';
 import { createRuntime } from '@/stores/createRuntime';
 import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
 import { advanceTime, pressControl, pressSystemBack, renderApp } from '@dev/testing/renderApp';

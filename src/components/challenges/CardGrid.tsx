@@ -7,15 +7,20 @@ import { spacing } from '@/theme';
 const HALF_GAP = spacing.sm / 2;
 
 interface CardGridProps {
+  columnCount?: number;
   /** Lets a card without a neighbour take the whole row. */
   fillsLastRow?: boolean;
   /** Cards with `flexGrow: 1`, so that neighbours are equally tall. */
   children: ReactNode;
 }
 
-/** Two columns of cards, or one at large text sizes. */
-export function CardGrid({ fillsLastRow = false, children }: CardGridProps): ReactElement {
-  const width = useHasLargeText() ? '100%' : '50%';
+/** Columns of cards, or one at large text sizes. */
+export function CardGrid({
+  columnCount = 2,
+  fillsLastRow = false,
+  children,
+}: CardGridProps): ReactElement {
+  const width = `${useHasLargeText() ? 100 : 100 / columnCount}%` as const;
   return (
     <View style={styles.grid}>
       {Children.map(children, (card) => (

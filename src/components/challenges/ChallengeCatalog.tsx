@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { INTENSITY_LABELS } from '@/engines/challenges/challengeText';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
@@ -58,6 +59,7 @@ function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
 
 export function ChallengeCatalog(): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   const [area, setArea] = useState<Area>();
   const cardCount = useDeferredValue(catalog.challenges.length, FIRST_FRAME_CARD_COUNT);
   const challenges = catalog.challenges
@@ -67,7 +69,7 @@ export function ChallengeCatalog(): ReactElement {
     <View style={styles.section}>
       <SectionHeader title={`Find your next ${CHALLENGE_DAY_COUNT} days`} />
       <AreaFilter area={area} onChange={setArea} />
-      <CardGrid>
+      <CardGrid columnCount={isWide ? 4 : 2}>
         {challenges.map((challenge) => (
           <CatalogCard key={challenge.id} challenge={challenge} />
         ))}

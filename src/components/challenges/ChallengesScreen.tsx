@@ -6,6 +6,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { MAX_ACTIVE_CHALLENGE_COUNT } from '@/engines/challenges/enrollment';
 import { listFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
@@ -14,11 +15,13 @@ import { useRecords } from '@/hooks/useRecords';
 import { spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
+import { CardGrid } from './CardGrid';
 import { ChallengeCatalog } from './ChallengeCatalog';
 import { FinishedChallengeRow } from './FinishedChallengeRow';
 import { JoinedChallengeCard } from './JoinedChallengeCard';
 
 function JoinedChallenges({ enrollments }: { enrollments: ChallengeEnrollment[] }): ReactElement {
+  const isWide = useIsWide();
   if (enrollments.length === 0) {
     return (
       <Text color="textMuted">
@@ -32,9 +35,11 @@ function JoinedChallenges({ enrollments }: { enrollments: ChallengeEnrollment[] 
         title="Joined"
         detail={`${enrollments.length} active, up to ${MAX_ACTIVE_CHALLENGE_COUNT}`}
       />
-      {enrollments.map((enrollment) => (
-        <JoinedChallengeCard key={enrollment.id} enrollment={enrollment} hasPicture />
-      ))}
+      <CardGrid columnCount={isWide ? 2 : 1}>
+        {enrollments.map((enrollment) => (
+          <JoinedChallengeCard key={enrollment.id} enrollment={enrollment} hasPicture />
+        ))}
+      </CardGrid>
     </>
   );
 }
@@ -73,6 +78,7 @@ export function ChallengesScreen(): ReactElement {
         list={
           <VirtualizedListCard
             header={header}
+            hasColumns
             items={finishedEnrollments}
             getKey={(enrollment) => enrollment.id}
             renderRow={(enrollment) => <FinishedChallengeRow enrollment={enrollment} />}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/components/programme/workoutNames';
+import { formatWorkoutName } from '@/catalog/workoutNames';
 import { PictureRow } from '@/components/ui/PictureRow';
 import { formatWorkoutSize } from '@/engines/text/format';
 import { formatUpcomingDay } from '@/engines/text/formatDate';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/components/programme/workoutNames';
+import { formatWorkoutName } from '@/catalog/workoutNames';
 import { Badge } from '@/components/ui/Badge';
 import { formatAreas, formatWorkoutSize } from '@/engines/text/format';
 import { usePlanRecords } from '@/hooks/useRecords';

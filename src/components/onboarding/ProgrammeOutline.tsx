@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { PHASE_DESCRIPTIONS } from '@/components/programme/programmeText';
-import { PHASE_LABELS } from '@/components/programme/workoutNames';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

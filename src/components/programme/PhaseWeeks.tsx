@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
@@ -8,7 +9,6 @@ import { createThemedStyles, radii, sizes, spacing, type ColorName } from '@/the
 import { PHASES } from '@/types/programme';
 
 import { PHASE_DESCRIPTIONS } from './programmeText';
-import { PHASE_LABELS } from './workoutNames';
 
 const DOT_SIZE = 8;
 const DOT_GAP = 2;

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +11,6 @@ import { sizes, spacing } from '@/theme';
 import { formatWeekPosition } from './programmeText';
 import { useProgrammePosition } from './useProgramme';
 import { WeekBars } from './WeekBars';
-import { PHASE_LABELS } from './workoutNames';
 
 /** The top row of Home. */
 export function ProgrammeLink(): ReactElement {

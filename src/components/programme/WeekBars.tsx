@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { Text } from '@/components/ui/Text';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { PHASES } from '@/types/programme';
 
-import { PHASE_LABELS } from './workoutNames';
 
 function WeekBar({ week }: { week: ProgrammeWeek }): ReactElement {
   const styles = useStyles();

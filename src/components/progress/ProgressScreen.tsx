@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgrammeCard } from '@/components/programme/ProgrammeCard';
+import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitRow } from '@/components/ui/SplitRow';
@@ -22,28 +23,21 @@ import { MonthCalendar } from './MonthCalendar';
 import { TotalsCard } from './TotalsCard';
 import { WeekCard } from './WeekCard';
 
-function TitleAndWeek({ activeDayCount }: { activeDayCount: number }): ReactElement {
+function Title({ activeDayCount }: { activeDayCount: number }): ReactElement {
   return (
-    <>
-      <SplitRow>
-        <Text variant="display" role="heading">
-          Progress
-        </Text>
-        {activeDayCount > 0 && (
-          <Text variant="playerLabel" color="success">
-            {activeDayCount.toLocaleString('en-GB')}{' '}
-            <Text variant="caption" color="textMuted">
-              {activeDayCount === 1 ? 'active day' : 'active days'}
-            </Text>
+    <SplitRow>
+      <Text variant="display" role="heading">
+        Progress
+      </Text>
+      {activeDayCount > 0 && (
+        <Text variant="playerLabel" color="success">
+          {activeDayCount.toLocaleString('en-GB')}{' '}
+          <Text variant="caption" color="textMuted">
+            {activeDayCount === 1 ? 'active day' : 'active days'}
           </Text>
-        )}
-      </SplitRow>
-      {activeDayCount > 0 && <ProgrammeCard />}
-      <WeekCard
-        title="This week"
-        formatDetail={(weekCount) => (weekCount > 0 ? `${weekCount} active` : 'No active days yet')}
-      />
-    </>
+        </Text>
+      )}
+    </SplitRow>
   );
 }
 
@@ -54,13 +48,27 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
 
   const header = (
     <>
-      <TitleAndWeek activeDayCount={countActiveDays(records, today)} />
-      <TotalsCard
-        summary={summary}
-        weekStreak={countWeekStreak(records, plan, today)}
-        currentWeek={history.getWeek(today)}
-      />
-      <MonthCalendar history={history} />
+      <Title activeDayCount={countActiveDays(records, today)} />
+      <Columns
+        first={
+          <>
+            <ProgrammeCard />
+            <WeekCard
+              title="This week"
+              formatDetail={(weekCount) =>
+                weekCount > 0 ? `${weekCount} active` : 'No active days yet'
+              }
+            />
+            <TotalsCard
+              summary={summary}
+              weekStreak={countWeekStreak(records, plan, today)}
+              currentWeek={history.getWeek(today)}
+            />
+          </>
+        }
+      >
+        <MonthCalendar history={history} />
+      </Columns>
       <View style={styles.exercises}>
         <SectionHeader title="Your exercises" />
         {trends.length === 0 && (
@@ -75,6 +83,7 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
   return (
     <VirtualizedListCard
       header={header}
+      hasColumns
       items={trends}
       getKey={(trend) => trend.exerciseId}
       renderRow={(trend) => <ExerciseTrendRow trend={trend} />}
@@ -90,8 +99,7 @@ export function ProgressScreen(): ReactElement {
     return <Screen list={<ProgressList records={records} />} />;
   }
   return (
-    <Screen>
-      <TitleAndWeek activeDayCount={0} />
+    <Screen title="Progress">
       <EmptyProgress />
     </Screen>
   );

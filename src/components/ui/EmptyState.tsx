@@ -7,8 +7,10 @@ import { radii, spacing } from '@/theme';
 import { ExercisePicture } from './ExercisePicture';
 import { Text } from './Text';
 
-/** Keeps the title and the button in view on a short screen. */
-const MAX_PICTURE_HEIGHT_RATIO = 0.28;
+const MAX_PICTURE_HEIGHT = 240;
+const MIN_PICTURE_HEIGHT = 100;
+/** The height that the bars, the texts and the button need, so that the button is in view. */
+const CONTENT_HEIGHT = 440;
 
 interface EmptyStateProps {
   title: string;
@@ -24,14 +26,16 @@ export function EmptyState({
   pictureExerciseId = 'childs-pose',
   children,
 }: EmptyStateProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const pictureWidth = height * MAX_PICTURE_HEIGHT_RATIO * PICTURE_ASPECT_RATIO;
+  const { height, fontScale } = useWindowDimensions();
+  const pictureHeight = Math.min(MAX_PICTURE_HEIGHT, height - CONTENT_HEIGHT * fontScale);
   return (
     <View style={styles.state}>
-      <ExercisePicture
-        exerciseId={pictureExerciseId}
-        style={[styles.picture, { width: pictureWidth }]}
-      />
+      {pictureHeight >= MIN_PICTURE_HEIGHT && (
+        <ExercisePicture
+          exerciseId={pictureExerciseId}
+          style={[styles.picture, { width: pictureHeight * PICTURE_ASPECT_RATIO }]}
+        />
+      )}
       <Text variant="headline" role="heading" align="center">
         {title}
       </Text>

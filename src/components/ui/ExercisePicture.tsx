@@ -9,14 +9,21 @@ import {
   getPictureLayout,
   includeMat,
   PICTURE_ASPECT_RATIO,
-  type BodyBounds,
+  type SceneBounds,
   type Size,
 } from '@/engines/picture/pictureLayout';
 import { createThemedStyles, radii, useTheme } from '@/theme';
 import type { ThemeName } from '@/types/theme';
 
-const BODY_BOUNDS: Partial<Record<string, BodyBounds>> = bodyBounds;
-const WHOLE_PICTURE: BodyBounds = { left: 0, top: 0, right: 1, bottom: 1 };
+const BODY_BOUNDS: Partial<Record<string, SceneBounds>> = bodyBounds;
+const WHOLE_PICTURE: SceneBounds = {
+  left: 0,
+  top: 0,
+  right: 1,
+  bottom: 1,
+  sceneTop: 0,
+  sceneBottom: 1,
+};
 
 interface ExercisePictureProps {
   exerciseId: string;

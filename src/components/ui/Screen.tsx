@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing, useTheme } from '@/theme';
 
 import { Column } from './Column';
+import { Columns } from './Columns';
 import { HeroPane, HeroPanel, type HeroColor } from './ScreenHero';
 import { TabBarPresenceContext } from './TabBarPresenceContext';
 import { Text } from './Text';
@@ -99,15 +100,10 @@ export function Screen({
                 styles.content,
                 hasHeroPanel && !overlapsHero && styles.contentAfterHero,
                 hasHeroPane && styles.contentBesideHero,
-                hasTwoColumns && [styles.wide, styles.columns],
+                hasTwoColumns && styles.wide,
               ]}
             >
-              {firstColumn && (
-                <View style={[styles.stack, hasTwoColumns && styles.half]}>{firstColumn}</View>
-              )}
-              <View style={[styles.stack, styles.scroll, hasTwoColumns && styles.half]}>
-                {children}
-              </View>
+              {firstColumn ? <Columns first={firstColumn}>{children}</Columns> : children}
             </Column>
           </ScrollView>
         )}
@@ -133,9 +129,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   contentAfterHero: { paddingTop: spacing.md },
   contentBesideHero: { flexGrow: 0 },
   wide: { maxWidth: sizes.maxTwoColumnWidth },
-  columns: { flexDirection: 'row', gap: spacing.xl },
-  stack: { gap: spacing.sm },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   bottomEdge: { backgroundColor: colors.page, boxShadow: shadows.scrollEdge },
   footer: { gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 }));

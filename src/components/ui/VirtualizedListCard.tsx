@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { columnLayout } from './Column';
 import { Divider } from './ListCard';
+import { useIsWide } from './useIsWide';
 
 interface VirtualizedListCardProps<Item> {
   /** The rest of the screen, above the card. It scrolls with the rows. */
   header: ReactElement;
+  /** Lets the list take two columns' width in a wide window. */
+  hasColumns?: boolean;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
@@ -19,18 +22,20 @@ const INITIAL_ROW_COUNT = 6;
 /** For `Screen`'s `list`: a `ListCard` of any length at the end of the screen. */
 export function VirtualizedListCard<Item>({
   header,
+  hasColumns = false,
   items,
   getKey,
   renderRow,
 }: VirtualizedListCardProps<Item>): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
     <FlatList
       data={items}
       keyExtractor={getKey}
       initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      contentContainerStyle={[columnLayout, styles.content]}
+      contentContainerStyle={[columnLayout, styles.content, hasColumns && isWide && styles.wide]}
       renderItem={({ item, index }) => (
         <View
           style={[
@@ -49,6 +54,7 @@ export function VirtualizedListCard<Item>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  wide: { maxWidth: sizes.maxTwoColumnWidth },
   header: { gap: spacing.sm, paddingBottom: spacing.xs },
   row: { paddingHorizontal: spacing.md, backgroundColor: colors.card },
   first: {

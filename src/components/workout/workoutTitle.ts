@@ -1,6 +1,6 @@
 import { catalog } from '@/catalog/catalog';
+import { formatWorkoutName } from '@/catalog/workoutNames';
 import { formatClassTitle } from '@/components/classes/classText';
-import { formatWorkoutName } from '@/components/programme/workoutNames';
 import { formatAreas } from '@/engines/text/format';
 import type { WorkoutSource } from '@/types/workout';
 

@@ -5,8 +5,6 @@ export const PICTURE_ASPECT_RATIO = 3 / 2;
 const BODY_MARGIN = 8;
 /** The space between a frame and the sides of its box, in points. */
 const FRAME_MARGIN = 20;
-/** How far the mat reaches below the body, as a fraction of the picture's height. */
-const MAT_DEPTH = 0.1;
 /** Beyond this multiple of the box's width, a picture looks blurred. */
 const MAX_ZOOM = 1.4;
 
@@ -26,6 +24,12 @@ export interface BodyBounds {
   top: number;
   right: number;
   bottom: number;
+}
+
+/** With the vertical extent of everything drawn: the body, the mat and their shadows. */
+export interface SceneBounds extends BodyBounds {
+  sceneTop: number;
+  sceneBottom: number;
 }
 
 export interface PictureLayout {
@@ -66,9 +70,9 @@ function placePicture(frame: Size, bounds: BodyBounds): Rectangle {
   };
 }
 
-/** Returns `bounds` extended to the front edge of the mat. */
-export function includeMat(bounds: BodyBounds): BodyBounds {
-  return { ...bounds, bottom: Math.min(1, bounds.bottom + MAT_DEPTH) };
+/** Returns the body's bounds, extended up and down to the mat's edges. */
+export function includeMat({ left, right, sceneTop, sceneBottom }: SceneBounds): BodyBounds {
+  return { left, right, top: sceneTop, bottom: sceneBottom };
 }
 
 /** Returns the largest 3:2 frame in the middle of `box`, filled by the whole picture. */

@@ -1,3 +1,4 @@
+import { formatWorkoutName } from '@/catalog/workoutNames';
 import { getTimeOfDay } from '@/engines/profile/timeOfDay';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { listReminderDates } from '@/engines/reminders/reminderDates';
@@ -11,6 +12,8 @@ import { refreshReminderPermission } from './reminderActions';
 interface ReminderSchedule {
   time: TimeOfDay;
   dates: CalendarDate[];
+  /** Later workouts are built when their turn comes, so only the first has a name. */
+  firstWorkoutName: string;
 }
 
 /** Returns the reminders that should be pending, or null for none. */
@@ -31,7 +34,11 @@ function getReminderSchedule(runtime: Runtime): ReminderSchedule | null {
     hasTrainedToday:
       isPlaying || findCompletedPlanWorkout(history.getWeek(today), today) !== undefined,
   });
-  return { time: profile.reminderTime, dates };
+  return {
+    time: profile.reminderTime,
+    dates,
+    firstWorkoutName: formatWorkoutName(plan.nextWorkout.name),
+  };
 }
 
 /** Keeps the phone's pending reminders equal to `getReminderSchedule`. */
@@ -48,7 +55,7 @@ export function startReminderSync(runtime: Runtime): () => void {
     if (scheduleKey === appliedScheduleKey) return;
     appliedScheduleKey = scheduleKey;
     const update = schedule
-      ? reminders.schedule(schedule.time, schedule.dates)
+      ? reminders.schedule(schedule.time, schedule.dates, schedule.firstWorkoutName)
       : reminders.cancel();
     update.catch(errorReporter.reportError);
   }
