@@ -1,6 +1,7 @@
 import { countItems, toItems, toWorkoutExercise } from '@/engines/builder/items';
 import { orderItems } from '@/engines/builder/order';
 import { dropUnbalancedFlexion, isSpineBalanced } from '@/engines/builder/spineBalance';
+import { getClassAreas } from '@/engines/classes/classWorkout';
 import { isExcluded } from '@/engines/training/steps';
 import type { User } from '@/engines/training/user';
 import type { WorkoutEvent } from '@/engines/workout/lifeCycle';
@@ -11,6 +12,7 @@ import type { Workout, WorkoutExercise } from '@/types/workout';
 import { substituteItems } from './substitution';
 
 function listWorkoutAreas({ source }: Workout, { catalog }: User): readonly Area[] {
+  if (source.kind === 'class') return getClassAreas(source.selection);
   return source.kind === 'challenge'
     ? [catalog.getChallenge(source.challengeId).area]
     : source.areas;
@@ -27,7 +29,10 @@ function replaceUnplayed(workout: Workout, user: User): WorkoutExercise[] | unde
   if (countItems(items, isReplaced) === 0) return undefined;
 
   const rules = { areas: listWorkoutAreas(workout, user), isReplaced, keepsDifficulty: false };
-  const ordered = orderItems(substituteItems(items, rules, user));
+  const substituted = substituteItems(items, rules, user);
+  const { source } = workout;
+  const hasFixedOrder = source.kind === 'class' && source.selection.kind === 'readyMade';
+  const ordered = hasFixedOrder ? substituted : orderItems(substituted);
   return (isSpineBalanced(items) ? dropUnbalancedFlexion(ordered) : ordered).map(
     (item) =>
       workout.exercises.find(({ exerciseId }) => exerciseId === item.exercise.id) ??
