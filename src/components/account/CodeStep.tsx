@@ -99,13 +99,6 @@ export function CodeStep({
   return (
     <Screen
       header={<TopBar onLeadingPress={onBack} />}
-      firstColumn={
-        <SignInHeading title="Check your e-mail">
-          {action.reason && `${action.reason} `}
-          Enter the six-digit code we sent to{'\n'}
-          <Text variant="label">{email}</Text>
-        </SignInHeading>
-      }
       footer={
         <Button
           title={action.title}
@@ -116,6 +109,11 @@ export function CodeStep({
         />
       }
     >
+      <SignInHeading title="Check your e-mail">
+        {action.reason && `${action.reason}\n`}
+        Enter the six-digit code we sent to{'\n'}
+        <Text variant="label">{email}</Text>
+      </SignInHeading>
       <CodeInput code={code} isInvalid={isWrongCode} onChange={editCode} onSubmit={submitCode} />
       {!failure && (
         <Text variant="caption" color="textMuted" align="center">

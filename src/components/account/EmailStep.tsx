@@ -67,13 +67,11 @@ export function EmailStep({
   return (
     <Screen
       header={<TopBar onLeadingPress={onBack} />}
-      firstColumn={
-        <SignInHeading title="Sign in to Matwell">
-          We'll e-mail you a code. Signing in lets you download the videos and coaching.
-        </SignInHeading>
-      }
       footer={<Button title="Send code" isBusy={!!pendingName} onPress={requestCode} />}
     >
+      <SignInHeading title="Sign in to Matwell">
+        We'll e-mail you a code. Signing in lets you download the videos and coaching.
+      </SignInHeading>
       <LabelledField label="E-mail" error={error}>
         <TextField
           label="E-mail"

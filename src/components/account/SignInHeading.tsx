@@ -16,13 +16,19 @@ function EnvelopePicture(): ReactElement {
     <View aria-hidden style={styles.picture}>
       <Svg width={101} height={90} viewBox="0 0 112 100">
         <Path d="M0 41 50 3a10 10 0 0 1 12 0l50 38v20H0z" fill={colors.decoration} />
-        <Rect x={14} y={11} width={84} height={70} rx={8} fill={colors.card} />
+        <Rect x={14} y={11} width={84} height={70} rx={8} fill={colors.onPrimarySurface} />
         {Array.from({ length: CODE_LENGTH }, (_, dotIndex) => (
-          <Circle key={dotIndex} cx={28.5 + dotIndex * 11} cy={33} r={3.5} fill={colors.primary} />
+          <Circle
+            key={dotIndex}
+            cx={28.5 + dotIndex * 11}
+            cy={33}
+            r={3.5}
+            fill={colors.primarySurface}
+          />
         ))}
         <Path
           d="m0 41 52 30a8 8 0 0 0 8 0l52-30v47a12 12 0 0 1-12 12H12A12 12 0 0 1 0 88z"
-          fill={colors.primary}
+          fill={colors.primarySurface}
         />
       </Svg>
     </View>

@@ -12,7 +12,8 @@ import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { spacing } from '@/theme';
 
 /** The height of everything but the picture, in one column. */
-const CONTENT_HEIGHT = 670;
+const CONTENT_HEIGHT = 620;
+const MIN_WINDOW_HEIGHT_FOR_PICTURE = 760;
 
 interface PaywallLayoutProps {
   title: string;
@@ -37,21 +38,13 @@ export function PaywallLayout({
   const { height } = useWindowDimensions();
   const isWide = useIsWide();
   const hasLargeText = useHasLargeText();
-  const footer = hasLargeText ? undefined : actions;
   const heading = (
     <Text variant="headline" role="heading">
       {title}
     </Text>
   );
-  const purchaseOptions = (
-    <>
-      {offer}
-      {hasLargeText && actions}
-      <View style={styles.links}>{links}</View>
-    </>
-  );
 
-  if (pictureHeight === undefined || height < CONTENT_HEIGHT) {
+  if (pictureHeight === undefined || height < MIN_WINDOW_HEIGHT_FOR_PICTURE) {
     return (
       <Screen
         header={onClose && <TopBar title={title} leading="close" onLeadingPress={onClose} />}
@@ -61,42 +54,52 @@ export function PaywallLayout({
             {introduction}
           </>
         }
-        footer={footer}
+        footer={hasLargeText ? undefined : actions}
       >
-        {purchaseOptions}
+        {offer}
+        {hasLargeText && actions}
+        {links}
       </Screen>
     );
   }
 
+  const hasFooter = !isWide && !hasLargeText;
+  const actionsAndLinks = (
+    <View style={styles.actionsAndLinks}>
+      {actions}
+      {links}
+    </View>
+  );
   return (
     <Screen
+      header={isWide && onClose && <TopBar leading="close" onLeadingPress={onClose} />}
       hero={
         <View>
           <ExercisePicture
-            exerciseId="bird-dog"
-            variant="stage"
+            exerciseId="bridge"
+            variant={isWide ? 'stage' : 'panel'}
             style={{ maxHeight: pictureHeight }}
           />
-          {onClose && !isWide && (
+          {!isWide && onClose && (
             <View style={styles.close}>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
           )}
         </View>
       }
-      header={onClose && isWide && <TopBar leading="close" onLeadingPress={onClose} />}
-      footer={footer}
+      footer={hasFooter ? actionsAndLinks : undefined}
     >
       {heading}
       {introduction}
-      <View style={styles.spacer} />
-      {purchaseOptions}
+      <View style={[styles.offer, hasFooter && styles.offerAboveFooter]}>{offer}</View>
+      {!hasFooter && actionsAndLinks}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   close: { position: 'absolute', left: spacing.lg },
-  spacer: { flexGrow: 1, marginBottom: -spacing.xs },
-  links: { marginTop: -spacing.xs, marginBottom: -spacing.lg },
+  offer: { flexGrow: 1, justifyContent: 'flex-end' },
+  offerAboveFooter: { marginBottom: -spacing.sm },
+  actionsAndLinks: { marginBottom: -spacing.sm },
 });

@@ -1,10 +1,9 @@
-import { format } from 'date-fns/format';
-
 import { countDaysBetween, toCalendarDate } from '@/engines/calendar/dates';
+import { getTimeOfDay } from '@/engines/profile/timeOfDay';
 import { hasLapsed } from '@/engines/subscription/entitlement';
 import { getCancellationDeadline } from '@/engines/subscription/trial';
 import { formatCount } from '@/engines/text/format';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate, formatTime } from '@/engines/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Entitlement, Product } from '@/types/subscription';
 
@@ -24,7 +23,8 @@ export function formatPrice({
 }
 
 export function formatTrialLength({ trialDayCount }: Product): string {
-  return formatCount(trialDayCount, 'day');
+  // The no-break space keeps the number with its unit in a heading.
+  return formatCount(trialDayCount, 'day').replace(' ', '\u00A0');
 }
 
 /** Returns the line under a product's name. */
@@ -41,12 +41,12 @@ export function describeBillingTerms(product: Product): string {
     product.trialDayCount > 0
       ? `${formatTrialLength(product)} free, then ${price}`
       : `${price}, billed today`;
-  return `${charge}. Renews automatically until you cancel in your store account.`;
+  return `${charge}. Renews automatically until you cancel in the store.`;
 }
 
 /** Returns "Tuesday 12 January, 09:26". It drops the seconds, so a deadline is never shown late. */
 export function formatMoment(moment: Date): string {
-  return `${formatDate(toCalendarDate(moment), 'weekdayDayMonth')}, ${format(moment, 'HH:mm')}`;
+  return `${formatDate(toCalendarDate(moment), 'weekdayDayMonth')}, ${formatTime(getTimeOfDay(moment))}`;
 }
 
 /** Returns the deadline of a running trial, until it has passed. */
