@@ -6,7 +6,6 @@ import { useEffect, type ReactElement } from 'react';
 import { StorageNotices } from '@/components/app/StorageNotices';
 import { SystemTheme } from '@/components/app/SystemTheme';
 import { useStackOptions } from '@/components/app/useStackOptions';
-import { iconFontAssets } from '@/components/ui/Icon';
 import { ToastTimer } from '@/components/ui/Toast';
 import { useRecords } from '@/hooks/useRecords';
 import { hasPlan } from '@/stores/plan/planSelectors';
@@ -15,7 +14,7 @@ import { fontAssets } from '@/theme';
 export { ErrorScreen as ErrorBoundary } from '@/components/app/ErrorScreen';
 
 export default function RootLayout(): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = areFontsLoaded || fontError !== null;
   const isOnboarded = useRecords(hasPlan);
   const stackOptions = useStackOptions();

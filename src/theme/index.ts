@@ -2,5 +2,5 @@ export type { ColorName, Colors } from './colors';
 export { playHaptic, type HapticName } from './haptics';
 export { radii, sizes, spacing } from './layout';
 export { durationsMs } from './motion';
-export { fontAssets, textStyles, type TextVariant } from './typography';
+export { ICON_FONT_FAMILY, fontAssets, textStyles, type TextVariant } from './typography';
 export { ThemeNameContext, createThemedStyles, useTheme } from './useTheme';

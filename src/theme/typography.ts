@@ -1,15 +1,16 @@
-// Each weight is imported by its own path: the package roots would bundle every weight.
+// Imported by its own path: the package root would bundle every weight.
 import { PlayfairDisplay_600SemiBold } from '@expo-google-fonts/playfair-display/600SemiBold';
-import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
-import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
-import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import type { TextStyle } from 'react-native';
 
+export const ICON_FONT_FAMILY = 'icons';
+
+/** `npm run generate:fonts` writes the files in assets/fonts. */
 export const fontAssets = {
+  [ICON_FONT_FAMILY]: require('@assets/fonts/icons.ttf'),
   PlayfairDisplay_600SemiBold,
-  PlusJakartaSans_400Regular,
-  PlusJakartaSans_500Medium,
-  PlusJakartaSans_600SemiBold,
+  PlusJakartaSans_400Regular: require('@assets/fonts/PlusJakartaSans_400Regular.ttf'),
+  PlusJakartaSans_500Medium: require('@assets/fonts/PlusJakartaSans_500Medium.ttf'),
+  PlusJakartaSans_600SemiBold: require('@assets/fonts/PlusJakartaSans_600SemiBold.ttf'),
 };
 
 type FontFamily = keyof typeof fontAssets;

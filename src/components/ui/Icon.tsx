@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
-import { useTheme, type ColorName } from '@/theme';
+import { ICON_FONT_FAMILY, useTheme, type ColorName } from '@/theme';
+import iconGlyphs from '@/theme/iconGlyphs.json';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
-
-export const iconFontAssets = Ionicons.font;
+/** To use another Ionicons name, write it and run `npm run generate:fonts`. */
+export type IconName = keyof typeof iconGlyphs;
 
 interface IconProps {
   name: IconName;
@@ -16,5 +16,14 @@ interface IconProps {
 /** A decorative icon. The surrounding control or text carries its meaning. */
 export function Icon({ name, size = 22, color = 'primary' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{ fontFamily: ICON_FONT_FAMILY, fontSize: size, color: colors[color] }}
+    >
+      {String.fromCodePoint(iconGlyphs[name])}
+    </Text>
+  );
 }
