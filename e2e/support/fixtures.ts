@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { expect, type Page } from '@playwright/test';
 
 import { API_PORT } from './addresses';
@@ -29,12 +31,18 @@ export async function openScenario(
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
 }
 
+const DOUBLE_TAP_MS = 400;
+let lastPressTimeMs = 0;
+
+/** Waits as a user would, since the app can ignore a press that follows another at once. */
 export async function pressControl(
   page: Page,
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) {
+  await setTimeout(Math.max(0, lastPressTimeMs + DOUBLE_TAP_MS - Date.now()));
   await page.getByRole(role, { name, exact: true }).click();
+  lastPressTimeMs = Date.now();
 }
 
 export async function expectText(page: Page, text: string | RegExp) {

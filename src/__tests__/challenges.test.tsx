@@ -9,6 +9,7 @@ import {
   getDayDraft,
 } from '@dev/testing/challengeHelpers';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { tapControl } from '@dev/testing/taps';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
@@ -91,8 +92,8 @@ describe('Challenge Detail', () => {
   it('case 20: ignores the second tap on the button that replaces Join', async () => {
     const environment = await renderApp({ url: DETAIL_URL });
 
-    await pressControl('Join');
-    await pressControl('Already done? Tick today');
+    tapControl('Join');
+    tapControl('Already done? Tick today', { delayMs: 150 });
 
     expect(readRecords(environment).activeEnrollments).toMatchObject([{ ticks: [] }]);
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { tapControl } from '@dev/testing/taps';
 import { catalog } from '@/catalog/catalog';
 import { formatSets } from '@/engines/text/format';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
@@ -244,8 +245,8 @@ describe('exclusions', () => {
     for (const id of ['bridge', 'clam']) hideExercise(environment.runtime, id);
     await renderApp({ environment, url: '/settings/hidden-exercises' });
 
-    await pressControl('Bring back Bridge');
-    await pressControl('Bring back Clam');
+    tapControl('Bring back Bridge');
+    tapControl('Bring back Clam', { delayMs: 150 });
 
     expect(readRecords(environment).preferences.hiddenExerciseIds).toEqual(['clam']);
   });

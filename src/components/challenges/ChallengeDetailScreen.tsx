@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useShownEnrollment } from '@/hooks/useChallenge';
 import type { Challenge } from '@/types/catalog';
 
@@ -20,7 +19,7 @@ export function ChallengeDetailScreen({
 }: ChallengeDetailScreenProps): ReactElement {
   const { enrollment, showActive } = useShownEnrollment(challenge.id, finishedId);
   return (
-    <DoubleTapGuard layoutKey={enrollment?.ticks.length ?? 'preview'}>
+    <>
       {!enrollment && <ChallengePreview challenge={challenge} />}
       {enrollment?.status === 'active' && (
         <ActiveChallenge challenge={challenge} enrollment={enrollment} />
@@ -28,6 +27,6 @@ export function ChallengeDetailScreen({
       {enrollment?.status === 'completed' && (
         <FinishedChallenge challenge={challenge} enrollment={enrollment} onJoined={showActive} />
       )}
-    </DoubleTapGuard>
+    </>
   );
 }

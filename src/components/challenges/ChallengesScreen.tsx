@@ -2,7 +2,6 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
@@ -73,19 +72,17 @@ export function ChallengesScreen(): ReactElement {
   );
 
   return (
-    <DoubleTapGuard layoutKey={activeEnrollments.length}>
-      <Screen
-        list={
-          <VirtualizedListCard
-            header={header}
-            hasColumns
-            items={finishedEnrollments}
-            getKey={(enrollment) => enrollment.id}
-            renderRow={(enrollment) => <FinishedChallengeRow enrollment={enrollment} />}
-          />
-        }
-      />
-    </DoubleTapGuard>
+    <Screen
+      list={
+        <VirtualizedListCard
+          header={header}
+          hasColumns
+          items={finishedEnrollments}
+          getKey={(enrollment) => enrollment.id}
+          renderRow={(enrollment) => <FinishedChallengeRow enrollment={enrollment} />}
+        />
+      }
+    />
   );
 }
 

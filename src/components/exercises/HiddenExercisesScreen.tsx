@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,37 +36,35 @@ export function HiddenExercisesScreen(): ReactElement {
     );
   }
   return (
-    <DoubleTapGuard layoutKey={exercises.length}>
-      <Screen header={header}>
-        <Text color="textMuted">
-          These stay out of your plan and challenges. Tap the arrow to bring one back.
-        </Text>
-        <ListCard>
-          {exercises.map((exercise) => (
-            <ListRow
-              key={exercise.id}
-              title={exercise.name}
-              description={formatRemoval(getExclusion(exercise, { preferences, catalog }))}
-              leading={<ExerciseThumbnail exerciseId={exercise.id} />}
-              trailing={
-                <IconButton
-                  icon="arrow-undo"
-                  variant="tonal"
-                  label={`Bring back ${exercise.name}`}
-                  onPress={() => restoreExercises([exercise])}
-                />
-              }
-            />
-          ))}
-        </ListCard>
-        {exercises.length > 1 && (
-          <Button
-            title="Bring them all back"
-            variant="link"
-            onPress={() => restoreExercises(exercises)}
+    <Screen header={header}>
+      <Text color="textMuted">
+        These stay out of your plan and challenges. Tap the arrow to bring one back.
+      </Text>
+      <ListCard>
+        {exercises.map((exercise) => (
+          <ListRow
+            key={exercise.id}
+            title={exercise.name}
+            description={formatRemoval(getExclusion(exercise, { preferences, catalog }))}
+            leading={<ExerciseThumbnail exerciseId={exercise.id} />}
+            trailing={
+              <IconButton
+                icon="arrow-undo"
+                variant="tonal"
+                label={`Bring back ${exercise.name}`}
+                onPress={() => restoreExercises([exercise])}
+              />
+            }
           />
-        )}
-      </Screen>
-    </DoubleTapGuard>
+        ))}
+      </ListCard>
+      {exercises.length > 1 && (
+        <Button
+          title="Bring them all back"
+          variant="link"
+          onPress={() => restoreExercises(exercises)}
+        />
+      )}
+    </Screen>
   );
 }

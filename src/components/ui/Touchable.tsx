@@ -4,6 +4,8 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { durationsMs, playHaptic, type HapticName } from '@/theme';
 
+import { useTapGuard } from './useTapGuard';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
@@ -15,7 +17,7 @@ interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | '
   children: ReactNode;
 }
 
-/** The base of every control: it requires a label and shows that it is pressed. */
+/** The base of every control: it requires a label, shows that it is pressed and guards double taps. */
 export function Touchable({
   label,
   onPress,
@@ -27,17 +29,20 @@ export function Touchable({
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
 
-  function handlePress(): void {
+  const tapHandlers = useTapGuard(label, () => {
     if (haptic) playHaptic(haptic);
     onPress();
-  }
+  });
 
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
-      onPress={handlePress}
-      onPressIn={() => setIsPressed(true)}
+      onPress={tapHandlers.onPress}
+      onPressIn={(event) => {
+        tapHandlers.onPressIn(event);
+        setIsPressed(true);
+      }}
       onPressOut={() => setIsPressed(false)}
       style={[
         style,
