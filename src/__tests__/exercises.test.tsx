@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { tapControl } from '@dev/testing/taps';
 import { catalog } from '@/catalog/catalog';
 import { formatSets } from '@/engines/text/format';
 import { hideExercise } from '@/stores/exercises/preferenceActions';
 import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { tapControl } from '@dev/testing/taps';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft } from '@dev/testing/workoutHelpers';
 

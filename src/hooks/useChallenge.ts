@@ -54,5 +54,6 @@ export function useChallengeDraft(
 
 /** Returns the date that ticking the day by hand would credit. */
 export function useCreditedDate(enrollment: ChallengeEnrollment, dayNumber: number): CalendarDate {
-  return useRecords((records) => getCreditedDate(records, enrollment, dayNumber));
+  const today = useToday();
+  return useRecords((records) => getCreditedDate(records, enrollment, dayNumber, today));
 }

@@ -1,18 +1,20 @@
 import { z } from 'zod/v3';
 
-import { mergeRecords } from '@/engines/backup/mergeRecords';
 import type { CalendarDate } from '@/types/calendar';
 import { calendarDateSchema } from '@/types/primitives';
 import type { RecordSnapshot } from '@/types/records';
 
 import { isSnapshotConsistent } from './backupConsistency';
-import { parseSnapshot, parseVersion1Snapshot } from './backupSchema';
+import { parseSnapshot } from './backupSchema';
 import { FORMAT_VERSION } from './recordFormat';
 
 const BACKUP_FORMAT = 'matwell-backup';
 
-export const MAX_BACKUP_MEGABYTES = 50;
+/** Twenty years of six workouts a week, saved again with indentation. */
+export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+/** Of objects and arrays, which cost far more memory than their two bytes of text. */
+const MAX_CONTAINER_COUNT = 500_000;
 
 export interface Backup {
   exportedOn: CalendarDate;
@@ -20,7 +22,14 @@ export interface Backup {
 }
 
 export type BackupProblem =
-  'tooLarge' | 'unreadable' | 'empty' | 'truncated' | 'otherFormat' | 'newerVersion' | 'damaged';
+  | 'tooLarge'
+  | 'unreadable'
+  | 'empty'
+  | 'truncated'
+  | 'utf16'
+  | 'otherFormat'
+  | 'newerVersion'
+  | 'damaged';
 
 export type BackupResult =
   { backup: Backup; problem?: undefined } | { backup?: undefined; problem: BackupProblem };
@@ -50,10 +59,22 @@ function validateBackup(value: unknown): BackupResult {
 
   const { data: body } = bodySchema.safeParse(value);
   if (!body) return { problem: 'damaged' };
-  const records = (body.version === 1 ? parseVersion1Snapshot : parseSnapshot)(body.records);
+  const records = parseSnapshot(body.records, body.version);
   return records && isSnapshotConsistent(records)
-    ? { backup: { exportedOn: body.exportedOn, records: { ...records, ...mergeRecords(records) } } }
+    ? { backup: { exportedOn: body.exportedOn, records } }
     : { problem: 'damaged' };
+}
+
+function hasTooManyContainers(json: string): boolean {
+  const containerStart = /[[{]/g;
+  let containerCount = 0;
+  while (containerCount <= MAX_CONTAINER_COUNT && containerStart.test(json)) containerCount++;
+  return containerCount > MAX_CONTAINER_COUNT;
+}
+
+/** Decoded as UTF-8, UTF-16 has a null character beside each ASCII one. */
+function isUtf16Backup(text: string): boolean {
+  return text.includes([...BACKUP_FORMAT].join('\0'));
 }
 
 /** Validates the whole of `text`. Returns the backup, or the reason for refusing it. */
@@ -61,6 +82,8 @@ export function parseBackup(text: string): BackupResult {
   // trim also removes a byte-order mark, which JSON.parse rejects.
   const json = text.trim();
   if (json === '') return { problem: 'empty' };
+  if (isUtf16Backup(json)) return { problem: 'utf16' };
+  if (hasTooManyContainers(json)) return { problem: 'otherFormat' };
 
   let value: unknown;
   try {

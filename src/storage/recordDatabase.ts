@@ -12,6 +12,7 @@ import { migrateRecords } from './migration/migrateRecords';
 import { hasVersion1Records, takeVersion1Records } from './migration/storedVersion1';
 import { FORMAT_VERSION, parseRecord, serializeRecord, WEEK_KEY_PREFIX } from './recordFormat';
 import { createTransactionalStore } from './transactionalStore';
+import { filterWeek, removeUnknownIds } from './unknownIds';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
@@ -62,7 +63,7 @@ export function openRecordDatabase(
       key,
       readRecord<unknown>(key, RECORD_TABLE[key].schema),
     ]);
-    return Object.fromEntries(entries.filter(([, data]) => data !== undefined));
+    return removeUnknownIds(Object.fromEntries(entries.filter(([, data]) => data !== undefined)));
   }
 
   function getWeek(date: CalendarDate): HistoryWeek {
@@ -71,8 +72,9 @@ export function openRecordDatabase(
     const weekStart = getWeekStart(date);
     const week =
       weeksByStart.get(weekStart) ??
-      readRecord(WEEK_KEY_PREFIX + weekStart, historyWeekSchema) ??
-      createEmptyWeek(weekStart);
+      filterWeek(
+        readRecord(WEEK_KEY_PREFIX + weekStart, historyWeekSchema) ?? createEmptyWeek(weekStart),
+      );
     weeksByStart.set(weekStart, week);
     return week;
   }
@@ -93,6 +95,8 @@ export function openRecordDatabase(
     }
   }
 
-  if (hasVersion1Records(store)) stage(migrateRecords(takeVersion1Records(store, readRecord)));
+  if (hasVersion1Records(store)) {
+    stage(removeUnknownIds(migrateRecords(takeVersion1Records(store, readRecord))));
+  }
   return { loadRecords, getWeek, listWeekStarts, stage, commit: store.commit };
 }

@@ -13,6 +13,8 @@ const replacementsSchema = z.record(idSchema, idSchema);
 /** The user's choices about which exercises appear. */
 export const exercisePreferencesSchema = z.object({
   cautions: z.array(z.enum(CAUTIONS)),
+  /** Set when the stored preferences were unreadable, until she confirms her cautions. */
+  areCautionsLost: z.boolean().optional(),
   hiddenExerciseIds: z.array(idSchema),
   /** From a hidden exercise's id to that of the exercise that she swapped it for. */
   replacements: replacementsSchema,

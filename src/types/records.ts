@@ -8,6 +8,7 @@ import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
 import { historySummarySchema, type HistoryWeek } from './history';
 import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
+import { lastRatingSchema } from './lastRating';
 import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
 import { onboardingDraftSchema, profileSchema } from './profile';
 import { DEFAULT_TRAINING, trainingSchema } from './training';
@@ -51,6 +52,7 @@ export const RECORD_TABLE = {
     defaultValue: DEFAULT_APPEARANCE_SETTINGS,
     isInBackup: false,
   },
+  lastRating: { schema: lastRatingSchema, isInBackup: false },
   summary: { schema: historySummarySchema, isInBackup: false },
   damage: { schema: damageSchema, defaultValue: NO_DAMAGE, isInBackup: false },
 } as const satisfies Record<string, RecordDefinition>;

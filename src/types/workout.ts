@@ -54,8 +54,11 @@ export const workoutSchema = z.object({
   source: workoutSourceSchema,
   /** The local date on which it started. */
   date: calendarDateSchema,
+  /** Set when `date` was corrected after a wrong clock. It is not that day's plan workout. */
+  isRedated: z.boolean().optional(),
   status: z.enum(['inProgress', 'completed', 'skipped']),
-  exercises: z.array(workoutExerciseSchema).min(1),
+  /** Empty only when the catalog has none of them. */
+  exercises: z.array(workoutExerciseSchema),
   pace: z.enum(PACES),
   finishedExerciseIds: z.array(idSchema),
   /** Its position is the first exercise that is neither finished nor skipped. */

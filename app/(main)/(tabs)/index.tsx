@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { HomeScreen } from '@/components/home/HomeScreen';
+import { useRatingPrompt } from '@/components/rating/useRatingPrompt';
 import { EntitlementGate } from '@/components/subscription/EntitlementGate';
-import { useRatingPrompt } from '@/hooks/useRatingPrompt';
 
 export default function HomeRoute(): ReactElement | null {
   const isRatingPending = useRatingPrompt();

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { formatDamage } from '@/components/app/damageText';
 import { BackupContents } from '@/components/backup/BackupContents';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
@@ -11,6 +13,7 @@ import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { usePlanRecords, useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { exportBackup } from '@/stores/backup/backupActions';
+import { checkRecords, dismissDamageNotice } from '@/stores/records/damageActions';
 
 export default function BackupSettingsRoute(): ReactElement {
   const runtime = useRuntime();
@@ -18,8 +21,10 @@ export default function BackupSettingsRoute(): ReactElement {
   const { enrollments, summary } = useRecords((records) => records);
   const { pendingName, runTask } = useExclusiveTask<'export'>();
   const [hasExportFailed, setHasExportFailed] = useState(false);
+  const [damageText, setDamageText] = useState<string>();
 
   async function shareBackup(): Promise<void> {
+    setDamageText(undefined);
     setHasExportFailed(false);
     try {
       await exportBackup(runtime);
@@ -27,6 +32,14 @@ export default function BackupSettingsRoute(): ReactElement {
       runtime.services.errorReporter.reportError(error);
       setHasExportFailed(true);
     }
+  }
+
+  function checkThenShare(): void {
+    const unreadableKeys = checkRecords(runtime);
+    if (unreadableKeys.length === 0) return void runTask('export', shareBackup);
+    setDamageText(formatDamage(unreadableKeys));
+    // The sheet takes the notice's place.
+    dismissDamageNotice(runtime);
   }
 
   return (
@@ -38,7 +51,7 @@ export default function BackupSettingsRoute(): ReactElement {
             title="Export a backup"
             icon="share-outline"
             isBusy={pendingName === 'export'}
-            onPress={() => void runTask('export', shareBackup)}
+            onPress={checkThenShare}
           />
           <Button
             title="Import a backup"
@@ -68,6 +81,15 @@ export default function BackupSettingsRoute(): ReactElement {
         The file also has your settings, height and weight, and anyone who has it can read it. It
         never has your sign-in or subscription.
       </Text>
+      {damageText && (
+        <ConfirmationSheet
+          title="Some saved data couldn't be read"
+          text={`${damageText} This backup will have everything else. Keep any older backup: importing it brings lost history back.`}
+          confirmTitle="Export the rest"
+          onConfirm={() => void runTask('export', shareBackup)}
+          onCancel={() => setDamageText(undefined)}
+        />
+      )}
     </Screen>
   );
 }

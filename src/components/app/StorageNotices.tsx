@@ -10,6 +10,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { dismissDamageNotice } from '@/stores/records/damageActions';
 import { spacing } from '@/theme';
 
+import { formatDamage } from './damageText';
+
 /** Tells the user about a failed write or a record that could not be read, above any sheet. */
 export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
@@ -34,7 +36,7 @@ export function StorageNotices(): ReactElement | null {
           <Banner
             tone="error"
             title="Some saved data couldn't be read"
-            text="We kept a copy of it on this phone and loaded everything else."
+            text={`${formatDamage(unreadableKeys)} We kept a copy of it on this phone and loaded everything else.`}
           >
             <Button title="OK" variant="link" onPress={() => dismissDamageNotice(runtime)} />
           </Banner>

@@ -17,6 +17,10 @@ export const PROBLEM_MESSAGES: Record<BackupProblem, { title: string; advice: st
     title: 'That file is incomplete',
     advice: 'It was cut short or edited. Download it again, or export a new backup.',
   },
+  utf16: {
+    title: 'That backup was saved as UTF-16',
+    advice: 'Choose the original file, or save this one again as UTF-8.',
+  },
   otherFormat: {
     title: "That isn't a Matwell backup",
     advice: 'Choose the original file, whose name starts with matwell-backup.',

@@ -3,13 +3,13 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ClassesRow } from '@/components/classes/ClassesRow';
 import { ProgrammeNotice } from '@/components/programme/ProgrammeNotice';
 import { WeekCard } from '@/components/progress/WeekCard';
+import { LastRating } from '@/components/rating/LastRating';
 import { useRecapPrompt } from '@/components/recap/useRecapPrompt';
 import { Screen } from '@/components/ui/Screen';
 import type { HomeState } from '@/engines/home/homeState';
 import { countActiveDays } from '@/engines/progress/activeDays';
 import { formatCount } from '@/engines/text/format';
 import { useHomeState } from '@/hooks/useHomeState';
-import { useRatingResult } from '@/hooks/useRatingResult';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 
@@ -20,10 +20,10 @@ import { InProgressHero } from './InProgressHero';
 import { JustFinishedChallenges } from './JustFinishedChallenges';
 import { NextWorkoutRow } from './NextWorkoutRow';
 import { PlanSuggestions } from './PlanSuggestions';
-import { RatingResultCard } from './RatingResultCard';
 import { RestDayHero } from './RestDayHero';
 import { SignInPrompt } from './SignInPrompt';
 import { UnfinishedChallengeDays } from './UnfinishedChallengeDays';
+import { useJustRatedWorkout } from './useJustRatedWorkout';
 import { WorkoutDayHero } from './WorkoutDayHero';
 
 function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }): ReactElement {
@@ -41,14 +41,13 @@ function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }):
 }
 
 function HomeContent({ planState }: { planState: HomeState }): ReactElement {
-  const ratingResult = useRatingResult();
+  const ratedWorkout = useJustRatedWorkout();
   const today = useToday();
   const activeDayCount = useRecords((records) => countActiveDays(records, today));
 
   // A challenge workout gets its completion moment too, whatever the plan holds for today.
-  const isJustDone =
-    ratingResult?.workout.status === 'completed' && ratingResult.workout.date === today;
-  const state: HomeState = isJustDone ? { kind: 'done', workout: ratingResult.workout } : planState;
+  const isJustDone = ratedWorkout?.status === 'completed' && ratedWorkout.date === today;
+  const state: HomeState = isJustDone ? { kind: 'done', workout: ratedWorkout } : planState;
   const isDone = state.kind === 'done';
 
   return (
@@ -58,9 +57,7 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
       overlapsHero={isDone}
     >
       <JustFinishedChallenges />
-      {ratingResult?.workout.rating && (
-        <RatingResultCard rating={ratingResult.workout.rating} changes={ratingResult.changes} />
-      )}
+      <LastRating />
       <UnfinishedChallengeDays />
       <PlanSuggestions />
       <ProgrammeNotice />

@@ -6,7 +6,7 @@ import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
+import { formatChallengeTitle, formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { getDayActivity } from '@/engines/progress/monthCalendar';
 import { formatWorkoutOutcome } from '@/engines/progress/progressText';
 import { formatSets } from '@/engines/text/format';
@@ -19,13 +19,17 @@ import type { History } from '@/types/history';
 import type { Workout } from '@/types/workout';
 
 function WorkoutCard({ workout }: { workout: Workout }): ReactElement {
-  const coverExerciseId = getCoverExerciseId(workout.exercises, catalog);
+  const { exercises } = workout;
   return (
     <ListCard>
       <ListRow
         title={formatWorkoutTitle(workout.source)}
         description={formatWorkoutOutcome(workout)}
-        leading={<ExerciseThumbnail exerciseId={coverExerciseId} />}
+        leading={
+          exercises.length > 0 && (
+            <ExerciseThumbnail exerciseId={getCoverExerciseId(exercises, catalog)} />
+          )
+        }
       />
       {listExerciseLogs(workout).map(({ exerciseId, amountDone, setsDone }) => {
         const exercise = catalog.getExercise(exerciseId);
@@ -64,7 +68,7 @@ export function DayActivitySheet({ history, date, onClose }: DayActivitySheetPro
             <ListRow
               key={`${enrollmentId}/${dayNumber}`}
               icon="checkmark-circle"
-              title={catalog.getChallenge(challengeId).title}
+              title={formatChallengeTitle(challengeId)}
               value={`Day ${dayNumber} ticked`}
             />
           ))}

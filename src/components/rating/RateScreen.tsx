@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatRatingSubtitle } from '@/components/rating/ratingSummary';
 import { Button } from '@/components/ui/Button';
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Screen } from '@/components/ui/Screen';
@@ -16,6 +15,7 @@ import { spacing } from '@/theme';
 import { RATINGS, type Rating, type Workout } from '@/types/workout';
 
 import { RatingOption } from './RatingOption';
+import { formatRatingSubtitle } from './ratingSummary';
 
 /** The height that the question, its three options and Skip need. The picture gets the rest. */
 const CONTENT_HEIGHT = 660;

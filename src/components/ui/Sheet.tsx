@@ -8,6 +8,7 @@ import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+import { useSheetTapGuard } from './useTapGuard';
 
 interface SheetProps {
   title: string;
@@ -37,13 +38,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const isSettled = useSheetTapGuard();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <TrueSheet
       detents={['auto']}
       initialDetentIndex={0}
       initialDetentAnimated={!isMotionReduced}
-      dismissible={isDismissible}
+      dismissible={isDismissible && isSettled}
       scrollableRef={scrollRef}
       maxContentWidth={sizes.maxContentWidth}
       maxContentHeight={height - insets.top - insets.bottom - spacing.md}

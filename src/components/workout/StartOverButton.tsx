@@ -18,7 +18,7 @@ export function StartOverButton({ workout, onNavigate }: StartOverButtonProps): 
 
   function startOver(): void {
     onNavigate?.();
-    openPlayer(runtime, restartWorkout(runtime, workout).id);
+    openPlayer(runtime, () => restartWorkout(runtime, workout));
   }
 
   return <Button title="Start over" variant="link" onPress={startOver} />;

@@ -46,7 +46,8 @@ export function getDayStatus(
 ): ChallengeDayStatus {
   if (isDayTicked(enrollment, dayNumber)) return 'ticked';
   const unlockDate = getUnlockDate(enrollment, dayNumber);
-  if (unlockDate === today) return 'today';
+  // A challenge starts on the day that it is joined, so day 1 is never locked, whatever the clock.
+  if (unlockDate === today || (dayNumber === 1 && unlockDate > today)) return 'today';
   return unlockDate < today ? 'open' : 'locked';
 }
 

@@ -27,11 +27,13 @@ export function loadTicks(
 /**
  * Returns the date that a tick by hand credits: the date on which the day's workout was last
  * played, so that one workout never makes two active days, and otherwise the day's own date.
+ * It is never after `today`.
  */
 export function getCreditedDate(
   records: HistoryRecords,
   enrollment: StoredEnrollment,
   dayNumber: number,
+  today: CalendarDate,
 ): CalendarDate {
   const workouts = listEnrollmentWeeks(records, enrollment.id)
     .flatMap((week) => week.workouts)
@@ -43,5 +45,6 @@ export function getCreditedDate(
     );
   const workout =
     workouts.findLast(({ status }) => status === 'completed') ?? workouts.findLast(hasProgress);
-  return workout?.date ?? getUnlockDate(enrollment, dayNumber);
+  const date = workout?.date ?? getUnlockDate(enrollment, dayNumber);
+  return date < today ? date : today;
 }

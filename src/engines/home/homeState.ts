@@ -1,4 +1,4 @@
-import { getNextWorkoutDate, isWorkoutDay } from '@/engines/programme/schedule';
+import { getNextWorkoutDate, getStartedSchedule, isWorkoutDay } from '@/engines/programme/schedule';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { formatDate } from '@/engines/text/formatDate';
 import { findResumeExercise, isResumable } from '@/engines/workout/workout';
@@ -23,13 +23,14 @@ export function getHomeState(plan: Plan, week: HistoryWeek, today: CalendarDate)
   const completedWorkout = findCompletedPlanWorkout(week, today);
   if (completedWorkout) return { kind: 'done', workout: completedWorkout };
 
-  return { kind: isWorkoutDay(plan, today) ? 'workoutDay' : 'restDay' };
+  return { kind: isWorkoutDay(getStartedSchedule(plan, today), today) ? 'workoutDay' : 'restDay' };
 }
 
 /** Returns today while its plan workout is still due, else the next workout day. */
 export function getDueDate(plan: Plan, week: HistoryWeek, today: CalendarDate): CalendarDate {
-  const isDueToday = isWorkoutDay(plan, today) && !findCompletedPlanWorkout(week, today);
-  return isDueToday ? today : getNextWorkoutDate(plan, today);
+  const isDueToday =
+    isWorkoutDay(getStartedSchedule(plan, today), today) && !findCompletedPlanWorkout(week, today);
+  return isDueToday ? today : getNextWorkoutDate(getStartedSchedule(plan, today), today);
 }
 
 /** Returns "Pick up at exercise 4 of 10". */

@@ -37,6 +37,14 @@ export function spreadWeekDays(startDate: CalendarDate, sessionsPerWeek: number)
   return WEEK_DAYS.filter((weekDay) => weekDays.includes(weekDay));
 }
 
+/** A plan starts on the day that it is made, so a start after `today` comes from a wrong clock. */
+export function getStartedSchedule(
+  { startDate, weekDays }: Schedule,
+  today: CalendarDate,
+): Schedule {
+  return { startDate: startDate < today ? startDate : today, weekDays };
+}
+
 export function isWorkoutDay(plan: Schedule, date: CalendarDate): boolean {
   return date >= plan.startDate && plan.weekDays.includes(getWeekDay(date));
 }

@@ -31,7 +31,7 @@ export function findCompletedPlanWorkout(
   date: CalendarDate,
 ): Workout | undefined {
   return listCompletedWorkouts(week).findLast(
-    (workout) => workout.date === date && workout.source.kind === 'plan',
+    (workout) => workout.date === date && workout.source.kind === 'plan' && !workout.isRedated,
   );
 }
 

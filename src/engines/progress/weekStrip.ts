@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, listDates } from '@/engines/calendar/dates';
-import { isWorkoutDay } from '@/engines/programme/schedule';
+import { getStartedSchedule, isWorkoutDay } from '@/engines/programme/schedule';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
 import type { Plan } from '@/types/plan';
@@ -23,7 +23,7 @@ export function listWeekStripDays(
 
   function getStatus(date: CalendarDate): WeekStripStatus {
     if (activeDates.includes(date)) return 'active';
-    if (!isWorkoutDay(plan, date)) return 'rest';
+    if (!isWorkoutDay(getStartedSchedule(plan, today), date)) return 'rest';
     return date < today ? 'missed' : 'planned';
   }
 

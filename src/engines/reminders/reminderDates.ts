@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { DAYS_PER_WEEK, listDates } from '@/engines/calendar/dates';
 import { toReferenceInstant } from '@/engines/profile/timeOfDay';
-import { isWorkoutDay } from '@/engines/programme/schedule';
+import { getStartedSchedule, isWorkoutDay } from '@/engines/programme/schedule';
 import type { CalendarDate, TimeOfDay } from '@/types/calendar';
 import type { Plan } from '@/types/plan';
 
@@ -33,6 +33,6 @@ export function listReminderDates({
   );
   const isDueToday = !hasTrainedToday && delayMinutes <= MAX_DELAY_MINUTES;
   return listDates(today, SCHEDULED_DAY_COUNT).filter(
-    (date) => isWorkoutDay(plan, date) && (date !== today || isDueToday),
+    (date) => isWorkoutDay(getStartedSchedule(plan, today), date) && (date !== today || isDueToday),
   );
 }

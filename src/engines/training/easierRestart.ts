@@ -25,7 +25,8 @@ export function shouldWelcomeBack({
   answeredDate,
 }: WelcomeBackDates): boolean {
   const breakStartDate = lastActiveDate ?? planStartDate;
-  const isAnswered = answeredDate !== undefined && answeredDate > breakStartDate;
+  const isAnswered =
+    answeredDate !== undefined && answeredDate > breakStartDate && answeredDate <= today;
   return !isAnswered && countDaysBetween(breakStartDate, today) >= BREAK_DAY_COUNT;
 }
 

@@ -1,113 +1,71 @@
-import { createSnapshot } from '@/stores/backup/backupActions';
 import { createRecordsStore } from '@/stores/records/recordsStore';
+import { createFailingStore } from '@dev/testing/failingStore';
 
-import { RecordWriteError } from '../recordRepository';
-import { createSampleStore, SAMPLE_SNAPSHOT } from './sampleRecords';
+import { createSampleStore, readAfterLaunch } from './sampleRecords';
 
-const [firstWeek, secondWeek] = SAMPLE_SNAPSHOT.weeks;
+const stateBefore = readAfterLaunch(createSampleStore());
+const COACH = { ...stateBefore.coach, mode: 'brief' };
 
-const OPERATIONS = {
-  'a multi-key save': (records) =>
-    records.save({
-      weeks: [{ ...secondWeek, ticks: [] }],
-      activeEnrollments: [],
-      progression: { amounts: { bridge: 12 }, justRightStreak: 0, limitStreaks: {} },
-      account: undefined,
-    }),
-  replaceAll: (records) =>
-    records.replaceAll({
-      ...SAMPLE_SNAPSHOT,
-      profile: { ...SAMPLE_SNAPSHOT.profile, goal: 'posture' },
-      activeEnrollments: [],
-      pastEnrollments: [],
-      weeks: [{ ...firstWeek, ticks: [] }],
-    }),
-};
-
-/** Returns `store` with every write after the first `successCount` failing, until `recover`. */
-function failWritesAfter(store, successCount) {
-  let remainingCount = successCount;
-  const guardWrite =
-    (write) =>
-    (...parameters) => {
-      if (remainingCount-- <= 0) throw new Error('write failed');
-      write(...parameters);
-    };
-  return {
-    ...store,
-    set: guardWrite(store.set),
-    remove: guardWrite(store.remove),
-    recover: () => (remainingCount = Infinity),
-  };
+function saveSeveralKeys(records) {
+  records.save({ weeks: [{ ...stateBefore.weeks[1], ticks: [] }], enrollments: [], account: undefined });
 }
 
-function readAll(records) {
-  const { account, summary } = records.getState();
-  return { ...createSnapshot(records.getState()), account, summary };
+const referenceStore = createFailingStore(createSampleStore());
+saveSeveralKeys(createRecordsStore(referenceStore));
+const writeIndexes = Array.from({ length: referenceStore.getWriteCount() }, (_, index) => index);
+const stateAfter = readAfterLaunch(referenceStore);
+
+function interruptAt(writeIndex, store = createSampleStore()) {
+  const failingStore = createFailingStore(store, writeIndex);
+  const records = createRecordsStore(failingStore);
+  saveSeveralKeys(records);
+  failingStore.failAfter(Infinity);
+  return { store, records };
 }
 
-function readAfterRelaunch(store) {
-  return readAll(createRecordsStore(store));
-}
+it('changes the records and leaves no journal when no write fails', () => {
+  expect(stateAfter).not.toEqual(stateBefore);
+  expect(referenceStore.listKeys()).not.toContain('journal');
+});
 
-describe.each(Object.entries(OPERATIONS))('%s', (_, runOperation) => {
-  const stateBefore = readAfterRelaunch(createSampleStore());
-  const referenceStore = createSampleStore();
-  const writeSpies = [jest.spyOn(referenceStore, 'set'), jest.spyOn(referenceStore, 'remove')];
-  runOperation(createRecordsStore(referenceStore));
-  const stateAfter = readAfterRelaunch(referenceStore);
-  const writeIndexes = writeSpies.flatMap((spy) => spy.mock.calls).map((_, index) => index);
-
-  /** A killed process and a failed write leave the same stored values. */
-  function interruptAt(writeIndex, store = createSampleStore()) {
-    const failingStore = failWritesAfter(store, writeIndex);
-    const records = createRecordsStore(failingStore);
-    expect(() => runOperation(records)).toThrow(RecordWriteError);
-    failingStore.recover();
-    return { store, records };
-  }
-
-  it('changes the records and leaves no journal when no write fails', () => {
-    expect(stateAfter).not.toEqual(stateBefore);
-    expect(referenceStore.listKeys()).not.toContain('journal');
+describe.each(writeIndexes)('a save that is interrupted at write %i', (writeIndex) => {
+  it('applies in memory and reports the failure', () => {
+    expect(interruptAt(writeIndex).records.getState()).toMatchObject({ enrollments: [], writeStatus: 'failed' });
   });
 
-  it.each(writeIndexes)('keeps the earlier state in memory when write %i fails', (writeIndex) => {
-    expect(readAll(interruptAt(writeIndex).records)).toEqual(stateBefore);
+  it('leaves the earlier records after a kill', () => {
+    expect(readAfterLaunch(interruptAt(writeIndex).store)).toEqual(stateBefore);
   });
 
-  it.each(writeIndexes)('loads the earlier records after a kill at write %i', (writeIndex) => {
-    expect(readAfterRelaunch(interruptAt(writeIndex).store)).toEqual(stateBefore);
-  });
-
-  it.each(writeIndexes)('succeeds on a retry after write %i failed', (writeIndex) => {
+  it('is written by a retry', () => {
     const { store, records } = interruptAt(writeIndex);
 
-    runOperation(records);
+    records.retryWrite();
 
-    expect(readAfterRelaunch(store)).toEqual(stateAfter);
+    expect(readAfterLaunch(store)).toEqual(stateAfter);
   });
 
-  it.each(writeIndexes)(
-    'leaks nothing into a later save after a kill at write %i',
-    (writeIndex) => {
-      const { store } = interruptAt(writeIndex);
-      const coach = { mode: 'full', keepsMusicPlaying: false };
+  it('is written together with the next save', () => {
+    const { store, records } = interruptAt(writeIndex);
 
-      createRecordsStore(store).save({ coach });
+    records.save({ coach: COACH });
 
-      expect(readAfterRelaunch(store)).toEqual({ ...stateBefore, coach });
-    },
-  );
+    expect(readAfterLaunch(store)).toEqual({ ...stateAfter, coach: COACH });
+  });
 
-  it.each(writeIndexes)(
-    'loads the earlier records after a second kill at write %i',
-    (writeIndex) => {
-      const { store } = interruptAt(writeIndexes.at(-1));
+  it('leaks nothing into a save after a kill', () => {
+    const { store } = interruptAt(writeIndex);
 
-      interruptAt(writeIndex, store);
+    createRecordsStore(store).save({ coach: COACH });
 
-      expect(readAfterRelaunch(store)).toEqual(stateBefore);
-    },
-  );
+    expect(readAfterLaunch(store)).toEqual({ ...stateBefore, coach: COACH });
+  });
+
+  it('leaves the earlier records when an earlier save was killed too', () => {
+    const { store } = interruptAt(writeIndexes.at(-1));
+
+    interruptAt(writeIndex, store);
+
+    expect(readAfterLaunch(store)).toEqual(stateBefore);
+  });
 });

@@ -57,7 +57,7 @@ export function importBackup(
     ...merged,
     weeks: addEmptiedWeeks(merged.weeks, records.history.listWeekStarts()),
   });
-  runtime.workoutSession.setState({ ratingResult: undefined });
+  runtime.workoutSession.setState({ justRatedWorkout: undefined });
   // The backup may hold a workout that was in progress on the day of the export.
   endInterruptedWorkouts(runtime);
   // A new phone has not been asked yet.

@@ -64,7 +64,7 @@ export function tickDay(runtime: Runtime, enrollmentId: string, dayNumber: numbe
   if (!enrollment || getDayStatus(enrollment, dayNumber, today) === 'locked') return;
 
   const records = runtime.records.getState();
-  const tick = { dayNumber, date: getCreditedDate(records, enrollment, dayNumber) };
+  const tick = { dayNumber, date: getCreditedDate(records, enrollment, dayNumber, today) };
   const week = putWeeklyTarget(records.history.getWeek(tick.date), records.plan);
   runtime.records.save(getTickChanges(records.enrollments, { enrollment, tick, week, today }));
 }

@@ -61,13 +61,11 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
 
   function loadState(): RecordsState {
     const stored = { ...DEFAULT_RECORDS, ...database.loadRecords() };
-    const records = {
-      ...stored,
-      summary: stored.summary ?? recountSummary(),
-      history: createHistory(),
-    };
-    if (!stored.summary && database.listWeekStarts().length > 0)
-      database.stage({ summary: records.summary });
+    const summary = stored.summary ?? recountSummary();
+    if (!stored.summary && database.listWeekStarts().length > 0) database.stage({ summary });
+    const counted = { ...stored, summary, history: createHistory() };
+    // The catalog may have lost an exercise of the stored next workout.
+    const records = { ...counted, ...getRefreshChanges(counted, counted) };
     const activeEnrollments = listActiveEnrollments(records);
     // With unreadable values, the deferred save commits, together with their notice.
     const isWritten = unreadableKeys.length > 0 || database.commit();
@@ -85,14 +83,15 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
   }
 
   /** Recounts without the unreadable values, and adds their keys to the notice. */
-  function getDamageChanges({ damage }: Records): RecordChanges {
+  function getDamageChanges({ damage, preferences }: Records): RecordChanges {
     const summary = recountSummary();
+    const keys = unreadableKeys.splice(0);
     return {
       summary,
-      damage: {
-        ...damage,
-        unreadableKeys: [...damage.unreadableKeys, ...unreadableKeys.splice(0)],
-      },
+      damage: { unreadableKeys: [...damage.unreadableKeys, ...keys] },
+      ...(keys.includes('preferences') && {
+        preferences: { ...preferences, areCautionsLost: true },
+      }),
     };
   }
 
@@ -111,8 +110,9 @@ export function createRecordsStore(recordStore: RecordStore): RecordsStore {
 
     const state = { ...previous, ...changes };
     if (changes.summary) state.history = createHistory();
-    if (hasTickChange || changes.enrollments)
+    if (hasTickChange || changes.enrollments) {
       state.activeEnrollments = listActiveEnrollments(state);
+    }
     store.setState({ ...state, writeStatus: database.commit() ? 'written' : 'failed' });
   }
 

@@ -1,28 +1,54 @@
 import { catalog } from '@/catalog/catalog';
-import { listAmountChanges } from '@/engines/training/amounts';
 import { applyRating } from '@/engines/training/rating';
 import { reduceWorkout } from '@/engines/workout/lifeCycle';
 import type { Runtime } from '@/stores/runtime';
-import type { Rating } from '@/types/workout';
+import type { TrainingState } from '@/types/training';
+import type { Rating, Workout } from '@/types/workout';
 
+import { findRatingResult } from './ratingSelectors';
 import { getWeekWith } from './workoutChanges';
 import { findOpenWorkout } from './workoutSelectors';
+
+/** Saves `workout` with `rating`, and `training` with its effect. */
+function saveRating(
+  runtime: Runtime,
+  workout: Workout,
+  rating: Rating | undefined,
+  training: TrainingState,
+): void {
+  const { records, services } = runtime;
+  const rated = reduceWorkout(
+    workout,
+    { type: 'rated', rating },
+    services.clock.getNow().toISOString(),
+  );
+  if (!rated) return;
+  const { amounts, points, justRightStreak } = training;
+  records.save({
+    weeks: [getWeekWith(records.getState(), rated)],
+    ...(rating && {
+      training: applyRating(training, rated, rating, catalog),
+      lastRating: {
+        workoutId: rated.id,
+        workoutDate: rated.date,
+        ratedOn: services.clock.getToday(),
+        previous: { amounts, points, justRightStreak },
+      },
+    }),
+  });
+}
 
 /** Answers a pending rating, at most once. An undefined `rating` declines it. */
 export function rateWorkout(runtime: Runtime, workoutId: string, rating: Rating | undefined): void {
   const records = runtime.records.getState();
-  const pendingWorkout = findOpenWorkout(records, workoutId);
-  if (!pendingWorkout?.isRatingPending) return;
-  const now = runtime.services.clock.getNow().toISOString();
-  const workout = reduceWorkout(pendingWorkout, { type: 'rated', rating }, now);
-  if (!workout) return;
+  const workout = findOpenWorkout(records, workoutId);
+  if (!workout?.isRatingPending) return;
+  saveRating(runtime, workout, rating, records.training);
+  runtime.workoutSession.setState({ justRatedWorkout: workout });
+}
 
-  const exerciseIds = workout.exercises.map((item) => item.exerciseId);
-  const training = rating
-    ? applyRating(records.training, workout, rating, catalog)
-    : records.training;
-  runtime.records.save({ weeks: [getWeekWith(records, workout)], training });
-
-  const changes = listAmountChanges(records.training, training, exerciseIds, catalog);
-  runtime.workoutSession.setState({ ratingResult: { workout, changes } });
+/** Replaces the latest rating, with the same result as if `rating` had been the first answer. */
+export function changeRating(runtime: Runtime, rating: Rating): void {
+  const result = findRatingResult(runtime.records.getState());
+  if (result) saveRating(runtime, result.workout, rating, result.previousTraining);
 }

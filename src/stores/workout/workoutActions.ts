@@ -83,8 +83,8 @@ export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
     pace: records.coach.pace,
     startedAt: clock.getNow().toISOString(),
   });
-  runtime.records.save({ weeks: [getWeekWith(records, workout)] });
-  runtime.workoutSession.setState({ ratingResult: undefined });
+  runtime.records.save({ weeks: [getWeekWith(records, workout)], lastRating: undefined });
+  runtime.workoutSession.setState({ justRatedWorkout: undefined });
   return workout;
 }
 

@@ -1,14 +1,8 @@
-import type { AmountChange } from '@/engines/training/amounts';
 import type { Workout } from '@/types/workout';
-
-export interface RatingResult {
-  workout: Workout;
-  changes: AmountChange[];
-}
 
 export interface WorkoutSessionState {
   /** The workout in the player. It does not expire at midnight. */
   playingWorkoutId?: string;
-  /** The outcome of the latest rating, which Home presents. */
-  ratingResult?: RatingResult;
+  /** The workout whose rating was just given or declined, which Home celebrates. */
+  justRatedWorkout?: Workout;
 }

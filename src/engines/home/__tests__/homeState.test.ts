@@ -1,3 +1,5 @@
+import { createTestWorkout } from '@dev/testing/historyFixtures';
+
 import { getDueDate, getHomeState } from '../homeState';
 
 const MONDAY = '2027-01-11';
@@ -10,7 +12,7 @@ function createWeek(...workouts) {
 }
 
 function createWorkout(kind, status) {
-  return { date: MONDAY, status, source: { kind } };
+  return createTestWorkout(MONDAY, { status, source: { kind } });
 }
 
 describe('getHomeState', () => {

@@ -2,7 +2,7 @@ import { catalog } from '@/catalog/catalog';
 import { listDates } from '@/engines/calendar/dates';
 
 import { getAmountRange, listAxisAmounts, listAxisDates, plotSeries } from '../chartLayout';
-import { formatChartDescription } from '../progressText';
+import { formatChartDescription, formatLog, formatTrend } from '../progressText';
 import { reduceSeries } from '../series';
 
 const AREA = { left: 0, right: 100, top: 0, bottom: 50 };
@@ -95,4 +95,11 @@ describe('formatChartDescription', () => {
       'Chart of 1 workout: 8 reps on 1 January 2027.',
     );
   });
+});
+
+it('case 45: says "each side" in the list and in the latest workouts', () => {
+  const exercise = catalog.getExercise('donkey-kick');
+
+  expect(formatTrend(exercise, { finishedCount: 1, latestAmount: 10 })).toBe('10 reps each side');
+  expect(formatLog(exercise, { setsDone: 2, amountDone: 10 })).toBe('2 sets of 10 reps each side');
 });

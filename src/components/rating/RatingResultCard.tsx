@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { catalog } from '@/catalog/catalog';
-import { getRatingSummary } from '@/components/rating/ratingSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
@@ -15,8 +14,11 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntrance } from '@/components/ui/useEntrance';
 import { formatAmount } from '@/engines/text/format';
 import type { AmountChange } from '@/engines/training/amounts';
+import { useToday } from '@/hooks/useToday';
+import type { RatingResult } from '@/stores/workout/ratingSelectors';
 import { durationsMs, spacing } from '@/theme';
-import type { Rating } from '@/types/workout';
+
+import { getRatingSummary } from './ratingSummary';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -34,8 +36,9 @@ function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: numbe
       <ExerciseThumbnail exerciseId={exercise.id} />
       <View style={styles.name}>
         <Text variant="labelSmall">{exercise.name}</Text>
-        <Text variant="micro" color="textMuted">
+        <Text variant="caption" color="textMuted">
           {exercise.mode === 'reps' ? 'reps' : 'seconds'}
+          {exercise.sides === 2 && ' each side'}
         </Text>
       </View>
       <Text color="textMuted">{change.from}</Text>
@@ -48,13 +51,14 @@ function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: numbe
 }
 
 interface RatingResultCardProps {
-  rating: Rating;
-  changes: AmountChange[];
+  result: RatingResult;
+  onChangeAnswer: () => void;
 }
 
-export function RatingResultCard({ rating, changes }: RatingResultCardProps): ReactElement {
+export function RatingResultCard({ result, onChangeAnswer }: RatingResultCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { title, text } = getRatingSummary(rating, changes.length);
+  const { changes } = result;
+  const { title, text } = getRatingSummary(result, useToday());
   const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_ROW_COUNT);
   useAnnouncement(`${title}. ${text}`);
 
@@ -68,16 +72,27 @@ export function RatingResultCard({ rating, changes }: RatingResultCardProps): Re
           ))}
         </View>
       )}
-      {visibleChanges.length < changes.length && (
-        <View style={styles.footer}>
-          <Divider />
+      <View style={styles.footer}>
+        <Divider />
+        <View style={styles.actions}>
           <Button
-            title={`See all ${changes.length} changes`}
+            title="Change my answer"
             variant="link"
-            onPress={() => setIsExpanded(true)}
+            icon="arrow-undo-outline"
+            onPress={onChangeAnswer}
+            style={styles.action}
           />
+          {visibleChanges.length < changes.length && (
+            <Button
+              title={`See all ${changes.length}`}
+              label={`See all ${changes.length} changes`}
+              variant="link"
+              onPress={() => setIsExpanded(true)}
+              style={styles.action}
+            />
+          )}
         </View>
-      )}
+      </View>
     </Card>
   );
 }
@@ -87,5 +102,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1, paddingLeft: spacing.xxs },
   amount: { minWidth: 30 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  action: { paddingHorizontal: 0 },
   footer: { gap: spacing.xxs, marginBottom: -spacing.sm },
 });

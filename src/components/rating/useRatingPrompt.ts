@@ -1,9 +1,9 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { useRecords } from '@/hooks/useRecords';
 import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
-import { useRecords } from './useRecords';
 
 /** Opens a pending rating whenever the calling screen has the focus. Returns whether one exists. */
 export function useRatingPrompt(): boolean {

@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useToday } from '@/hooks/useToday';
+import { changeRating } from '@/stores/workout/ratingActions';
+import { findRatingResult } from '@/stores/workout/ratingSelectors';
+import { RATINGS, type Rating } from '@/types/workout';
+
+import { RatingOption } from './RatingOption';
+import { RatingResultCard } from './RatingResultCard';
+import { formatAnswer } from './ratingSummary';
+
+/** The latest rating's result on the day that it was given, and afterwards a row that changes it. */
+export function LastRating(): ReactElement | null {
+  const runtime = useRuntime();
+  const today = useToday();
+  const records = useRecords(
+    useShallow(
+      ({ lastRating, history, training }) => lastRating && { lastRating, history, training },
+    ),
+  );
+  const result = useMemo(() => records && findRatingResult(records), [records]);
+  const [isChanging, setIsChanging] = useState(false);
+  if (!result) return null;
+
+  const answer = formatAnswer(result, today);
+  const openSheet = (): void => setIsChanging(true);
+  const closeSheet = (): void => setIsChanging(false);
+
+  function submitRating(rating: Rating): void {
+    closeSheet();
+    changeRating(runtime, rating);
+  }
+
+  return (
+    <>
+      {result.ratedOn === today ? (
+        <RatingResultCard result={result} onChangeAnswer={openSheet} />
+      ) : (
+        <ListCard>
+          <ListRow
+            title="Change my answer"
+            description={answer}
+            icon="arrow-undo-outline"
+            onPress={openSheet}
+          />
+        </ListCard>
+      )}
+      {isChanging && (
+        <Sheet
+          title="How did that feel?"
+          text={`${answer} A new answer takes its place.`}
+          onClose={closeSheet}
+          actions={<Button title="Keep my answer" variant="link" onPress={closeSheet} />}
+        >
+          {RATINGS.filter((rating) => rating !== result.rating).map((rating) => (
+            <RatingOption
+              key={rating}
+              rating={rating}
+              isCompact
+              onPress={() => submitRating(rating)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+
+import { countDaysBetween } from '@/engines/calendar/dates';
+import { countActiveDays } from '@/engines/progress/activeDays';
+import { summarizeWeeks } from '@/engines/progress/historySummary';
+import { parseBackup, serializeBackup } from '@/storage/backupFile';
+import { createSnapshot, importBackup } from '@/stores/backup/backupActions';
+import { startCalendarSync } from '@/stores/calendar/calendarSync';
+import { tickDay, undoTick } from '@/stores/challenges/challengeActions';
+import { createRuntime } from '@/stores/createRuntime';
+import { changeRating, rateWorkout } from '@/stores/workout/ratingActions';
+import { dispatchWorkoutEvent, startWorkout } from '@/stores/workout/workoutActions';
+import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
+import { RATINGS } from '@/types/workout';
+import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
+import { createFailingStore } from '@dev/testing/failingStore';
+import { EXERCISE_IDS } from '@dev/testing/historyFixtures';
+import { TEN_EXERCISES } from '@dev/testing/playerFixtures';
+import { createTestEnvironment } from '@dev/testing/testEnvironment';
+import { getNextPlanDraft } from '@dev/testing/workoutHelpers';
+
+import * as rules from './recordModel';
+
+const FIRST_DATE = '2027-01-13';
+const SECONDS_EACH = 30;
+/** Further back than this, the app may take the later records for those of a wrong clock. */
+const MAX_DAYS_BACK = 7;
+
+const selectItem = (items, index) => items[index % items.length];
+const copy = (value) => JSON.parse(JSON.stringify(value));
+
+function launch(world) {
+  world.stopSync?.();
+  world.runtime = createRuntime(world.services);
+  world.stopSync = startCalendarSync(world.runtime);
+  rules.setDay(world.model, world.switches.getState().dayOffset);
+  rules.endWorkouts(world.model, 'inProgress');
+}
+
+function setDay(world, day) {
+  // A timestamp that differs from the previous one orders the workouts of a day.
+  jest.setSystemTime(Date.now() + 1000);
+  world.switches.setState({ dayOffset: day });
+  rules.setDay(world.model, day);
+}
+
+function play({ runtime, model, enrollment }, dayNumber, finishedCount, reason) {
+  jest.setSystemTime(Date.now() + 1000);
+  const draft = dayNumber ? getDayDraft(runtime, enrollment, dayNumber) : getNextPlanDraft(runtime);
+  const { id } = startWorkout(runtime, { ...draft, exercises: TEN_EXERCISES });
+  dispatchWorkoutEvent(runtime, id, {
+    type: 'progressed',
+    finishedExerciseIds: EXERCISE_IDS.slice(0, finishedCount),
+    skippedExerciseIds: [],
+    partialSets: {},
+    playedSeconds: finishedCount * SECONDS_EACH,
+  });
+  const workout = rules.playWorkout(model, dayNumber, finishedCount, SECONDS_EACH);
+  if (!reason) return workout;
+  dispatchWorkoutEvent(runtime, id, { type: 'ended', reason });
+  rules.endWorkouts(model, reason === 'abandoned' ? 'skipped' : 'inProgress', (other) => other === workout);
+  return workout;
+}
+
+/** Each action changes both the app and the model. `index` selects its input. */
+const ACTIONS = {
+  play(world, index) {
+    const dayNumber = selectItem([undefined, undefined, 1, 2, 3], index);
+    if (dayNumber && !rules.isUnlocked(world.model, dayNumber)) return;
+    const reason = selectItem(['trackEnded', 'left', 'abandoned', undefined], index);
+    play(world, dayNumber, selectItem([0, 3, 7, 8, 10, 10, 10], index), reason);
+  },
+  rate({ runtime }, index) {
+    rateWorkout(runtime, findWorkoutToRate(runtime.records.getState())?.id, selectItem([...RATINGS, undefined], index));
+    if (index % 3 === 0) changeRating(runtime, 'tooHard');
+  },
+  tick({ runtime, model, enrollment }, index) {
+    tickDay(runtime, enrollment.id, (index % 5) + 1);
+    rules.tickByHand(model, (index % 5) + 1);
+  },
+  undo({ runtime, model, enrollment }, index) {
+    undoTick(runtime, enrollment.id, (index % 5) + 1);
+    delete model.ticks[(index % 5) + 1];
+  },
+  changeDate(world, index) {
+    const day = world.model.today + selectItem([1, 1, 2, 9, -1, -3], index);
+    setDay(world, Math.max(day, rules.getLatestDay(world.model) - MAX_DAYS_BACK, rules.getLatestDay(world.written) - MAX_DAYS_BACK));
+  },
+  playUnderWrongClock(world) {
+    const { today } = world.model;
+    if (rules.getLatestDay(world.model) > today) return;
+    setDay(world, today + 365);
+    play(world, undefined, 10, 'trackEnded').day = today;
+    setDay(world, today);
+  },
+  toggleDiskFault(world, index) {
+    // A commit has at least three writes, so each of these interrupts it.
+    world.successCount = selectItem([0, 1, 2, Infinity, Infinity], index);
+  },
+  retry: ({ runtime }) => runtime.records.retryWrite(),
+  kill(world) {
+    world.model = copy(world.written);
+    launch(world);
+  },
+  exportBackup(world) {
+    const records = world.runtime.records.getState();
+    if (records.writeStatus !== 'written' || world.model.workouts.some(({ status }) => status === 'inProgress')) return;
+    const text = serializeBackup({ exportedOn: FIRST_DATE, records: createSnapshot(records) });
+    world.backup = { text, ticks: copy(world.model.ticks) };
+  },
+  importBackup({ runtime, model, backup }) {
+    if (!backup) return;
+    importBackup(runtime, parseBackup(backup.text).backup.records, 'phone');
+    model.ticks = { ...backup.ticks, ...model.ticks };
+    rules.endWorkouts(model, 'inProgress');
+  },
+};
+
+function createWorld() {
+  const { services, switches } = createTestEnvironment();
+  const recordStore = createFailingStore(services.recordStore);
+  const model = { today: 0, workouts: [], ticks: {} };
+  const world = { services: { ...services, recordStore }, switches, model, written: copy(model), successCount: Infinity };
+  launch(world);
+  return Object.assign(world, { enrollment: createActiveEnrollment(world.runtime) });
+}
+
+function getAppTotals({ records, services }) {
+  const state = records.getState();
+  const { completedWorkoutCount, playedSeconds, exercises } = state.summary;
+  const ticks = state.activeEnrollments[0].ticks.map(({ dayNumber, date }) => [dayNumber, countDaysBetween(FIRST_DATE, date)]);
+  return {
+    activeDayCount: countActiveDays(state, services.clock.getToday()),
+    completedWorkoutCount,
+    planWorkoutCount: state.plan.completedWorkoutCount,
+    playedSeconds,
+    logCount: Object.values(exercises).reduce((sum, { finishedCount }) => sum + finishedCount, 0),
+    ticks: Object.fromEntries(ticks),
+  };
+}
+
+const actionArbitrary = fc.constantFrom('play', 'play', 'changeDate', ...Object.keys(ACTIONS));
+const stepsArbitrary = fc.array(fc.tuple(actionArbitrary, fc.nat(1000)), { minLength: 40, maxLength: 40 });
+
+it('loses nothing and miscounts nothing under actions, date changes, failed writes and kills', () => {
+  const property = fc.property(stepsArbitrary, (steps) => {
+    const world = createWorld();
+    for (const [name, index] of steps) {
+      world.services.recordStore.failAfter(world.successCount);
+
+      ACTIONS[name](world, index);
+
+      const records = world.runtime.records.getState();
+      if (records.writeStatus === 'written') world.written = copy(world.model);
+      expect(getAppTotals(world.runtime)).toEqual(rules.getTotals(world.model));
+      expect(records.summary).toEqual(summarizeWeeks(createSnapshot(records).weeks));
+    }
+    world.stopSync();
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 40, endOnFailure: true });
+});
