@@ -18,10 +18,14 @@ export function createTestWorkout(date, overrides = {}) {
 
 /** Returns the history and summary of `workouts`, each week with its target under `plan`. */
 export function createHistoryRecords(workouts, plan?) {
-  const weeks = mergeWeeks([{ weekStart: '', workouts, ticks: [] }]).map((week) => putWeeklyTarget(week, plan));
+  const weeks = mergeWeeks([{ weekStart: '', workouts, ticks: [] }]).map((week) =>
+    putWeeklyTarget(week, plan),
+  );
   const history = {
     getWeek: jest.fn(
-      (date) => weeks.find(({ weekStart }) => weekStart === getWeekStart(date)) ?? createEmptyWeek(getWeekStart(date)),
+      (date) =>
+        weeks.find(({ weekStart }) => weekStart === getWeekStart(date)) ??
+        createEmptyWeek(getWeekStart(date)),
     ),
     listWeekStarts: () => weeks.map((week) => week.weekStart),
   };

@@ -7,12 +7,12 @@ import { classChoicesSchema, DEFAULT_CLASS_CHOICES } from './classes';
 import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
 import { historySummarySchema, type HistoryWeek } from './history';
-import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
 import { lastRatingSchema } from './lastRating';
+import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
 import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
 import { onboardingDraftSchema, profileSchema } from './profile';
-import { DEFAULT_TRAINING, trainingSchema } from './training';
 import { appearanceSettingsSchema, DEFAULT_APPEARANCE_SETTINGS } from './theme';
+import { DEFAULT_TRAINING, trainingSchema } from './training';
 
 interface RecordDefinition {
   schema: z.ZodTypeAny;

@@ -4,7 +4,6 @@ import { useCallback } from 'react';
 import { useRecords } from '@/hooks/useRecords';
 import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
-
 /** Opens a pending rating whenever the calling screen has the focus. Returns whether one exists. */
 export function useRatingPrompt(): boolean {
   const isRatingPending = useRecords((records) => findWorkoutToRate(records) !== undefined);

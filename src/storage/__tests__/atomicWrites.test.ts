@@ -7,7 +7,11 @@ const stateBefore = readAfterLaunch(createSampleStore());
 const COACH = { ...stateBefore.coach, mode: 'brief' };
 
 function saveSeveralKeys(records) {
-  records.save({ weeks: [{ ...stateBefore.weeks[1], ticks: [] }], enrollments: [], account: undefined });
+  records.save({
+    weeks: [{ ...stateBefore.weeks[1], ticks: [] }],
+    enrollments: [],
+    account: undefined,
+  });
 }
 
 const referenceStore = createFailingStore(createSampleStore());
@@ -30,7 +34,10 @@ it('changes the records and leaves no journal when no write fails', () => {
 
 describe.each(writeIndexes)('a save that is interrupted at write %i', (writeIndex) => {
   it('applies in memory and reports the failure', () => {
-    expect(interruptAt(writeIndex).records.getState()).toMatchObject({ enrollments: [], writeStatus: 'failed' });
+    expect(interruptAt(writeIndex).records.getState()).toMatchObject({
+      enrollments: [],
+      writeStatus: 'failed',
+    });
   });
 
   it('leaves the earlier records after a kill', () => {

@@ -37,7 +37,10 @@ describe('a valid backup', () => {
   });
 
   it('case 53: is read in format version 1 with a duplicate tick counted once', () => {
-    const result = parseEdited(({ activeEnrollments: [{ ticks }] }) => ticks.push(ticks[0]), version1Sample);
+    const result = parseEdited(
+      ({ activeEnrollments: [{ ticks }] }) => ticks.push(ticks[0]),
+      version1Sample,
+    );
 
     expect(result).toEqual({ backup: BACKUP });
   });
@@ -45,11 +48,16 @@ describe('a valid backup', () => {
   it('case 52: loses only the entries of an unknown exercise', () => {
     const { backup } = parseBackup(SAMPLE_TEXT.replaceAll('"glute-squeeze"', '"retired"'));
 
-    expect(backup.records.weeks[0].workouts[0].finishedExerciseIds).toEqual(['bridge', 'figure-four-stretch']);
+    expect(backup.records.weeks[0].workouts[0].finishedExerciseIds).toEqual([
+      'bridge',
+      'figure-four-stretch',
+    ]);
   });
 
   it('drops an account or an entitlement that was added to the file', () => {
-    const result = parseEdited((edited) => Object.assign(edited, { account, summary, entitlement: { active: true } }));
+    const result = parseEdited((edited) =>
+      Object.assign(edited, { account, summary, entitlement: { active: true } }),
+    );
 
     expect(result).toEqual({ backup: BACKUP });
   });
@@ -78,7 +86,9 @@ describe('a refused file', () => {
   it('case 54: is damaged for 3 MB of invalid weeks', () => {
     const week = { weekStart: 'not a date', workouts: 0, ticks: 0 };
 
-    expect(parseEdited((edited) => (edited.weeks = Array(60_000).fill(week)))).toEqual({ problem: 'damaged' });
+    expect(parseEdited((edited) => (edited.weeks = Array(60_000).fill(week)))).toEqual({
+      problem: 'damaged',
+    });
   });
 
   it('case 54: is not parsed when it is nested millions of levels deep', () => {
@@ -93,7 +103,9 @@ describe('a refused file', () => {
   it('is truncated for every proper prefix of a backup', () => {
     const text = JSON.stringify(sample);
 
-    const problems = [...text].slice(1).map((_, index) => parseBackup(text.slice(0, index + 1)).problem);
+    const problems = [...text]
+      .slice(1)
+      .map((_, index) => parseBackup(text.slice(0, index + 1)).problem);
 
     expect(new Set(problems)).toEqual(new Set(['truncated']));
   });
@@ -107,13 +119,26 @@ describe('a refused file', () => {
     ['a goal date on the start date', ({ plan }) => (plan.estimatedGoalDate = plan.startDate)],
     ['one workout day a week', ({ plan }) => (plan.weekDays = [1])],
     ['seven workout days a week', ({ plan }) => (plan.weekDays = [0, 1, 2, 3, 4, 5, 6])],
-    ['every exercise hidden', ({ preferences }) => (preferences.hiddenExerciseIds = catalog.exercises.map(({ id }) => id))],
+    [
+      'every exercise hidden',
+      ({ preferences }) => (preferences.hiddenExerciseIds = catalog.exercises.map(({ id }) => id)),
+    ],
     ['a weight out of range', ({ profile }) => (profile.weightKg = 251)],
     ['a duplicate area', ({ profile }) => profile.areas.push(profile.areas[0])],
     ['a duplicate week day', ({ plan }) => plan.weekDays.push(plan.weekDays[0])],
-    ['an exercise twice in the next workout', ({ plan: { nextWorkout } }) => nextWorkout.exercises.push(nextWorkout.exercises[0])],
-    ['a finished exercise that is not in its workout', ({ weeks }) => weeks[0].workouts[0].exercises.shift()],
-    ['an exercise that is finished twice', ({ weeks: [{ workouts }] }) => workouts[0].finishedExerciseIds.push(workouts[0].finishedExerciseIds[0])],
+    [
+      'an exercise twice in the next workout',
+      ({ plan: { nextWorkout } }) => nextWorkout.exercises.push(nextWorkout.exercises[0]),
+    ],
+    [
+      'a finished exercise that is not in its workout',
+      ({ weeks }) => weeks[0].workouts[0].exercises.shift(),
+    ],
+    [
+      'an exercise that is finished twice',
+      ({ weeks: [{ workouts }] }) =>
+        workouts[0].finishedExerciseIds.push(workouts[0].finishedExerciseIds[0]),
+    ],
   ])('is damaged for %s', (_, editRecords) => {
     expect(parseEdited(editRecords)).toEqual({ problem: 'damaged' });
   });

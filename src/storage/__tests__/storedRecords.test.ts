@@ -115,16 +115,20 @@ describe.each([
 
 describe('an id that the catalog lacks', () => {
   function renameId(store, id) {
-    for (const key of store.listKeys()) store.set(key, store.get(key).replaceAll(`"${id}"`, '"retired"'));
+    for (const key of store.listKeys())
+      store.set(key, store.get(key).replaceAll(`"${id}"`, '"retired"'));
     return store;
   }
 
-  it.each([createSampleStore, createVersion1Store])('case 52: removes only that exercise from history', (createStore) => {
-    const { weeks, summary } = readAfterLaunch(renameId(createStore(), 'glute-squeeze'));
+  it.each([createSampleStore, createVersion1Store])(
+    'case 52: removes only that exercise from history',
+    (createStore) => {
+      const { weeks, summary } = readAfterLaunch(renameId(createStore(), 'glute-squeeze'));
 
-    expect(weeks[0].workouts[0].finishedExerciseIds).toEqual(['bridge', 'figure-four-stretch']);
-    expect(summary).toMatchObject({ activeDayCount: 4, completedWorkoutCount: 2 });
-  });
+      expect(weeks[0].workouts[0].finishedExerciseIds).toEqual(['bridge', 'figure-four-stretch']);
+      expect(summary).toMatchObject({ activeDayCount: 4, completedWorkoutCount: 2 });
+    },
+  );
 
   it('case 52: keeps the plan, with a next workout of known exercises', () => {
     const { exerciseId } = SAMPLE.plan.nextWorkout.exercises[1];
@@ -136,7 +140,9 @@ describe('an id that the catalog lacks', () => {
   });
 
   it("case 52: removes an unknown challenge's enrollment, and keeps its active days", () => {
-    const { enrollments, summary } = readAfterLaunch(renameId(createSampleStore(), 'wake-up-your-glutes'));
+    const { enrollments, summary } = readAfterLaunch(
+      renameId(createSampleStore(), 'wake-up-your-glutes'),
+    );
 
     expect(enrollments).toMatchObject([{ challengeId: 'stand-taller' }]);
     expect(summary.activeDayCount).toBe(4);

@@ -4,7 +4,13 @@
  */
 export interface Model {
   today: number;
-  workouts: { day: number; dayNumber?: number; finishedCount: number; seconds: number; status: string }[];
+  workouts: {
+    day: number;
+    dayNumber?: number;
+    finishedCount: number;
+    seconds: number;
+    status: string;
+  }[];
   /** The credited day by challenge day number. */
   ticks: Record<number, number>;
 }
@@ -16,7 +22,8 @@ export function endWorkouts(model: Model, status: string, isSelected = (_workout
   for (const workout of model.workouts) {
     if (workout.status !== 'inProgress' || !isSelected(workout)) continue;
     workout.status = workout.finishedCount >= REQUIRED_COUNT ? 'completed' : status;
-    if (workout.status === 'completed' && workout.dayNumber) model.ticks[workout.dayNumber] ??= workout.day;
+    if (workout.status === 'completed' && workout.dayNumber)
+      model.ticks[workout.dayNumber] ??= workout.day;
   }
 }
 
@@ -26,8 +33,15 @@ export function setDay(model: Model, day: number) {
 }
 
 /** Returns the workout, with at least `finishedCount` exercises of `secondsEach` finished. */
-export function playWorkout(model: Model, dayNumber: number | undefined, finishedCount: number, secondsEach: number) {
-  let workout = model.workouts.find((other) => other.status === 'inProgress' && other.dayNumber === dayNumber);
+export function playWorkout(
+  model: Model,
+  dayNumber: number | undefined,
+  finishedCount: number,
+  secondsEach: number,
+) {
+  let workout = model.workouts.find(
+    (other) => other.status === 'inProgress' && other.dayNumber === dayNumber,
+  );
   if (!workout) {
     workout = { day: model.today, dayNumber, finishedCount: 0, seconds: 0, status: 'inProgress' };
     if (finishedCount > 0) model.workouts.push(workout);
@@ -47,7 +61,10 @@ export function tickByHand(model: Model, dayNumber: number) {
   const played = model.workouts.filter((workout) => workout.dayNumber === dayNumber);
   const completed = played.filter(({ status }) => status === 'completed');
   const days = (completed.length > 0 ? completed : played).map(({ day }) => day);
-  model.ticks[dayNumber] ??= Math.min(model.today, days.length > 0 ? Math.max(...days) : dayNumber - 1);
+  model.ticks[dayNumber] ??= Math.min(
+    model.today,
+    days.length > 0 ? Math.max(...days) : dayNumber - 1,
+  );
 }
 
 export function getLatestDay({ workouts, ticks }: Model) {

@@ -58,7 +58,11 @@ function play({ runtime, model, enrollment }, dayNumber, finishedCount, reason) 
   const workout = rules.playWorkout(model, dayNumber, finishedCount, SECONDS_EACH);
   if (!reason) return workout;
   dispatchWorkoutEvent(runtime, id, { type: 'ended', reason });
-  rules.endWorkouts(model, reason === 'abandoned' ? 'skipped' : 'inProgress', (other) => other === workout);
+  rules.endWorkouts(
+    model,
+    reason === 'abandoned' ? 'skipped' : 'inProgress',
+    (other) => other === workout,
+  );
   return workout;
 }
 
@@ -71,7 +75,11 @@ const ACTIONS = {
     play(world, dayNumber, selectItem([0, 3, 7, 8, 10, 10, 10], index), reason);
   },
   rate({ runtime }, index) {
-    rateWorkout(runtime, findWorkoutToRate(runtime.records.getState())?.id, selectItem([...RATINGS, undefined], index));
+    rateWorkout(
+      runtime,
+      findWorkoutToRate(runtime.records.getState())?.id,
+      selectItem([...RATINGS, undefined], index),
+    );
     if (index % 3 === 0) changeRating(runtime, 'tooHard');
   },
   tick({ runtime, model, enrollment }, index) {
@@ -84,7 +92,14 @@ const ACTIONS = {
   },
   changeDate(world, index) {
     const day = world.model.today + selectItem([1, 1, 2, 9, -1, -3], index);
-    setDay(world, Math.max(day, rules.getLatestDay(world.model) - MAX_DAYS_BACK, rules.getLatestDay(world.written) - MAX_DAYS_BACK));
+    setDay(
+      world,
+      Math.max(
+        day,
+        rules.getLatestDay(world.model) - MAX_DAYS_BACK,
+        rules.getLatestDay(world.written) - MAX_DAYS_BACK,
+      ),
+    );
   },
   playUnderWrongClock(world) {
     const { today } = world.model;
@@ -104,7 +119,11 @@ const ACTIONS = {
   },
   exportBackup(world) {
     const records = world.runtime.records.getState();
-    if (records.writeStatus !== 'written' || world.model.workouts.some(({ status }) => status === 'inProgress')) return;
+    if (
+      records.writeStatus !== 'written' ||
+      world.model.workouts.some(({ status }) => status === 'inProgress')
+    )
+      return;
     const text = serializeBackup({ exportedOn: FIRST_DATE, records: createSnapshot(records) });
     world.backup = { text, ticks: copy(world.model.ticks) };
   },
@@ -120,7 +139,13 @@ function createWorld() {
   const { services, switches } = createTestEnvironment();
   const recordStore = createFailingStore(services.recordStore);
   const model = { today: 0, workouts: [], ticks: {} };
-  const world = { services: { ...services, recordStore }, switches, model, written: copy(model), successCount: Infinity };
+  const world = {
+    services: { ...services, recordStore },
+    switches,
+    model,
+    written: copy(model),
+    successCount: Infinity,
+  };
   launch(world);
   return Object.assign(world, { enrollment: createActiveEnrollment(world.runtime) });
 }
@@ -128,7 +153,10 @@ function createWorld() {
 function getAppTotals({ records, services }) {
   const state = records.getState();
   const { completedWorkoutCount, playedSeconds, exercises } = state.summary;
-  const ticks = state.activeEnrollments[0].ticks.map(({ dayNumber, date }) => [dayNumber, countDaysBetween(FIRST_DATE, date)]);
+  const ticks = state.activeEnrollments[0].ticks.map(({ dayNumber, date }) => [
+    dayNumber,
+    countDaysBetween(FIRST_DATE, date),
+  ]);
   return {
     activeDayCount: countActiveDays(state, services.clock.getToday()),
     completedWorkoutCount,
@@ -140,7 +168,10 @@ function getAppTotals({ records, services }) {
 }
 
 const actionArbitrary = fc.constantFrom('play', 'play', 'changeDate', ...Object.keys(ACTIONS));
-const stepsArbitrary = fc.array(fc.tuple(actionArbitrary, fc.nat(1000)), { minLength: 40, maxLength: 40 });
+const stepsArbitrary = fc.array(fc.tuple(actionArbitrary, fc.nat(1000)), {
+  minLength: 40,
+  maxLength: 40,
+});
 
 it('loses nothing and miscounts nothing under actions, date changes, failed writes and kills', () => {
   const property = fc.property(stepsArbitrary, (steps) => {

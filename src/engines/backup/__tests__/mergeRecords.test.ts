@@ -1,5 +1,5 @@
-import { DEFAULT_RECORDS } from '@/types/records';
 import { listDates } from '@/engines/calendar/dates';
+import { DEFAULT_RECORDS } from '@/types/records';
 import { createTestWorkout, EXERCISE_IDS } from '@dev/testing/historyFixtures';
 
 import { mergeRecords } from '../mergeRecords';
@@ -16,7 +16,10 @@ function createEnrollment(id, overrides = {}) {
 }
 
 function createTicks(enrollmentId, startIndex, endIndex) {
-  return DATES.map((date, index) => ({ enrollmentId, dayNumber: index + 1, date })).slice(startIndex, endIndex);
+  return DATES.map((date, index) => ({ enrollmentId, dayNumber: index + 1, date })).slice(
+    startIndex,
+    endIndex,
+  );
 }
 
 describe('two states of a workout', () => {
@@ -61,7 +64,10 @@ describe('enrollments', () => {
   it('of the same challenge keep the one with more ticks active', () => {
     const merged = mergeRecords(
       createSide({ enrollments: [createEnrollment('first')] }),
-      createSide({ enrollments: [createEnrollment('second', { challengeId: 'first' })], ticks: createTicks('second', 0, 1) }),
+      createSide({
+        enrollments: [createEnrollment('second', { challengeId: 'first' })],
+        ticks: createTicks('second', 0, 1),
+      }),
     );
 
     expect(merged.enrollments).toMatchObject([{ status: 'left' }, { status: 'active' }]);
@@ -70,6 +76,10 @@ describe('enrollments', () => {
   it('keep at most five active', () => {
     const enrollments = [...'abcdef'].map((id) => createEnrollment(id));
 
-    expect(mergeRecords(createSide({ enrollments })).enrollments.filter(({ status }) => status === 'left')).toMatchObject([{ id: 'f' }]);
+    expect(
+      mergeRecords(createSide({ enrollments })).enrollments.filter(
+        ({ status }) => status === 'left',
+      ),
+    ).toMatchObject([{ id: 'f' }]);
   });
 });

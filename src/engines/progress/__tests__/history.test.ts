@@ -14,7 +14,12 @@ function createWorkout(date, { amount = 8, ...overrides } = {}) {
     { exerciseId: 'bridge', amount, sets: 2 },
     { exerciseId: 'clam', amount: 10, sets: 1 },
   ];
-  return createTestWorkout(date, { status: 'completed', exercises, finishedExerciseIds: ['bridge'], ...overrides });
+  return createTestWorkout(date, {
+    status: 'completed',
+    exercises,
+    finishedExerciseIds: ['bridge'],
+    ...overrides,
+  });
 }
 
 /** An entry is a workout, or the date of a completed one. */
@@ -88,9 +93,13 @@ describe('listExerciseTrends', () => {
   });
 
   it('dates the best amount by its first workout', () => {
-    const workouts = [8, 12, 12, 9].map((amount, index) => createWorkout(`2027-01-0${index + 4}`, { amount }));
+    const workouts = [8, 12, 12, 9].map((amount, index) =>
+      createWorkout(`2027-01-0${index + 4}`, { amount }),
+    );
 
-    expect(getTrends(workouts)).toMatchObject([{ bestAmount: 12, bestDate: '2027-01-05', recentAmounts: [8, 12, 12, 9] }]);
+    expect(getTrends(workouts)).toMatchObject([
+      { bestAmount: 12, bestDate: '2027-01-05', recentAmounts: [8, 12, 12, 9] },
+    ]);
   });
 
   it('lists the most often done exercise first', () => {
@@ -115,7 +124,11 @@ describe('the month calendar', () => {
   });
 
   it("leaves out the active days of a neighbouring month's part of a week", () => {
-    const weeks = listCalendarWeeks(createHistory(['2026-12-31', '2027-01-01']), '2027-01-01', '2027-03-01');
+    const weeks = listCalendarWeeks(
+      createHistory(['2026-12-31', '2027-01-01']),
+      '2027-01-01',
+      '2027-03-01',
+    );
 
     expect(weeks.flat().filter((day) => day.isActive)).toMatchObject([{ date: '2027-01-01' }]);
   });
@@ -128,11 +141,16 @@ describe('the month calendar', () => {
   });
 
   it('case 46: marks a day with only an unfinished workout', () => {
-    const history = createHistory([createWorkout('2027-01-04', { status: 'skipped' }), '2027-01-05']);
+    const history = createHistory([
+      createWorkout('2027-01-04', { status: 'skipped' }),
+      '2027-01-05',
+    ]);
 
     const days = listCalendarWeeks(history, '2027-01-01', '2027-01-13').flat();
 
-    expect(days.filter((day) => day.isPartlyDone)).toMatchObject([{ date: '2027-01-04', isActive: false }]);
+    expect(days.filter((day) => day.isPartlyDone)).toMatchObject([
+      { date: '2027-01-04', isActive: false },
+    ]);
   });
 
   it('leaves out a workout in which nothing was finished', () => {
@@ -152,7 +170,11 @@ it('loads only the weeks between the two dates of a chart', () => {
 });
 
 it('finds the last active day before a week without one, and none after today', () => {
-  const history = createHistory(['2027-01-05', createWorkout('2027-01-12', { status: 'skipped' }), '2027-01-15']);
+  const history = createHistory([
+    '2027-01-05',
+    createWorkout('2027-01-12', { status: 'skipped' }),
+    '2027-01-15',
+  ]);
 
   expect(findLastActiveDate(history, '2027-01-13')).toBe('2027-01-05');
 });

@@ -7,12 +7,22 @@ const DATE = '2027-01-13';
 const NOW = `${DATE}T23:55:00.000Z`;
 
 function reduceAll(...events) {
-  return events.reduce((workout, event) => reduceWorkout(workout, event, NOW), createTestWorkout(DATE));
+  return events.reduce(
+    (workout, event) => reduceWorkout(workout, event, NOW),
+    createTestWorkout(DATE),
+  );
 }
 
 function createProgress(finishedCount, values = {}) {
   const finishedExerciseIds = IDS.slice(0, finishedCount);
-  return { type: 'progressed', finishedExerciseIds, skippedExerciseIds: [], partialSets: {}, playedSeconds: 0, ...values };
+  return {
+    type: 'progressed',
+    finishedExerciseIds,
+    skippedExerciseIds: [],
+    partialSets: {},
+    playedSeconds: 0,
+    ...values,
+  };
 }
 
 const createEnd = (reason) => ({ type: 'ended', reason });
@@ -21,7 +31,10 @@ const SEVEN_WITH_SKIPS = createProgress(7, { skippedExerciseIds: IDS.slice(7) })
 
 describe('progressed', () => {
   it('case 29: resumes at move 5 after move 2 was skipped and 3 and 4 were played', () => {
-    const progress = createProgress(0, { finishedExerciseIds: [IDS[0], IDS[2], IDS[3]], skippedExerciseIds: [IDS[1]] });
+    const progress = createProgress(0, {
+      finishedExerciseIds: [IDS[0], IDS[2], IDS[3]],
+      skippedExerciseIds: [IDS[1]],
+    });
 
     const workout = reduceAll(progress, createEnd('left'), { type: 'resumed' });
 
@@ -33,7 +46,9 @@ describe('progressed', () => {
   });
 
   it('logs the finished sets of an exercise that was then skipped', () => {
-    const workout = reduceAll(createProgress(0, { partialSets: { [IDS[0]]: 1 }, skippedExerciseIds: [IDS[0]] }));
+    const workout = reduceAll(
+      createProgress(0, { partialSets: { [IDS[0]]: 1 }, skippedExerciseIds: [IDS[0]] }),
+    );
 
     expect(listExerciseLogs(workout)).toMatchObject([{ exerciseId: IDS[0], setsDone: 1 }]);
   });
@@ -47,13 +62,18 @@ describe('progressed', () => {
   });
 
   it('keeps a finished exercise finished when its replay is skipped', () => {
-    const workout = reduceAll(createProgress(1), createProgress(1, { skippedExerciseIds: [IDS[0]] }));
+    const workout = reduceAll(
+      createProgress(1),
+      createProgress(1, { skippedExerciseIds: [IDS[0]] }),
+    );
 
     expect(workout.skippedExerciseIds).toEqual([]);
   });
 
   it('ignores an exercise that the workout does not have', () => {
-    expect(reduceAll(createProgress(0, { finishedExerciseIds: ['other'] })).finishedExerciseIds).toEqual([]);
+    expect(
+      reduceAll(createProgress(0, { finishedExerciseIds: ['other'] })).finishedExerciseIds,
+    ).toEqual([]);
   });
 
   it('does not change a workout that has ended', () => {
@@ -64,9 +84,16 @@ describe('progressed', () => {
 });
 
 describe('ended', () => {
-  it.each(['trackEnded', 'left', 'interrupted', 'dayEnded', 'abandoned'])('completes 8 of 10 and offers the rating for %s', (reason) => {
-    expect(reduceAll(createProgress(8), createEnd(reason))).toMatchObject({ status: 'completed', completedAt: NOW, isRatingPending: true });
-  });
+  it.each(['trackEnded', 'left', 'interrupted', 'dayEnded', 'abandoned'])(
+    'completes 8 of 10 and offers the rating for %s',
+    (reason) => {
+      expect(reduceAll(createProgress(8), createEnd(reason))).toMatchObject({
+        status: 'completed',
+        completedAt: NOW,
+        isRatingPending: true,
+      });
+    },
+  );
 
   it.each([
     ['trackEnded', 'inProgress', true],
@@ -75,15 +102,26 @@ describe('ended', () => {
     ['dayEnded', 'skipped', false],
     ['abandoned', 'skipped', false],
   ])('at 7 of 10 for %s gives %s, rating offered: %s', (reason, status, isRatingPending) => {
-    expect(reduceAll(createProgress(7), createEnd(reason))).toMatchObject({ status, isRatingPending });
+    expect(reduceAll(createProgress(7), createEnd(reason))).toMatchObject({
+      status,
+      isRatingPending,
+    });
   });
 
-  it.each(['trackEnded', 'left', 'dayEnded', 'abandoned'])('leaves no record with nothing finished for %s', (reason) => {
-    expect(reduceAll(createProgress(0, { playedSeconds: 15 }), createEnd(reason))).toBeUndefined();
-  });
+  it.each(['trackEnded', 'left', 'dayEnded', 'abandoned'])(
+    'leaves no record with nothing finished for %s',
+    (reason) => {
+      expect(
+        reduceAll(createProgress(0, { playedSeconds: 15 }), createEnd(reason)),
+      ).toBeUndefined();
+    },
+  );
 
   it('case 34: offers no rating when no exercise is finished', () => {
-    const workout = reduceAll(createProgress(0, { partialSets: { [IDS[0]]: 1 } }), createEnd('trackEnded'));
+    const workout = reduceAll(
+      createProgress(0, { partialSets: { [IDS[0]]: 1 } }),
+      createEnd('trackEnded'),
+    );
 
     expect(workout).toMatchObject({ status: 'inProgress', isRatingPending: false });
   });
@@ -98,11 +136,19 @@ describe('ended', () => {
     ['dayEnded', true],
     ['abandoned', false],
   ])('for %s leaves a pending rating pending: %s', (reason, expected) => {
-    expect(reduceAll(SEVEN_WITH_SKIPS, createEnd('trackEnded'), createEnd(reason)).isRatingPending).toBe(expected);
+    expect(
+      reduceAll(SEVEN_WITH_SKIPS, createEnd('trackEnded'), createEnd(reason)).isRatingPending,
+    ).toBe(expected);
   });
 
   it('offers no second rating when a rated workout is resumed and completed', () => {
-    const workout = reduceAll(SEVEN_WITH_SKIPS, createEnd('trackEnded'), createRating('tooHard'), createProgress(8), createEnd('left'));
+    const workout = reduceAll(
+      SEVEN_WITH_SKIPS,
+      createEnd('trackEnded'),
+      createRating('tooHard'),
+      createProgress(8),
+      createEnd('left'),
+    );
 
     expect(workout).toMatchObject({ status: 'completed', isRatingPending: false });
   });
@@ -110,7 +156,9 @@ describe('ended', () => {
 
 describe('resumed', () => {
   it('reopens the skipped exercises when nothing else remains, and withdraws the rating offer', () => {
-    expect(reduceAll(SEVEN_WITH_SKIPS, createEnd('trackEnded'), { type: 'resumed' })).toMatchObject({ skippedExerciseIds: [], isRatingPending: false });
+    expect(reduceAll(SEVEN_WITH_SKIPS, createEnd('trackEnded'), { type: 'resumed' })).toMatchObject(
+      { skippedExerciseIds: [], isRatingPending: false },
+    );
   });
 });
 
@@ -119,7 +167,10 @@ describe('exercisesReplaced', () => {
 
   it('keeps the exercises with a finished set, once, and replaces the rest', () => {
     const exercises = [{ ...replacement, exerciseId: IDS[0] }, replacement];
-    const progress = createProgress(1, { partialSets: { [IDS[1]]: 1 }, skippedExerciseIds: [IDS[2]] });
+    const progress = createProgress(1, {
+      partialSets: { [IDS[1]]: 1 },
+      skippedExerciseIds: [IDS[2]],
+    });
 
     expect(reduceAll(progress, { type: 'exercisesReplaced', exercises })).toMatchObject({
       exercises: [{ exerciseId: IDS[0] }, { exerciseId: IDS[1] }, replacement],
@@ -155,12 +206,20 @@ describe('hasDayEnded, for a workout last played at 23:55', () => {
   ])('on %s at %s, in the player: %s, is %s', (today, time, isInPlayer, expected) => {
     const workout = reduceAll(createProgress(1));
 
-    expect(hasDayEnded(workout, { today, now: `${today}T${time}:00.000Z`, isInPlayer })).toBe(expected);
+    expect(hasDayEnded(workout, { today, now: `${today}T${time}:00.000Z`, isInPlayer })).toBe(
+      expected,
+    );
   });
 
   it('counts the pause from a resume', () => {
     const workout = reduceAll({ type: 'resumed' });
 
-    expect(hasDayEnded(workout, { today: '2027-01-14', now: '2027-01-14T00:01:00.000Z', isInPlayer: true })).toBe(false);
+    expect(
+      hasDayEnded(workout, {
+        today: '2027-01-14',
+        now: '2027-01-14T00:01:00.000Z',
+        isInPlayer: true,
+      }),
+    ).toBe(false);
   });
 });

@@ -1,4 +1,8 @@
-import { createSampleStore, createVersion1Store, readAfterLaunch } from '@/storage/__tests__/sampleRecords';
+import {
+  createSampleStore,
+  createVersion1Store,
+  readAfterLaunch,
+} from '@/storage/__tests__/sampleRecords';
 import { createRecordsStore } from '@/stores/records/recordsStore';
 import { createFailingStore } from '@dev/testing/failingStore';
 
@@ -9,7 +13,9 @@ createRecordsStore(referenceStore);
 const writeIndexes = Array.from({ length: referenceStore.getWriteCount() }, (_, index) => index);
 
 it('leaves only values of the current version', () => {
-  const versions = referenceStore.listKeys().map((key) => JSON.parse(referenceStore.get(key)).version);
+  const versions = referenceStore
+    .listKeys()
+    .map((key) => JSON.parse(referenceStore.get(key)).version);
 
   expect(new Set(versions)).toEqual(new Set([2]));
 });
@@ -38,7 +44,10 @@ it('is written by a retry once the disk has space', () => {
 
 it('undoes the unfinished save of a journal that version 1 left', () => {
   const store = createVersion1Store();
-  const previousValues = { 'week/2027-01-11': store.get('week/2027-01-11'), 'week/2027-01-18': null };
+  const previousValues = {
+    'week/2027-01-11': store.get('week/2027-01-11'),
+    'week/2027-01-18': null,
+  };
   store.set('journal', JSON.stringify({ version: 1, data: previousValues }));
   store.remove('week/2027-01-11');
   store.set('week/2027-01-18', store.get('week/2027-01-04'));

@@ -21,7 +21,11 @@ function openStoredSample(scenario) {
 
 function importSample(scenario) {
   const { runtime } = createTestRuntime({ scenario: 'first-launch' });
-  importBackup(runtime, parseBackup(readScenarioSample(scenario, 'backup')).backup.records, 'backup');
+  importBackup(
+    runtime,
+    parseBackup(readScenarioSample(scenario, 'backup')).backup.records,
+    'backup',
+  );
   return runtime.records.getState();
 }
 
@@ -36,7 +40,9 @@ function getTotals(records) {
     completedWorkoutCount: summary.completedWorkoutCount,
     seconds: summary.playedSeconds,
     weekStreak: countWeekStreak(records, plan, TODAY),
-    activeChallenges: activeEnrollments.map(({ challengeId, ticks }) => `${challengeId} ${ticks.length}/28`),
+    activeChallenges: activeEnrollments.map(
+      ({ challengeId, ticks }) => `${challengeId} ${ticks.length}/28`,
+    ),
     finishedChallengeCount: listFinishedEnrollments(enrollments).length,
     exercises: Object.fromEntries(exercises),
   };
@@ -46,12 +52,17 @@ describe.each([
   ['stored records', openStoredSample],
   ['backup', importSample],
 ])('the %s of the first release', (_, openSample) => {
-  it.each(Object.entries(totalsByScenario))('%s has the totals that it showed', (scenario, totals) => {
-    expect(getTotals(openSample(scenario))).toEqual(totals);
-  });
+  it.each(Object.entries(totalsByScenario))(
+    '%s has the totals that it showed',
+    (scenario, totals) => {
+      expect(getTotals(openSample(scenario))).toEqual(totals);
+    },
+  );
 
   it('keeps the profile, the schedule, the amounts and the cautions', () => {
-    const { profile, plan, progression, preferences } = JSON.parse(readScenarioSample('always-too-easy', 'backup')).records;
+    const { profile, plan, progression, preferences } = JSON.parse(
+      readScenarioSample('always-too-easy', 'backup'),
+    ).records;
     const { startDate, estimatedGoalDate, weekDays, completedWorkoutCount } = plan;
 
     expect(openSample('always-too-easy')).toMatchObject({
@@ -63,12 +74,19 @@ describe.each([
   });
 
   it('keeps a workout in progress resumable', () => {
-    const workout = findResumableWorkout(openSample('workout-in-progress'), { kind: 'plan' }, TODAY);
+    const workout = findResumableWorkout(
+      openSample('workout-in-progress'),
+      { kind: 'plan' },
+      TODAY,
+    );
 
     expect(workout.finishedExerciseIds).toHaveLength(3);
   });
 
   it('keeps a pending rating, and the areas that the title named', () => {
-    expect(findWorkoutToRate(openSample('rating-pending')).source.areas).toEqual(['glutes', 'thighs']);
+    expect(findWorkoutToRate(openSample('rating-pending')).source.areas).toEqual([
+      'glutes',
+      'thighs',
+    ]);
   });
 });

@@ -1,9 +1,9 @@
 import { MAX_BACKUP_BYTES } from '@/storage/backupFile';
 import { tickDay } from '@/stores/challenges/challengeActions';
 import { setCaution } from '@/stores/exercises/preferenceActions';
-import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { exportBackup, importBackup, pickBackup } from '../backupActions';
 
@@ -77,36 +77,48 @@ describe('an older backup with 18 of the 21 workouts on the phone', () => {
     return { phone, text, before: phone.runtime.records.getState() };
   }
 
-  it.each(['phone', 'backup'])('case 48: leaves all workouts and ticks with the settings of the %s', async (source) => {
-    const { phone, text, before } = await prepareOlderBackup();
+  it.each(['phone', 'backup'])(
+    'case 48: leaves all workouts and ticks with the settings of the %s',
+    async (source) => {
+      const { phone, text, before } = await prepareOlderBackup();
 
-    await importText(phone, text, source);
+      await importText(phone, text, source);
 
-    const { summary, activeEnrollments } = phone.runtime.records.getState();
-    expect(summary).toEqual({ ...before.summary, completedWorkoutCount: 21 });
-    expect(activeEnrollments).toEqual(before.activeEnrollments);
-  });
+      const { summary, activeEnrollments } = phone.runtime.records.getState();
+      expect(summary).toEqual({ ...before.summary, completedWorkoutCount: 21 });
+      expect(activeEnrollments).toEqual(before.activeEnrollments);
+    },
+  );
 
   it.each([
     ['phone', 21, ['neck']],
     ['backup', 18, []],
-  ])('case 48: keeps the plan and settings of the %s', async (source, completedWorkoutCount, cautions) => {
-    const { phone, text } = await prepareOlderBackup();
+  ])(
+    'case 48: keeps the plan and settings of the %s',
+    async (source, completedWorkoutCount, cautions) => {
+      const { phone, text } = await prepareOlderBackup();
 
-    await importText(phone, text, source);
+      await importText(phone, text, source);
 
-    expect(phone.runtime.records.getState()).toMatchObject({ plan: { completedWorkoutCount }, preferences: { cautions } });
-  });
+      expect(phone.runtime.records.getState()).toMatchObject({
+        plan: { completedWorkoutCount },
+        preferences: { cautions },
+      });
+    },
+  );
 
-  it.each(['phone', 'backup'])('changes nothing when it is imported again with the settings of the %s', async (source) => {
-    const { phone, text } = await prepareOlderBackup();
-    await importText(phone, text, source);
-    const expected = readStoredValues(phone);
+  it.each(['phone', 'backup'])(
+    'changes nothing when it is imported again with the settings of the %s',
+    async (source) => {
+      const { phone, text } = await prepareOlderBackup();
+      await importText(phone, text, source);
+      const expected = readStoredValues(phone);
 
-    await importText(phone, text, source);
+      await importText(phone, text, source);
 
-    expect(readStoredValues(phone)).toEqual(expected);
-  });
+      expect(readStoredValues(phone)).toEqual(expected);
+    },
+  );
 });
 
 describe('exportBackup', () => {
@@ -119,12 +131,15 @@ describe('exportBackup', () => {
 });
 
 describe('pickBackup', () => {
-  it.each([MAX_BACKUP_BYTES + 1, 33_000_000, 49_000_000])('case 54: refuses a file of %i bytes without reading it', async (byteCount) => {
-    const file = createPickedFile('{}', byteCount);
+  it.each([MAX_BACKUP_BYTES + 1, 33_000_000, 49_000_000])(
+    'case 54: refuses a file of %i bytes without reading it',
+    async (byteCount) => {
+      const file = createPickedFile('{}', byteCount);
 
-    expect(await pickFile(createTestRuntime(), file)).toEqual({ problem: 'tooLarge' });
-    expect(file.readText).not.toHaveBeenCalled();
-  });
+      expect(await pickFile(createTestRuntime(), file)).toEqual({ problem: 'tooLarge' });
+      expect(file.readText).not.toHaveBeenCalled();
+    },
+  );
 
   it('reads a file at the limit', async () => {
     const phone = createTestRuntime();

@@ -47,11 +47,18 @@ describe.each([365, 3])('after the clock was %i days ahead', (dayOffset) => {
   });
 
   it('case 40: today has its workout', () => {
-    expect(getHomeState(records.plan, records.history.getWeek(TODAY), TODAY).kind).toBe('workoutDay');
+    expect(getHomeState(records.plan, records.history.getWeek(TODAY), TODAY).kind).toBe(
+      'workoutDay',
+    );
   });
 
   it('case 40: today has its reminder', () => {
-    const request = { reminderTime: '18:00', today: TODAY, currentTime: '09:00', hasTrainedToday: false };
+    const request = {
+      reminderTime: '18:00',
+      today: TODAY,
+      currentTime: '09:00',
+      hasTrainedToday: false,
+    };
 
     expect(listReminderDates({ ...request, plan: records.plan })[0]).toBe(TODAY);
   });
@@ -59,7 +66,9 @@ describe.each([365, 3])('after the clock was %i days ahead', (dayOffset) => {
   it('case 40: the challenge can be ticked for today', () => {
     tickDay(runtime, records.activeEnrollments.at(-1).id, 1);
 
-    expect(runtime.records.getState().activeEnrollments.at(-1).ticks).toEqual([{ dayNumber: 1, date: TODAY }]);
+    expect(runtime.records.getState().activeEnrollments.at(-1).ticks).toEqual([
+      { dayNumber: 1, date: TODAY },
+    ]);
   });
 
   it('case 40: the workout is counted', () => {
@@ -106,14 +115,17 @@ it('counts a day from a clock that was three days ahead only once it has come', 
   expect(countActiveDays(records, '2027-01-16') - countActiveDays(records, TODAY)).toBe(1);
 });
 
-it.each([-3, -30, -45, -3650])('a clock that is wrong by %i days changes no record', (dayOffset) => {
-  const { runtime, switches } = startSixWeeks();
-  const expected = createSnapshot(runtime.records.getState());
+it.each([-3, -30, -45, -3650])(
+  'a clock that is wrong by %i days changes no record',
+  (dayOffset) => {
+    const { runtime, switches } = startSixWeeks();
+    const expected = createSnapshot(runtime.records.getState());
 
-  switches.setState({ dayOffset });
+    switches.setState({ dayOffset });
 
-  expect(createSnapshot(runtime.records.getState())).toEqual(expected);
-});
+    expect(createSnapshot(runtime.records.getState())).toEqual(expected);
+  },
+);
 
 it("a clock that is set back a year moves none of a new user's records", () => {
   const { runtime, switches } = createTestRuntime();

@@ -31,7 +31,9 @@ describe('a challenge whose remaining days are ticked on 15 February', () => {
   });
 
   it('case 42: is finished on that day', () => {
-    expect(formatFinishDate(getRecords().enrollments[0], '2027-02-20')).toBe('Finished 15 February');
+    expect(formatFinishDate(getRecords().enrollments[0], '2027-02-20')).toBe(
+      'Finished 15 February',
+    );
   });
 
   it.each([
@@ -39,7 +41,9 @@ describe('a challenge whose remaining days are ticked on 15 February', () => {
     ['2027-02-16', 1],
     ['2027-02-17', 0],
   ])('case 42: on %s has %i finished card on Home', (today, expectedCount) => {
-    expect(listJustFinishedEnrollments(getRecords().enrollments, today)).toHaveLength(expectedCount);
+    expect(listJustFinishedEnrollments(getRecords().enrollments, today)).toHaveLength(
+      expectedCount,
+    );
   });
 });
 

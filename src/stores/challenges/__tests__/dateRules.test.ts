@@ -105,7 +105,11 @@ describe('dates in a time zone', () => {
 
         tickDay(runtime, joinAndGetEnrollment(runtime).id, 1);
 
-        const days = listCalendarWeeks(runtime.records.getState().history, getMonthStart(today), today);
+        const days = listCalendarWeeks(
+          runtime.records.getState().history,
+          getMonthStart(today),
+          today,
+        );
         expect(days.flat().filter((day) => day.isActive)).toMatchObject([{ date: today }]);
       }),
       30,

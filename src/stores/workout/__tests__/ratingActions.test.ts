@@ -30,11 +30,15 @@ describe('rateWorkout', () => {
   it('changes every listed exercise, unfinished ones included', () => {
     const { runtime, workout } = rateFirstWorkout('tooHard');
 
-    expect(Object.keys(getOutcome(runtime).training.amounts)).toEqual(workout.exercises.map((item) => item.exerciseId));
+    expect(Object.keys(getOutcome(runtime).training.amounts)).toEqual(
+      workout.exercises.map((item) => item.exerciseId),
+    );
   });
 
   it('case 20: applies a rating that is sent twice once', () => {
-    expect(getOutcome(rateFirstWorkout('tooEasy', 'tooEasy').runtime)).toEqual(getOutcome(rateFirstWorkout('tooEasy').runtime));
+    expect(getOutcome(rateFirstWorkout('tooEasy', 'tooEasy').runtime)).toEqual(
+      getOutcome(rateFirstWorkout('tooEasy').runtime),
+    );
   });
 
   it('changes no amount when the rating is declined', () => {

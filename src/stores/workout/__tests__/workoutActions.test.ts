@@ -16,8 +16,15 @@ const MONDAY = '2027-01-11';
 /** Starts Monday's plan workout and finishes the first `finishedCount` of `exerciseCount`. */
 function playWorkout(finishedCount, exerciseCount = 10) {
   const environment = createTestRuntime({ now: `${MONDAY}T09:00` });
-  const draft = { ...getNextPlanDraft(environment.runtime), exercises: TEN_EXERCISES.slice(0, exerciseCount) };
-  return { ...environment, draft, workout: playExercises(environment.runtime, finishedCount, draft) };
+  const draft = {
+    ...getNextPlanDraft(environment.runtime),
+    exercises: TEN_EXERCISES.slice(0, exerciseCount),
+  };
+  return {
+    ...environment,
+    draft,
+    workout: playExercises(environment.runtime, finishedCount, draft),
+  };
 }
 
 function leaveWorkout(runtime, { id }) {
@@ -45,7 +52,10 @@ describe('starting', () => {
   it("resumes today's workout instead of starting a second", () => {
     const { runtime, workout, draft } = playWorkout(3);
 
-    expect(startWorkout(runtime, draft)).toMatchObject({ id: workout.id, finishedExerciseIds: { length: 3 } });
+    expect(startWorkout(runtime, draft)).toMatchObject({
+      id: workout.id,
+      finishedExerciseIds: { length: 3 },
+    });
   });
 
   it('replaces a workout that was never played with the new draft', () => {
@@ -163,7 +173,9 @@ describe('a workout that is paused in the player from Monday to Wednesday', () =
 
     finishExercises(runtime, workout, 4);
 
-    expect(listWorkouts(runtime)).toMatchObject([{ status: 'skipped', finishedExerciseIds: { length: 4 } }]);
+    expect(listWorkouts(runtime)).toMatchObject([
+      { status: 'skipped', finishedExerciseIds: { length: 4 } },
+    ]);
   });
 });
 
@@ -179,7 +191,10 @@ it('case 49: a workout that ends on a full disk is completed after Retry', () =>
   runtime.records.retryWrite();
 
   expect(readRecords(environment)).toMatchObject({
-    summary: { completedWorkoutCount: 1, exercises: { [TEN_EXERCISES[9].exerciseId]: { finishedCount: 1 } } },
+    summary: {
+      completedWorkoutCount: 1,
+      exercises: { [TEN_EXERCISES[9].exerciseId]: { finishedCount: 1 } },
+    },
     preferences: { cautions: ['neck'] },
   });
 });
