@@ -1,10 +1,14 @@
 import { md5 } from '@noble/hashes/legacy';
 import { bytesToHex } from '@noble/hashes/utils';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, entries, get, set } from 'idb-keyval';
 
-import type { MediaDirectory } from '@/services/mediaCache/directoryMediaCache';
+import type { DirectoryEntry, MediaDirectory } from '@/services/mediaCache/directoryMediaCache';
 
 import type { SwitchesStore } from '../switches';
+
+function toEntry([name, blob]: [string, Blob]): DirectoryEntry {
+  return { name, uri: URL.createObjectURL(blob) };
+}
 
 /** Keeps the files in IndexedDB, so that they survive a reload. */
 export function createBrowserMediaDirectory(switches: SwitchesStore): MediaDirectory {
@@ -21,11 +25,8 @@ export function createBrowserMediaDirectory(switches: SwitchesStore): MediaDirec
   }
 
   return {
-    listNames: () => keys<string>(store),
-    async describe(name) {
-      const blob = await getBlob(name);
-      return { size: blob.size, uri: URL.createObjectURL(blob) };
-    },
+    listEntries: async () => (await entries<string, Blob>(store)).map(toEntry),
+    getUri: async (name) => URL.createObjectURL(await getBlob(name)),
     computeMd5: async (name) => bytesToHex(md5(await readBytes(name))),
     readBytes,
     async download({ url, headers }, name, signal) {

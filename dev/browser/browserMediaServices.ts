@@ -1,56 +1,39 @@
 import { Asset } from 'expo-asset';
+import { createAudioPlayer } from 'expo-audio';
 
-import { voiceAssets } from '@/catalog/voiceAssets';
-import type { TrackLayout } from '@/engines/workout/trackLayout';
-import { TrackWriteError, type CoachAudio } from '@/services/coachAudio/coachAudio';
-import {
-  createTrackPlayer,
-  openAudioPlayer,
-  type TrackFile,
-} from '@/services/coachAudio/trackPlayer';
+import type { AudioPlatform } from '@/services/coachAudio/audioPlatform';
+import { TrackWriteError } from '@/services/coachAudio/coachAudio';
+import { createCoachAudio } from '@/services/coachAudio/createCoachAudio';
 import { createDirectoryMediaCache } from '@/services/mediaCache/directoryMediaCache';
 import type { Services } from '@/services/services';
 
-import { joinTrackChunks } from '../joinTrackChunks';
 import type { SwitchesStore } from '../switches';
 import { createBrowserMediaDirectory } from './browserMediaDirectory';
 
-async function fetchAsset(moduleId: number): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(moduleId).uri);
+async function fetchAsset(assetId: number): Promise<Uint8Array> {
+  const response = await fetch(Asset.fromModule(assetId).uri);
   return new Uint8Array(await response.arrayBuffer());
 }
 
-function createTrackBlob(layout: TrackLayout): TrackFile {
-  const uri = URL.createObjectURL(new Blob([joinTrackChunks(layout)], { type: 'audio/wav' }));
-  return { uri, remove: () => URL.revokeObjectURL(uri) };
-}
-
-function createBrowserCoachAudio(switches: SwitchesStore): CoachAudio {
-  // Fetched at launch, because a phone has these clips in its bundle when it goes offline.
-  const bundledClips = new Map(
-    Object.entries(voiceAssets).map(([clipId, moduleId]) => [clipId, fetchAsset(moduleId)]),
-  );
-
+function createBrowserAudioPlatform(switches: SwitchesStore): AudioPlatform {
   return {
-    readBundledClip: (clipId) => bundledClips.get(clipId) ?? fetchAsset(voiceAssets[clipId]),
-    async openTrack(layout, options) {
+    readAsset: fetchAsset,
+    writeFile(content) {
       if (switches.getState().storageFault === 'diskFull') {
         throw new TrackWriteError('storageFault is "diskFull"');
       }
-      const file = createTrackBlob(layout);
-      const player = await openAudioPlayer(file.uri, options);
-      const applyPlaybackRate = (): void =>
-        player.setPlaybackRate(switches.getState().playbackRate);
-      applyPlaybackRate();
-      const unsubscribe = switches.subscribe(applyPlaybackRate);
-      const track = createTrackPlayer(player, file, options);
-      return {
-        ...track,
-        release() {
-          unsubscribe();
-          track.release();
-        },
-      };
+      const uri = URL.createObjectURL(new Blob([content], { type: 'audio/mpeg' }));
+      return { uri, remove: () => URL.revokeObjectURL(uri) };
+    },
+    createPlayer(source, options) {
+      const player = createAudioPlayer(source, options);
+      // Applied at each status, because the switch can change and a new source resets the rate.
+      player.addListener('playbackStatusUpdate', () => {
+        const { playbackRate } = switches.getState();
+        if (!player.loop && player.playbackRate !== playbackRate)
+          player.setPlaybackRate(playbackRate);
+      });
+      return player;
     },
   };
 }
@@ -67,7 +50,7 @@ export function createBrowserMediaServices(
 ): Pick<Services, 'coachAudio' | 'mediaCache'> {
   window.addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
   return {
-    coachAudio: createBrowserCoachAudio(switches),
+    coachAudio: createCoachAudio(createBrowserAudioPlatform(switches)),
     mediaCache: createDirectoryMediaCache(createBrowserMediaDirectory(switches)),
   };
 }

@@ -3,15 +3,9 @@ import { createHash } from 'node:crypto';
 /** The content of every file by URI. A directory exists when it holds a file. */
 export const files = new Map<string, Buffer>();
 
-export const writeBytes = jest.fn((uri, offset, bytes) => {
-  const content = Buffer.alloc(Math.max(files.get(uri).length, offset + bytes.length));
-  content.set(files.get(uri));
-  content.set(bytes, offset);
-  files.set(uri, content);
-});
+export const writeFile = jest.fn((uri, bytes) => void files.set(uri, Buffer.from(bytes)));
 
 export const Paths = { cache: 'cache', document: 'documents', availableDiskSpace: Infinity };
-export const FileMode = { ReadWrite: 'rw' };
 
 function joinUri(parts) {
   return parts.map((part) => part.uri ?? part).join('/');
@@ -29,9 +23,6 @@ export class File {
   get exists() {
     return files.has(this.uri);
   }
-  get size() {
-    return files.get(this.uri).length;
-  }
   get md5() {
     return createHash('md5').update(files.get(this.uri)).digest('hex');
   }
@@ -48,13 +39,8 @@ export class File {
     files.set(destination.uri, files.get(this.uri));
     this.delete();
   }
-  open() {
-    const handle = {
-      offset: 0,
-      writeBytes: (bytes) => writeBytes(this.uri, handle.offset, bytes),
-      close() {},
-    };
-    return handle;
+  write(bytes) {
+    writeFile(this.uri, bytes);
   }
 }
 

@@ -5,7 +5,7 @@ const LOOP_SECONDS = 3;
 
 /** Models the part of expo-video's player that the app uses. Every source loads. */
 function createVideoPlayer() {
-  const listeners = new Set();
+  const listeners = { statusChange: new Set(), timeUpdate: new Set() };
   return {
     uri: undefined,
     playing: false,
@@ -20,11 +20,19 @@ function createVideoPlayer() {
     async replaceAsync({ uri }) {
       await Promise.resolve();
       Object.assign(this, { uri, currentTime: 0, duration: LOOP_SECONDS });
-      listeners.forEach((listener) => listener({ status: 'readyToPlay' }));
+      listeners.statusChange.forEach((listener) => listener({ status: 'readyToPlay' }));
     },
-    addListener(_, listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
+    addListener(eventName, listener) {
+      listeners[eventName].add(listener);
+      return { remove: () => listeners[eventName].delete(listener) };
+    },
+    /** Plays for `seconds`. Like iOS, it loses `loopGapSeconds` to a seek at the end of each loop. */
+    advance(seconds, loopGapSeconds) {
+      this.currentTime += seconds;
+      if (this.currentTime >= this.duration + loopGapSeconds) {
+        this.currentTime -= this.duration + loopGapSeconds;
+      }
+      listeners.timeUpdate.forEach((listener) => listener({ currentTime: this.currentTime }));
     },
   };
 }

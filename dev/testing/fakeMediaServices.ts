@@ -1,17 +1,20 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { catalog } from '@/catalog/catalog';
+import { getMusicKey } from '@/engines/script/mediaKeys';
 import { createDirectoryMediaCache } from '@/services/mediaCache/directoryMediaCache';
+import { getVideoKey } from '@/stores/media/mediaKeys';
+import { MUSIC_LOOP_IDS } from '@/types/coach';
 
-const ROOT_DIRECTORY = join(__dirname, '../..');
+import { readClipFile } from './trackFixtures';
+
 const STATUS_INTERVAL_MS = 250;
 
-/** Reads a real clip by its bundled id or its media key. */
-export function readClipFile(clipId: string) {
-  const path = clipId.endsWith('.wav') ? `server/media/${clipId}` : `assets/voice/${clipId}.wav`;
-  return readFileSync(join(ROOT_DIRECTORY, path));
+/** Returns whether the fake track plays the clip. */
+export function hasClip({ file }, clipId: string, voice = 'female') {
+  return Buffer.from(file.buffer).includes(readClipFile(clipId, voice));
 }
 
 function computeMd5(bytes: Uint8Array) {
@@ -19,10 +22,11 @@ function computeMd5(bytes: Uint8Array) {
 }
 
 /** A track that advances with the fake timers and reports its status as a phone does. */
-function createFakeTrack(layout, options) {
+function createFakeTrack(file, options) {
   const track = {
-    layout,
+    file,
     options,
+    music: options.music,
     positionSeconds: 0,
     isPlaying: false,
     isReleased: false,
@@ -30,6 +34,10 @@ function createFakeTrack(layout, options) {
     pause: () => void (track.isPlaying = false),
     seek: jest.fn(async (positionSeconds) => void (track.positionSeconds = positionSeconds)),
     getStatus: () => ({ positionSeconds: track.positionSeconds, isPlaying: track.isPlaying }),
+    replaceTrack: jest.fn(async (newFile) => {
+      Object.assign(track, { file: newFile, positionSeconds: 0, isPlaying: false });
+    }),
+    setMusic: (music) => void (track.music = music),
     emitStatus: () => options.onStatus(track.getStatus()),
     release() {
       clearInterval(interval);
@@ -48,9 +56,15 @@ function createFakeCoachAudio() {
   const coachAudio = {
     /** The track that was opened last. */
     track: undefined,
-    readBundledClip: async (clipId) => readClipFile(clipId),
-    openTrack: jest.fn(async (layout, options) => {
-      coachAudio.track = createFakeTrack(layout, options);
+    /** The sample that is playing, with its volume. */
+    sample: undefined,
+    readBundledClip: async (clipId, voice) => readClipFile(clipId, voice),
+    openSample: async (source) => ({
+      play: (volume) => void (coachAudio.sample = { ...source, volume }),
+      release: () => void (coachAudio.sample = undefined),
+    }),
+    openTrack: jest.fn(async (file, options) => {
+      coachAudio.track = createFakeTrack(file, options);
       return coachAudio.track;
     }),
   };
@@ -59,12 +73,13 @@ function createFakeCoachAudio() {
 
 function createMemoryDirectory() {
   const files = new Map();
+  const getUri = (name) => `file:///media/${name}`;
   const directory = {
     files,
     /** Answers a download. `serveMedia` implements it. */
     fetchBytes: jest.fn(),
-    listNames: async () => [...files.keys()],
-    describe: async (name) => ({ size: files.get(name).length, uri: `file:///media/${name}` }),
+    listEntries: async () => [...files.keys()].map((name) => ({ name, uri: getUri(name) })),
+    getUri: async (name) => getUri(name),
     computeMd5: async (name) => computeMd5(files.get(name)),
     readBytes: async (name) => files.get(name),
     async download({ url }, name, signal) {
@@ -92,22 +107,50 @@ export function createFakeMediaServices() {
   };
 }
 
+let serverClips;
+const md5Values = new WeakMap();
+
+/** Read once per test file, because there are thousands. */
+function readServerClips() {
+  const directory = join(__dirname, '../../server/media');
+  serverClips ??= readdirSync(directory)
+    .filter((key) => key.endsWith('.mp3'))
+    .map((key) => [key, readFileSync(join(directory, key))]);
+  return serverClips;
+}
+
+function describeFile([key, bytes]) {
+  if (!md5Values.has(bytes)) md5Values.set(bytes, computeMd5(bytes));
+  return { key, size: bytes.length, md5: md5Values.get(bytes) };
+}
+
 /**
- * Makes the fake API serve the real voice clips and a stub for each video. Returns the served
- * bytes by key, which a test may change.
+ * Makes the fake API serve the real voice clips, and a stub for each video and music loop. Returns
+ * the served bytes by key, which a test may change.
  */
 export function serveMedia({ api, mediaCache }) {
-  const servedFiles = new Map(
-    catalog.exercises.flatMap(({ nameAudioKey, cueAudioKey, demoVideoKey }) => [
-      [nameAudioKey, readClipFile(nameAudioKey)],
-      [cueAudioKey, readClipFile(cueAudioKey)],
-      [demoVideoKey, Buffer.from(demoVideoKey)],
+  const stubKeys = [
+    ...catalog.exercises.flatMap((exercise) => [
+      getVideoKey(exercise, 'light'),
+      getVideoKey(exercise, 'dark'),
     ]),
-  );
-  api.getMediaManifest = jest.fn(async () =>
-    [...servedFiles].map(([key, bytes]) => ({ key, size: bytes.length, md5: computeMd5(bytes) })),
-  );
+    ...MUSIC_LOOP_IDS.map(getMusicKey),
+  ];
+  const servedFiles = new Map([
+    ...readServerClips(),
+    ...stubKeys.map((key) => [key, Buffer.from(key)]),
+  ]);
+  api.getMediaManifest = jest.fn(async () => [...servedFiles].map(describeFile));
   api.getMediaRequest = (key) => ({ url: key, headers: {} });
   mediaCache.directory.fetchBytes.mockImplementation(async (key) => servedFiles.get(key));
   return servedFiles;
+}
+
+/** Makes `mock` answer as it did, `delayMs` later. */
+export function delayResponses(mock, delayMs) {
+  const respond = mock.getMockImplementation();
+  mock.mockImplementation(async (...parameters) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return respond(...parameters);
+  });
 }

@@ -10,16 +10,20 @@ export const TWO_SIDED_HOLD = { exerciseId: 'hamstring-stretch', amount: 15, set
 
 /** Each lasts `EXERCISE_SECONDS`, its introduction included. */
 export const TEN_EXERCISES = catalog.exercises
-  .filter(({ mode, sides }) => mode === 'reps' && sides === 1)
+  .filter(({ secondsPerRep, sides }) => secondsPerRep === 3 && sides === 1)
   .slice(0, 10)
   .map(({ id }) => ({ exerciseId: id, amount: 8, sets: 1 }));
 export const EXERCISE_SECONDS = 44;
 
 /** Starts today's plan workout with `exercises` in place of the generated ones. */
-export function startTestWorkout(runtime: Runtime, exercises: WorkoutExercise[]) {
+export function startTestWorkout(
+  runtime: Runtime,
+  exercises: WorkoutExercise[],
+  newExerciseId?: string,
+) {
   const { plan, profile } = runtime.records.getState();
   return startWorkout(runtime, {
-    source: { kind: 'plan', planId: plan.id, areas: profile.areas },
+    source: { kind: 'plan', planId: plan.id, areas: profile.areas, newExerciseId },
     exercises,
   });
 }

@@ -2,31 +2,54 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
 import type { Switches } from '../../dev/switches';
+import { expireSignIn } from '../support/apiFaults';
 import { openScenario, pressControl, setSwitch } from '../support/fixtures';
 import { startWorkout, waitForPlayback } from '../support/player';
 
 const LANDSCAPE = { width: 844, height: 390 };
+const SMALL_LANDSCAPE = { width: 667, height: 375 };
 /** Keeps the player in one segment for as long as a capture takes. */
 const SLOW_PLAYBACK = { playbackRate: 0.1 };
-/** Leads to a two-sided exercise with a long name. */
-const SKIP_COUNT = 5;
-const MEDIA_FILE_URL = /\/media\/.+\.(wav|mp4)$/;
+const TWO_SIDED_REPETITIONS = /reps each side$/;
+const HOLD = /\d sec/;
+const MEDIA_FILE_URL = /\/media\/.+\.(mp3|mp4|m4a)$/;
 
-async function openRest(page: Page, switches?: Partial<Switches>) {
+/** Skips to the rest before the first exercise whose amount matches `amountPattern`. */
+async function openRest(page: Page, amountPattern: RegExp, switches?: Partial<Switches>) {
   await startWorkout(page, { ...SLOW_PLAYBACK, ...switches });
-  await page.getByRole('button', { name: 'Skip' }).click({ clickCount: SKIP_COUNT });
+  const amount = page.getByText(amountPattern).filter({ visible: true });
+  do await pressControl(page, 'Skip');
+  while (!(await amount.isVisible()));
+  if (!switches?.networkType)
+    await expect(page.getByRole('img', { name: /^Video of/ })).toBeVisible();
 }
 
-async function openWork(page: Page, switches?: Partial<Switches>) {
-  await openRest(page, switches);
+async function openWork(page: Page, amountPattern: RegExp, switches?: Partial<Switches>) {
+  await openRest(page, amountPattern, switches);
   await pressControl(page, 'Start now');
 }
 
-function createLandscapeOpener(open: (page: Page) => Promise<void>) {
+/** Only a caption ends with a full stop. */
+async function waitForCaption(page: Page) {
+  await expect(
+    page
+      .getByText(/[a-z]\.$/)
+      .filter({ visible: true })
+      .last(),
+  ).toBeVisible({ timeout: 60_000 });
+}
+
+function createOpener(open: typeof openWork, amountPattern: RegExp, viewport?: typeof LANDSCAPE) {
   return async (page: Page) => {
-    await page.setViewportSize(LANDSCAPE);
-    await open(page);
+    if (viewport) await page.setViewportSize(viewport);
+    await open(page, amountPattern);
+    await waitForCaption(page);
   };
+}
+
+async function openHangingDownload(page: Page) {
+  await page.route(MEDIA_FILE_URL, () => undefined);
+  await startWorkout(page, SLOW_PLAYBACK);
 }
 
 async function openDownloads(page: Page) {
@@ -38,35 +61,62 @@ async function openDownloads(page: Page) {
 }
 
 export const playerStates: ScreenState[] = [
-  { name: 'player-rest', open: openRest },
-  { name: 'player-work', open: openWork },
-  { name: 'player-rest-landscape', open: createLandscapeOpener(openRest) },
-  { name: 'player-work-landscape', open: createLandscapeOpener(openWork) },
-  { name: 'player-rest-offline', open: (page) => openRest(page, { networkType: 'none' }) },
+  { name: 'player-rest', open: createOpener(openRest, TWO_SIDED_REPETITIONS) },
+  { name: 'player-work', open: createOpener(openWork, TWO_SIDED_REPETITIONS) },
+  { name: 'player-work-hold', open: createOpener(openWork, HOLD) },
+  { name: 'player-rest-landscape', open: createOpener(openRest, TWO_SIDED_REPETITIONS, LANDSCAPE) },
+  { name: 'player-work-landscape', open: createOpener(openWork, TWO_SIDED_REPETITIONS, LANDSCAPE) },
+  { name: 'player-hold-landscape', open: createOpener(openWork, HOLD, SMALL_LANDSCAPE) },
+  { name: 'player-rest-offline', open: (page) => openRest(page, HOLD, { networkType: 'none' }) },
+  {
+    name: 'player-rest-offline-landscape',
+    async open(page) {
+      await page.setViewportSize(SMALL_LANDSCAPE);
+      await openRest(page, HOLD, { networkType: 'none' });
+    },
+  },
   {
     name: 'player-paused-offline',
     async open(page) {
-      await openWork(page, { networkType: 'none' });
+      await openWork(page, TWO_SIDED_REPETITIONS, { networkType: 'none' });
       await pressControl(page, 'Pause');
       await expect(page.getByRole('button', { name: 'How to do it' })).toBeVisible();
     },
   },
   {
-    name: 'player-downloading',
+    name: 'player-signed-out',
     async open(page) {
-      await page.route(MEDIA_FILE_URL, () => undefined);
-      await startWorkout(page);
-      await expect(page.getByRole('button', { name: 'Start anyway' })).toBeVisible();
+      await openScenario(page, 'subscribed', { switches: SLOW_PLAYBACK });
+      await expireSignIn(page);
+      await pressControl(page, /^Start/);
+      await expect(page.getByText('Sign in to download this exercise')).toBeVisible();
+    },
+  },
+  {
+    name: 'player-late-voice',
+    async open(page) {
+      await openHangingDownload(page);
+      await expect(page.getByText('Names and instructions are on their way')).toBeVisible();
     },
   },
   {
     name: 'player-disk-full',
     async open(page) {
-      await page.route(MEDIA_FILE_URL, () => undefined);
-      await startWorkout(page);
+      await startWorkout(page, { ...SLOW_PLAYBACK, networkType: 'none' });
       await setSwitch(page, /storage/i, 'diskFull');
-      await pressControl(page, 'Start anyway');
+      // A change of the coaching writes a new track.
+      await pressControl(page, 'Sound');
+      await pressControl(page, 'Brief', 'radio');
+      await pressControl(page, 'Carry on');
       await expect(page.getByText('Your phone is out of space')).toBeVisible();
+    },
+  },
+  {
+    name: 'player-sound-sheet',
+    async open(page) {
+      await openWork(page, TWO_SIDED_REPETITIONS);
+      await pressControl(page, 'Sound');
+      await expect(page.getByRole('button', { name: 'Carry on' })).toBeVisible();
     },
   },
   {
@@ -78,11 +128,11 @@ export const playerStates: ScreenState[] = [
     },
   },
   {
-    name: 'player-closing',
+    name: 'player-skipped-moves',
     async open(page) {
-      await startWorkout(page, { ...SLOW_PLAYBACK, networkType: 'none' });
+      await startWorkout(page, { networkType: 'none' });
       const skipButton = page.getByRole('button', { name: 'Skip' });
-      while (await skipButton.isEnabled()) await skipButton.click();
+      while (await skipButton.isVisible()) await skipButton.click();
     },
   },
   { name: 'player-downloads', open: openDownloads },

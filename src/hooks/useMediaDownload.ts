@@ -1,18 +1,16 @@
 import { useEffect } from 'react';
 
-import { downloadMedia, listMissingKeys, loadMediaFiles } from '@/stores/media/mediaActions';
+import { downloadMissingMedia } from '@/stores/media/mediaDownloads';
 
 import { useRuntime } from './useRuntime';
 
 /** Downloads `key` on any connection while it is missing, and tries again when the network changes. */
-export function useMediaDownload(key: string): void {
+export function useMediaDownload(key: string | undefined): void {
   const runtime = useRuntime();
   useEffect(() => {
-    async function downloadMissingFile(): Promise<void> {
-      await loadMediaFiles(runtime);
-      await downloadMedia(runtime, listMissingKeys(runtime, [key]));
-    }
-    void downloadMissingFile();
-    return runtime.services.network.subscribe(downloadMissingFile);
+    if (!key) return undefined;
+    const downloadFile = (): void => void downloadMissingMedia(runtime, [key]);
+    downloadFile();
+    return runtime.services.network.subscribe(downloadFile);
   }, [runtime, key]);
 }

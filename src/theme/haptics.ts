@@ -5,6 +5,7 @@ import {
   notificationAsync,
   selectionAsync,
 } from 'expo-haptics';
+import { AppState } from 'react-native';
 
 const HAPTICS = {
   light: () => impactAsync(ImpactFeedbackStyle.Light),
@@ -17,5 +18,7 @@ const HAPTICS = {
 export type HapticName = keyof typeof HAPTICS;
 
 export function playHaptic(name: HapticName): void {
+  // Android would go on vibrating while the phone is locked.
+  if (AppState.currentState === 'background') return;
   void HAPTICS[name]();
 }

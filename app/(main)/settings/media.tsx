@@ -19,7 +19,7 @@ import { clearMedia } from '@/stores/media/mediaActions';
 export default function MediaSettingsRoute(): ReactElement {
   const runtime = useRuntime();
   const byteCount = useMediaSize();
-  const isDiskFull = useMedia((state) => state.isDiskFull);
+  const isDiskFull = useMedia((state) => state.refusal === 'diskFull');
   const [removalStep, setRemovalStep] = useState<'confirming' | 'removing'>();
 
   async function removeDownloads(): Promise<void> {

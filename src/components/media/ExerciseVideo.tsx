@@ -3,15 +3,17 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
-import { useLoopingVideo, type LoopingVideoOptions } from '@/hooks/useLoopingVideo';
-import { useMedia } from '@/hooks/useMedia';
 import type { Exercise } from '@/types/catalog';
+
+import { useLoopingVideo, type LoopingVideoOptions } from './useLoopingVideo';
+import { useVideoFile } from './useVideoFile';
 
 // The player, not a prop, carries the source, so the view never needs to render again.
 const MemoizedVideoView = memo(VideoView);
 
 interface ExerciseVideoProps extends Omit<LoopingVideoOptions, 'uri'> {
   exercise: Exercise;
+  variant?: 'stage' | 'panel';
   isMirrored?: boolean;
   /** Sets the size. The picture fits inside it. */
   style?: StyleProp<ViewStyle>;
@@ -20,19 +22,20 @@ interface ExerciseVideoProps extends Omit<LoopingVideoOptions, 'uri'> {
 /** An exercise's downloaded video, covered by its still for as long as the video cannot play. */
 export function ExerciseVideo({
   exercise,
+  variant = 'stage',
   isMirrored = false,
   style,
   ...playback
 }: ExerciseVideoProps): ReactElement {
-  const uri = useMedia(({ files }) => files[exercise.demoVideoKey]?.uri);
+  const { uri, themeName } = useVideoFile(exercise);
   const { player, isReady, markReady } = useLoopingVideo({ uri, ...playback });
   return (
     <ExercisePicture
       exerciseId={exercise.id}
-      variant="stage"
+      variant={variant}
       isMirrored={isMirrored}
       label={`${isReady ? 'Video' : 'Picture'} of ${exercise.name}`}
-      videoThemeName={isReady ? 'light' : undefined}
+      videoThemeName={isReady ? themeName : undefined}
       style={style}
       video={
         <MemoizedVideoView

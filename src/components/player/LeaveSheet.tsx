@@ -4,10 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatCount } from '@/engines/text/format';
 import { hasReachedCompletion } from '@/engines/workout/workout';
-import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
 import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import type { Workout } from '@/types/workout';
+
+import { usePlayerController, usePlayerState } from './usePlayer';
 
 function formatConsequence(workout: Workout, today: CalendarDate): string {
   const finishedCount = workout.finishedExerciseIds.length;
@@ -22,8 +23,7 @@ function formatConsequence(workout: Workout, today: CalendarDate): string {
 export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
   const controller = usePlayerController();
   const today = useToday();
-  const finishedExerciseIds = usePlayerState((state) => state.finishedExerciseIds);
-  const workout = { ...controller.workout, finishedExerciseIds };
+  const workout = usePlayerState((state) => state.workout);
   const isComplete = hasReachedCompletion(workout);
 
   function resumeWorkout(): void {

@@ -4,8 +4,6 @@ import { useStore } from 'zustand';
 
 import { goBack } from '@/components/ui/navigation';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import { PlayerContext } from '@/hooks/usePlayer';
-import { usePlayerSession } from '@/hooks/usePlayerSession';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
@@ -13,23 +11,35 @@ import type { Workout } from '@/types/workout';
 
 import { LeaveSheet } from './LeaveSheet';
 import { PlayerView } from './PlayerView';
+import { SoundSheet } from './SoundSheet';
+import { PlayerContext } from './usePlayer';
+import { usePlayerSession } from './usePlayerSession';
 
 /** Plays `workout` as it was on mount, then opens its rating or goes back. */
 export function Player({ workout }: { workout: Workout }): ReactElement {
   const { records } = useRuntime();
   const controller = usePlayerSession(workout, formatWorkoutTitle(workout.source));
-  const hasEnded = useStore(controller.store, (state) => state.phase === 'ended');
-  const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
+  const hasEnded = useStore(controller.store, (state) => state.hasEnded);
+  const [openSheet, setOpenSheet] = useState<'leave' | 'sound'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   const requestLeave = useCallback(() => {
     if (controller.store.getState().segment.kind === 'closing') return controller.leave();
     controller.pause();
-    setIsLeaveSheetOpen(true);
+    setOpenSheet('leave');
   }, [controller]);
   useSystemBack(requestLeave);
 
+  const openSound = useCallback(() => {
+    controller.pause();
+    setOpenSheet('sound');
+  }, [controller]);
+
   // Memoised, because the navigation hooks render this component again as the screen opens.
-  const view = useMemo(() => <PlayerView onClose={requestLeave} />, [requestLeave]);
+  const view = useMemo(
+    () => <PlayerView onClose={requestLeave} onOpenSound={openSound} />,
+    [requestLeave, openSound],
+  );
 
   // Waits for focus, since the track can end while an exercise's detail is open above the player.
   useFocusEffect(
@@ -43,7 +53,8 @@ export function Player({ workout }: { workout: Workout }): ReactElement {
   return (
     <PlayerContext value={controller}>
       {view}
-      {isLeaveSheetOpen && !hasEnded && <LeaveSheet onClose={() => setIsLeaveSheetOpen(false)} />}
+      {openSheet === 'leave' && !hasEnded && <LeaveSheet onClose={closeSheet} />}
+      {openSheet === 'sound' && !hasEnded && <SoundSheet onClose={closeSheet} />}
     </PlayerContext>
   );
 }

@@ -1,49 +1,56 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { voiceCueTexts } from '@/catalog/voiceCues';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { usePlayerState } from '@/hooks/usePlayer';
-import type { PlayerState } from '@/stores/player/playerState';
-import { sizes, spacing } from '@/theme';
+import { SHORT_CAPTION_LENGTH } from '@/engines/track/captions';
+import { createThemedStyles, radii, sizes, spacing, type TextVariant } from '@/theme';
 
+import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
-function getCaption({ captionCue, segment }: PlayerState): string {
-  if (captionCue) return captionCue.text;
-  return segment.item?.exercise.formTip ?? voiceCueTexts.closing;
-}
+const TEXT_VARIANTS = {
+  regular: { short: 'cue', long: 'title' },
+  compact: { short: 'label', long: 'caption' },
+} satisfies Record<string, Record<string, TextVariant>>;
+/** Tall enough for the longest sentence, so that a caption neither resizes nor covers the video. */
+const HEIGHTS = { regular: 80, compact: 56 };
 
-/** The coach's current phrase, or the form tip between phrases. `children` replaces it. */
+/** The words that the coach is speaking. `children` replaces them. */
 export function PlayerCaption({ children }: { children?: ReactNode }): ReactElement {
-  const caption = usePlayerState(getCaption);
+  const styles = useStyles();
+  const caption = usePlayerState((state) => state.caption);
   const { isLandscape, isCompact } = usePlayerLayout();
+  const size = isCompact ? 'compact' : 'regular';
   return (
-    <View style={[styles.caption, (isCompact || isLandscape) && styles.compactCaption]}>
-      {children ?? (
-        <>
-          <Icon name="volume-medium" size={24} color="accent" />
-          <Text variant={isCompact ? 'label' : 'cue'} style={styles.text}>
-            {caption}
-          </Text>
-        </>
-      )}
+    <View style={[styles.area, { minHeight: HEIGHTS[size] }]}>
+      {children ??
+        (caption && (
+          <View style={isLandscape && styles.pill}>
+            <Text
+              variant={
+                TEXT_VARIANTS[size][caption.length > SHORT_CAPTION_LENGTH ? 'long' : 'short']
+              }
+              align="center"
+            >
+              {caption}
+            </Text>
+          </View>
+        ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // Tall enough for two lines, so that a longer caption does not resize the video.
-  caption: {
-    flexDirection: 'row',
+const useStyles = createThemedStyles(({ colors }) => ({
+  area: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: 68,
     paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
   },
-  compactCaption: { minHeight: 56, paddingBottom: spacing.xs },
-  text: { flexShrink: 1 },
-});
+  pill: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,20 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { TopBar } from '@/components/ui/TopBar';
-import type { Segment } from '@/engines/workout/segments';
 import { hasReachedCompletion } from '@/engines/workout/workout';
-import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
-import { sizes, spacing } from '@/theme';
+import type { PlayerState } from '@/stores/player/playerState';
+import { spacing } from '@/theme';
 
+import { formatSet } from './segmentLabels';
+import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 import { WorkoutProgress } from './WorkoutProgress';
 
-/** A longer title would take a second line from the video. */
-const MAX_LARGE_TITLE_LENGTH = 15;
+/** A longer title would not fit one line between the buttons. */
+const MAX_LARGE_TITLE_LENGTHS = { portrait: 14, landscape: 10 };
 
-function getTitle(segment: Segment, isComplete: boolean): string {
+export interface PlayerHeaderProps {
+  onClose: () => void;
+  onOpenSound: () => void;
+}
+
+function getTitle({ segment, workout }: PlayerState): string {
   switch (segment.kind) {
     case 'introduction':
       return segment.startSeconds === 0 ? 'Get ready' : 'Rest';
@@ -25,51 +31,56 @@ function getTitle(segment: Segment, isComplete: boolean): string {
     case 'work':
       return segment.item.exercise.name;
     case 'closing':
-      return isComplete ? 'Well done' : "That's the end";
+      return hasReachedCompletion(workout) ? 'Well done' : "That's the end";
   }
 }
 
-export function PlayerHeader({ onClose }: { onClose: () => void }): ReactElement {
-  const { workout } = usePlayerController();
-  const { exercises } = workout;
-  const isComplete = usePlayerState(({ finishedExerciseIds }) =>
-    hasReachedCompletion({ ...workout, finishedExerciseIds }),
+function PlayerTitle(): ReactElement {
+  const title = usePlayerState(getTitle);
+  const setLabel = usePlayerState(({ segment }) =>
+    segment.kind === 'work' ? formatSet(segment) : undefined,
   );
-  const segment = usePlayerState((state) => state.segment);
-  const { isCompact } = usePlayerLayout();
-  const title = getTitle(segment, isComplete);
-  const exerciseIndex = exercises.findIndex(
-    ({ exerciseId }) => exerciseId === segment.item?.exercise.id,
+  const { isLandscape, isCompact } = usePlayerLayout();
+  const maxLength = MAX_LARGE_TITLE_LENGTHS[isLandscape ? 'landscape' : 'portrait'];
+  const align = isLandscape ? undefined : 'center';
+  return (
+    <View style={styles.title}>
+      <Text
+        variant="headline"
+        role="heading"
+        align={align}
+        style={(isCompact || title.length > maxLength) && styles.smallTitle}
+      >
+        {title}
+      </Text>
+      {setLabel && (
+        <Text variant="labelSmall" color="textMuted" align={align} maxFontSizeMultiplier={1.3}>
+          {setLabel}
+        </Text>
+      )}
+    </View>
   );
+}
 
+export function PlayerHeader({ onClose, onOpenSound }: PlayerHeaderProps): ReactElement {
+  const { isLandscape } = usePlayerLayout();
+  const closeButton = <IconButton icon="close" label="Close" onPress={onClose} />;
   return (
     <View style={styles.header}>
-      <TopBar
-        leading="close"
-        onLeadingPress={onClose}
-        trailing={
-          segment.item && (
-            <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
-              {`${exerciseIndex + 1} of ${exercises.length}`}
-            </Text>
-          )
-        }
-      >
-        <Text
-          variant="headline"
-          role="heading"
-          align="center"
-          style={(isCompact || title.length > MAX_LARGE_TITLE_LENGTH) && styles.compact}
-        >
-          {title}
-        </Text>
-      </TopBar>
+      <View style={styles.bar}>
+        {!isLandscape && closeButton}
+        <PlayerTitle />
+        <IconButton icon="volume-medium-outline" label="Sound" onPress={onOpenSound} />
+        {isLandscape && closeButton}
+      </View>
       <WorkoutProgress />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
-  compact: { fontSize: 22, lineHeight: 24 },
+  header: { gap: spacing.xxs },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1 },
+  smallTitle: { fontSize: 20, lineHeight: 24 },
 });

@@ -1,56 +1,54 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
 import { useMedia } from '@/hooks/useMedia';
-import { usePlayerController } from '@/hooks/usePlayer';
-import type { PlayerNoticeKind } from '@/hooks/usePlayerNotice';
-import { listVoiceKeys } from '@/stores/player/composeTrack';
+import { sizes, spacing } from '@/theme';
+
+import { usePlayerController } from './usePlayer';
+import { usePlayerNotice, type PlayerNoticeKind } from './usePlayerNotice';
 
 const FAILURES = {
   diskFull: {
     title: 'Your phone is out of space',
-    text: "The coach needs about 40 MB. Free some up and try again. What you've done is kept.",
+    text: "The coach needs about 20 MB. Free some up and try again. What you've done is kept.",
   },
   failed: { title: "The coach couldn't play", text: "Try again. What you've done is kept." },
 };
 
-function VoiceDownload(): ReactElement {
-  const { timeline, skipVoiceWait } = usePlayerController();
-  const voiceKeys = listVoiceKeys(timeline);
-  const arrivedCount = useMedia(({ files }) => voiceKeys.filter((key) => files[key]).length);
-  return (
-    <Card>
-      <Text variant="label">Downloading your coach</Text>
-      <ProgressBar label="Download" value={arrivedCount} max={voiceKeys.length} />
-      <Button title="Start anyway" variant="tonal" onPress={skipVoiceWait} />
-    </Card>
-  );
-}
+const MISSING_MEDIA_CAUSES = {
+  offline: { icon: 'cloud-offline-outline', title: 'Media unavailable offline' },
+  signedOut: { icon: 'person-circle-outline', title: 'Sign in to download this exercise' },
+  diskFull: { title: 'No space to download this exercise' },
+} as const;
 
 function MissingMediaBanner({ consequence }: { consequence: string }): ReactElement {
-  const isDiskFull = useMedia((state) => state.isDiskFull);
-  return (
-    <Banner
-      icon={isDiskFull ? undefined : 'cloud-offline-outline'}
-      title={isDiskFull ? 'No space to download this exercise' : 'Media unavailable offline'}
-      text={`${consequence} Counting carries on.`}
-    />
-  );
+  const cause = useMedia((state) => state.refusal ?? 'offline');
+  return <Banner {...MISSING_MEDIA_CAUSES[cause]} text={`${consequence} Counting carries on.`} />;
 }
 
-export function PlayerNotice({ kind }: { kind: PlayerNoticeKind }): ReactElement {
-  const { play } = usePlayerController();
+function NoticeBanner({ kind }: { kind: PlayerNoticeKind }): ReactElement {
+  const { play, skipDownloadWait } = usePlayerController();
   switch (kind) {
     case 'downloading':
-      return <VoiceDownload />;
-    case 'noVideo':
-      return <MissingMediaBanner consequence="You'll see a still picture." />;
+      return (
+        <Banner icon="cloud-download-outline" title="Downloading your coach">
+          <Button title="Start anyway" variant="link" onPress={skipDownloadWait} />
+        </Banner>
+      );
+    case 'lateVoice':
+      return (
+        <Banner
+          icon="cloud-download-outline"
+          title="Names and instructions are on their way"
+          text="They'll join in. Counting carries on."
+        />
+      );
     case 'noVoice':
-      return <MissingMediaBanner consequence="Read the steps on screen." />;
+      return <MissingMediaBanner consequence="No instructions." />;
+    case 'noVideo':
+      return <MissingMediaBanner consequence="No video." />;
     case 'diskFull':
     case 'failed':
       return (
@@ -60,3 +58,17 @@ export function PlayerNotice({ kind }: { kind: PlayerNoticeKind }): ReactElement
       );
   }
 }
+
+export function PlayerNotice(): ReactElement | null {
+  const kind = usePlayerNotice();
+  if (!kind) return null;
+  return (
+    <View style={styles.notice}>
+      <NoticeBanner kind={kind} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.xs, marginHorizontal: sizes.gutter },
+});

@@ -1,103 +1,68 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
-import type { ExerciseSegment } from '@/engines/workout/segments';
-import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { RestRing } from './RestRing';
-import { formatSet, formatSide } from './segmentLabels';
+import { usePlayerController, usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
-import { WorkCounter } from './WorkCounter';
+import { WorkReadout } from './WorkReadout';
 
-const RING_SIZES = { compact: 96, portrait: 128, landscape: 168 };
+const RING_SIZES = { portrait: 168, landscape: 128 };
 
-interface PlayerReadoutProps {
-  /** False when the rest's ring is shown above the video. */
-  hasRing: boolean;
-}
-
-function WorkReadout({ segment }: { segment: ExerciseSegment }): ReactElement {
-  const styles = useStyles();
-  const { isLandscape, isCompact, isNarrow } = usePlayerLayout();
-  const variant = isCompact || isLandscape || isNarrow ? 'figure' : 'playerLabel';
-  const isStacked = useHasLargeText() || isLandscape;
-  const side = formatSide(segment);
+function RestReadout(): ReactElement {
+  const { endRest, restartRest } = usePlayerController();
+  const { isLandscape, isCompact, scale } = usePlayerLayout();
+  const isDense = isLandscape || isCompact;
   return (
-    <View>
-      <WorkCounter item={segment.item} />
-      <View style={isStacked ? styles.stackedLabels : styles.labels}>
-        {side && <Text variant={variant}>{side}</Text>}
-        {side && !isStacked && <View style={styles.divider} />}
-        <Text variant={variant} color="textMuted">
-          {formatSet(segment)}
-        </Text>
+    <View style={styles.rest}>
+      <RestRing size={scale * RING_SIZES[isLandscape ? 'landscape' : 'portrait']} />
+      <View style={[styles.buttons, isDense && styles.denseButtons]}>
+        <Button
+          title="More time"
+          icon={isLandscape ? undefined : 'add'}
+          variant="successOutline"
+          onPress={restartRest}
+          style={[styles.button, isDense && styles.denseButton]}
+        />
+        <Button
+          title="Start now"
+          variant="success"
+          onPress={endRest}
+          style={[styles.button, isDense && styles.denseButton]}
+        />
       </View>
     </View>
   );
 }
 
-function RestReadout({ hasRing }: PlayerReadoutProps): ReactElement {
-  const styles = useStyles();
-  const { endRest } = usePlayerController();
-  const isDownloading = usePlayerState((state) => state.phase === 'downloading');
-  const { isLandscape, isCompact } = usePlayerLayout();
-  const orientation = isLandscape ? 'landscape' : 'portrait';
-  return (
-    <View style={[styles.rest, !isLandscape && styles.restRow]}>
-      {hasRing && <RestRing size={RING_SIZES[isCompact ? 'compact' : orientation]} />}
-      <Button
-        title="Start now"
-        variant="secondary"
-        isDisabled={isDownloading}
-        onPress={endRest}
-        style={styles.startButton}
-      />
-    </View>
-  );
-}
-
 function ClosingReadout(): ReactElement {
-  const styles = useStyles();
-  const exerciseCount = usePlayerController().workout.exercises.length;
-  const finishedCount = usePlayerState((state) => state.finishedExerciseIds.length);
+  const { exercises, finishedExerciseIds } = usePlayerState((state) => state.workout);
+  const { isCompact } = usePlayerLayout();
   return (
-    <View style={styles.closing}>
+    <View>
       <Text variant="figureLarge" color="primary" align="center">
-        {`${finishedCount} of ${exerciseCount}`}
+        {`${finishedExerciseIds.length} of ${exercises.length}`}
       </Text>
-      <Text variant="cue" color="textMuted" align="center">
-        {exerciseCount === 1 ? 'exercise finished' : 'exercises finished'}
+      <Text variant={isCompact ? 'body' : 'cue'} color="textMuted" align="center">
+        {exercises.length === 1 ? 'exercise finished' : 'exercises finished'}
       </Text>
     </View>
   );
 }
 
-export function PlayerReadout({ hasRing }: PlayerReadoutProps): ReactElement {
+export function PlayerReadout(): ReactElement {
   const segment = usePlayerState((state) => state.segment);
   if (segment.kind === 'closing') return <ClosingReadout />;
-  return segment.kind === 'work' ? (
-    <WorkReadout segment={segment} />
-  ) : (
-    <RestReadout hasRing={hasRing} />
-  );
+  return segment.kind === 'work' ? <WorkReadout item={segment.item} /> : <RestReadout />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
-  stackedLabels: { alignItems: 'center' },
-  divider: { width: 2, height: 24, backgroundColor: colors.border },
-  rest: { gap: spacing.sm },
-  restRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  startButton: { flexGrow: 1, flexShrink: 1, minHeight: sizes.target },
-  closing: { paddingVertical: spacing.xl },
-}));
+const styles = StyleSheet.create({
+  rest: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  buttons: { flex: 1, gap: spacing.sm },
+  denseButtons: { gap: spacing.xs },
+  button: { paddingHorizontal: spacing.xs },
+  denseButton: { minHeight: sizes.target, paddingVertical: 0 },
+});

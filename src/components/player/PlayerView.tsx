@@ -3,87 +3,92 @@ import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/ui/Button';
 import { columnLayout } from '@/components/ui/Column';
 import { isResting } from '@/engines/workout/playbackState';
-import { usePlayerState } from '@/hooks/usePlayer';
-import { usePlayerNotice } from '@/hooks/usePlayerNotice';
+import { hasReachedCompletion } from '@/engines/workout/workout';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from '@/theme';
 
 import { PlayerControls } from './PlayerControls';
 import { PlayerDemo } from './PlayerDemo';
-import { PlayerHeader } from './PlayerHeader';
+import { PlayerHeader, type PlayerHeaderProps } from './PlayerHeader';
 import { PlayerNotice } from './PlayerNotice';
 import { PlayerReadout } from './PlayerReadout';
-import { RestRing } from './RestRing';
+import { SkippedExercises } from './SkippedExercises';
+import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
-const RING_SIZE = 176;
-const LANDSCAPE_PANEL_WIDTHS = { regular: 312, compact: 244 };
+const PANEL_WIDTHS = { regular: 320, compact: 280 };
+/** The ring's height. Work takes the same, so that the stage keeps its size between segments. */
+const READOUT_HEIGHT = 168;
+const MAX_PANEL_HEIGHT = 440;
 const CROSSFADE = { transitionProperty: 'backgroundColor', transitionDuration: durationsMs.page };
 
 /** One tree serves every segment and orientation, so that the video is never remounted. */
-export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
+export function PlayerView(headerProps: PlayerHeaderProps): ReactElement {
   const styles = useStyles();
   const isRest = usePlayerState((state) => isResting(state.segment));
-  const noticeKind = usePlayerNotice();
-  const { isLandscape, isCompact } = usePlayerLayout();
+  const hasShortfall = usePlayerState(
+    ({ segment, workout }) => segment.kind === 'closing' && !hasReachedCompletion(workout),
+  );
+  const { isLandscape, isCompact, scale } = usePlayerLayout();
   const insets = useSafeAreaInsets();
-  const isTallPortrait = !isLandscape && !isCompact;
-  const isRingOnStage = isTallPortrait && !noticeKind;
+  const panelSpacing = isLandscape || isCompact ? spacing.xs : spacing.lg;
 
   const stageInsets = {
-    paddingTop: insets.top + spacing.xs,
+    paddingTop: insets.top + (isLandscape ? 0 : spacing.xs),
     paddingLeft: insets.left,
     paddingBottom: isLandscape ? insets.bottom : 0,
   };
   const panelInsets = {
-    paddingTop: (isLandscape ? insets.top : 0) + spacing.xs,
+    paddingTop: (isLandscape ? insets.top : 0) + panelSpacing,
     paddingRight: insets.right,
-    paddingBottom: insets.bottom + (isTallPortrait ? spacing.lg : spacing.xs),
+    paddingBottom: Math.max(insets.bottom, panelSpacing),
   };
 
   return (
     <Animated.View
-      style={[styles.screen, isLandscape && styles.row, isRest && styles.resting, CROSSFADE]}
+      style={[
+        styles.screen,
+        isLandscape && styles.landscapeScreen,
+        isRest && styles.resting,
+        CROSSFADE,
+      ]}
     >
-      <Animated.View
-        style={[
-          styles.stage,
-          isLandscape ? styles.landscapeStage : styles.portraitStage,
-          isRest && styles.restingStage,
-          stageInsets,
-          CROSSFADE,
-        ]}
-      >
+      <View style={[styles.stage, !isLandscape && styles.portraitStage, stageInsets]}>
+        {!isLandscape && (
+          <View style={styles.header}>
+            <PlayerHeader {...headerProps} />
+          </View>
+        )}
         <ScrollView bounces={false} contentContainerStyle={styles.stageContent}>
-          <PlayerHeader onClose={onClose} />
-          {noticeKind && (
-            <View style={styles.notice}>
-              <PlayerNotice kind={noticeKind} />
-            </View>
-          )}
-          {isRest && isRingOnStage && (
-            <View style={styles.ring}>
-              <RestRing size={RING_SIZE} />
-            </View>
-          )}
-          <PlayerDemo />
+          <PlayerNotice />
+          {hasShortfall ? <SkippedExercises /> : <PlayerDemo />}
         </ScrollView>
-      </Animated.View>
+      </View>
       <View style={[styles.panel, panelInsets]}>
         <View
           style={[
             columnLayout,
-            styles.panelContent,
-            isTallPortrait && !isRest && styles.tallPanelContent,
+            { gap: panelSpacing },
             isLandscape && styles.landscapePanelContent,
-            isLandscape && { width: LANDSCAPE_PANEL_WIDTHS[isCompact ? 'compact' : 'regular'] },
+            isLandscape && { width: PANEL_WIDTHS[isCompact ? 'compact' : 'regular'] },
           ]}
         >
-          <View style={styles.readout}>
-            <PlayerReadout hasRing={!isRingOnStage} />
+          {isLandscape && <PlayerHeader {...headerProps} />}
+          <View
+            style={[
+              styles.readout,
+              !isLandscape && !hasShortfall && { minHeight: scale * READOUT_HEIGHT },
+            ]}
+          >
+            <PlayerReadout />
           </View>
-          <PlayerControls />
+          {hasShortfall ? (
+            <Button title="Stop here" variant="secondary" onPress={headerProps.onClose} />
+          ) : (
+            <PlayerControls />
+          )}
         </View>
       </View>
     </Animated.View>
@@ -91,24 +96,14 @@ export function PlayerView({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.card },
-  row: { flexDirection: 'row' },
+  screen: { flex: 1, backgroundColor: colors.stage },
+  landscapeScreen: { flexDirection: 'row', backgroundColor: colors.card },
   resting: { backgroundColor: colors.successSurface },
-  stage: {
-    flex: 1,
-    overflow: 'hidden',
-    backgroundColor: colors.stage,
-    borderBottomRightRadius: radii.stage,
-  },
-  portraitStage: { borderBottomLeftRadius: radii.stage },
-  landscapeStage: { borderTopRightRadius: radii.stage },
-  restingStage: { backgroundColor: colors.successSurface },
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.stage },
+  portraitStage: { borderBottomLeftRadius: radii.stage, borderBottomRightRadius: radii.stage },
+  header: { paddingHorizontal: sizes.gutter },
   stageContent: { flexGrow: 1 },
-  notice: { marginTop: spacing.sm, marginHorizontal: sizes.gutter },
-  ring: { marginTop: spacing.md },
   panel: { justifyContent: 'center' },
-  panelContent: { gap: spacing.sm },
-  tallPanelContent: { gap: spacing.md, paddingTop: spacing.xxs },
-  landscapePanelContent: { flex: 1, maxHeight: 480, paddingHorizontal: spacing.md },
+  landscapePanelContent: { flex: 1, maxHeight: MAX_PANEL_HEIGHT },
   readout: { flexGrow: 1, justifyContent: 'center' },
 }));

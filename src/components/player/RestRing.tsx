@@ -9,18 +9,20 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/engines/text/format';
-import { usePlayerState } from '@/hooks/usePlayer';
+import { isAudible } from '@/stores/player/playerState';
 import { useTheme } from '@/theme';
+
+import { LargeNumber } from './LargeNumber';
+import { usePlayerState } from './usePlayer';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** The ring is drawn in a 100-unit square and scaled to `size`. */
-const CIRCLE = { cx: 50, cy: 50, r: 47, strokeWidth: 6, fill: 'none' };
+const CIRCLE = { cx: 50, cy: 50, r: 46.5, strokeWidth: 7, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
-const FONT_SIZE_RATIO = 0.5;
-const MIN_SIZE_WITH_UNIT = 140;
+const FONT_SIZE_RATIO = 96 / 168;
+const TRACK_OPACITY = 0.22;
 const SECOND_MS = 1000;
 
 /** The seconds left in a rest, inside a ring that empties. */
@@ -28,7 +30,7 @@ export function RestRing({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   const count = usePlayerState((state) => state.count);
   const totalSeconds = usePlayerState(({ segment }) => segment.endSeconds - segment.startSeconds);
-  const isRunning = usePlayerState((state) => state.isPlaying && state.phase === 'ready');
+  const isRunning = usePlayerState(isAudible);
   const remainingFraction = useSharedValue(count / totalSeconds);
 
   useEffect(() => {
@@ -45,7 +47,6 @@ export function RestRing({ size }: { size: number }): ReactElement {
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - remainingFraction.get()),
   }));
-  const fontSize = size * FONT_SIZE_RATIO;
 
   return (
     <View
@@ -56,7 +57,7 @@ export function RestRing({ size }: { size: number }): ReactElement {
     >
       <View style={styles.drawing}>
         <Svg viewBox="0 0 100 100" width={size} height={size}>
-          <Circle {...CIRCLE} stroke={colors.card} />
+          <Circle {...CIRCLE} stroke={colors.success} strokeOpacity={TRACK_OPACITY} />
           <AnimatedCircle
             {...CIRCLE}
             stroke={colors.success}
@@ -66,14 +67,7 @@ export function RestRing({ size }: { size: number }): ReactElement {
           />
         </Svg>
       </View>
-      <Text variant="countdown" color="primary" style={{ fontSize, lineHeight: fontSize }}>
-        {count}
-      </Text>
-      {size >= MIN_SIZE_WITH_UNIT && (
-        <Text color="textMuted" maxFontSizeMultiplier={1.2}>
-          {count === 1 ? 'second' : 'seconds'}
-        </Text>
-      )}
+      <LargeNumber text={String(count)} fontSize={size * FONT_SIZE_RATIO} />
     </View>
   );
 }

@@ -1,48 +1,69 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SplitRow } from '@/components/ui/SplitRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { formatAmount, formatCount } from '@/engines/text/format';
+import { formatAmount, formatSets } from '@/engines/text/format';
 import type { ExerciseSegment } from '@/engines/workout/segments';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
-import { formatSet, formatSide } from './segmentLabels';
+import { formatSet, SIDE_LABELS } from './segmentLabels';
+import { DETAIL_ICON, DETAIL_LABEL, useExerciseDetail } from './useExerciseDetail';
+import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
-function formatPosition(segment: ExerciseSegment): string | undefined {
-  if (segment.kind === 'introduction') return formatCount(segment.item.sets, 'set');
-  return segment.kind === 'rest' ? formatSet(segment) : formatSide(segment);
+/** A longer name would take a second line from the video. */
+const MAX_LARGE_NAME_LENGTH = 15;
+
+function useQualifier(segment: ExerciseSegment): string | undefined {
+  const side = usePlayerState((state) => state.side);
+  const isNew = usePlayerState(
+    ({ workout: { source } }) =>
+      source.kind === 'plan' && source.newExerciseId === segment.item.exercise.id,
+  );
+  if (segment.kind === 'introduction') return isNew ? 'New today' : undefined;
+  return segment.kind === 'rest' ? formatSet(segment) : side && SIDE_LABELS[side];
 }
 
-/** What follows a rest. During an introduction it captions the spoken instruction. */
+/** What follows a rest. */
 export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactElement {
-  const { exercise, amount } = segment.item;
+  const { item } = segment;
+  const { exercise } = item;
+  const qualifier = useQualifier(segment);
+  const openDetail = useExerciseDetail(exercise.id);
   const { isLandscape, isCompact } = usePlayerLayout();
+  const isDense = isLandscape || isCompact;
+  const isNameLarge = !isDense && exercise.name.length <= MAX_LARGE_NAME_LENGTH;
   return (
-    <View style={styles.details}>
-      <SplitRow>
-        <Text variant="overline">Up next</Text>
-        <Text variant="caption" color="textMuted">
-          {formatPosition(segment)}
-        </Text>
-      </SplitRow>
-      <SplitRow>
-        <Text variant={isCompact ? 'label' : 'figure'} style={styles.text}>
+    <View style={[styles.details, !isDense && styles.roomyDetails]}>
+      <View style={styles.texts}>
+        <Text variant="overline">{qualifier ? `Up next · ${qualifier}` : 'Up next'}</Text>
+        <Text
+          variant={isNameLarge ? 'display' : 'barTitle'}
+          style={isCompact && styles.compactName}
+        >
           {exercise.name}
         </Text>
-        <Text variant={isCompact ? 'label' : 'title'} color="primary" style={styles.text}>
-          {formatAmount(exercise, amount)}
+        <Text variant={isDense ? 'label' : 'cue'} color="textMuted">
+          {segment.kind === 'introduction'
+            ? formatSets(exercise, item)
+            : formatAmount(exercise, item.amount)}
         </Text>
-      </SplitRow>
-      <Text variant={isCompact || isLandscape ? 'caption' : 'bodySmall'} color="textMuted">
-        {segment.kind === 'introduction' ? exercise.cueText : exercise.formTip}
-      </Text>
+      </View>
+      <IconButton icon={DETAIL_ICON} label={DETAIL_LABEL} onPress={openDetail} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  text: { flexShrink: 1 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.xs,
+  },
+  roomyDetails: { paddingTop: spacing.md },
+  texts: { flex: 1 },
+  compactName: { fontSize: 20, lineHeight: 27 },
 });

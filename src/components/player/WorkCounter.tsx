@@ -10,18 +10,26 @@ import Animated, {
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/engines/text/format';
 import type { TimelineExercise } from '@/engines/workout/segments';
-import { usePlayerState } from '@/hooks/usePlayer';
 import { durationsMs, spacing } from '@/theme';
 
+import { LargeNumber } from './LargeNumber';
+import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
 const PULSE_SCALE = 1.06;
+const MAX_ONE_DIGIT_TOTAL = 9;
+const FONT_SIZES = {
+  portrait: { oneDigit: 208, twoDigits: 168, total: 48 },
+  landscape: { oneDigit: 168, twoDigits: 112, total: 40 },
+};
 
 /** The current repetition, or the seconds left of a timed exercise. */
 export function WorkCounter({ item }: { item: TimelineExercise }): ReactElement {
   const count = usePlayerState((state) => state.count);
-  const { isCompact } = usePlayerLayout();
+  const layout = usePlayerLayout();
+  const fontSizes = FONT_SIZES[layout.isLandscape ? 'landscape' : 'portrait'];
   const isRepetitions = item.exercise.mode === 'reps';
+  const hasOneDigit = isRepetitions && item.amount <= MAX_ONE_DIGIT_TOTAL;
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -42,25 +50,34 @@ export function WorkCounter({ item }: { item: TimelineExercise }): ReactElement 
       aria-label={
         isRepetitions ? `Rep ${count} of ${item.amount}` : `${formatCount(count, 'second')} left`
       }
-      style={styles.counter}
+      style={hasOneDigit ? styles.row : styles.column}
     >
       <Animated.View style={pulseStyle}>
-        <Text variant={isCompact ? 'countdown' : 'counter'} color="primary">
-          {count}
-        </Text>
+        <LargeNumber
+          text={String(count)}
+          fontSize={layout.scale * (hasOneDigit ? fontSizes.oneDigit : fontSizes.twoDigits)}
+        />
       </Animated.View>
-      <Text variant="figureLarge" color="textMuted" maxFontSizeMultiplier={1}>
-        {isRepetitions ? `/${item.amount}` : 'sec'}
-      </Text>
+      {hasOneDigit ? (
+        <LargeNumber
+          text={`/${item.amount}`}
+          fontSize={layout.scale * fontSizes.total}
+          color="textMuted"
+        />
+      ) : (
+        <Text
+          variant={layout.isCompact ? 'label' : 'cue'}
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}
+        >
+          {isRepetitions ? `of ${item.amount}` : count === 1 ? 'second' : 'seconds'}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  counter: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
+  column: { alignItems: 'center', gap: spacing.xxs },
 });

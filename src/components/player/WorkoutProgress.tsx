@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { isResting } from '@/engines/workout/playbackState';
+import { Text } from '@/components/ui/Text';
+import { formatMinutes } from '@/engines/text/format';
 import type { Segment } from '@/engines/workout/segments';
-import { usePlayerController, usePlayerState } from '@/hooks/usePlayer';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
+
+import { usePlayerState } from './usePlayer';
 
 /** Returns the share of its exercise that lies before `segment`. */
 function getPlayedFraction({ item, startSeconds }: Segment): number {
@@ -31,11 +33,10 @@ function CurrentFill({ fraction }: { fraction: number }): ReactElement {
 }
 
 /** One bar for each exercise of the whole workout. A skipped exercise stays empty. */
-export function WorkoutProgress(): ReactElement {
+function ExerciseBars(): ReactElement {
   const styles = useStyles();
-  const { exercises } = usePlayerController().workout;
+  const { exercises, finishedExerciseIds: finishedIds } = usePlayerState((state) => state.workout);
   const segment = usePlayerState((state) => state.segment);
-  const finishedIds = usePlayerState((state) => state.finishedExerciseIds);
 
   return (
     <View
@@ -45,10 +46,10 @@ export function WorkoutProgress(): ReactElement {
       aria-valuemin={0}
       aria-valuemax={exercises.length}
       aria-valuenow={finishedIds.length}
-      style={styles.row}
+      style={styles.bars}
     >
       {exercises.map(({ exerciseId }) => (
-        <View key={exerciseId} style={[styles.bar, isResting(segment) && styles.restingBar]}>
+        <View key={exerciseId} style={styles.bar}>
           {exerciseId === segment.item?.exercise.id ? (
             <CurrentFill fraction={getPlayedFraction(segment)} />
           ) : (
@@ -60,15 +61,32 @@ export function WorkoutProgress(): ReactElement {
   );
 }
 
+export function WorkoutProgress(): ReactElement {
+  const styles = useStyles();
+  const timeLeft = usePlayerState(({ segment, timeline, positionSeconds }) =>
+    segment.item ? formatMinutes(timeline.durationSeconds - positionSeconds) : undefined,
+  );
+  return (
+    <View style={styles.row}>
+      <ExerciseBars />
+      {timeLeft && (
+        <Text variant="title" maxFontSizeMultiplier={1.2}>
+          {`${timeLeft} left`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 24 },
+  bars: { flex: 1, flexDirection: 'row', gap: 3 },
   bar: {
     flex: 1,
-    height: 8,
+    height: 6,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: colors.track,
   },
-  restingBar: { backgroundColor: colors.card },
   fill: { height: '100%', backgroundColor: colors.primary },
 }));

@@ -1,11 +1,9 @@
 import type { ExerciseSegment } from '@/engines/workout/segments';
+import type { Side } from '@/types/coach';
 
-/** The video is mirrored for the second side, so neither side is called left or right. */
-export function formatSide({ item, sideNumber }: ExerciseSegment): string | undefined {
-  if (item.exercise.sides === 1) return undefined;
-  return sideNumber === 1 ? 'First side' : 'Second side';
-}
+export const SIDE_LABELS: Record<Side, string> = { left: 'Left side', right: 'Right side' };
 
-export function formatSet({ item, setNumber }: ExerciseSegment): string {
-  return `Set ${setNumber} of ${item.sets}`;
+/** Returns undefined for an exercise of one set. */
+export function formatSet({ item, setNumber }: ExerciseSegment): string | undefined {
+  return item.sets > 1 ? `Set ${setNumber} of ${item.sets}` : undefined;
 }

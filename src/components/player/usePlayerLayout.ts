@@ -1,26 +1,36 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Below these heights the counter, ring and controls shrink to leave room for the video. */
-const COMPACT_HEIGHTS = { portrait: 740, landscape: 370 };
-/** Below this width the side and the set need smaller type to share a line. */
-const NARROW_WIDTH = 380;
-/** From this text size they shrink on any screen, since the captions need the room. */
-const COMPACT_FONT_SCALE = 1.3;
+/** The windows in which every part has its full size. */
+const FULL_SIZES = {
+  portrait: { width: 390, height: 844 },
+  landscape: { width: 800, height: 390 },
+};
+/** The height that the header and the controls need in any window. */
+const FIXED_HEIGHTS = { portrait: 200, landscape: 190 };
+const MIN_SCALE = 0.57;
+const COMPACT_SCALE = 0.85;
+/** From this text size the figures have their smallest size, since the words need the room. */
+const LARGE_FONT_SCALE = 1.3;
 
 export interface PlayerLayout {
   isLandscape: boolean;
+  /** Multiplies the sizes of the count, the ring and the disc, to leave room for the video. */
+  scale: number;
+  /** Whether labels take a smaller style. */
   isCompact: boolean;
-  isNarrow: boolean;
 }
 
 export function usePlayerLayout(): PlayerLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
-  return {
-    isLandscape,
-    isNarrow: width / fontScale < NARROW_WIDTH,
-    isCompact:
-      fontScale >= COMPACT_FONT_SCALE ||
-      height < COMPACT_HEIGHTS[isLandscape ? 'landscape' : 'portrait'],
-  };
+  const orientation = isLandscape ? 'landscape' : 'portrait';
+  const fullSize = FULL_SIZES[orientation];
+  const fixedHeight = FIXED_HEIGHTS[orientation];
+  const fittingScale = Math.min(
+    1,
+    width / fullSize.width,
+    (height - fixedHeight) / (fullSize.height - fixedHeight),
+  );
+  const scale = fontScale >= LARGE_FONT_SCALE ? MIN_SCALE : Math.max(MIN_SCALE, fittingScale);
+  return { isLandscape, scale, isCompact: scale < COMPACT_SCALE };
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
+import { COACH_MODE_LABELS } from '@/components/coach/coachLabels';
 import { formatCautions } from '@/components/exercises/exerciseText';
 import { ListCard } from '@/components/ui/ListCard';
 import { listHiddenExercises } from '@/engines/exercises/exclusion';
 import { useRecords } from '@/hooks/useRecords';
 
 import { LinkRow } from './LinkRow';
-import { COACH_MODE_LABELS } from './settingsLabels';
 
 export function WorkoutsSection(): ReactElement {
   const preferences = useRecords((records) => records.preferences);

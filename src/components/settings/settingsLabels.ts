@@ -1,7 +1,6 @@
 import { WEEK_DAYS } from '@/engines/calendar/dates';
 import { getMeasurementValues, type Measurements } from '@/engines/profile/measurements';
 import type { WeekDay } from '@/types/calendar';
-import type { CoachMode } from '@/types/profile';
 
 const WEEK_DAY_NAMES = [
   'Sunday',
@@ -12,12 +11,6 @@ const WEEK_DAY_NAMES = [
   'Friday',
   'Saturday',
 ];
-
-export const COACH_MODE_LABELS: Record<CoachMode, string> = {
-  full: 'Full coaching',
-  brief: 'Brief',
-  countsOnly: 'Names and counts only',
-};
 
 export function getWeekDayName(weekDay: WeekDay): string {
   return WEEK_DAY_NAMES[weekDay] ?? '';

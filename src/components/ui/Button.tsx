@@ -7,7 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'link' | 'success' | 'destructive';
+type ButtonVariant =
+  'primary' | 'secondary' | 'tonal' | 'link' | 'success' | 'successOutline' | 'destructive';
 
 interface ButtonProps {
   title: string;
@@ -28,6 +29,7 @@ const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   tonal: 'primary',
   link: 'primary',
   success: 'onPrimary',
+  successOutline: 'success',
   destructive: 'onPrimary',
 };
 
@@ -90,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tonal: { minHeight: sizes.target, backgroundColor: colors.selected },
   link: { minHeight: sizes.target, minWidth: sizes.target, paddingHorizontal: spacing.sm },
   success: { backgroundColor: colors.success },
+  successOutline: { borderWidth: 1, borderColor: colors.success },
   destructive: { backgroundColor: colors.error },
   disabled: { backgroundColor: colors.track, borderWidth: 0, boxShadow: [] },
 }));

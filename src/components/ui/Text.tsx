@@ -12,7 +12,6 @@ interface TextProps extends NativeTextProps {
 /** Larger styles scale less, as the system's own titles do, so that a word still fits the width. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   counter: 1,
-  countdown: 1,
   figureLarge: 1.3,
   display: 1.3,
   headline: 1.4,

@@ -1,45 +1,39 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { createAudioPlayer } from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid/non-secure';
 
-import { voiceAssets } from '@/catalog/voiceAssets';
-import type { VoiceCueId } from '@/catalog/voiceCues';
-import type { TrackLayout } from '@/engines/workout/trackLayout';
-
+import type { AudioFile } from './audioPlatform';
 import { TrackWriteError, type CoachAudio } from './coachAudio';
-import { createTrackPlayer, openAudioPlayer, type TrackFile } from './trackPlayer';
-import { writeTrack } from './writeTrack';
+import { createCoachAudio } from './createCoachAudio';
 
-async function readBundledClip(clipId: VoiceCueId): Promise<Uint8Array> {
-  const { localUri } = await Asset.fromModule(voiceAssets[clipId]).downloadAsync();
-  if (!localUri) throw new Error(`the asset of clipId "${clipId}" has no localUri`);
+async function readAsset(assetId: number): Promise<Uint8Array> {
+  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+  if (!localUri) throw new Error(`assetId ${assetId} has no localUri`);
   return new File(localUri).bytes();
 }
 
-function createTrackFile(layout: TrackLayout): TrackFile {
-  const directory = new Directory(Paths.cache, 'tracks');
-  const file = new File(directory, `${nanoid()}.wav`);
-  const remove = (): void => {
-    if (file.exists) file.delete();
-  };
-  try {
-    // Deletes the tracks that a killed process left behind.
-    if (directory.exists) directory.delete();
-    file.create({ intermediates: true });
-    writeTrack(file.open(FileMode.ReadWrite), layout);
-  } catch (error) {
-    remove();
-    throw new TrackWriteError('the track file could not be written', { cause: error });
-  }
-  return { uri: file.uri, remove };
-}
-
 export function createDeviceCoachAudio(): CoachAudio {
-  return {
-    readBundledClip,
-    async openTrack(layout, options) {
-      const file = createTrackFile(layout);
-      return createTrackPlayer(await openAudioPlayer(file.uri, options), file, options);
-    },
-  };
+  const directory = new Directory(Paths.cache, 'tracks');
+  let hasWrittenFile = false;
+
+  function writeFile(content: Uint8Array): AudioFile {
+    const file = new File(directory, `${nanoid()}.mp3`);
+    const remove = (): void => {
+      if (file.exists) file.delete();
+    };
+    try {
+      // Deletes the tracks that a killed process left behind.
+      if (!hasWrittenFile && directory.exists) directory.delete();
+      hasWrittenFile = true;
+      file.create({ intermediates: true });
+      file.write(content);
+    } catch (error) {
+      remove();
+      throw new TrackWriteError(`${content.length} bytes could not be written`, { cause: error });
+    }
+    return { uri: file.uri, remove };
+  }
+
+  return createCoachAudio({ readAsset, writeFile, createPlayer: createAudioPlayer });
 }

@@ -8,11 +8,8 @@ export function createDeviceMediaCache(): MediaCache {
   const getFile = (name: string): File => new File(directory, name);
 
   return createDirectoryMediaCache({
-    listNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
-    async describe(name) {
-      const { size, uri } = getFile(name);
-      return { size, uri };
-    },
+    listEntries: async () => (directory.exists ? directory.list() : []),
+    getUri: async (name) => getFile(name).uri,
     computeMd5: async (name) => getFile(name).md5,
     readBytes: (name) => getFile(name).bytes(),
     async download({ url, headers }, name, signal) {

@@ -2,10 +2,15 @@ import type { MediaFile, MediaRequest } from '@/services/api/api';
 
 import { DiskFullError, type CachedFile, type MediaCache } from './mediaCache';
 
+export interface DirectoryEntry {
+  name: string;
+  uri: string;
+}
+
 /** The file primitives of one platform, on one flat directory. */
 export interface MediaDirectory {
-  listNames(): Promise<string[]>;
-  describe(name: string): Promise<{ size: number; uri: string }>;
+  listEntries(): Promise<DirectoryEntry[]>;
+  getUri(name: string): Promise<string>;
   computeMd5(name: string): Promise<string | null>;
   readBytes(name: string): Promise<Uint8Array>;
   /** Overwrites `name`. It may leave a partial file when it rejects. */
@@ -19,40 +24,38 @@ export interface MediaDirectory {
 /** Downloads leave this much free, so that they never take the space of a track or a record. */
 const RESERVED_BYTES = 50_000_000;
 
-/** A verified file is named `<md5>-<key>`, which makes the directory its own index. */
-const VERIFIED_NAME_PATTERN = /^([0-9a-f]{32})-(.+)$/;
+/** A verified file is named `<md5>_<size>_<key>`, which makes the directory its own index. */
+const VERIFIED_NAME_PATTERN = /^([0-9a-f]{32})_(\d+)_(.+)$/;
 
-function getVerifiedName({ md5, key }: MediaFile): string {
-  return `${md5}-${key}`;
+function getVerifiedName({ md5, size, key }: MediaFile): string {
+  return `${md5}_${size}_${key}`;
 }
 
-function parseVerifiedName(name: string): Pick<MediaFile, 'key' | 'md5'> | undefined {
-  const [, md5, key] = VERIFIED_NAME_PATTERN.exec(name) ?? [];
-  return md5 && key ? { md5, key } : undefined;
+function parseVerifiedName(name: string): MediaFile | undefined {
+  const [, md5, size, key] = VERIFIED_NAME_PATTERN.exec(name) ?? [];
+  return md5 && key ? { md5, size: Number(size), key } : undefined;
 }
 
 export function createDirectoryMediaCache(directory: MediaDirectory): MediaCache {
-  async function listFiles(): Promise<CachedFile[]> {
-    const files: CachedFile[] = [];
-    for (const name of await directory.listNames()) {
-      const identity = parseVerifiedName(name);
-      if (identity) files.push({ ...identity, ...(await directory.describe(name)) });
+  async function loadFiles(): Promise<CachedFile[]> {
+    const filesByKey = new Map<string, CachedFile>();
+    for (const { name, uri } of await directory.listEntries()) {
+      const file = parseVerifiedName(name);
+      if (file && !filesByKey.has(file.key)) filesByKey.set(file.key, { ...file, uri });
+      else await directory.remove(name);
     }
-    return files;
+    return [...filesByKey.values()];
   }
 
-  async function removeFiles(isMatch: (name: string) => boolean): Promise<void> {
-    const names = (await directory.listNames()).filter(isMatch);
-    await Promise.all(names.map((name) => directory.remove(name)));
+  async function clear(): Promise<void> {
+    const entries = await directory.listEntries();
+    await Promise.all(entries.map(({ name }) => directory.remove(name)));
   }
 
   async function verifyFile(name: string, expected: MediaFile): Promise<void> {
-    const { size } = await directory.describe(name);
     const md5 = await directory.computeMd5(name);
-    if (size !== expected.size || md5 !== expected.md5) {
-      throw new Error(
-        `key "${expected.key}" must have size ${expected.size} and md5 ${expected.md5}, received ${size} and ${md5}`,
-      );
+    if (md5 !== expected.md5) {
+      throw new Error(`key "${expected.key}" must have md5 ${expected.md5}, received ${md5}`);
     }
   }
 
@@ -68,18 +71,19 @@ export function createDirectoryMediaCache(directory: MediaDirectory): MediaCache
     try {
       await directory.download(request, partialName, signal);
       await verifyFile(partialName, file);
-      await removeFiles((name) => parseVerifiedName(name)?.key === file.key);
       await directory.rename(partialName, getVerifiedName(file));
-    } finally {
+    } catch (error) {
       await directory.remove(partialName);
+      throw error;
     }
-    return { ...file, ...(await directory.describe(getVerifiedName(file))) };
+    return { ...file, uri: await directory.getUri(getVerifiedName(file)) };
   }
 
   return {
-    listFiles,
+    loadFiles,
     download,
     readBytes: (file) => directory.readBytes(getVerifiedName(file)),
-    clear: () => removeFiles(() => true),
+    remove: (file) => directory.remove(getVerifiedName(file)),
+    clear,
   };
 }

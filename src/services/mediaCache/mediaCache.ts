@@ -10,12 +10,14 @@ export class DiskFullError extends Error {
 }
 
 export interface MediaCache {
-  listFiles(): Promise<CachedFile[]>;
+  /** Lists one version of each key. Deletes every other file, such as a partial or WAV download. */
+  loadFiles(): Promise<CachedFile[]>;
   /**
-   * Stores `file` in place of any other version of its key. Rejects and keeps nothing new when the
-   * transfer fails, when its size or md5 differs from `file`, or with `DiskFullError`.
+   * Stores `file` beside any other version of its key. Rejects and keeps nothing new when the
+   * transfer fails, when its md5 differs from `file`, or with `DiskFullError`.
    */
   download(file: MediaFile, request: MediaRequest, signal: AbortSignal): Promise<CachedFile>;
   readBytes(file: CachedFile): Promise<Uint8Array>;
+  remove(file: CachedFile): Promise<void>;
   clear(): Promise<void>;
 }

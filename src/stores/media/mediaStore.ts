@@ -1,27 +1,39 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { MediaFile } from '@/services/api/api';
 import type { CachedFile } from '@/services/mediaCache/mediaCache';
+
+/** The server's files by media key. */
+export type Manifest = ReadonlyMap<string, MediaFile>;
 
 export interface MediaState {
   /** The verified files by media key. */
-  files: Record<string, CachedFile>;
-  /** Whether the latest download was refused for lack of space. */
-  isDiskFull: boolean;
+  files: Partial<Record<string, CachedFile>>;
+  /** Why the latest download was refused, when the user can remove the cause. */
+  refusal?: 'diskFull' | 'signedOut';
+  /** How often all files have been deleted since the launch. */
+  clearCount: number;
 }
 
 export interface MediaStore extends StoreApi<MediaState> {
   /** Settles when `files` has first been read from the cache. */
   loading?: Promise<void>;
-  /** The downloads in progress by media key, so that concurrent callers share one. */
+  /** The latest manifest since the launch. */
+  manifest?: Manifest;
+  /** The request and the downloads in progress, so that concurrent callers share them. */
+  manifestRequest?: Promise<Manifest | undefined>;
   transfers: Map<string, Promise<void>>;
   /** Stops every download that has been requested so far. */
   abortController: AbortController;
+  /** The content of the clips of the script that was read last, by file version. */
+  clipContents: ReadonlyMap<string, Uint8Array>;
 }
 
 export function createMediaStore(): MediaStore {
   return {
-    ...createStore<MediaState>(() => ({ files: {}, isDiskFull: false })),
+    ...createStore<MediaState>(() => ({ files: {}, clearCount: 0 })),
     transfers: new Map(),
     abortController: new AbortController(),
+    clipContents: new Map(),
   };
 }

@@ -2,16 +2,25 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { catalog } from '@/catalog/catalog';
 import { findNextDayNumber } from '@/engines/challenges/enrollment';
+import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { hasPlan } from '@/stores/plan/planSelectors';
+import { createDraftRequest, createWorkoutRequest } from '@/stores/player/timelineRequest';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
+import { findResumableWorkout } from '@/stores/workout/workoutSelectors';
 
-import { downloadMedia } from './mediaActions';
+import { loadMediaFiles } from './mediaActions';
+import { downloadMedia } from './mediaDownloads';
+import { listClipKeys, listMusicKeys, listVideoKeys } from './mediaKeys';
+import { readClips } from './readClips';
 
-/** Returns the media keys of the next plan workout and of each challenge's next day, voice first. */
-function listUpcomingKeys(runtime: Runtime): string[] {
+/** Keeps the work of a pre-fetch away from the launch or the tap that caused it. */
+export const PREFETCH_DELAY_MS = 500;
+
+/** Returns what Start or Resume would play: the next plan workout, then each challenge's next day. */
+function listUpcomingTimelines(runtime: Runtime): Timeline[] {
   const records = runtime.records.getState();
   if (!hasPlan(records)) return [];
   const { today } = runtime.calendar.getState();
@@ -19,53 +28,98 @@ function listUpcomingKeys(runtime: Runtime): string[] {
     const dayNumber = findNextDayNumber(enrollment, today);
     return dayNumber ? [getChallengeDraft(records, enrollment, dayNumber, today)] : [];
   });
-  const keys = [getPlanDraft(records), ...challengeDrafts].flatMap((draft) => {
-    const exercises = draft.exercises.map(({ exerciseId }) => catalog.getExercise(exerciseId));
-    return [
-      ...exercises.flatMap(({ nameAudioKey, cueAudioKey }) => [nameAudioKey, cueAudioKey]),
-      ...exercises.map(({ demoVideoKey }) => demoVideoKey),
-    ];
+  return [getPlanDraft(records), ...challengeDrafts].map((draft) => {
+    const workout = findResumableWorkout(records, draft.source, today);
+    const request = workout
+      ? createWorkoutRequest(records, workout)
+      : createDraftRequest(records, draft);
+    return buildTimeline(request, catalog);
   });
-  return [...new Set(keys)];
 }
 
-/** Leaves out history, which changes at every checkpoint and selects no media. */
+function listUpcomingKeys(
+  { records, services }: Runtime,
+  timelines: readonly Timeline[],
+): string[] {
+  const themeName = services.appearance.getThemeName();
+  const keys = timelines.flatMap((timeline) => [
+    ...listClipKeys(timeline),
+    ...listVideoKeys(timeline, themeName),
+  ]);
+  return [...new Set(keys), ...listMusicKeys(records.getState().coach.music)];
+}
+
 function listPrefetchInputs(records: RecordsState): unknown[] {
-  const { account, profile, plan, training, preferences, activeEnrollments } = records;
-  return [account, profile, plan, training, preferences, activeEnrollments];
+  const { account, profile, plan, training, preferences, activeEnrollments, summary } = records;
+  const { mode, voice, pace, music } = records.coach;
+  return [
+    account,
+    profile,
+    plan,
+    training,
+    preferences,
+    activeEnrollments,
+    summary,
+    mode,
+    voice,
+    pace,
+    music,
+  ];
 }
 
-/** Pre-fetches upcoming media on Wi-Fi. A request during a run causes one more run after it. */
-export function startMediaSync(runtime: Runtime): () => void {
-  const stopController = new AbortController();
-  const { signal } = stopController;
-  let latestRun = Promise.resolve();
-  let isRunQueued = false;
+function isPlayerOpen({ workoutSession }: Runtime): boolean {
+  return workoutSession.getState().playingWorkoutId !== undefined;
+}
 
-  async function prefetchMedia(): Promise<void> {
-    isRunQueued = false;
-    await downloadMedia(runtime, listUpcomingKeys(runtime), { isWifiOnly: true, signal });
+/** Downloads upcoming media on Wi-Fi, and reads the next plan workout's clips into memory. */
+async function prefetchMedia(runtime: Runtime, signal: AbortSignal): Promise<void> {
+  // The player fetches its own media, and saves too often to be followed.
+  if (isPlayerOpen(runtime)) return;
+  const timelines = listUpcomingTimelines(runtime);
+  const [nextTimeline] = timelines;
+  if (!nextTimeline) return;
+  // Read before the download too, which then replaces any clip that turned out to be damaged.
+  await readClips(runtime, nextTimeline);
+  await downloadMedia(runtime, listUpcomingKeys(runtime, timelines), { isWifiOnly: true, signal });
+  if (!isPlayerOpen(runtime)) await readClips(runtime, nextTimeline);
+}
+
+/** Pre-fetches whenever what comes next may have changed. A new request replaces the earlier one. */
+export function startMediaSync(runtime: Runtime): () => void {
+  const { records, media, services } = runtime;
+  let request = new AbortController();
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+
+  function cancelPrefetch(): void {
+    clearTimeout(timeout);
+    request.abort();
   }
 
   function requestPrefetch(): void {
-    if (isRunQueued) return;
-    isRunQueued = true;
-    latestRun = latestRun.then(prefetchMedia).catch(runtime.services.errorReporter.reportError);
+    cancelPrefetch();
+    request = new AbortController();
+    timeout = setTimeout(() => {
+      prefetchMedia(runtime, request.signal).catch(services.errorReporter.reportError);
+    }, PREFETCH_DELAY_MS);
   }
 
+  void loadMediaFiles(runtime);
   requestPrefetch();
   const unsubscribeFunctions = [
-    runtime.records.subscribe((records, previousRecords) => {
-      if (!shallow(listPrefetchInputs(records), listPrefetchInputs(previousRecords))) {
-        requestPrefetch();
-      }
+    records.subscribe((state, previous) => {
+      if (!shallow(listPrefetchInputs(state), listPrefetchInputs(previous))) requestPrefetch();
     }),
+    media.subscribe((state, previous) => {
+      if (state.clearCount !== previous.clearCount) requestPrefetch();
+    }),
+    runtime.workoutSession.subscribe(requestPrefetch),
     runtime.calendar.subscribe(requestPrefetch),
-    runtime.services.network.subscribe(requestPrefetch),
+    services.network.subscribe(requestPrefetch),
+    services.appearance.subscribe(requestPrefetch),
     subscribeToForeground(requestPrefetch),
   ];
   return () => {
-    stopController.abort();
+    cancelPrefetch();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,212 +1,172 @@
 import { createStore } from 'zustand/vanilla';
 
 import { catalog } from '@/catalog/catalog';
-import type { WorkoutEndReason } from '@/engines/workout/lifeCycle';
+import type { TimelineRequest } from '@/engines/script/request';
+import { getPreviousItem, isResting } from '@/engines/workout/playbackState';
 import {
-  getPlaybackState,
-  getPreviousItem,
-  isResting,
-  listPassedExerciseIds,
-} from '@/engines/workout/playbackState';
-import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
-import { listRemainingExercises } from '@/engines/workout/workout';
-import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
-import { TrackWriteError, type TrackStatus } from '@/services/coachAudio/coachAudio';
+  applySegment,
+  getShortfallCount,
+  reopenExercise,
+  skipExercise,
+} from '@/engines/workout/playerProgress';
+import { buildTimeline } from '@/engines/workout/timeline';
+import { hasReachedCompletion } from '@/engines/workout/workout';
+import { listVideoKeys } from '@/stores/media/mediaKeys';
+import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
-import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
+import { createTrackSession, type TrackSession } from '@/stores/track/trackSession';
+import type { TrackState } from '@/stores/track/trackState';
 import type { Workout } from '@/types/workout';
 
-import { composeTrack, readDeviceClip } from './composeTrack';
-import type { PlayerState, PlayerStore } from './playerState';
-import { createTransport } from './transport';
-import { fetchWorkoutMedia, type WorkoutMediaFetch } from './workoutMedia';
+import { canGoToPrevious, getPlayback, type PlayerState, type PlayerStore } from './playerState';
+import { createProgressRecorder } from './progressRecorder';
+import { createWorkoutRequest } from './timelineRequest';
 
-/** A player's last reported position may fall just short of the track's duration. */
-const END_TOLERANCE_SECONDS = 0.25;
-
-/** Plays the unfinished exercises of one workout. It needs neither a timer nor React to do so. */
-export interface PlayerController {
-  workout: Workout;
-  timeline: Timeline;
+/** Plays the remaining exercises of one workout. It needs neither a timer nor React to do so. */
+export interface PlayerController extends Pick<
+  TrackSession,
+  'open' | 'play' | 'pause' | 'skipDownloadWait'
+> {
   store: PlayerStore;
-  /** Fetches media, composes the track and plays it. Returns the function that stops all that. */
-  open(): () => void;
-  /** After a failure, it composes the track again and goes on from the same position. */
-  play(): void;
-  pause(): void;
   skip(): void;
   goToPrevious(): void;
   endRest(): void;
-  /** Stops waiting for voice clips. */
-  skipVoiceWait(): void;
+  restartRest(): void;
+  /** From the closing, plays one skipped exercise and then the closing again. */
+  playSkippedExercise(exerciseId: string): void;
   leave(): void;
   /** Returns the time since the current segment started, read from the track itself. */
   getSegmentSeconds(): number;
 }
 
+/** `title` is shown on Android's lock screen. */
 export function createPlayerController(
   runtime: Runtime,
-  workout: Workout,
+  initialWorkout: Workout,
   title: string,
 ): PlayerController {
-  const { coach } = runtime.records.getState();
-  const timeline = buildTimeline(
-    {
-      exercises: listRemainingExercises(workout),
-      pace: 'normal',
-      mode: coach.mode,
-      voice: 'female',
-      history: {},
-      opening: { kind: 'resume' },
-      shortfallCount: 0,
-    },
-    catalog,
-  );
+  let request = createWorkoutRequest(runtime.records.getState(), initialWorkout);
+  let timeline = buildTimeline(request, catalog);
+  const session = createTrackSession(runtime, {
+    title,
+    script: timeline,
+    listVideoKeys: (themeName) => listVideoKeys(timeline, themeName),
+  });
   const store = createStore<PlayerState>(() => ({
-    ...getPlaybackState(timeline, 0),
-    phase: 'preparing',
-    isPlaying: true,
-    isFetchingMedia: true,
-    finishedExerciseIds: workout.finishedExerciseIds,
+    ...getPlayback(timeline, session.store.getState()),
+    workout: initialWorkout,
+    hasEnded: false,
   }));
-  const transport = createTransport(applyStatus);
-  const skippedExerciseIds = new Set(workout.skippedExerciseIds);
-  let session = new AbortController();
-  let mediaFetch: WorkoutMediaFetch | undefined;
-  let hasSavedEnd = false;
+  const recorder = createProgressRecorder(runtime, store);
 
-  function saveProgress(endReason?: WorkoutEndReason): void {
-    dispatchWorkoutEvent(runtime, workout.id, {
-      type: 'progressed',
-      finishedExerciseIds: store.getState().finishedExerciseIds,
-      skippedExerciseIds: [...skippedExerciseIds],
-      partialSets: {},
-      playedSeconds: workout.playedSeconds + transport.getPositionSeconds(),
-    });
-    if (endReason) dispatchWorkoutEvent(runtime, workout.id, { type: 'ended', reason: endReason });
+  function applyTrackState(track: TrackState, previousTrack: TrackState): void {
+    store.setState(getPlayback(timeline, track));
+    const { workout, segment } = store.getState();
+    const advancedWorkout = applySegment(workout, timeline, segment);
+    // The time of the last save tells a short pause from one that outlasts the workout's day.
+    const hasToggled = track.isPlaying !== previousTrack.isPlaying;
+    if (advancedWorkout !== workout || hasToggled) recorder.saveProgress(advancedWorkout);
+
+    if (segment.kind !== 'closing' || !hasReachedCompletion(advancedWorkout)) return;
+    // Saved while the closing words still play, because iOS suspends an app that goes silent.
+    recorder.saveEnd('trackEnded');
+    if (track.phase === 'ended') store.setState({ hasEnded: true });
   }
 
-  function applyStatus({ positionSeconds, isPlaying }: TrackStatus): void {
-    const previousIds = store.getState().finishedExerciseIds;
-    const passedIds = listPassedExerciseIds(timeline, positionSeconds).filter(
-      (id) => !skippedExerciseIds.has(id),
-    );
-    const finishedExerciseIds = [...new Set([...previousIds, ...passedIds])];
-    const hasFinishedMore = finishedExerciseIds.length > previousIds.length;
-    const playback = getPlaybackState(timeline, positionSeconds);
-    store.setState({ ...playback, isPlaying, ...(hasFinishedMore && { finishedExerciseIds }) });
-
-    // Saved while the closing words still play, because iOS suspends an app that goes silent.
-    if (playback.segment.kind === 'closing' && !hasSavedEnd) {
-      hasSavedEnd = true;
-      saveProgress('trackEnded');
-    } else if (hasFinishedMore) {
-      saveProgress();
+  function applyRecords({ coach }: RecordsState): void {
+    const change = recorder.applyStoredWorkout();
+    if (change === 'ended') endPlayback();
+    else if (change === 'exercisesChanged') playRemainingExercises();
+    else if (coach.mode !== request.mode || coach.voice !== request.voice) {
+      setRequest({ ...request, mode: coach.mode, voice: coach.voice });
     }
-    if (positionSeconds >= timeline.durationSeconds - END_TOLERANCE_SECONDS) endPlayback();
+  }
+
+  function setRequest(newRequest: TimelineRequest, positionSeconds?: number): void {
+    request = newRequest;
+    timeline = buildTimeline(request, catalog);
+    session.setScript(timeline, positionSeconds);
+  }
+
+  function playRemainingExercises(): void {
+    setRequest(createWorkoutRequest(runtime.records.getState(), store.getState().workout), 0);
+  }
+
+  /** The closing words must be true to what she does, so a skip can change the script. */
+  function seekWithProgress(workout: Workout, positionSeconds: number): void {
+    recorder.saveProgress(workout);
+    const shortfallCount = getShortfallCount(workout);
+    if (shortfallCount === request.shortfallCount) session.seek(positionSeconds);
+    else setRequest({ ...request, shortfallCount }, positionSeconds);
+  }
+
+  function readState(): PlayerState {
+    session.refresh();
+    return store.getState();
   }
 
   function endPlayback(): void {
-    session.abort();
-    transport.detach();
-    store.setState({ phase: 'ended', isPlaying: false });
-  }
-
-  function handleFailure(error: unknown): void {
-    const isDiskFull = error instanceof TrackWriteError;
-    if (!isDiskFull) runtime.services.errorReporter.reportError(error);
-    transport.detach();
-    transport.pause();
-    store.setState({ phase: isDiskFull ? 'diskFull' : 'failed' });
-  }
-
-  async function loadTrack(signal: AbortSignal): Promise<void> {
-    if (signal.aborted) return;
-    store.setState({ phase: 'preparing' });
-    try {
-      const layout = await composeTrack(timeline, (clipId) => readDeviceClip(runtime, clipId));
-      if (signal.aborted) return;
-      const track = await runtime.services.coachAudio.openTrack(layout, {
-        title,
-        keepsMusicPlaying: coach.music === 'own',
-        onStatus: transport.receiveStatus,
-        onError: handleFailure,
-      });
-      if (signal.aborted) return track.release();
-      store.setState({ phase: 'ready' });
-      transport.attach(track);
-    } catch (error) {
-      if (!signal.aborted) handleFailure(error);
-    }
-  }
-
-  function open(): () => void {
-    session = new AbortController();
-    const { signal } = session;
-    runtime.workoutSession.setState({ playingWorkoutId: workout.id });
-    mediaFetch = fetchWorkoutMedia(runtime, timeline, store, signal);
-    void mediaFetch.voiceWait.then(() => loadTrack(signal));
-    const unsubscribeFromForeground = subscribeToForeground(transport.refresh);
-
-    return () => {
-      unsubscribeFromForeground();
-      session.abort();
-      transport.detach();
-      runtime.workoutSession.setState({ playingWorkoutId: undefined });
-    };
-  }
-
-  function play(): void {
-    const { phase } = store.getState();
-    transport.play();
-    if (phase === 'diskFull' || phase === 'failed') void loadTrack(session.signal);
-  }
-
-  function skip(): void {
-    const { item } = store.getState().segment;
-    if (!item) return;
-    skippedExerciseIds.add(item.exercise.id);
-    transport.seek(item.endSeconds);
-    // The closing words lead to the rating, so they play even after a pause.
-    if (store.getState().segment.kind === 'closing') play();
-  }
-
-  function goToPrevious(): void {
-    const { segment } = store.getState();
-    if (segment.kind === 'closing') return;
-    const item = getPreviousItem(timeline, segment);
-    skippedExerciseIds.delete(item.exercise.id);
-    transport.seek(item.startSeconds);
-  }
-
-  function endRest(): void {
-    const { segment } = store.getState();
-    if (!isResting(segment)) return;
-    transport.seek(segment.endSeconds);
-    play();
-  }
-
-  function leave(): void {
-    transport.refresh();
-    saveProgress(hasSavedEnd ? 'trackEnded' : 'left');
-    endPlayback();
+    session.end();
+    store.setState({ hasEnded: true });
   }
 
   return {
-    workout,
-    timeline,
     store,
-    open,
-    play,
-    pause: transport.pause,
-    skip,
-    goToPrevious,
-    endRest,
-    skipVoiceWait: () => mediaFetch?.stopWaiting(),
-    leave,
+    play: session.play,
+    pause: session.pause,
+    skipDownloadWait: session.skipDownloadWait,
+    open() {
+      runtime.workoutSession.setState({ playingWorkoutId: initialWorkout.id });
+      const stopFunctions = [
+        session.store.subscribe(applyTrackState),
+        runtime.records.subscribe(applyRecords),
+        session.open(),
+      ];
+      return () => {
+        stopFunctions.forEach((stop) => stop());
+        runtime.workoutSession.setState({ playingWorkoutId: undefined });
+      };
+    },
+    skip() {
+      const { workout, segment } = readState();
+      if (!segment.item) return;
+      seekWithProgress(skipExercise(workout, segment.item.exercise.id), segment.item.endSeconds);
+      // The closing words lead to the rating, so they play even after a pause.
+      if (store.getState().segment.kind === 'closing') session.play();
+    },
+    goToPrevious() {
+      const state = readState();
+      if (!state.segment.item || !canGoToPrevious(state)) return;
+      const item = getPreviousItem(timeline, state.segment);
+      seekWithProgress(reopenExercise(state.workout, item.exercise.id), item.startSeconds);
+    },
+    endRest() {
+      const { segment } = readState();
+      if (!isResting(segment)) return;
+      session.seek(segment.endSeconds);
+      session.play();
+    },
+    restartRest() {
+      // Not refreshed: a tap in the last moment of a rest means that rest.
+      const { segment } = store.getState();
+      if (isResting(segment)) session.seek(segment.startSeconds);
+    },
+    playSkippedExercise(exerciseId) {
+      const { workout, segment } = store.getState();
+      if (segment.kind !== 'closing') return;
+      recorder.saveProgress(reopenExercise(workout, exerciseId));
+      playRemainingExercises();
+      session.play();
+    },
+    leave() {
+      const { workout, segment } = readState();
+      recorder.saveProgress(workout);
+      recorder.saveEnd(segment.kind === 'closing' ? 'trackEnded' : 'left');
+      endPlayback();
+    },
     getSegmentSeconds() {
-      transport.refresh();
-      return transport.getPositionSeconds() - store.getState().segment.startSeconds;
+      const { positionSeconds, segment } = readState();
+      return positionSeconds - segment.startSeconds;
     },
   };
 }

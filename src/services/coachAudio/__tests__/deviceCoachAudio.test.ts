@@ -1,203 +1,188 @@
-import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { AppState, Platform } from 'react-native';
 
+import { SAMPLE_CLIP_ID } from '@/catalog/coachCatalog';
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { createDeviceCoachAudio } from '@/services/coachAudio/deviceCoachAudio';
-import { files, File, writeBytes } from '@dev/testing/expoFileSystemMock';
+import { audioModule, unplugHeadphones } from '@dev/testing/expoAudioMock';
+import { files, writeFile } from '@dev/testing/expoFileSystemMock';
+
+import { NO_MUSIC, playTrack, resetDevice, TRACK, waitForPlayers } from './trackFixtures';
 
 jest.mock('expo-file-system', () => require('@dev/testing/expoFileSystemMock'));
+jest.mock('expo-audio', () => require('@dev/testing/expoAudioMock'));
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'bundle/1.wav' }) }) },
-}));
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: jest.fn(),
-  setAudioModeAsync: jest.fn(async () => {}),
-  setIsAudioActiveAsync: jest.fn(async () => {}),
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'bundle/clip.mp3' }) }) },
 }));
 
 const IS_IOS = Platform.OS === 'ios';
-const LAYOUT = [
-  { offset: 0, bytes: Uint8Array.of(1, 2) },
-  { offset: 6, bytes: Uint8Array.of(3, 4) },
-];
+const NEW_TRACK = Uint8Array.of(5, 6);
 
-async function openTrack(overrides) {
-  const player = {
-    paused: true,
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
-    setActiveForLockScreen: jest.fn(),
-    seekTo: jest.fn(),
-    play: jest.fn(),
-    pause: jest.fn(),
-    clearLockScreenControls: jest.fn(),
-    remove: jest.fn(),
-    release: jest.fn(),
-  };
-  createAudioPlayer.mockReturnValue(player);
-  const options = {
-    title: 'Glutes',
-    keepsMusicPlaying: false,
-    onStatus: jest.fn(),
-    onError: jest.fn(),
-    ...overrides,
-  };
-  const track = await createDeviceCoachAudio().openTrack(LAYOUT, options);
-  return { track, player, options, emitStatus: player.addListener.mock.calls[0][1] };
-}
+beforeEach(resetDevice);
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  files.clear();
-  AppState.currentState = 'active';
+describe('files', () => {
+  test('a bundled clip is read through its local URI', async () => {
+    files.set('bundle/clip.mp3', Buffer.from('one'));
+
+    const clip = await createDeviceCoachAudio().readBundledClip(SAMPLE_CLIP_ID, 'male');
+
+    expect(String(clip)).toBe('one');
+  });
+
+  test('the track is written to the cache directory in one call', async () => {
+    const { player } = await playTrack();
+
+    expect(player.source.uri).toMatch(/^cache\/tracks\/.+\.mp3$/);
+    expect(writeFile.mock.calls.filter(([uri]) => uri === player.source.uri)).toEqual([
+      [player.source.uri, TRACK],
+    ]);
+  });
+
+  test('the tracks of an earlier launch are deleted', async () => {
+    files.set('cache/tracks/old.wav', Buffer.alloc(1));
+
+    await playTrack();
+
+    expect(files.has('cache/tracks/old.wav')).toBe(false);
+  });
+
+  test('a failed write rejects with TrackWriteError and leaves no file', async () => {
+    writeFile.mockImplementationOnce(() => {
+      throw new Error('ENOSPC');
+    });
+
+    await expect(playTrack()).rejects.toThrow(TrackWriteError);
+    expect(files.size).toBe(0);
+  });
 });
 
-test('it reads a bundled clip through its local URI', async () => {
-  files.set('bundle/1.wav', Buffer.from('one'));
+describe('session', () => {
+  test.each([
+    [false, IS_IOS ? 'mixWithOthers' : 'doNotMix'],
+    [true, IS_IOS ? 'mixWithOthers' : 'duckOthers'],
+  ])(
+    'with keepsOtherAudio %s it plays locked and silenced in mode %s',
+    async (keepsOtherAudio, mode) => {
+      await playTrack({ ...NO_MUSIC, keepsOtherAudio });
 
-  expect(String(await createDeviceCoachAudio().readBundledClip('1'))).toBe('one');
-});
-
-test('it writes the track sparsely into the cache directory and plays that file', async () => {
-  await openTrack();
-
-  const [[uri, bytes]] = files;
-  expect(uri).toMatch(/^cache\/tracks\/.+\.wav$/);
-  expect([...bytes]).toEqual([1, 2, 0, 0, 0, 0, 3, 4]);
-  expect(writeBytes).toHaveBeenCalledTimes(2);
-  expect(createAudioPlayer).toHaveBeenCalledWith(
-    { uri },
-    { updateInterval: 250, keepAudioSessionActive: true },
+      expect(audioModule.mode).toEqual({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        allowsRecording: false,
+        interruptionMode: mode,
+      });
+    },
   );
-});
 
-test('it deletes old tracks', async () => {
-  files.set('cache/tracks/old.wav', Buffer.alloc(1));
+  test("only the track is on the lock screen, and only on Android's", async () => {
+    const { player, musicPlayer } = await playTrack();
 
-  await openTrack();
-
-  expect(new File('cache/tracks/old.wav').exists).toBe(false);
-});
-
-test('a failed write rejects with TrackWriteError and leaves no file', async () => {
-  writeBytes.mockImplementationOnce(() => {
-    throw new Error('ENOSPC');
+    const controls = {
+      title: 'Glutes',
+      isLiveStream: true,
+      showSeekForward: false,
+      showSeekBackward: false,
+    };
+    expect(player.lockScreen).toEqual(IS_IOS ? undefined : controls);
+    expect(musicPlayer.lockScreen).toBeUndefined();
   });
 
-  await expect(openTrack()).rejects.toThrow(TrackWriteError);
-  expect(files.size).toBe(0);
-});
+  test('in the background, Android creates no player until the app returns', async () => {
+    AppState.currentState = 'background';
+    const opening = playTrack();
+    await waitForPlayers();
+    const backgroundPlayerCount = audioModule.players.length;
 
-test.each([
-  [false, IS_IOS ? 'mixWithOthers' : 'doNotMix'],
-  [true, IS_IOS ? 'mixWithOthers' : 'duckOthers'],
-])('with keepsMusicPlaying %s it plays locked and silenced in mode %s', async (keeps, mode) => {
-  await openTrack({ keepsMusicPlaying: keeps });
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+    const { player } = await opening;
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    allowsRecording: false,
-    interruptionMode: mode,
+    expect(backgroundPlayerCount).toBe(IS_IOS ? 2 : 0);
+    expect(player.playing).toBe(true);
+  });
+
+  test('release leaves no player, lock-screen control or file', async () => {
+    const { track, player, musicPlayer } = await playTrack();
+
+    track.release();
+
+    expect(audioModule.players).toEqual([]);
+    expect(player).toMatchObject({ playing: false, isReleased: true, lockScreen: undefined });
+    expect(musicPlayer).toMatchObject({ playing: false, isReleased: true });
+    expect(files.size).toBe(0);
+  });
+
+  test('release deactivates the session on iOS only', async () => {
+    (await playTrack()).track.release();
+
+    expect(audioModule.isActive).toBe(!IS_IOS);
   });
 });
 
-test('it activates the lock screen once on Android, and never on iOS', async () => {
-  const { player } = await openTrack();
+describe('playback', () => {
+  test('a seek has no tolerance', async () => {
+    const { track, player } = await playTrack();
 
-  const androidCall = [
-    true,
-    { title: 'Glutes' },
-    { isLiveStream: true, showSeekForward: false, showSeekBackward: false },
-  ];
-  expect(player.setActiveForLockScreen.mock.calls).toEqual(IS_IOS ? [] : [androidCall]);
-});
+    await track.seek(44);
 
-test('in the background, Android creates no player until the app returns', async () => {
-  AppState.currentState = 'background';
+    expect(player).toMatchObject({ currentTime: 44, seekTolerances: [0, 0] });
+  });
 
-  const opening = openTrack();
-  await new Promise(setImmediate);
+  test('buffering is not reported as a pause', async () => {
+    const { track, statuses } = await playTrack();
 
-  expect(createAudioPlayer).toHaveBeenCalledTimes(IS_IOS ? 1 : 0);
-  for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-  await opening;
-  expect(createAudioPlayer).toHaveBeenCalledTimes(1);
-});
+    await track.seek(44);
+    await waitForPlayers();
 
-test.each([
-  ['a seek', { isLoaded: false, playing: true }],
-  ['a pause on the lock screen', { isLoaded: true, playing: false }],
-])('Android requests the audio focus once when playback resumes after %s', async (_, status) => {
-  const { player, emitStatus } = await openTrack();
-  player.playing = true;
-  emitStatus({ isLoaded: true, playing: true });
-  emitStatus(status);
-  player.play.mockClear();
+    expect(statuses.every(({ isPlaying }) => isPlaying)).toBe(true);
+  });
 
-  emitStatus({ isLoaded: true, playing: true });
-  emitStatus({ isLoaded: true, playing: true });
+  test('an error of the track is passed on', async () => {
+    const { player, errors } = await playTrack();
 
-  expect(player.play).toHaveBeenCalledTimes(IS_IOS ? 0 : 1);
-});
+    player.emitStatus({ isLoaded: false, error: 'Source error' });
+    await waitForPlayers();
 
-test('a status from before a pause does not resume the track', async () => {
-  const { player, emitStatus } = await openTrack();
-  player.playing = false;
+    expect(errors).toHaveLength(1);
+  });
 
-  emitStatus({ isLoaded: true, playing: true });
+  test('losing the headphones pauses on iOS, and not on Android', async () => {
+    const { statuses } = await playTrack();
 
-  expect(player.play).not.toHaveBeenCalled();
-});
+    unplugHeadphones();
+    await waitForPlayers();
 
-test('it seeks with no tolerance', async () => {
-  const { track, player } = await openTrack();
+    expect(statuses.at(-1).isPlaying).toBe(!IS_IOS);
+  });
 
-  await track.seek(44);
+  test('a replacement is loaded into the same player, also when locked', async () => {
+    const { track, player } = await playTrack();
+    const previousUri = player.source.uri;
+    AppState.currentState = 'background';
 
-  expect(player.seekTo).toHaveBeenCalledWith(44, 0, 0);
-});
+    await Promise.all([track.replaceTrack(NEW_TRACK), waitForPlayers()]);
 
-test.each([
-  ['a pause from outside', true, false],
-  ['buffering', false, true],
-])('it tells %s by the paused property', async (_, paused, isPlaying) => {
-  const { player, options, emitStatus } = await openTrack();
-  player.paused = paused;
+    expect([...files.get(player.source.uri)]).toEqual([...NEW_TRACK]);
+    expect(files.has(previousUri)).toBe(false);
+  });
 
-  emitStatus({ isLoaded: true, playing: false, currentTime: 12 });
+  test('a replacement reports neither its pause nor its start', async () => {
+    const { track, statuses } = await playTrack();
+    statuses.length = 0;
 
-  expect(options.onStatus).toHaveBeenCalledWith({ positionSeconds: 12, isPlaying });
-});
+    await Promise.all([track.replaceTrack(NEW_TRACK), waitForPlayers()]);
 
-test('it passes on an error, and no status while the track is not loaded', async () => {
-  const { options, emitStatus } = await openTrack();
+    expect(statuses).toEqual([]);
+  });
 
-  emitStatus({ isLoaded: false, playing: false, currentTime: 0 });
-  emitStatus({ isLoaded: false, error: 'Source error' });
+  test('after a media Stop command, Play goes on from the same position', async () => {
+    const { track, player, statuses } = await playTrack();
+    player.currentTime = 95;
+    player.receiveMediaCommand('stop');
+    await waitForPlayers();
+    const stoppedStatus = statuses.at(-1);
 
-  expect(options.onStatus).not.toHaveBeenCalled();
-  expect(options.onError).toHaveBeenCalledTimes(1);
-});
+    track.play();
 
-test('release pauses, clears the lock screen, unregisters, releases and deletes the track', async () => {
-  const { track, player } = await openTrack();
-
-  track.release();
-
-  const [pauseOrder, clearOrder, removeOrder, releaseOrder] = [
-    player.pause,
-    player.clearLockScreenControls,
-    player.remove,
-    player.release,
-  ].map((method) => method.mock.invocationCallOrder[0]);
-  expect(pauseOrder).toBeLessThan(clearOrder);
-  expect(clearOrder).toBeLessThan(removeOrder);
-  expect(removeOrder).toBeLessThan(releaseOrder);
-  expect(files.size).toBe(0);
-});
-
-test('release deactivates the session on iOS only', async () => {
-  (await openTrack()).track.release();
-
-  expect(setIsAudioActiveAsync.mock.calls).toEqual(IS_IOS ? [[false]] : []);
+    expect(stoppedStatus).toEqual({ positionSeconds: 95, isPlaying: false });
+    expect(player).toMatchObject({ playing: true, currentTime: 95 });
+  });
 });

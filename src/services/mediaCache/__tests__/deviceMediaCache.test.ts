@@ -4,7 +4,7 @@ import { File, files } from '@dev/testing/expoFileSystemMock';
 jest.mock('expo-file-system', () => require('@dev/testing/expoFileSystemMock'));
 
 const FILE = { key: 'bridge.mp4', size: 3, md5: '900150983cd24fb0d6963f7d28e17f72' };
-const URI = `documents/media/${FILE.md5}-bridge.mp4`;
+const URI = `documents/media/${FILE.md5}_3_bridge.mp4`;
 const REQUEST = {
   url: 'https://api.test/media/bridge.mp4',
   headers: { Authorization: 'Bearer a' },
@@ -31,7 +31,7 @@ test('it downloads to a temporary name with the token and the signal', async () 
 test('the next launch finds a verified file in the documents directory', async () => {
   await createDeviceMediaCache().download(FILE, REQUEST, signal);
 
-  expect(await createDeviceMediaCache().listFiles()).toEqual([{ ...FILE, uri: URI }]);
+  expect(await createDeviceMediaCache().loadFiles()).toEqual([{ ...FILE, uri: URI }]);
 });
 
 test('case 19: it deletes the partial file that Android leaves', async () => {
@@ -42,6 +42,25 @@ test('case 19: it deletes the partial file that Android leaves', async () => {
 
   await expect(createDeviceMediaCache().download(FILE, REQUEST, signal)).rejects.toThrow('reset');
   expect(files.size).toBe(0);
+});
+
+test.each([`${FILE.md5}-bridge.cue.wav`, 'partial-clam.mp4'])(
+  'a launch deletes %s',
+  async (name) => {
+    files.set(URI, Buffer.from('abc')).set(`documents/media/${name}`, Buffer.alloc(1));
+
+    await createDeviceMediaCache().loadFiles();
+
+    expect([...files.keys()]).toEqual([URI]);
+  },
+);
+
+test('a launch keeps one of two versions of a key', async () => {
+  files.set(URI, Buffer.from('abc')).set(URI.replace('900', '111'), Buffer.from('old'));
+
+  await createDeviceMediaCache().loadFiles();
+
+  expect(files.size).toBe(1);
 });
 
 test('clear deletes the media and nothing else', async () => {

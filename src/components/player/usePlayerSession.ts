@@ -3,16 +3,15 @@ import { useEffect, useState } from 'react';
 
 import { COUNTDOWN_SECONDS } from '@/engines/script/cue';
 import { isCountingRepetitions } from '@/engines/workout/playbackState';
+import { useRuntime } from '@/hooks/useRuntime';
 import { createPlayerController, type PlayerController } from '@/stores/player/playerController';
 import type { PlayerState } from '@/stores/player/playerState';
 import { playHaptic } from '@/theme';
 import type { Workout } from '@/types/workout';
 
-import { useRuntime } from './useRuntime';
-
 function playStateHaptic({ segment, count }: PlayerState, previousState: PlayerState): void {
   const isCountdown = segment.kind !== 'closing' && !isCountingRepetitions(segment);
-  if (segment !== previousState.segment) playHaptic('medium');
+  if (segment.startSeconds !== previousState.segment.startSeconds) playHaptic('medium');
   else if (isCountdown && count !== previousState.count && count <= COUNTDOWN_SECONDS) {
     playHaptic('light');
   }

@@ -4,6 +4,10 @@ import { AppState } from 'react-native';
 
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 
+/** iOS loops by seeking after the end of the file, so each loop starts a little later. */
+const MAX_DRIFT_SECONDS = 0.15;
+const TIME_UPDATE_INTERVAL_SECONDS = 0.5;
+
 export interface LoopingVideoOptions {
   uri: string | undefined;
   isPlaying: boolean;
@@ -14,6 +18,7 @@ export interface LoopingVideoOptions {
 function configurePlayer(player: VideoPlayer): void {
   player.muted = true;
   player.loop = true;
+  player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   // An endless loop would otherwise keep an exercise's detail from ever locking the phone.
   player.keepScreenOnWhilePlaying = false;
   // Any other mode would take the audio session from the coach.
@@ -22,6 +27,27 @@ function configurePlayer(player: VideoPlayer): void {
 
 function alignPlayer(player: VideoPlayer, elapsedSeconds: number): void {
   if (player.duration > 0) player.currentTime = elapsedSeconds % player.duration;
+}
+
+/** Returns the distance between the video and `elapsedSeconds`, the shorter way round the loop. */
+function getDriftSeconds({ currentTime, duration }: VideoPlayer, elapsedSeconds: number): number {
+  const distance = Math.abs((elapsedSeconds % duration) - currentTime);
+  return Math.min(distance, duration - distance);
+}
+
+/** Checks once per loop, so that a slow seek cannot cause the next. Returns the stop function. */
+function startDriftCorrection(player: VideoPlayer, getElapsedSeconds: () => number): () => void {
+  let previousSeconds = 0;
+  const subscription = player.addListener('timeUpdate', ({ currentTime }) => {
+    const hasLooped = currentTime < previousSeconds;
+    previousSeconds = currentTime;
+    if (!hasLooped) return;
+    const elapsedSeconds = getElapsedSeconds();
+    if (getDriftSeconds(player, elapsedSeconds) <= MAX_DRIFT_SECONDS) return;
+    alignPlayer(player, elapsedSeconds);
+    previousSeconds = 0;
+  });
+  return () => subscription.remove();
 }
 
 interface LoopingVideo {
@@ -73,6 +99,11 @@ export function useLoopingVideo({
     // Both platforms pause a video in the background, and do not resume it.
     return subscribeToForeground(synchronizePlayer);
   }, [player, uri, isReady, isPlaying, getElapsedSeconds]);
+
+  useEffect(() => {
+    if (!isReady || !isPlaying || !getElapsedSeconds) return undefined;
+    return startDriftCorrection(player, getElapsedSeconds);
+  }, [player, isReady, isPlaying, getElapsedSeconds]);
 
   return { player, isReady, markReady };
 }

@@ -1,0 +1,44 @@
+import { getClassAreas, getStillnessSeconds } from '@/engines/classes/classWorkout';
+import type { Opening, TimelineRequest } from '@/engines/script/request';
+import { getShortfallCount, listRemainingSets } from '@/engines/workout/playerProgress';
+import { hasProgress } from '@/engines/workout/workout';
+import type { RecordsState } from '@/stores/records/recordsStore';
+import type { Workout, WorkoutDraft, WorkoutSource } from '@/types/workout';
+
+function getOpening(source: WorkoutSource): Opening {
+  switch (source.kind) {
+    case 'plan':
+      return { kind: 'plan', areas: source.areas, newExerciseId: source.newExerciseId };
+    case 'class':
+      return { kind: 'class', areas: getClassAreas(source.selection) };
+    case 'challenge':
+      return { kind: 'challenge', dayNumber: source.dayNumber };
+  }
+}
+
+/** Returns what the coach would say if `draft` started now. */
+export function createDraftRequest(records: RecordsState, draft: WorkoutDraft): TimelineRequest {
+  const { mode, voice, pace } = records.coach;
+  return {
+    exercises: draft.exercises,
+    pace,
+    mode,
+    voice,
+    history: records.summary.exercises,
+    opening: getOpening(draft.source),
+    shortfallCount: 0,
+    stillnessSeconds: getStillnessSeconds(draft.source),
+  };
+}
+
+/** Returns what the coach says for the rest of `workout`. */
+export function createWorkoutRequest(records: RecordsState, workout: Workout): TimelineRequest {
+  const isResumed = hasProgress(workout) || workout.skippedExerciseIds.length > 0;
+  return {
+    ...createDraftRequest(records, workout),
+    exercises: listRemainingSets(workout),
+    pace: workout.pace,
+    shortfallCount: getShortfallCount(workout),
+    ...(isResumed && { opening: { kind: 'resume' } }),
+  };
+}

@@ -1,0 +1,105 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Cue } from '@/engines/script/cue';
+import type { Script } from '@/engines/script/script';
+import { composeTrack } from '@/engines/track/composeTrack';
+import { shouldJoinLateCues } from '@/engines/track/lateCues';
+import { TrackWriteError } from '@/services/coachAudio/coachAudio';
+import { listMissingKeys } from '@/stores/media/mediaActions';
+import { listClipKeys } from '@/stores/media/mediaKeys';
+import { readClips } from '@/stores/media/readClips';
+import type { Runtime } from '@/stores/runtime';
+
+import { createTrackOutput } from './trackOutput';
+import type { TrackState } from './trackState';
+import type { Transport } from './transport';
+
+interface LoaderOptions {
+  title: string;
+  store: StoreApi<TrackState>;
+  transport: Transport;
+}
+
+/** Turns a script into the transport's track, and composes it again when late clips arrive. */
+export interface TrackLoader {
+  /** Supersedes any load in progress. Never rejects: a failure becomes the store's phase. */
+  load(script: Script): Promise<void>;
+  /** Takes note of new files and of the music setting. */
+  applyMedia(): void;
+  /** Loads the clips that have arrived, if this is a good position to do so. */
+  joinLateClips(): void;
+  release(): void;
+}
+
+export function createTrackLoader(
+  runtime: Runtime,
+  { title, store, transport }: LoaderOptions,
+): TrackLoader {
+  const output = createTrackOutput(runtime, {
+    title,
+    onStatus: transport.receiveStatus,
+    onError: handleFailure,
+  });
+  /** Undefined while a track is loading, and when there is none. */
+  let loadedScript: Script | undefined;
+  let arrivedCues: Cue[] = [];
+  let latestLoadId = 0;
+
+  function release(): void {
+    latestLoadId++;
+    loadedScript = undefined;
+    transport.detach();
+    output.release();
+  }
+
+  function handleFailure(error: unknown): void {
+    const isDiskFull = error instanceof TrackWriteError;
+    if (!isDiskFull) runtime.services.errorReporter.reportError(error);
+    release();
+    store.setState({ phase: isDiskFull ? 'diskFull' : 'failed' });
+    transport.pause();
+  }
+
+  async function load(script: Script): Promise<void> {
+    const loadId = ++latestLoadId;
+    loadedScript = undefined;
+    if (store.getState().phase !== 'ready') store.setState({ phase: 'preparing' });
+    try {
+      const { file, ...cues } = composeTrack(script, await readClips(runtime, script));
+      // The refresh can end the session, which supersedes this load.
+      transport.refresh();
+      if (loadId !== latestLoadId) return;
+      transport.detach();
+      const player = await output.load(file);
+      if (!player || loadId !== latestLoadId) return;
+      transport.attach(player);
+      store.setState({ ...cues, phase: 'ready' });
+      loadedScript = script;
+      applyMedia();
+    } catch (error) {
+      if (loadId === latestLoadId) handleFailure(error);
+    }
+  }
+
+  function applyMedia(): void {
+    output.updateMusic();
+    if (!loadedScript) return;
+    const { voice } = loadedScript;
+    arrivedCues = store
+      .getState()
+      .omittedCues.filter(
+        ({ clipIds }) => listMissingKeys(runtime, listClipKeys({ clipIds, voice })).length === 0,
+      );
+    joinLateClips();
+  }
+
+  function joinLateClips(): void {
+    const { omittedCues, isFetchingMedia, ...playback } = store.getState();
+    const expectsMoreCues = isFetchingMedia && arrivedCues.length < omittedCues.length;
+    if (loadedScript && shouldJoinLateCues({ ...playback, arrivedCues, expectsMoreCues })) {
+      void load(loadedScript);
+    }
+  }
+
+  return { load, applyMedia, joinLateClips, release };
+}

@@ -1,0 +1,66 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Music, TrackOptions, TrackPlayer } from '@/services/coachAudio/coachAudio';
+import { findMusicKey } from '@/stores/media/mediaKeys';
+import type { Runtime } from '@/stores/runtime';
+
+/** Owns the one player of a session, and keeps its music equal to the setting. */
+export interface TrackOutput {
+  /** Opens the player on `file`, or replaces its track. Resolves to undefined once it is released. */
+  load(file: Uint8Array<ArrayBuffer>): Promise<TrackPlayer | undefined>;
+  /** Passes on a change of the setting, or a music file that has arrived. */
+  updateMusic(): void;
+  release(): void;
+}
+
+function getMusic({ records, media }: Runtime): Music {
+  const { music, musicVolume } = records.getState().coach;
+  const key = findMusicKey(music);
+  return {
+    uri: key && media.getState().files[key]?.uri,
+    volume: musicVolume,
+    keepsOtherAudio: music === 'own',
+  };
+}
+
+export function createTrackOutput(
+  runtime: Runtime,
+  options: Omit<TrackOptions, 'music'>,
+): TrackOutput {
+  let opening: Promise<TrackPlayer> | undefined;
+  let player: TrackPlayer | undefined;
+  let music = getMusic(runtime);
+
+  async function load(file: Uint8Array<ArrayBuffer>): Promise<TrackPlayer | undefined> {
+    const isFirstLoad = !opening;
+    if (isFirstLoad) music = getMusic(runtime);
+    const awaitedOpening = (opening ??= runtime.services.coachAudio.openTrack(file, {
+      ...options,
+      music,
+    }));
+    const openedPlayer = await awaitedOpening;
+    if (opening !== awaitedOpening) {
+      if (isFirstLoad) openedPlayer.release();
+      return undefined;
+    }
+    player = openedPlayer;
+    updateMusic();
+    if (!isFirstLoad) await openedPlayer.replaceTrack(file);
+    return player;
+  }
+
+  function updateMusic(): void {
+    const currentMusic = getMusic(runtime);
+    if (!player || shallow(currentMusic, music)) return;
+    music = currentMusic;
+    player.setMusic(music);
+  }
+
+  function release(): void {
+    player?.release();
+    player = undefined;
+    opening = undefined;
+  }
+
+  return { load, updateMusic, release };
+}
