@@ -20,7 +20,7 @@ test('acceptance check 6: two challenges show 1/28, also on Home', async ({ page
   }
 
   await pressControl(page, 'Home', 'tab');
-  await expect(page.getByRole('heading', { name: 'Your challenges' })).toBeVisible();
+  await expect(getButton(page, 'Start')).toBeVisible();
   for (const title of titles) {
     await expect(getButton(page, new RegExp(`^${title}, 1 of 28`))).toContainText('1/28');
   }
