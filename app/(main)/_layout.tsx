@@ -18,6 +18,7 @@ export default function MainLayout(): ReactElement {
         name="player/[workoutId]"
         options={{ animation: 'fade', gestureEnabled: false, orientation: 'default' }}
       />
+      <Stack.Screen name="check-in" options={{ animation: 'fade', gestureEnabled: false }} />
       <Stack.Screen name="rate" options={{ animation: 'fade', gestureEnabled: false }} />
       <Stack.Screen name="recap" options={{ animation: 'fade', gestureEnabled: false }} />
     </Stack>

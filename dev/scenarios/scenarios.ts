@@ -32,6 +32,7 @@ const ANSWERS: PlanAnswers = {
 
 const RISING_RATINGS: (Rating | undefined)[] = ['justRight', undefined, undefined, 'justRight'];
 const LEVEL_RATINGS: Rating[] = ['justRight', 'tooEasy', 'justRight', 'tooHard'];
+const CHECK_IN_SECONDS = [15, 19, 24];
 
 function getChallengeId(area: Area): string {
   const challenge = catalog.challenges.find((entry) => entry.area === area);
@@ -47,7 +48,12 @@ function joinTwoChallenges(simulation: Simulation, today: CalendarDate): void {
 
 function simulateSixWeeks(simulation: Simulation, today: CalendarDate): void {
   startPlan(simulation, ANSWERS, addCalendarDays(today, -42));
-  completeWorkouts(simulation, { endDate: today, workoutCount: 18, ratings: RISING_RATINGS });
+  completeWorkouts(simulation, {
+    endDate: today,
+    workoutCount: 18,
+    ratings: RISING_RATINGS,
+    checkInSeconds: CHECK_IN_SECONDS,
+  });
   joinTwoChallenges(simulation, today);
 }
 
@@ -65,7 +71,12 @@ function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void
 function simulateProgramme(dayCount: number, workoutCount: number): Scenario['simulate'] {
   return (simulation, today) => {
     startPlan(simulation, ANSWERS, addCalendarDays(today, -dayCount));
-    completeWorkouts(simulation, { endDate: today, workoutCount, ratings: ['justRight'] });
+    completeWorkouts(simulation, {
+      endDate: today,
+      workoutCount,
+      ratings: ['justRight'],
+      checkInSeconds: CHECK_IN_SECONDS,
+    });
   };
 }
 

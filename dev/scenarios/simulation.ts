@@ -3,13 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import { catalog } from '@/catalog/catalog';
 import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
 import { getUnlockDate } from '@/engines/challenges/enrollment';
+import { findOpenCheckIn } from '@/engines/checkIns/results';
 import { isWorkoutDay } from '@/engines/programme/schedule';
 import { getExerciseSeconds } from '@/engines/workout/durations';
 import type { Clock } from '@/services/clock/clock';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { joinChallenge, tickDay } from '@/stores/challenges/challengeActions';
+import { recordCheckIn } from '@/stores/checkIns/checkInActions';
 import { finishOnboarding, updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
-import { requirePlan } from '@/stores/plan/planSelectors';
+import { getUser, requirePlan } from '@/stores/plan/planSelectors';
 import { createRecordsStore } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { rateWorkout } from '@/stores/workout/ratingActions';
@@ -99,6 +101,20 @@ export function completeAndRate(
   rateWorkout(simulation.runtime, workoutId, rating);
 }
 
+/** Takes the open check-in on `date`, with the next of `durations`, if there is one of each. */
+function takeCheckIn(
+  { runtime, setDate }: Simulation,
+  date: CalendarDate,
+  durations: readonly number[],
+): void {
+  const records = requirePlan(runtime.records.getState());
+  const { results } = records.checkIns;
+  const checkIn = findOpenCheckIn(results, records.plan, getUser(records, date));
+  const seconds = durations[results.length];
+  setDate(date);
+  if (checkIn && !checkIn.result && seconds) recordCheckIn(runtime, checkIn, seconds);
+}
+
 /** Completes the last `workoutCount` scheduled workouts before `endDate`, cycling `ratings`. */
 export function completeWorkouts(
   simulation: Simulation,
@@ -106,6 +122,7 @@ export function completeWorkouts(
     endDate: CalendarDate;
     workoutCount: number;
     ratings: readonly (Rating | undefined)[];
+    checkInSeconds?: readonly number[];
   },
 ): void {
   const { runtime } = simulation;
@@ -114,9 +131,10 @@ export function completeWorkouts(
     .filter((date) => isWorkoutDay(plan, date))
     .slice(-options.workoutCount);
 
-  dates.forEach((date, workoutIndex) =>
-    completeAndRate(simulation, date, options.ratings[workoutIndex % options.ratings.length]),
-  );
+  dates.forEach((date, workoutIndex) => {
+    takeCheckIn(simulation, date, options.checkInSeconds ?? []);
+    completeAndRate(simulation, date, options.ratings[workoutIndex % options.ratings.length]);
+  });
 }
 
 /** Joins a challenge on `startDate` and ticks each of `dayNumbers` on its own date. */

@@ -1,5 +1,6 @@
 import { accountStates } from './accountStates';
 import { challengesStates } from './challengesStates';
+import { classesStates } from './classesStates';
 import { exercisesStates } from './exercisesStates';
 import { homeStates } from './homeStates';
 import { onboardingStates } from './onboardingStates';
@@ -14,6 +15,7 @@ export const allStates = [
   ...homeStates,
   ...programmeStates,
   ...playerStates,
+  ...classesStates,
   ...challengesStates,
   ...progressStates,
   ...exercisesStates,

@@ -75,7 +75,7 @@ function filterSummary(summary: HistorySummary): HistorySummary {
 
 /** Returns `records` without the entries whose exercise or challenge the catalog lacks. */
 export function removeUnknownIds<Values extends RecordChanges>(records: Values): Values {
-  const { plan, preferences, summary, enrollments, weeks } = records;
+  const { plan, preferences, summary, enrollments, checkIns, weeks } = records;
   return {
     ...records,
     ...(plan && { plan: filterPlan(plan) }),
@@ -83,6 +83,12 @@ export function removeUnknownIds<Values extends RecordChanges>(records: Values):
     ...(summary && { summary: filterSummary(summary) }),
     ...(enrollments && {
       enrollments: enrollments.filter(({ challengeId }) => catalog.findChallenge(challengeId)),
+    }),
+    ...(checkIns && {
+      checkIns: {
+        ...checkIns,
+        results: checkIns.results.filter(({ exerciseId }) => isKnownId(exerciseId)),
+      },
     }),
     ...(weeks && { weeks: weeks.map(filterWeek) }),
   };

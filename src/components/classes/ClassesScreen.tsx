@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { LessonTiles } from '@/components/lessons/LessonTiles';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SplitRow } from '@/components/ui/SplitRow';
@@ -31,6 +32,7 @@ export function ClassesScreen(): ReactElement {
         />
       </SplitRow>
       <TileRow tiles={readyMadeCards} tileWidth={READY_MADE_TILE_WIDTH} />
+      <LessonTiles />
     </Screen>
   );
 }

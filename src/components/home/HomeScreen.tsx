@@ -1,6 +1,8 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
+import { CheckInOffer } from '@/components/checkIns/CheckInOffer';
 import { ClassesRow } from '@/components/classes/ClassesRow';
+import { LessonOffer } from '@/components/lessons/LessonOffer';
 import { ProgrammeNotice } from '@/components/programme/ProgrammeNotice';
 import { WeekCard } from '@/components/progress/WeekCard';
 import { LastRating } from '@/components/rating/LastRating';
@@ -22,7 +24,7 @@ import { NextWorkoutRow } from './NextWorkoutRow';
 import { PlanSuggestions } from './PlanSuggestions';
 import { RestDayHero } from './RestDayHero';
 import { SignInPrompt } from './SignInPrompt';
-import { UnfinishedChallengeDays } from './UnfinishedChallengeDays';
+import { UnfinishedWorkouts } from './UnfinishedWorkouts';
 import { useJustRatedWorkout } from './useJustRatedWorkout';
 import { WorkoutDayHero } from './WorkoutDayHero';
 
@@ -45,8 +47,13 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
   const today = useToday();
   const activeDayCount = useRecords((records) => countActiveDays(records, today));
 
-  // A challenge workout gets its completion moment too, whatever the plan holds for today.
-  const isJustDone = ratedWorkout?.status === 'completed' && ratedWorkout.date === today;
+  // A challenge workout gets its completion moment too, whatever the plan holds for today. A class
+  // gets it only when no plan workout is waiting.
+  const isPlanWaiting = planState.kind === 'workoutDay' || planState.kind === 'inProgress';
+  const isJustDone =
+    ratedWorkout?.status === 'completed' &&
+    ratedWorkout.date === today &&
+    !(ratedWorkout.source.kind === 'class' && isPlanWaiting);
   const state: HomeState = isJustDone ? { kind: 'done', workout: ratedWorkout } : planState;
   const isDone = state.kind === 'done';
 
@@ -58,9 +65,11 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
     >
       <JustFinishedChallenges />
       <LastRating />
-      <UnfinishedChallengeDays />
+      <UnfinishedWorkouts />
       <PlanSuggestions />
       <ProgrammeNotice />
+      <LessonOffer />
+      <CheckInOffer />
       <WeekCard
         title={activeDayCount > 0 ? formatCount(activeDayCount, 'active day') : 'This week'}
         formatDetail={(weekCount) =>

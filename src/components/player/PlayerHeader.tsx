@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { getStillnessSeconds } from '@/engines/classes/classWorkout';
 import { hasReachedCompletion } from '@/engines/workout/workout';
 import type { PlayerState } from '@/stores/player/playerState';
 import { spacing } from '@/theme';
@@ -31,7 +32,8 @@ function getTitle({ segment, workout }: PlayerState): string {
     case 'work':
       return segment.item.exercise.name;
     case 'closing':
-      return hasReachedCompletion(workout) ? 'Well done' : "That's the end";
+      if (!hasReachedCompletion(workout)) return "That's the end";
+      return getStillnessSeconds(workout.source) > 0 ? 'Lie still' : 'Well done';
   }
 }
 

@@ -1,17 +1,15 @@
 import { useVideoFile } from '@/components/media/useVideoFile';
+import type { NoticeKind } from '@/components/track/NoticeBanner';
 import type { Cue } from '@/engines/script/cue';
 import type { PlayerState } from '@/stores/player/playerState';
 
 import { usePlayerState } from './usePlayer';
 
-export type PlayerNoticeKind =
-  'downloading' | 'diskFull' | 'failed' | 'lateVoice' | 'noVoice' | 'noVideo';
-
 function isInstruction({ kind }: Cue): boolean {
   return kind === 'name' || kind === 'setUp';
 }
 
-function findNoticeKind(state: PlayerState, hasVideo: boolean): PlayerNoticeKind | undefined {
+function findNoticeKind(state: PlayerState, hasVideo: boolean): NoticeKind | undefined {
   const { phase, segment, omittedCues, isFetchingMedia } = state;
   if (phase === 'downloading' || phase === 'diskFull' || phase === 'failed') return phase;
   const { item } = segment;
@@ -27,7 +25,7 @@ function findNoticeKind(state: PlayerState, hasVideo: boolean): PlayerNoticeKind
 }
 
 /** Returns why the workout is waiting, or what the current exercise is playing without. */
-export function usePlayerNotice(): PlayerNoticeKind | undefined {
+export function usePlayerNotice(): NoticeKind | undefined {
   const { uri } = useVideoFile(usePlayerState((state) => state.segment.item?.exercise));
   return usePlayerState((state) => findNoticeKind(state, uri !== undefined));
 }

@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
+import { useTrackSession } from '@/components/track/useTrackSession';
 import { COUNTDOWN_SECONDS } from '@/engines/script/cue';
 import { isCountingRepetitions } from '@/engines/workout/playbackState';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -20,10 +20,7 @@ function playStateHaptic({ segment, count }: PlayerState, previousState: PlayerS
 /** Plays `workout`, with the screen kept awake, for as long as the component is mounted. */
 export function usePlayerSession(workout: Workout, title: string): PlayerController {
   const runtime = useRuntime();
-  const [controller] = useState(() => createPlayerController(runtime, workout, title));
-  // Deactivation rejects when Android has already destroyed the activity.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useEffect(() => controller.open(), [controller]);
+  const controller = useTrackSession(() => createPlayerController(runtime, workout, title));
   useEffect(() => controller.store.subscribe(playStateHaptic), [controller]);
   return controller;
 }

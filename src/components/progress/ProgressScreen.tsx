@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CheckInCard } from '@/components/checkIns/CheckInCard';
+import { CheckInRow } from '@/components/checkIns/CheckInOffer';
 import { ProgrammeCard } from '@/components/programme/ProgrammeCard';
 import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
@@ -67,6 +69,8 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
           </>
         }
       >
+        <CheckInCard />
+        <CheckInRow />
         <MonthCalendar history={history} />
       </Columns>
       <View style={styles.exercises}>
@@ -100,6 +104,7 @@ export function ProgressScreen(): ReactElement {
   }
   return (
     <Screen title="Progress">
+      <CheckInCard />
       <EmptyProgress />
     </Screen>
   );

@@ -2,6 +2,8 @@ import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CheckInCard } from '@/components/checkIns/CheckInCard';
+import { CheckInRow } from '@/components/checkIns/CheckInOffer';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
@@ -50,6 +52,7 @@ export function RecapScreen(): ReactElement {
   const user = useUser();
   // Read once, so that the screen keeps the finished programme while it closes.
   const [recap] = useState(() => isProgrammeFinished(plan, profile) && getRecap(plan, user));
+  const [planId] = useState(plan.id);
 
   function closeRecap(): void {
     dismissRecap(runtime);
@@ -76,7 +79,9 @@ export function RecapScreen(): ReactElement {
       }
     >
       <RecapTotalsCard recap={recap} />
+      {plan.id === planId && <CheckInRow />}
       {recap.learnedExercises.length > 0 && <LearnedMovesCard exercises={recap.learnedExercises} />}
+      <CheckInCard planId={planId} />
     </Screen>
   );
 }

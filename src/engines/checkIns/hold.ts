@@ -26,7 +26,7 @@ function isSuitable(hold: Exercise, user: User): boolean {
  */
 export function selectHold(latest: CheckIn | undefined, user: User): Exercise | undefined {
   const { catalog, preferences, answers } = user;
-  const currentHold = latest && catalog.findExercise(latest.exerciseId);
+  const currentHold = latest && catalog.getExercise(latest.exerciseId);
   if (currentHold && isAllowed(currentHold, preferences)) return currentHold;
   return HOLD_IDS[answers.goal].map(catalog.getExercise).find((hold) => isSuitable(hold, user));
 }

@@ -1,5 +1,6 @@
 import { INTRODUCTION_SECONDS } from '@/engines/workout/durations';
 import type { Catalog } from '@/types/catalog';
+import { MAX_CHECK_IN_SECONDS } from '@/types/checkIns';
 import type { CoachVoice } from '@/types/coach';
 
 import {
@@ -14,7 +15,6 @@ import { getSetUpClipId } from './mediaKeys';
 import { addLeadUp, addLine, createSchedule } from './schedule';
 import { createScript, type Script } from './script';
 
-export const MAX_COUNT_UP_SECONDS = 180;
 const COUNT_INTERVAL_SECONDS = 5;
 /** The time after the limit in which the coach says it, and the exit. */
 const ENDING_SECONDS = 4;
@@ -52,7 +52,7 @@ export function buildCountUpScript(
   ]);
 
   const startSeconds = INTRODUCTION_SECONDS;
-  const limitSeconds = startSeconds + MAX_COUNT_UP_SECONDS;
+  const limitSeconds = startSeconds + MAX_CHECK_IN_SECONDS;
   const hold = createSchedule(
     speaker,
     { startSeconds, endSeconds: limitSeconds + ENDING_SECONDS },
@@ -61,7 +61,7 @@ export function buildCountUpScript(
   addLine(hold, createLine(speaker, 'entry', entry), startSeconds);
   for (
     let elapsed = COUNT_INTERVAL_SECONDS;
-    elapsed <= MAX_COUNT_UP_SECONDS;
+    elapsed <= MAX_CHECK_IN_SECONDS;
     elapsed += COUNT_INTERVAL_SECONDS
   ) {
     addLine(hold, createElapsedLine(speaker, elapsed), startSeconds + elapsed);

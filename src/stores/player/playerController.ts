@@ -70,6 +70,7 @@ export function createPlayerController(
     if (segment.kind !== 'closing' || !hasReachedCompletion(advancedWorkout)) return;
     // Saved while the closing words still play, because iOS suspends an app that goes silent.
     recorder.saveEnd('trackEnded');
+    if (request.stillnessSeconds) session.stopMusic();
     if (track.phase === 'ended') store.setState({ hasEnded: true });
   }
 

@@ -28,6 +28,7 @@ export interface TrackLoader {
   applyMedia(): void;
   /** Loads the clips that have arrived, if this is a good position to do so. */
   joinLateClips(): void;
+  stopMusic(): void;
   release(): void;
 }
 
@@ -101,5 +102,5 @@ export function createTrackLoader(
     }
   }
 
-  return { load, applyMedia, joinLateClips, release };
+  return { load, applyMedia, joinLateClips, stopMusic: output.stopMusic, release };
 }

@@ -10,12 +10,14 @@ export interface TrackOutput {
   load(file: Uint8Array<ArrayBuffer>): Promise<TrackPlayer | undefined>;
   /** Passes on a change of the setting, or a music file that has arrived. */
   updateMusic(): void;
+  /** Silences the music for the rest of the session, whatever the setting. */
+  stopMusic(): void;
   release(): void;
 }
 
-function getMusic({ records, media }: Runtime): Music {
+function getMusic({ records, media }: Runtime, isStopped: boolean): Music {
   const { music, musicVolume } = records.getState().coach;
-  const key = findMusicKey(music);
+  const key = isStopped ? undefined : findMusicKey(music);
   return {
     uri: key && media.getState().files[key]?.uri,
     volume: musicVolume,
@@ -29,11 +31,12 @@ export function createTrackOutput(
 ): TrackOutput {
   let opening: Promise<TrackPlayer> | undefined;
   let player: TrackPlayer | undefined;
-  let music = getMusic(runtime);
+  let isMusicStopped = false;
+  let music = getMusic(runtime, isMusicStopped);
 
   async function load(file: Uint8Array<ArrayBuffer>): Promise<TrackPlayer | undefined> {
     const isFirstLoad = !opening;
-    if (isFirstLoad) music = getMusic(runtime);
+    if (isFirstLoad) music = getMusic(runtime, isMusicStopped);
     const awaitedOpening = (opening ??= runtime.services.coachAudio.openTrack(file, {
       ...options,
       music,
@@ -50,10 +53,15 @@ export function createTrackOutput(
   }
 
   function updateMusic(): void {
-    const currentMusic = getMusic(runtime);
+    const currentMusic = getMusic(runtime, isMusicStopped);
     if (!player || shallow(currentMusic, music)) return;
     music = currentMusic;
     player.setMusic(music);
+  }
+
+  function stopMusic(): void {
+    isMusicStopped = true;
+    updateMusic();
   }
 
   function release(): void {
@@ -62,5 +70,5 @@ export function createTrackOutput(
     opening = undefined;
   }
 
-  return { load, updateMusic, release };
+  return { load, updateMusic, stopMusic, release };
 }

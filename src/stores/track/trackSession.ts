@@ -42,6 +42,8 @@ export interface TrackSession {
   setScript(script: Script, positionSeconds?: number): void;
   /** Starts without the clips that are still being downloaded. */
   skipDownloadWait(): void;
+  /** Silences the music for the rest of the session. */
+  stopMusic(): void;
   /** Releases the audio, as the end of the track does. */
   end(): void;
 }
@@ -138,5 +140,16 @@ export function createTrackSession(runtime: Runtime, request: TrackRequest): Tra
 
   const { pause, seek, refresh } = transport;
   const skipDownloadWait = (): void => downloadWait.abort();
-  return { store, open, play, pause, seek, refresh, setScript, skipDownloadWait, end };
+  return {
+    store,
+    open,
+    play,
+    pause,
+    seek,
+    refresh,
+    setScript,
+    skipDownloadWait,
+    stopMusic: loader.stopMusic,
+    end,
+  };
 }

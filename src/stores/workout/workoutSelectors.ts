@@ -37,7 +37,7 @@ export function findResumableWorkout(
 }
 
 /** Returns today's part-done workouts other than the plan's, which Home's hero shows. */
-export function listResumableChallengeWorkouts(
+export function listResumableExtraWorkouts(
   records: HistoryRecords,
   today: CalendarDate,
 ): Workout[] {

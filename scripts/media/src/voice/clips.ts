@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 
 import exerciseTexts from '../../../../src/catalog/coaching/exerciseTexts.json';
+import lessons from '../../../../src/catalog/coaching/lessons.json';
 import phrases from '../../../../src/catalog/coaching/phrases.json';
 import exercises from '../../../../src/catalog/exercises.json';
 import {
@@ -72,11 +73,16 @@ function createClip(phrase: Phrase, voice: CoachVoice): Clip {
   return { ...phrase, voice, key, filePath: join(directory, key) };
 }
 
+const lessonTexts = lessons.flatMap(({ parts }) =>
+  parts.flatMap(({ lines }) => lines.map(({ text }) => text)),
+);
+
 export const clips: Clip[] = removeDuplicates([
   { id: TONE_CLIP_ID, kind: 'bundled', text: '' },
   ...createPhrases('bundled', phrases.bundled),
   ...createPhrases('other', phrases.downloaded),
   ...exercises.flatMap(listExercisePhrases),
+  ...createPhrases('other', lessonTexts),
 ]).flatMap((phrase) => COACH_VOICES.map((voice) => createClip(phrase, voice)));
 
 export function getClip(key: string): Clip {

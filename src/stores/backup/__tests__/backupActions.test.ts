@@ -1,6 +1,7 @@
 import { MAX_BACKUP_BYTES } from '@/storage/backupFile';
 import { tickDay } from '@/stores/challenges/challengeActions';
 import { setCaution } from '@/stores/exercises/preferenceActions';
+import { finishLesson } from '@/stores/lessons/lessonActions';
 import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
@@ -39,6 +40,21 @@ describe('export, then import', () => {
     expect(newPhone.runtime.records.getState().summary.completedWorkoutCount).toBe(3000);
     expect(await exportText(newPhone)).toBe(text);
     expect(readStoredValues(newPhone).summary).toEqual(readStoredValues(oldPhone).summary);
+  });
+
+  it('merges lessons and check-ins with those of the phone', async () => {
+    const oldPhone = createTestRuntime({ scenario: 'history-six-weeks' });
+    finishLesson(oldPhone.runtime, 'breathing');
+    const text = await exportText(oldPhone);
+    const newPhone = createTestRuntime();
+    finishLesson(newPhone.runtime, 'neutral-spine');
+
+    await importText(newPhone, text, 'phone');
+
+    expect(newPhone.runtime.records.getState()).toMatchObject({
+      lessons: { finishedIds: ['neutral-spine', 'breathing'] },
+      checkIns: { results: [{ seconds: 15 }, { seconds: 19 }] },
+    });
   });
 
   it("keeps the phone's own sign-in", async () => {

@@ -1,7 +1,7 @@
 import { formatFinishDate } from '@/engines/challenges/challengeText';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import { listJustFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
-import { listResumableChallengeWorkouts } from '@/stores/workout/workoutSelectors';
+import { listResumableExtraWorkouts } from '@/stores/workout/workoutSelectors';
 import { endTrack } from '@dev/scenarios/simulation';
 import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
@@ -55,7 +55,7 @@ it.each([
 
   act();
 
-  expect(listResumableChallengeWorkouts(getRecords(), JOIN_DATE)).toEqual([]);
+  expect(listResumableExtraWorkouts(getRecords(), JOIN_DATE)).toEqual([]);
 });
 
 it('keeps a part-done day resumable when another day is ticked', () => {
@@ -64,7 +64,7 @@ it('keeps a part-done day resumable when another day is ticked', () => {
 
   tickDay(runtime, enrollment.id, 1);
 
-  expect(listResumableChallengeWorkouts(getRecords(), '2027-01-11')).toHaveLength(1);
+  expect(listResumableExtraWorkouts(getRecords(), '2027-01-11')).toHaveLength(1);
 });
 
 it('case 44: a missed day that was played, unticked and ticked by hand is one active day', () => {

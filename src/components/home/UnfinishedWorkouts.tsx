@@ -8,14 +8,12 @@ import { formatResumePosition } from '@/engines/home/homeState';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useToday } from '@/hooks/useToday';
-import { listResumableChallengeWorkouts } from '@/stores/workout/workoutSelectors';
+import { listResumableExtraWorkouts } from '@/stores/workout/workoutSelectors';
 
-export function UnfinishedChallengeDays(): ReactElement | null {
+export function UnfinishedWorkouts(): ReactElement | null {
   const today = useToday();
   const startWorkout = useStartWorkout();
-  const workouts = useRecords(
-    useShallow((records) => listResumableChallengeWorkouts(records, today)),
-  );
+  const workouts = useRecords(useShallow((records) => listResumableExtraWorkouts(records, today)));
 
   if (workouts.length === 0) return null;
   return (

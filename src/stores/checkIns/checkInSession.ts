@@ -1,0 +1,66 @@
+import { AppState } from 'react-native';
+
+import { catalog } from '@/catalog/catalog';
+import type { OpenCheckIn } from '@/engines/checkIns/results';
+import { buildCountUpScript } from '@/engines/script/countUp';
+import { INTRODUCTION_SECONDS } from '@/engines/workout/durations';
+import { getVideoKey } from '@/stores/media/mediaKeys';
+import type { Runtime } from '@/stores/runtime';
+import { createTrackSession, type TrackSession } from '@/stores/track/trackSession';
+import type { TrackState } from '@/stores/track/trackState';
+import { MAX_CHECK_IN_SECONDS } from '@/types/checkIns';
+
+import { recordCheckIn } from './checkInActions';
+
+/** The track's phase is `ended` only once a result is recorded. */
+export interface CheckInSession extends TrackSession {
+  startHold(): void;
+  /** Records the time held. Does nothing while paused, and before the first full second. */
+  stopHold(): void;
+  /** A hold has no pauses, so this plays from the introduction. */
+  restart(): void;
+}
+
+/** Negative during the introduction. */
+export function getHeldSeconds({ positionSeconds }: TrackState): number {
+  return Math.min(MAX_CHECK_IN_SECONDS, Math.floor(positionSeconds - INTRODUCTION_SECONDS));
+}
+
+export function createCheckInSession(runtime: Runtime, checkIn: OpenCheckIn): CheckInSession {
+  const { hold } = checkIn;
+  const track = createTrackSession(runtime, {
+    title: hold.name,
+    script: buildCountUpScript(hold.id, runtime.records.getState().coach.voice, catalog),
+    listVideoKeys: (themeName) => [getVideoKey(hold, themeName)],
+  });
+  track.store.subscribe((state, previous) => {
+    if (state.phase === 'ended' && previous.phase !== 'ended') {
+      recordCheckIn(runtime, checkIn, getHeldSeconds(state));
+    }
+  });
+
+  return {
+    ...track,
+    open() {
+      // Unlike a workout, it must not play on in the background: nobody would be there to stop it.
+      const subscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'background') track.pause();
+      });
+      const closeTrack = track.open();
+      return () => {
+        subscription.remove();
+        closeTrack();
+      };
+    },
+    startHold: () => track.seek(INTRODUCTION_SECONDS),
+    stopHold() {
+      track.refresh();
+      const state = track.store.getState();
+      if (state.isPlaying && getHeldSeconds(state) >= 1) track.end();
+    },
+    restart() {
+      track.seek(0);
+      track.play();
+    },
+  };
+}
