@@ -34,12 +34,12 @@ describe('the entitlement', () => {
 
   it('brings back the same records when the user subscribes again', async () => {
     const environment = await renderApp({ scenario: 'lapsed' });
-    const { plan, progression, summary } = readRecords(environment);
+    const { plan, training, summary } = readRecords(environment);
 
     await pressControl('Subscribe');
 
     expect(screen.queryByText('Your subscription has ended')).toBeNull();
-    expect(readRecords(environment)).toMatchObject({ plan, progression, summary });
+    expect(readRecords(environment)).toMatchObject({ plan, training, summary });
   });
 
   it('lets a workout that is playing go on after a lapse', async () => {

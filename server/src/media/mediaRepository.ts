@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { StartupError } from '../startupError.js';
 
-const KEY_PATTERN = /^[a-z0-9][a-z0-9._-]*\.(mp4|mp3|m4a|wav)$/i;
+const KEY_PATTERN = /^[a-z0-9][a-z0-9._-]*\.(mp4|mp3|m4a)$/i;
 const READ_BUFFER_BYTES = 256 * 1024;
 
 export interface MediaFile {

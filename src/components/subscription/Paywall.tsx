@@ -71,6 +71,7 @@ export function Paywall({ onClose }: { onClose?: () => void }): ReactElement {
         />
       }
       actions={actions}
+      hasNotice={result !== undefined}
       links={<PaywallLinks isRestoring={pendingKind === 'restore'} onRestore={restore} />}
       onClose={onClose}
     />

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,6 +21,7 @@ interface PaywallLayoutProps {
   offer: ReactNode;
   /** The main button, its terms and its notice. They stay in view, except with large text. */
   actions: ReactNode;
+  hasNotice: boolean;
   links: ReactNode;
   onClose?: () => void;
 }
@@ -31,6 +32,7 @@ export function PaywallLayout({
   introduction,
   offer,
   actions,
+  hasNotice,
   links,
   onClose,
 }: PaywallLayoutProps): ReactElement {
@@ -38,6 +40,15 @@ export function PaywallLayout({
   const { height } = useWindowDimensions();
   const isWide = useIsWide();
   const hasLargeText = useHasLargeText();
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (!hasNotice) return;
+    // The notice makes the footer taller, which would cover the prices. Waits a frame for that.
+    const frame = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
+  }, [hasNotice]);
+
   const heading = (
     <Text variant="headline" role="heading">
       {title}
@@ -47,6 +58,7 @@ export function PaywallLayout({
   if (pictureHeight === undefined || height < MIN_WINDOW_HEIGHT_FOR_PICTURE) {
     return (
       <Screen
+        scrollRef={scrollRef}
         header={onClose && <TopBar title={title} leading="close" onLeadingPress={onClose} />}
         firstColumn={
           <>
@@ -72,6 +84,7 @@ export function PaywallLayout({
   );
   return (
     <Screen
+      scrollRef={scrollRef}
       header={isWide && onClose && <TopBar leading="close" onLeadingPress={onClose} />}
       hero={
         <View>
