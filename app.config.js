@@ -29,7 +29,7 @@ module.exports = function createConfig({ projectRoot }) {
     scheme: 'matwell',
     version: require('./package.json').version,
     platforms: ['ios', 'android'],
-    // The stack navigators keep every screen but the player in portrait.
+    // On a phone, the stack navigators keep every screen but the player in portrait.
     orientation: 'default',
     // No `backgroundColor`: it has one value, which would flash in the other theme.
     userInterfaceStyle: 'automatic',

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { allStates } from './screens/allStates';
-import { THEME_NAMES, waitUntilSettled } from './support/appearances';
+import { setSystemTheme, THEME_NAMES, waitUntilSettled } from './support/appearances';
 import { findSmallTargets } from './support/targetSizes';
 
 // Text that is still fading in would fail the contrast rule.
@@ -24,7 +24,7 @@ for (const state of allStates) {
     const findings: string[] = [];
 
     for (const colorScheme of THEME_NAMES) {
-      await page.emulateMedia({ colorScheme });
+      await setSystemTheme(page, colorScheme);
       await waitUntilSettled(page);
       const violations = await findAxeViolations(page);
       findings.push(...violations.map((violation) => `${colorScheme} ${violation}`));

@@ -1,20 +1,14 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
+import { expectTheme } from './support/appearances';
 import { openScenario, pressControl } from './support/fixtures';
-
-const LIGHT_PAGE_COLOR = 'rgb(247, 243, 237)';
-const DARK_PAGE_COLOR = 'rgb(24, 19, 24)';
-
-function expectPageColor(page: Page, color: string) {
-  return expect(page.locator('body')).toHaveCSS('background-color', color);
-}
 
 test("the theme follows the phone's while the app is open", async ({ page }) => {
   await openScenario(page, 'subscribed');
 
   await page.emulateMedia({ colorScheme: 'dark' });
 
-  await expectPageColor(page, DARK_PAGE_COLOR);
+  await expectTheme(page, 'dark');
 });
 
 test("a theme chosen in Settings overrides the phone's after a relaunch", async ({ page }) => {
@@ -25,7 +19,7 @@ test("a theme chosen in Settings overrides the phone's after a relaunch", async 
   await page.reload();
 
   await expect(page.getByRole('radio', { name: 'Light' })).toBeChecked();
-  await expectPageColor(page, LIGHT_PAGE_COLOR);
+  await expectTheme(page, 'light');
 });
 
 test.describe('on a phone set to 12-hour time', () => {

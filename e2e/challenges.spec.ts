@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { openScenario, pressControl } from './support/fixtures';
+import { expectText, openScenario, pressControl } from './support/fixtures';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -34,7 +34,7 @@ test('acceptance check 7: a sixth challenge is refused with a message', async ({
 
   await pressControl(page, 'Join Steady legs');
 
-  await expect(page.getByText('You already have 5 challenges')).toBeVisible();
+  await expectText(page, 'You already have 5 challenges');
   await expect(page.getByText('5 active, up to 5')).toBeVisible();
 });
 
@@ -70,6 +70,6 @@ test.describe('in Santiago', () => {
 
     await expect(getButton(page, 'Day 2, today')).toBeVisible();
     await pressControl(page, 'Day 1, open');
-    await expect(page.getByText(/tick it for Saturday 4 September/)).toBeVisible();
+    await expectText(page, /tick it for Saturday 4 September/);
   });
 });

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { allStates } from './screens/allStates';
-import { DEVICES, THEME_NAMES, waitUntilSettled } from './support/appearances';
+import { DEVICES, setSystemTheme, THEME_NAMES, waitUntilSettled } from './support/appearances';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 /** Covers what `waitUntilSettled` cannot see: a measured layout, a script's animation, a video. */
@@ -22,7 +22,7 @@ for (const state of allStates) {
       await page.setViewportSize(isRotated ? { width: height, height: width } : { width, height });
 
       for (const colorScheme of THEME_NAMES) {
-        await page.emulateMedia({ colorScheme });
+        await setSystemTheme(page, colorScheme);
         await page.waitForTimeout(SETTLE_MS);
         await waitUntilSettled(page);
         await page.screenshot({

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Switch, type SwitchProps } from 'react-native';
 
 import { TimePickerContext, type TimePickerProps } from '@/components/fields/TimePicker';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { SwitchContext } from '@/components/ui/SwitchRow';
 import { sizes, textStyles, useTheme } from '@/theme';
+
+const SWITCH_HEIGHT = 24;
 
 function BrowserTimePicker({ label, time, onChange }: TimePickerProps): ReactElement {
   const { name: colorScheme, colors } = useTheme();
@@ -12,7 +16,6 @@ function BrowserTimePicker({ label, time, onChange }: TimePickerProps): ReactEle
     <ListCard>
       <ListRow
         title={label}
-        icon="time-outline"
         trailing={
           <input
             type="time"
@@ -36,7 +39,17 @@ function BrowserTimePicker({ label, time, onChange }: TimePickerProps): ReactEle
   );
 }
 
-/** Hands in the controls that a phone has and React Native for the web lacks. */
+/** React Native for the web paints the thumb teal while on, unless a prop of its own is set. */
+function BrowserSwitch(props: SwitchProps): ReactElement {
+  const browserProps = { activeThumbColor: props.thumbColor, style: { height: SWITCH_HEIGHT } };
+  return <Switch {...props} {...browserProps} />;
+}
+
+/** Hands in stand-ins for the phone's system controls. */
 export function BrowserControls({ children }: { children: ReactNode }): ReactElement {
-  return <TimePickerContext value={BrowserTimePicker}>{children}</TimePickerContext>;
+  return (
+    <TimePickerContext value={BrowserTimePicker}>
+      <SwitchContext value={BrowserSwitch}>{children}</SwitchContext>
+    </TimePickerContext>
+  );
 }

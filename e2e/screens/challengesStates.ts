@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, pressControl } from '../support/fixtures';
+import { expectText, openScenario, pressControl } from '../support/fixtures';
 
 const JOINED_PATH = '/challenge/wake-up-your-glutes';
 
@@ -19,7 +19,7 @@ function createDetailState(name: string, buttonName: string, expectedText: strin
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: JOINED_PATH });
       await pressControl(page, buttonName);
-      await expect(page.getByText(expectedText)).toBeVisible();
+      await expectText(page, expectedText);
     },
   };
 }
@@ -38,7 +38,7 @@ export const challengesStates: ScreenState[] = [
     async open(page) {
       await openFiveChallenges(page);
       await pressControl(page, 'Join Steady legs');
-      await expect(page.getByText('You already have 5 challenges')).toBeVisible();
+      await expectText(page, 'You already have 5 challenges');
     },
   },
   {

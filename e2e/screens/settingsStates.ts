@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
 import { chooseBackupFile, SAMPLE_BACKUP_PATH } from '../support/backupFiles';
-import { openScenario, pressControl } from '../support/fixtures';
+import { expectText, openScenario, pressControl } from '../support/fixtures';
 
 const SUBJECTS = ['goal', 'areas', 'level', 'schedule', 'measurements', 'reminder', 'coach'];
 const OPEN_PAGES = ['safety', 'terms', 'privacy', 'credits', 'import'];
@@ -19,7 +19,7 @@ async function editGoal(page: Page) {
 async function previewBackup(page: Page) {
   await openScenario(page, 'history-six-weeks', { path: '/import' });
   await chooseBackupFile(page, SAMPLE_BACKUP_PATH);
-  await expect(page.getByText('What it holds')).toBeVisible();
+  await expectText(page, 'What it holds');
 }
 
 /** Keeps a toast on the screen for as long as a capture takes. */
@@ -46,7 +46,7 @@ export const settingsStates: ScreenState[] = [
     async open(page) {
       const switches = { reminderPermission: 'denied' } as const;
       await openScenario(page, 'subscribed', { path: '/settings', switches });
-      await expect(page.getByText('Open phone settings')).toBeVisible();
+      await expectText(page, 'Open phone settings');
     },
   },
   ...SUBJECTS.map((subject) => ({
@@ -61,7 +61,7 @@ export const settingsStates: ScreenState[] = [
       await chosenDays.first().click();
       await chosenDays.first().click();
       await pressControl(page, 'Save');
-      await expect(page.getByText('Choose at least 2 days')).toBeVisible();
+      await expectText(page, 'Choose at least 2 days');
     },
   },
   {
@@ -69,7 +69,7 @@ export const settingsStates: ScreenState[] = [
     async open(page) {
       await editGoal(page);
       await pressControl(page, 'Save');
-      await expect(page.getByText('Start a new plan?')).toBeVisible();
+      await expectText(page, 'Start a new plan?');
     },
   },
   {
@@ -79,7 +79,7 @@ export const settingsStates: ScreenState[] = [
       await pressControl(page, 'Save');
       await disableLongTimeouts(page);
       await pressControl(page, 'Start new plan');
-      await expect(page.getByText('Your new plan is ready')).toBeVisible();
+      await expectText(page, 'Your new plan is ready');
     },
   },
   {
@@ -95,7 +95,7 @@ export const settingsStates: ScreenState[] = [
     async open(page) {
       await editGoal(page);
       await pressControl(page, 'Back');
-      await expect(page.getByText('Discard your changes?')).toBeVisible();
+      await expectText(page, 'Discard your changes?');
     },
   },
   {
@@ -111,7 +111,7 @@ export const settingsStates: ScreenState[] = [
     async open(page) {
       await openScenario(page, 'first-launch', { path: '/import' });
       await chooseBackupFile(page, 'package.json');
-      await expect(page.getByText("That isn't a Matwell backup")).toBeVisible();
+      await expectText(page, "That isn't a Matwell backup");
     },
   },
   {
@@ -121,7 +121,7 @@ export const settingsStates: ScreenState[] = [
       // The backup screen formats its counts with this method while it renders.
       await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
       await pressControl(page, 'Backup');
-      await expect(page.getByText('Something went wrong')).toBeVisible();
+      await expectText(page, 'Something went wrong');
     },
   },
   { name: 'settings-import-preview', open: previewBackup },
@@ -130,7 +130,7 @@ export const settingsStates: ScreenState[] = [
     async open(page) {
       await previewBackup(page);
       await pressControl(page, 'Import this backup');
-      await expect(page.getByText("Replace what's on this phone?")).toBeVisible();
+      await expectText(page, "Replace what's on this phone?");
     },
   },
 ];

@@ -1,4 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
+import type { ThemeName } from '../../src/types/theme';
 
 /** Window sizes with their safe-area insets. `wide` is last: its layout mounts a hero again. */
 const ALL_DEVICES = [
@@ -36,4 +39,16 @@ export async function waitUntilSettled(page: Page) {
             playState !== 'running' || effect?.getTiming().iterations === Infinity,
         ),
   );
+}
+
+export function expectTheme(page: Page, themeName: ThemeName) {
+  const { page: pageColor } = themeName === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  const channels = pageColor.match(/\w\w/g)?.map((digits) => parseInt(digits, 16));
+  return expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels?.join(', ')})`);
+}
+
+/** Sets the phone's colour scheme, and waits until the app has followed it. */
+export async function setSystemTheme(page: Page, colorScheme: ThemeName) {
+  await page.emulateMedia({ colorScheme });
+  await expectTheme(page, colorScheme);
 }

@@ -1,6 +1,8 @@
 export const LIGHT_COLORS = {
   page: '#F7F3ED',
   card: '#FFFDFB',
+  /** In the dark theme it is lighter than `page`, so that a sheet stands out from the scrim. */
+  sheet: '#F7F3ED',
   /** The exact background colour of the theme's stills and videos. */
   stage: '#F3EAE6',
   selected: '#F0E0E0',
@@ -41,6 +43,7 @@ export type Colors = Readonly<Record<ColorName, string>>;
 export const DARK_COLORS: Colors = {
   page: '#181318',
   card: '#251E25',
+  sheet: '#1D171D',
   stage: '#322833',
   selected: '#4A3646',
   successSurface: '#212B21',

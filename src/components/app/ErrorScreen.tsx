@@ -7,6 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useRuntime } from '@/hooks/useRuntime';
 
+import { SystemTheme } from './SystemTheme';
+
 /** Replaces the whole app after a render error, and reports that error. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { errorReporter } = useRuntime().services;
@@ -18,13 +20,15 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   }, [error, errorReporter]);
 
   return (
-    <Screen>
-      <EmptyState
-        title="Something went wrong"
-        text="It's nothing you did. Your plan and your progress are safe on this phone."
-      >
-        <Button title="Retry" onPress={() => void retry()} />
-      </EmptyState>
-    </Screen>
+    <SystemTheme>
+      <Screen>
+        <EmptyState
+          title="Something went wrong"
+          text="It's nothing you did. Your plan and your progress are safe on this phone."
+        >
+          <Button title="Retry" onPress={() => void retry()} />
+        </EmptyState>
+      </Screen>
+    </SystemTheme>
   );
 }

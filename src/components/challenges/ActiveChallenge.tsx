@@ -16,6 +16,9 @@ import { DayGridLegend } from './DayGrid';
 import { NextDayActions } from './NextDayActions';
 import { useChallengeActions } from './useChallengeActions';
 
+/** The bars, the heading and the whole grid. */
+const CONTENT_HEIGHT = 622;
+
 interface ActiveChallengeProps {
   challenge: Challenge;
   enrollment: ChallengeEnrollment;
@@ -39,7 +42,7 @@ export function ActiveChallenge({ challenge, enrollment }: ActiveChallengeProps)
           trailing={<Button title="Leave" variant="link" onPress={() => setIsLeaving(true)} />}
         />
       }
-      hero={<ChallengeCover challenge={challenge} />}
+      hero={<ChallengeCover challenge={challenge} contentHeight={CONTENT_HEIGHT} />}
       footer={
         dayNumber !== undefined && <NextDayActions enrollment={enrollment} dayNumber={dayNumber} />
       }

@@ -6,12 +6,15 @@ import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
 
-/** The height that the rest of Challenge Detail needs to show its whole grid. */
-const CONTENT_HEIGHT = 612;
+interface ChallengeCoverProps {
+  challenge: Challenge;
+  /** The height that the rest of the screen needs to show what matters without scrolling. */
+  contentHeight: number;
+}
 
 /** A short screen gets only the rounded edge of the panel. */
-export function ChallengeCover({ challenge }: { challenge: Challenge }): ReactElement {
-  const maxHeight = useSpareHeight(CONTENT_HEIGHT);
+export function ChallengeCover({ challenge, contentHeight }: ChallengeCoverProps): ReactElement {
+  const maxHeight = useSpareHeight(contentHeight);
   if (maxHeight === undefined) return <View style={styles.edge} />;
   return (
     <ExercisePicture exerciseId={challenge.coverExerciseId} variant="panel" style={{ maxHeight }} />

@@ -22,6 +22,9 @@ import { ChallengeCover } from './ChallengeCover';
 import { ChallengeWeeks } from './ChallengeWeeks';
 import { useChallengeActions } from './useChallengeActions';
 
+/** The bars, the heading and the description. */
+const CONTENT_HEIGHT = 400;
+
 /** Challenge Detail before joining. */
 export function ChallengePreview({ challenge }: { challenge: Challenge }): ReactElement {
   const records = usePlanRecords();
@@ -35,7 +38,7 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
   return (
     <Screen
       header={<TopBar />}
-      hero={<ChallengeCover challenge={challenge} />}
+      hero={<ChallengeCover challenge={challenge} contentHeight={CONTENT_HEIGHT} />}
       footer={<Button title="Join" icon="add" onPress={() => join(challenge.id)} />}
     >
       <Text variant="overline">

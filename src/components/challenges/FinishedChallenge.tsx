@@ -35,7 +35,7 @@ export function FinishedChallenge({
 
   return (
     <Screen
-      header={<TopBar />}
+      header={<TopBar isOnPrimarySurface />}
       heroColor="primarySurface"
       hero={
         <CompletionHero

@@ -8,6 +8,7 @@ import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { spacing } from '@/theme';
 import { AREAS, type Area } from '@/types/catalog';
@@ -32,6 +33,7 @@ interface AreaTileProps {
 
 function AreaTile({ area, isSelected, onPress }: AreaTileProps): ReactElement {
   const exercise = catalog.getExercise(AREA_EXERCISE_IDS[area]);
+  const isWide = useIsWide();
   const hasLargeText = useHasLargeText();
   return (
     <Choice
@@ -39,7 +41,7 @@ function AreaTile({ area, isSelected, onPress }: AreaTileProps): ReactElement {
       role="checkbox"
       isSelected={isSelected}
       onPress={onPress}
-      style={[styles.tile, hasLargeText && styles.fullWidth]}
+      style={[styles.tile, isWide && styles.third, hasLargeText && styles.fullWidth]}
     >
       {!hasLargeText && <ExercisePicture exerciseId={exercise.id} variant="panel" />}
       <View style={styles.caption}>
@@ -82,6 +84,7 @@ export function AreasField(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: { flexGrow: 1, flexBasis: '40%', overflow: 'hidden' },
+  third: { flexBasis: '30%' },
   fullWidth: { flexBasis: '100%' },
   caption: {
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { spacing } from '@/theme';
 /** The height that the rest of the hero and the tab bar need, so that the main button is in view. */
 const RESERVED_HEIGHT = 350;
 const MIN_PICTURE_HEIGHT = 120;
-const MAX_PICTURE_HEIGHT_RATIO = 0.38;
+const MAX_PICTURE_HEIGHT_RATIO = 0.47;
 
 interface HeroLayoutProps {
   title: string;

@@ -68,6 +68,6 @@ export function Welcome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', paddingBottom: spacing.xs },
+  hero: { alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.xs },
   actions: { marginBottom: -spacing.lg },
 });

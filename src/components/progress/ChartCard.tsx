@@ -90,6 +90,7 @@ export function ChartCard({ exercise, range }: ChartCardProps): ReactElement {
     <Card>
       <RangeChart exercise={exercise} series={logs} />
       <SegmentedControl
+        isOnCard
         label="Range"
         options={RANGE_OPTIONS}
         value={monthCount}

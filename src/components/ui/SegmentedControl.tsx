@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
     minHeight: sizes.target,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingVertical: spacing.xxs,
   },
   selection: {

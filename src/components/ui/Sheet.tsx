@@ -10,6 +10,8 @@ import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { useSheetTapGuard } from './useTapGuard';
 
+const SCRIM_OPACITIES = { light: 0.45, dark: 0.7 };
+
 interface SheetProps {
   title: string;
   /** At the end of the title's line, such as a `Badge`. */
@@ -34,7 +36,7 @@ export function Sheet({
   actions,
   children,
 }: SheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { name: themeName, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -50,9 +52,10 @@ export function Sheet({
       maxContentWidth={sizes.maxContentWidth}
       maxContentHeight={height - insets.top - insets.bottom - spacing.md}
       cornerRadius={radii.stage}
-      backgroundColor={colors.page}
-      backgroundStyle={{ backgroundColor: colors.page }}
+      backgroundColor={colors.sheet}
+      backgroundStyle={{ backgroundColor: colors.sheet }}
       dimColor={colors.scrim}
+      dimOpacity={SCRIM_OPACITIES[themeName]}
       grabberOptions={{ color: colors.controlBorder, adaptive: false }}
       accessibilityOptions={{ paneTitle: title }}
       footer={actions ? <View style={styles.actions}>{actions}</View> : undefined}

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
-import { Pressable, Switch } from 'react-native';
+import { createContext, createElement, use, type ComponentType, type ReactElement } from 'react';
+import { Pressable, Switch, type SwitchProps } from 'react-native';
 
 import { useTheme } from '@/theme';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+
+/** The switch. An entry point on a platform whose switch ignores the theme provides another. */
+export const SwitchContext = createContext<ComponentType<SwitchProps>>(Switch);
 
 interface SwitchRowProps {
   title: string;
@@ -29,17 +32,15 @@ export function SwitchRow({
         title={title}
         description={description}
         icon={icon}
-        trailing={
-          <Switch
-            aria-label={title}
-            accessibilityHint={description}
-            value={isOn}
-            trackColor={{ false: colors.controlBorder, true: colors.switchTrack }}
-            thumbColor={colors.onPrimarySurface}
-            ios_backgroundColor={colors.controlBorder}
-            onValueChange={onChange}
-          />
-        }
+        trailing={createElement(use(SwitchContext), {
+          'aria-label': title,
+          accessibilityHint: description,
+          value: isOn,
+          trackColor: { false: colors.controlBorder, true: colors.switchTrack },
+          thumbColor: colors.onPrimarySurface,
+          ios_backgroundColor: colors.controlBorder,
+          onValueChange: onChange,
+        })}
       />
     </Pressable>
   );

@@ -5,7 +5,7 @@ const MIN_TEXT_CONTRAST = 4.5;
 /** Text colours, each with the fills that it stands on. */
 const TEXT_PAIRS = [
   ...['text', 'textMuted', 'primary', 'accent', 'success', 'error'].flatMap((text) =>
-    ['page', 'card', 'stage', 'selected', 'successSurface'].map((fill) => [text, fill]),
+    ['page', 'sheet', 'card', 'stage', 'selected', 'successSurface'].map((fill) => [text, fill]),
   ),
   ...['primary', 'success', 'error'].map((fill) => ['onPrimary', fill]),
   ['onPrimaryMuted', 'primary'],
