@@ -107,7 +107,9 @@ export const playerStates: ScreenState[] = [
       // A change of the coaching writes a new track.
       await pressControl(page, 'Sound');
       await pressControl(page, 'Brief', 'radio');
+      await pressControl(page, 'Not now');
       await pressControl(page, 'Carry on');
+      await pressControl(page, 'Not now');
       await expect(page.getByText('Your phone is out of space')).toBeVisible();
     },
   },

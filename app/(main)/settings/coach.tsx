@@ -22,7 +22,7 @@ export default function CoachSettingsRoute(): ReactElement {
         <ListCard>
           <SwitchRow
             title="Relaxed pace"
-            description={`${SET_REST_SECONDS.relaxed} seconds between sets instead of ${SET_REST_SECONDS.normal}.`}
+            description={`${SET_REST_SECONDS.relaxed} seconds between sets, not ${SET_REST_SECONDS.normal}.`}
             icon="leaf-outline"
             isOn={pace === 'relaxed'}
             onChange={(isOn) => savePace(isOn ? 'relaxed' : 'normal')}

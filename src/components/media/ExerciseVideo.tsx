@@ -14,6 +14,7 @@ const MemoizedVideoView = memo(VideoView);
 interface ExerciseVideoProps extends Omit<LoopingVideoOptions, 'uri'> {
   exercise: Exercise;
   variant?: 'stage' | 'panel';
+  footerHeight?: number;
   isMirrored?: boolean;
   /** Sets the size. The picture fits inside it. */
   style?: StyleProp<ViewStyle>;
@@ -23,6 +24,7 @@ interface ExerciseVideoProps extends Omit<LoopingVideoOptions, 'uri'> {
 export function ExerciseVideo({
   exercise,
   variant = 'stage',
+  footerHeight,
   isMirrored = false,
   style,
   ...playback
@@ -33,6 +35,7 @@ export function ExerciseVideo({
     <ExercisePicture
       exerciseId={exercise.id}
       variant={variant}
+      footerHeight={footerHeight}
       isMirrored={isMirrored}
       label={`${isReady ? 'Video' : 'Picture'} of ${exercise.name}`}
       videoThemeName={isReady ? themeName : undefined}

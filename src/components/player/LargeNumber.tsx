@@ -9,6 +9,7 @@ const LINE_HEIGHT_RATIO = 1.26;
 /** The empty parts of that line above and below a digit. */
 const TOP_SPACE_RATIO = 0.27;
 const BOTTOM_SPACE_RATIO = 0.2;
+const LETTER_SPACING_RATIO = -0.03;
 
 interface LargeNumberProps {
   text: string;
@@ -20,6 +21,7 @@ interface LargeNumberProps {
 export function LargeNumber({ text, fontSize, color = 'primary' }: LargeNumberProps): ReactElement {
   const style: TextStyle = {
     fontSize,
+    letterSpacing: fontSize * LETTER_SPACING_RATIO,
     lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO),
     marginTop: -fontSize * TOP_SPACE_RATIO,
     marginBottom: -fontSize * BOTTOM_SPACE_RATIO,

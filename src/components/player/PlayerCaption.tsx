@@ -1,37 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
-import { SHORT_CAPTION_LENGTH } from '@/engines/track/captions';
-import { createThemedStyles, radii, sizes, spacing, type TextVariant } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
+import { fitText } from './fitText';
 import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
-const TEXT_VARIANTS = {
-  regular: { short: 'cue', long: 'title' },
-  compact: { short: 'label', long: 'caption' },
-} satisfies Record<string, Record<string, TextVariant>>;
-/** Tall enough for the longest sentence, so that a caption neither resizes nor covers the video. */
-const HEIGHTS = { regular: 80, compact: 56 };
+const MAX_FONT_SIZES = { regular: 24, compact: 20 };
 
 /** The words that the coach is speaking. `children` replaces them. */
 export function PlayerCaption({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const caption = usePlayerState((state) => state.caption);
-  const { isLandscape, isCompact } = usePlayerLayout();
-  const size = isCompact ? 'compact' : 'regular';
+  const { isLandscape, isCompact, stageWidth, captionHeight } = usePlayerLayout();
+  const { left, right } = useSafeAreaInsets();
+  const textBox = {
+    width: stageWidth - left - right - (isLandscape ? 4 : 2) * sizes.gutter,
+    height: captionHeight - spacing.xs,
+    maxFontSize: MAX_FONT_SIZES[isCompact ? 'compact' : 'regular'],
+  };
   return (
-    <View style={[styles.area, { minHeight: HEIGHTS[size] }]}>
+    <View style={[styles.area, { minHeight: captionHeight }]}>
       {children ??
         (caption && (
           <View style={isLandscape && styles.pill}>
-            <Text
-              variant={
-                TEXT_VARIANTS[size][caption.length > SHORT_CAPTION_LENGTH ? 'long' : 'short']
-              }
-              align="center"
-            >
+            <Text variant="cue" align="center" style={fitText(caption, textBox)}>
               {caption}
             </Text>
           </View>
@@ -45,7 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xxs,
   },
   pill: {
     paddingHorizontal: spacing.lg,

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { canGoToPrevious } from '@/stores/player/playerState';
 import { spacing } from '@/theme';
 
+import { useButtonVariant } from './useButtonVariant';
 import { usePlayerController, usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
@@ -17,11 +18,13 @@ export function PlayerControls(): ReactElement {
   const hasPrevious = usePlayerState(canGoToPrevious);
   const isClosing = usePlayerState((state) => state.segment.kind === 'closing');
   const { isCompact } = usePlayerLayout();
+  const variant = useButtonVariant();
   return (
     <View style={styles.controls}>
       <IconButton
         icon="play-skip-back"
         label="Previous"
+        variant={variant}
         isDisabled={!hasPrevious}
         onPress={goToPrevious}
       />
@@ -32,7 +35,13 @@ export function PlayerControls(): ReactElement {
         size={PAUSE_BUTTON_SIZES[isCompact ? 'compact' : 'regular']}
         onPress={isPlaying ? pause : play}
       />
-      <IconButton icon="play-skip-forward" label="Skip" isDisabled={isClosing} onPress={skip} />
+      <IconButton
+        icon="play-skip-forward"
+        label="Skip"
+        variant={variant}
+        isDisabled={isClosing}
+        onPress={skip}
+      />
     </View>
   );
 }

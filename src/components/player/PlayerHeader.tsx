@@ -6,15 +6,19 @@ import { Text } from '@/components/ui/Text';
 import { getStillnessSeconds } from '@/engines/classes/classWorkout';
 import { hasReachedCompletion } from '@/engines/workout/workout';
 import type { PlayerState } from '@/stores/player/playerState';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
+import { fitText } from './fitText';
 import { formatSet } from './segmentLabels';
+import { useButtonVariant } from './useButtonVariant';
 import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 import { WorkoutProgress } from './WorkoutProgress';
 
-/** A longer title would not fit one line between the buttons. */
-const MAX_LARGE_TITLE_LENGTHS = { portrait: 14, landscape: 10 };
+const MAX_TITLE_SIZES = { regular: 30, compact: 24 };
+/** What the two buttons, their gaps and the gutters take of the panel's width. */
+const BUTTONS_WIDTH = 2 * (sizes.gutter + sizes.target + spacing.xs);
+const SET_LABEL_HEIGHT = 18;
 
 export interface PlayerHeaderProps {
   onClose: () => void;
@@ -42,17 +46,16 @@ function PlayerTitle(): ReactElement {
   const setLabel = usePlayerState(({ segment }) =>
     segment.kind === 'work' ? formatSet(segment) : undefined,
   );
-  const { isLandscape, isCompact } = usePlayerLayout();
-  const maxLength = MAX_LARGE_TITLE_LENGTHS[isLandscape ? 'landscape' : 'portrait'];
+  const { isLandscape, isCompact, panelWidth } = usePlayerLayout();
+  const titleStyle = fitText(title, {
+    width: panelWidth - BUTTONS_WIDTH,
+    height: sizes.target - (setLabel ? SET_LABEL_HEIGHT : 0),
+    maxFontSize: MAX_TITLE_SIZES[isCompact ? 'compact' : 'regular'],
+  });
   const align = isLandscape ? undefined : 'center';
   return (
     <View style={styles.title}>
-      <Text
-        variant="headline"
-        role="heading"
-        align={align}
-        style={(isCompact || title.length > maxLength) && styles.smallTitle}
-      >
+      <Text variant="headline" role="heading" align={align} style={titleStyle}>
         {title}
       </Text>
       {setLabel && (
@@ -66,13 +69,19 @@ function PlayerTitle(): ReactElement {
 
 export function PlayerHeader({ onClose, onOpenSound }: PlayerHeaderProps): ReactElement {
   const { isLandscape } = usePlayerLayout();
-  const closeButton = <IconButton icon="close" label="Close" onPress={onClose} />;
+  const variant = useButtonVariant();
+  const closeButton = <IconButton variant={variant} icon="close" label="Close" onPress={onClose} />;
   return (
     <View style={styles.header}>
       <View style={styles.bar}>
         {!isLandscape && closeButton}
         <PlayerTitle />
-        <IconButton icon="volume-medium-outline" label="Sound" onPress={onOpenSound} />
+        <IconButton
+          icon="volume-medium-outline"
+          label="Sound"
+          variant={variant}
+          onPress={onOpenSound}
+        />
         {isLandscape && closeButton}
       </View>
       <WorkoutProgress />
@@ -84,5 +93,4 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xxs },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
-  smallTitle: { fontSize: 20, lineHeight: 24 },
 });

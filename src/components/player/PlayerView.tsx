@@ -18,7 +18,6 @@ import { SkippedExercises } from './SkippedExercises';
 import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
-const PANEL_WIDTHS = { regular: 320, compact: 280 };
 /** The ring's height. Work takes the same, so that the stage keeps its size between segments. */
 const READOUT_HEIGHT = 168;
 const MAX_PANEL_HEIGHT = 440;
@@ -31,15 +30,12 @@ export function PlayerView(headerProps: PlayerHeaderProps): ReactElement {
   const hasShortfall = usePlayerState(
     ({ segment, workout }) => segment.kind === 'closing' && !hasReachedCompletion(workout),
   );
-  const { isLandscape, isCompact, scale } = usePlayerLayout();
+  const { isLandscape, isCompact, scale, panelWidth } = usePlayerLayout();
   const insets = useSafeAreaInsets();
-  const panelSpacing = isLandscape || isCompact ? spacing.xs : spacing.lg;
+  const panelSpacing = isLandscape || isCompact ? spacing.xs : spacing.md;
 
-  const stageInsets = {
-    paddingTop: insets.top + (isLandscape ? 0 : spacing.xs),
-    paddingLeft: insets.left,
-    paddingBottom: isLandscape ? insets.bottom : 0,
-  };
+  const stageInsets = { paddingTop: insets.top + (isLandscape ? 0 : spacing.xs) };
+  const contentInsets = isLandscape && { paddingLeft: insets.left, paddingBottom: insets.bottom };
   const panelInsets = {
     paddingTop: (isLandscape ? insets.top : 0) + panelSpacing,
     paddingRight: insets.right,
@@ -61,7 +57,7 @@ export function PlayerView(headerProps: PlayerHeaderProps): ReactElement {
             <PlayerHeader {...headerProps} />
           </View>
         )}
-        <ScrollView bounces={false} contentContainerStyle={styles.stageContent}>
+        <ScrollView bounces={false} contentContainerStyle={[styles.stageContent, contentInsets]}>
           <PlayerNotice />
           {hasShortfall ? <SkippedExercises /> : <PlayerDemo />}
         </ScrollView>
@@ -72,7 +68,7 @@ export function PlayerView(headerProps: PlayerHeaderProps): ReactElement {
             columnLayout,
             { gap: panelSpacing },
             isLandscape && styles.landscapePanelContent,
-            isLandscape && { width: PANEL_WIDTHS[isCompact ? 'compact' : 'regular'] },
+            isLandscape && { width: panelWidth },
           ]}
         >
           {isLandscape && <PlayerHeader {...headerProps} />}

@@ -7,13 +7,18 @@ import { formatAmount, formatSets } from '@/engines/text/format';
 import type { ExerciseSegment } from '@/engines/workout/segments';
 import { sizes, spacing } from '@/theme';
 
+import { fitText } from './fitText';
 import { formatSet, SIDE_LABELS } from './segmentLabels';
 import { DETAIL_ICON, DETAIL_LABEL, useExerciseDetail } from './useExerciseDetail';
 import { usePlayerState } from './usePlayer';
 import { usePlayerLayout } from './usePlayerLayout';
 
-/** A longer name would take a second line from the video. */
-const MAX_LARGE_NAME_LENGTH = 15;
+/** One line of the name. */
+const NAME_BOXES = {
+  regular: { height: 45, maxFontSize: 36 },
+  dense: { height: 33, maxFontSize: 24 },
+};
+const MARGINS_WIDTH = 2 * sizes.gutter + sizes.target;
 
 function useQualifier(segment: ExerciseSegment): string | undefined {
   const side = usePlayerState((state) => state.side);
@@ -31,17 +36,17 @@ export function UpNextDetails({ segment }: { segment: ExerciseSegment }): ReactE
   const { exercise } = item;
   const qualifier = useQualifier(segment);
   const openDetail = useExerciseDetail(exercise.id);
-  const { isLandscape, isCompact } = usePlayerLayout();
+  const { isLandscape, isCompact, stageWidth } = usePlayerLayout();
   const isDense = isLandscape || isCompact;
-  const isNameLarge = !isDense && exercise.name.length <= MAX_LARGE_NAME_LENGTH;
+  const nameBox = {
+    ...NAME_BOXES[isDense ? 'dense' : 'regular'],
+    width: stageWidth - MARGINS_WIDTH,
+  };
   return (
-    <View style={[styles.details, !isDense && styles.roomyDetails]}>
+    <View style={styles.details}>
       <View style={styles.texts}>
         <Text variant="overline">{qualifier ? `Up next · ${qualifier}` : 'Up next'}</Text>
-        <Text
-          variant={isNameLarge ? 'display' : 'barTitle'}
-          style={isCompact && styles.compactName}
-        >
+        <Text variant="display" style={fitText(exercise.name, nameBox)}>
           {exercise.name}
         </Text>
         <Text variant={isDense ? 'label' : 'cue'} color="textMuted">
@@ -63,7 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.xs,
   },
-  roomyDetails: { paddingTop: spacing.md },
   texts: { flex: 1 },
-  compactName: { fontSize: 20, lineHeight: 27 },
 });

@@ -7,6 +7,8 @@ const FULL_SIZES = {
 };
 /** The height that the header and the controls need in any window. */
 const FIXED_HEIGHTS = { portrait: 200, landscape: 190 };
+const PANEL_WIDTHS = { regular: 320, compact: 280 };
+const CAPTION_HEIGHTS = { regular: 68, compact: 56 };
 const MIN_SCALE = 0.57;
 const COMPACT_SCALE = 0.85;
 /** From this text size the figures have their smallest size, since the words need the room. */
@@ -18,6 +20,10 @@ export interface PlayerLayout {
   scale: number;
   /** Whether labels take a smaller style. */
   isCompact: boolean;
+  /** The width of the readout and the controls: beside the stage in landscape, or else under it. */
+  panelWidth: number;
+  stageWidth: number;
+  captionHeight: number;
 }
 
 export function usePlayerLayout(): PlayerLayout {
@@ -32,5 +38,14 @@ export function usePlayerLayout(): PlayerLayout {
     (height - fixedHeight) / (fullSize.height - fixedHeight),
   );
   const scale = fontScale >= LARGE_FONT_SCALE ? MIN_SCALE : Math.max(MIN_SCALE, fittingScale);
-  return { isLandscape, scale, isCompact: scale < COMPACT_SCALE };
+  const isCompact = scale < COMPACT_SCALE;
+  const panelWidth = isLandscape ? PANEL_WIDTHS[isCompact ? 'compact' : 'regular'] : width;
+  return {
+    isLandscape,
+    scale,
+    isCompact,
+    panelWidth,
+    stageWidth: isLandscape ? width - panelWidth : width,
+    captionHeight: CAPTION_HEIGHTS[isCompact || isLandscape ? 'compact' : 'regular'],
+  };
 }

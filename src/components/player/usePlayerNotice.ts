@@ -10,11 +10,11 @@ function isInstruction({ kind }: Cue): boolean {
 }
 
 function findNoticeKind(state: PlayerState, hasVideo: boolean): NoticeKind | undefined {
-  const { phase, segment, omittedCues, isFetchingMedia } = state;
+  const { phase, segment, missingCues, isFetchingMedia } = state;
   if (phase === 'downloading' || phase === 'diskFull' || phase === 'failed') return phase;
   const { item } = segment;
   if (!item || phase !== 'ready') return undefined;
-  const lacksInstructions = omittedCues.some(
+  const lacksInstructions = missingCues.some(
     (cue) =>
       isInstruction(cue) &&
       item.startSeconds <= cue.startSeconds &&

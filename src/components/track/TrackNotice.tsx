@@ -15,10 +15,10 @@ interface TrackNoticeProps {
 }
 
 function findNoticeKind(state: TrackState, hasVideo: boolean): NoticeKind | undefined {
-  const { phase, omittedCues, positionSeconds, isFetchingMedia } = state;
+  const { phase, missingCues, positionSeconds, isFetchingMedia } = state;
   if (phase === 'preparing' || phase === 'ended') return undefined;
   if (phase !== 'ready') return phase;
-  if (omittedCues.some((cue) => cue.endSeconds > positionSeconds))
+  if (missingCues.some((cue) => cue.endSeconds > positionSeconds))
     return isFetchingMedia ? 'lateVoice' : 'noVoice';
   return hasVideo || isFetchingMedia ? undefined : 'noVideo';
 }

@@ -35,6 +35,8 @@ interface ExercisePictureProps {
    */
   variant?: 'frame' | 'stage' | 'panel';
   isMirrored?: boolean;
+  /** For `panel`: the height at the bottom that the body keeps clear of, and the mat may enter. */
+  footerHeight?: number;
   /** Without a label the picture is decorative. */
   label?: string;
   /** For `stage` and `panel`: a video view that fills its parent, beneath the still. */
@@ -61,6 +63,7 @@ function Still({ exerciseId }: { exerciseId: string }): ReactElement {
 function FittedPicture({
   exerciseId,
   variant,
+  footerHeight = 0,
   video,
   videoThemeName,
 }: ExercisePictureProps): ReactElement {
@@ -70,7 +73,9 @@ function FittedPicture({
   const body = BODY_BOUNDS[exerciseId] ?? WHOLE_PICTURE;
   const bounds = variant === 'stage' ? includeMat(body) : body;
   const matchesStage = (videoThemeName ?? themeName) === themeName;
-  const layout = box && (matchesStage ? getPictureLayout(box, bounds) : getInsetLayout(box));
+  const bodyBox = box && { ...box, height: box.height - footerHeight };
+  const layout =
+    bodyBox && (matchesStage ? getPictureLayout(bodyBox, bounds) : getInsetLayout(bodyBox));
 
   return (
     <View
@@ -80,7 +85,7 @@ function FittedPicture({
         if (size.width > 0) setBox({ width: size.width, height: size.height });
       }}
     >
-      <View style={[styles.clip, layout?.frame, layout?.isInset && styles.inset]}>
+      <View style={[styles.clip, layout?.frame, layout?.isInset ? styles.inset : styles.spanning]}>
         <View style={[styles.layer, layout?.picture]}>
           {video}
           {!videoThemeName && <Still exerciseId={exerciseId} />}
@@ -117,6 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   mirrored: { transform: [{ scaleX: -1 }] },
   clip: { position: 'absolute', overflow: 'hidden' },
   layer: { position: 'absolute' },
+  spanning: { height: '100%' },
   inset: { borderRadius: radii.card },
   insetBorder: { borderRadius: radii.card, borderWidth: 3, borderColor: colors.card },
 }));

@@ -2,7 +2,7 @@ import type { Cue } from '@/engines/script/cue';
 import { findCaptionCue } from '@/engines/workout/playbackState';
 
 /** Text of this length fits two lines of the player. */
-export const SHORT_CAPTION_LENGTH = 52;
+const SHORT_CAPTION_LENGTH = 52;
 
 function listSentences(text: string): string[] {
   if (text.length <= SHORT_CAPTION_LENGTH) return [text];

@@ -43,6 +43,7 @@ export function createTrackLoader(
   });
   /** Undefined while a track is loading, and when there is none. */
   let loadedScript: Script | undefined;
+  /** The loaded track's omitted cues whose clips have arrived since. */
   let arrivedCues: Cue[] = [];
   let latestLoadId = 0;
 
@@ -66,7 +67,10 @@ export function createTrackLoader(
     loadedScript = undefined;
     if (store.getState().phase !== 'ready') store.setState({ phase: 'preparing' });
     try {
-      const { file, ...cues } = composeTrack(script, await readClips(runtime, script));
+      const { file, spokenCues, omittedCues } = composeTrack(
+        script,
+        await readClips(runtime, script),
+      );
       // The refresh can end the session, which supersedes this load.
       transport.refresh();
       if (loadId !== latestLoadId) return;
@@ -74,7 +78,8 @@ export function createTrackLoader(
       const player = await output.load(file);
       if (!player || loadId !== latestLoadId) return;
       transport.attach(player);
-      store.setState({ ...cues, phase: 'ready' });
+      arrivedCues = [];
+      store.setState({ spokenCues, missingCues: omittedCues, phase: 'ready' });
       loadedScript = script;
       applyMedia();
     } catch (error) {
@@ -86,17 +91,18 @@ export function createTrackLoader(
     output.updateMusic();
     if (!loadedScript) return;
     const { voice } = loadedScript;
-    arrivedCues = store
-      .getState()
-      .omittedCues.filter(
-        ({ clipIds }) => listMissingKeys(runtime, listClipKeys({ clipIds, voice })).length === 0,
-      );
-    joinLateClips();
+    const hasArrived = ({ clipIds }: Cue): boolean =>
+      listMissingKeys(runtime, listClipKeys({ clipIds, voice })).length === 0;
+    const { missingCues } = store.getState();
+    const newCues = missingCues.filter(hasArrived);
+    if (newCues.length === 0) return;
+    arrivedCues = [...arrivedCues, ...newCues];
+    store.setState({ missingCues: missingCues.filter((cue) => !newCues.includes(cue)) });
   }
 
   function joinLateClips(): void {
-    const { omittedCues, isFetchingMedia, ...playback } = store.getState();
-    const expectsMoreCues = isFetchingMedia && arrivedCues.length < omittedCues.length;
+    const { missingCues, isFetchingMedia, ...playback } = store.getState();
+    const expectsMoreCues = isFetchingMedia && missingCues.length > 0;
     if (loadedScript && shouldJoinLateCues({ ...playback, arrivedCues, expectsMoreCues })) {
       void load(loadedScript);
     }

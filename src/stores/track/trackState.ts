@@ -8,9 +8,10 @@ export type TrackPhase = 'preparing' | 'downloading' | 'ready' | 'diskFull' | 'f
 /** Before the track is ready, `isPlaying` says whether it will play as soon as it is. */
 export interface TrackState extends TransportStatus {
   phase: TrackPhase;
-  /** The cues of the loaded track, and those that it lacks. */
+  /** The cues that the loaded track plays. */
   spokenCues: readonly Cue[];
-  omittedCues: readonly Cue[];
+  /** The cues whose clips are not on the device. A cue in neither list joins before it is due. */
+  missingCues: readonly Cue[];
   /** False once each missing file of the script has arrived, or failed for the first time. */
   isFetchingMedia: boolean;
 }
@@ -21,6 +22,6 @@ export const INITIAL_TRACK_STATE: TrackState = {
   playedSeconds: 0,
   isPlaying: true,
   spokenCues: [],
-  omittedCues: [],
+  missingCues: [],
   isFetchingMedia: true,
 };

@@ -113,7 +113,7 @@ test('the pre-fetched workout starts without reading a clip', async () => {
   controller.open();
   await advanceTimers(0);
 
-  expect(controller.store.getState()).toMatchObject({ phase: 'ready', omittedCues: [] });
+  expect(controller.store.getState()).toMatchObject({ phase: 'ready', missingCues: [] });
   expect(readBytes).not.toHaveBeenCalled();
 });
 

@@ -62,7 +62,7 @@ describe('downloads', () => {
     const { track } = services.coachAudio;
     expect(hasClip(track, SET_UP_CLIP_ID)).toBe(true);
     expect(track).toMatchObject({ positionSeconds: 10, isPlaying: true });
-    expect(getState()).toMatchObject({ omittedCues: [], playedSeconds: 10 });
+    expect(getState()).toMatchObject({ missingCues: [], playedSeconds: 10 });
   });
 
   test('case 37: files that hang are requested again while the workout plays', async () => {
@@ -74,12 +74,22 @@ describe('downloads', () => {
     directory.fetchBytes.mockImplementation(async (key) => servedFiles.get(key));
     await advanceSeconds(45);
 
-    expect(getState().omittedCues).toEqual([]);
+    expect(getState().missingCues).toEqual([]);
+  });
+
+  test('a clip that has arrived is not reported as missing while it waits to join', async () => {
+    const { getState } = await openPlayer([BRIDGE, HOLD], {
+      prepare: ({ directory }) => delayResponses(directory.fetchBytes, 10),
+    });
+    await advanceSeconds(0.2);
+
+    expect(getState()).toMatchObject({ missingCues: [], isFetchingMedia: false });
+    expect(getState().spokenCues.length).toBeLessThan(getState().timeline.cues.length);
   });
 
   test('a cue that was left out has no caption', async () => {
     const { getState } = await openPlayer([BRIDGE], { switches: { networkType: 'none' } });
-    const { endSeconds } = getState().omittedCues.find(({ kind }) => kind === 'setUp');
+    const { endSeconds } = getState().missingCues.find(({ kind }) => kind === 'setUp');
 
     await advanceSeconds(endSeconds - 0.5);
 
@@ -110,7 +120,7 @@ describe('bad input', () => {
     });
 
     expect(track.isPlaying).toBe(true);
-    expect(getState().omittedCues.flatMap(({ clipIds }) => clipIds)).toContain(SET_UP_CLIP_ID);
+    expect(getState().missingCues.flatMap(({ clipIds }) => clipIds)).toContain(SET_UP_CLIP_ID);
   });
 
   test.each(DAMAGES)('online, a cached clip that is %s is fetched again', async (_, damage) => {
