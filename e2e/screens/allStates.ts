@@ -7,6 +7,7 @@ import { onboardingStates } from './onboardingStates';
 import { playerStates } from './playerStates';
 import { programmeStates } from './programmeStates';
 import { progressStates } from './progressStates';
+import { recordStates } from './recordStates';
 import { settingsStates } from './settingsStates';
 
 export const allStates = [
@@ -20,4 +21,5 @@ export const allStates = [
   ...progressStates,
   ...exercisesStates,
   ...settingsStates,
+  ...recordStates,
 ];
