@@ -13,8 +13,8 @@ const BACKUP_FORMAT = 'matwell-backup';
 /** Twenty years of six workouts a week, saved again with indentation. */
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
-/** Of objects and arrays, which cost far more memory than their two bytes of text. */
-const MAX_CONTAINER_COUNT = 500_000;
+/** About twice those twenty years. A JSON value costs far more memory than its text. */
+const MAX_VALUE_COUNT = 1_000_000;
 
 export interface Backup {
   exportedOn: CalendarDate;
@@ -65,11 +65,12 @@ function validateBackup(value: unknown): BackupResult {
     : { problem: 'damaged' };
 }
 
-function hasTooManyContainers(json: string): boolean {
-  const containerStart = /[[{]/g;
-  let containerCount = 0;
-  while (containerCount <= MAX_CONTAINER_COUNT && containerStart.test(json)) containerCount++;
-  return containerCount > MAX_CONTAINER_COUNT;
+/** Estimates the count without parsing: a bracket, brace or comma precedes each nested value. */
+function hasTooManyValues(json: string): boolean {
+  const valueStart = /[[{,]/g;
+  let valueCount = 0;
+  while (valueCount <= MAX_VALUE_COUNT && valueStart.test(json)) valueCount++;
+  return valueCount > MAX_VALUE_COUNT;
 }
 
 /** Decoded as UTF-8, UTF-16 has a null character beside each ASCII one. */
@@ -83,7 +84,7 @@ export function parseBackup(text: string): BackupResult {
   const json = text.trim();
   if (json === '') return { problem: 'empty' };
   if (isUtf16Backup(json)) return { problem: 'utf16' };
-  if (hasTooManyContainers(json)) return { problem: 'otherFormat' };
+  if (hasTooManyValues(json)) return { problem: 'otherFormat' };
 
   let value: unknown;
   try {
