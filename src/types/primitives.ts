@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 
 import { CHALLENGE_DAY_COUNT } from './catalog';
 
+/** An exercise or challenge id is not checked against the catalog here: see storage/unknownIds.ts. */
 export const idSchema = z.string().min(1).max(64);
 export const countSchema = z.number().int().nonnegative();
 /** The years 1900-2199: date arithmetic fails once a year has more or fewer than four digits. */

@@ -12,7 +12,9 @@ import { addCalendarDays, countDaysBetween, getWeekStart, toCalendarDate } from 
 const MIN_OFFSET_DAY_COUNT = 7;
 const MAX_SPAN_DAY_COUNT = 7;
 
-type DatedRecords = Pick<Records, 'profile' | 'plan' | 'enrollments'> & { history: History };
+type DatedRecords = Pick<Records, 'profile' | 'plan' | 'enrollments' | 'checkIns'> & {
+  history: History;
+};
 type DateShift = (date: CalendarDate) => CalendarDate;
 
 function listWeeksFrom(history: History, firstDate: CalendarDate): HistoryWeek[] {
@@ -25,14 +27,14 @@ function listWeeksFrom(history: History, firstDate: CalendarDate): HistoryWeek[]
 
 /** Returns the days after `today` on which the clock said that the user started something. */
 function listFutureDates(
-  { plan, enrollments, history }: DatedRecords,
+  { plan, enrollments, checkIns, history }: DatedRecords,
   today: CalendarDate,
 ): CalendarDate[] {
   const workouts = listWeeksFrom(history, today).flatMap((week) => week.workouts);
   return [
     plan?.startDate ?? today,
     ...enrollments.flatMap(({ startDate, finishDate = today }) => [startDate, finishDate]),
-    ...workouts.map((workout) => workout.date),
+    ...[...workouts, ...checkIns.results].map((entry) => entry.date),
   ]
     .filter((date) => date > today)
     .sort();
@@ -101,6 +103,13 @@ export function getClockCorrection(
       startDate: shiftDate(enrollment.startDate),
       finishDate: enrollment.finishDate && shiftDate(enrollment.finishDate),
     })),
+    checkIns: {
+      ...records.checkIns,
+      results: records.checkIns.results.map((result) => ({
+        ...result,
+        date: shiftDate(result.date),
+      })),
+    },
     weeks: addEmptiedWeeks(
       weeks.map((week) => putWeeklyTarget(week, plan)),
       storedWeeks.map((week) => week.weekStart),
