@@ -76,7 +76,7 @@ describe('choosing a class', () => {
     await pressControl(/^Toe taps/, 'radio');
     await pressControl('Swap for today only');
 
-    expect(screen.getByRole('button', { name: /^Toe taps/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Toe taps, / })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Knee folds/ })).toBeNull();
   });
 
