@@ -24,8 +24,8 @@ import { spacing } from '@/theme';
 
 const COUNT_FONT_SIZES = { introduction: 112, twoDigits: 208, threeDigits: 168 };
 const BUTTON_HEIGHT = 64;
-/** Three lines, so that the video keeps its size while the coach speaks. */
-const CAPTION_HEIGHT = 72;
+/** Tall enough for a sentence, so that the video keeps its size while the coach speaks. */
+const CAPTION_HEIGHTS = { regular: 66, compact: 36 };
 
 type Stage = 'introduction' | 'holding' | 'paused' | 'recorded';
 
@@ -45,7 +45,9 @@ function Introduction({ session }: { session: CheckInSession }): ReactElement {
   const { scale, isCompact } = usePlayerLayout();
   return (
     <>
-      <View style={styles.caption}>
+      <View
+        style={[styles.caption, { minHeight: CAPTION_HEIGHTS[isCompact ? 'compact' : 'regular'] }]}
+      >
         <Text variant={isCompact ? 'caption' : 'label'} align="center">
           {caption ?? 'Stop sooner if anything hurts.'}
         </Text>
@@ -136,9 +138,9 @@ export function CheckInScreen({ checkIn }: { checkIn: OpenCheckIn }): ReactEleme
       exercise={checkIn.hold}
       wording="counted"
       heading={
-        <Column style={!isCompact && styles.heading}>
+        <Column style={{ paddingTop: isCompact ? spacing.xs : spacing.xl }}>
           <Text variant={isCompact ? 'title' : 'headline'} align="center">
-            Hold as long as your form stays good
+            Hold as long as your form&nbsp;stays&nbsp;good
           </Text>
         </Column>
       }
@@ -154,8 +156,7 @@ export function CheckInScreen({ checkIn }: { checkIn: OpenCheckIn }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.xl },
-  caption: { minHeight: CAPTION_HEIGHT, justifyContent: 'center' },
+  caption: { justifyContent: 'center' },
   counter: { alignItems: 'center', gap: spacing.xs },
   button: { minHeight: BUTTON_HEIGHT },
 });

@@ -25,7 +25,7 @@ import { useCheckInResults, useOpenCheckIn } from './useCheckIns';
 const EXPLANATION = 'One timed hold, in your first week and at the end of each phase.';
 
 function ResultRow({ result, onDelete }: { result: CheckIn; onDelete: () => void }): ReactElement {
-  const date = formatPastDate(result.date, useToday(), 'dayMonth');
+  const date = formatPastDate(result.date, useToday(), 'shortDayMonth');
   return (
     <ListRow
       title={formatCount(result.seconds, 'second')}

@@ -14,7 +14,7 @@ export function formatMilestone(weekNumber: number): string {
 
 export function formatTrend(trend: Trend): string {
   if (trend.kind === 'first') return 'This is your starting point.';
-  if (trend.kind === 'lower') return 'Every day is different. You showed up.';
+  if (trend.kind === 'lower') return 'Every day is different.';
   const { seconds, weekNumber } = trend.first;
   const when = weekNumber === 0 ? 'at the start' : `in week ${weekNumber}`;
   return trend.kind === 'same'

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { openWorkoutOverview } from '@/components/exercises/exerciseNavigation';
@@ -23,6 +23,8 @@ import type { WorkoutTarget } from '@/types/plan';
 import { EFFORT_LABELS } from './classText';
 import { FocusChips } from './FocusChips';
 
+/** Below this window width, the six lengths need the card's padding to stay large enough to tap. */
+const NARROW_WIDTH = 360;
 const MINUTES_OPTIONS = CLASS_MINUTES_OPTIONS.map((value) => ({ value, title: String(value) }));
 const EFFORT_OPTIONS = CLASS_EFFORTS.map((value) => ({ value, title: EFFORT_LABELS[value] }));
 
@@ -73,11 +75,13 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
 export function CustomClassCard(): ReactElement {
   const runtime = useRuntime();
   const choices = useRecords((records) => records.classChoices);
+  const inset = useWindowDimensions().width < NARROW_WIDTH ? spacing.xs : spacing.md;
 
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: spacing.xs, paddingHorizontal: inset }}>
       <Field label="Focus">
         <FocusChips
+          inset={inset}
           value={choices.focus}
           onChange={(focus) => changeClassChoices(runtime, { focus })}
         />
@@ -106,8 +110,7 @@ export function CustomClassCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.md },
   field: { gap: spacing.xxs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xxs },
-  start: { flex: 1, paddingHorizontal: spacing.sm },
+  start: { flex: 1, paddingHorizontal: spacing.xs },
 });

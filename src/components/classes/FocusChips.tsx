@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { sizes, spacing } from '@/theme';
@@ -8,12 +8,14 @@ import { CLASS_FOCUSES, type ClassFocus } from '@/types/classes';
 import { FOCUS_LABELS } from './classText';
 
 interface FocusChipsProps {
+  /** The card's horizontal padding, over which the row extends. */
+  inset: number;
   value: ClassFocus;
   onChange: (focus: ClassFocus) => void;
 }
 
 /** A row that spans its card, and opens scrolled to the preselected chip. */
-export function FocusChips({ value, onChange }: FocusChipsProps): ReactElement {
+export function FocusChips({ inset, value, onChange }: FocusChipsProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
 
@@ -31,8 +33,8 @@ export function FocusChips({ value, onChange }: FocusChipsProps): ReactElement {
       role="radiogroup"
       aria-label="Focus"
       showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.chips}
+      style={{ marginHorizontal: -inset }}
+      contentContainerStyle={{ gap: spacing.xs, paddingHorizontal: inset }}
     >
       {CLASS_FOCUSES.map((focus) => (
         <View key={focus} onLayout={(event) => revealChip(focus, event)}>
@@ -46,8 +48,3 @@ export function FocusChips({ value, onChange }: FocusChipsProps): ReactElement {
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -spacing.md },
-  chips: { gap: spacing.xs, paddingHorizontal: spacing.md },
-});

@@ -56,8 +56,8 @@ const useStyles = createThemedStyles(({ cardSurface }) => ({
     gap: spacing.md,
     padding: spacing.xs,
   },
-  picture: { width: '47%', maxWidth: 156, borderRadius: radii.cell },
+  picture: { width: 156, flexShrink: 1, borderRadius: radii.cell },
   smallPicture: { width: '30%' },
-  texts: { flex: 1 },
+  texts: { flex: 1, minWidth: 140 },
   facts: { paddingTop: spacing.xxs },
 }));

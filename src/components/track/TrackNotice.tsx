@@ -18,8 +18,9 @@ function findNoticeKind(state: TrackState, hasVideo: boolean): NoticeKind | unde
   const { phase, missingCues, positionSeconds, isFetchingMedia } = state;
   if (phase === 'preparing' || phase === 'ended') return undefined;
   if (phase !== 'ready') return phase;
-  if (missingCues.some((cue) => cue.endSeconds > positionSeconds))
-    return isFetchingMedia ? 'lateVoice' : 'noVoice';
+  // Later clips may still arrive in time, so only a cue that was due is worth a notice.
+  const hasMissedCue = missingCues.some((cue) => cue.startSeconds <= positionSeconds);
+  if (hasMissedCue) return isFetchingMedia ? 'lateVoice' : 'noVoice';
   return hasVideo || isFetchingMedia ? undefined : 'noVideo';
 }
 
