@@ -38,7 +38,7 @@ const singleLegStretch: Motion = {
   // The base pose is the change of legs, with the hands clear of both knees.
   pose: mergePoses(TABLETOP_POSE, CURLED_TRUNK, {
     scapula: { protract: 10 },
-    shoulder: { flex: 58, abduct: 26, rotate: -40 },
+    shoulder: { flex: 66, abduct: 32, rotate: -22 },
     elbow: { flex: 74, pronate: -20 },
     fingers: { curl: 20 },
     hip: { flex: 66 },
