@@ -44,6 +44,8 @@ export interface CoachPhrases {
   halfway: string[];
   tenSecondsLeft: string;
   fiveSecondsLeft: string;
+  /** They stand in for an exercise's own entry and exit once those have been overused. */
+  entries: string[];
   exits: string[];
   lastExercise: string;
   closings: { completed: string[]; oneMissing: string; severalMissing: string; stillness: string };

@@ -1,10 +1,9 @@
 import { CLOSING_SECONDS } from '@/engines/workout/durations';
 import type { TimelineExercise } from '@/engines/workout/segments';
-import type { Catalog } from '@/types/catalog';
 
 import { chooseHistoryFacts } from './historyFacts';
 import { createLine, type Line, type Speaker } from './line';
-import { createNewExerciseLine, findNewExerciseId, listOpeningLines } from './opening';
+import { listOpeningLines } from './opening';
 import type { TimelineRequest } from './request';
 
 /** Halfway is announced at an introduction within this fraction of the track from its middle. */
@@ -15,6 +14,8 @@ export interface Announcements {
   item: TimelineExercise;
   /** Before the exercise's name. */
   leadingLines: Line[];
+  /** Names the new exercise that comes later. It is spoken in the first introduction that has time. */
+  previewLine?: Line;
   /** After its amount. */
   historyLine?: Line;
 }
@@ -35,12 +36,14 @@ export function listAnnouncements(
   speaker: Speaker,
   request: TimelineRequest,
   items: readonly TimelineExercise[],
-  catalog: Catalog,
 ): Announcements[] {
   const { phrases } = speaker.coach;
   const { mode, opening } = request;
   const durationSeconds = (items.at(-1)?.endSeconds ?? 0) + CLOSING_SECONDS;
-  const newExerciseId = findNewExerciseId(request);
+  const newItem =
+    mode === 'full' && opening.kind === 'plan'
+      ? items.find(({ exercise }) => exercise.id === opening.newExerciseId)
+      : undefined;
   const facts = chooseHistoryFacts(speaker, request);
   const halfwayItem =
     mode === 'full' && opening.kind !== 'resume'
@@ -48,19 +51,20 @@ export function listAnnouncements(
       : undefined;
 
   return items.map((item, index) => {
-    const isNew = item.exercise.id === newExerciseId;
     const leadingLines: Line[] = [];
     if (index === 0) {
       leadingLines.push(...listOpeningLines(speaker, request, durationSeconds));
-      if (newExerciseId && !isNew)
-        leadingLines.push(createNewExerciseLine(speaker, newExerciseId, catalog));
     } else if (index === items.length - 1) {
       if (mode !== 'countsOnly')
         leadingLines.push(createLine(speaker, 'progress', phrases.lastExercise));
     } else if (item === halfwayItem) {
       leadingLines.push(createLine(speaker, 'progress', phrases.workoutHalfway));
     }
-    if (isNew) leadingLines.push(createLine(speaker, 'progress', phrases.newExercise));
-    return { item, leadingLines, historyLine: facts.get(item.exercise.id) };
+    if (item === newItem) leadingLines.push(createLine(speaker, 'progress', phrases.newExercise));
+    const previewLine =
+      newItem && item.startSeconds < newItem.startSeconds
+        ? createLine(speaker, 'opening', phrases.newToday, newItem.exercise.name)
+        : undefined;
+    return { item, leadingLines, previewLine, historyLine: facts.get(item.exercise.id) };
   });
 }

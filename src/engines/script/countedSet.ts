@@ -57,5 +57,5 @@ export function addCountedSet(
     Math.min(cuedEndSeconds + repSeconds, endSeconds - repSeconds),
   );
   addFinalCues(schedule, context, repSeconds);
-  fillQuietStretches(schedule, context, speaker.coach.phrases.encouragements);
+  fillQuietStretches(schedule, context, endSeconds);
 }

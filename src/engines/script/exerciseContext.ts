@@ -12,6 +12,8 @@ export interface ExerciseContext {
   texts: ExerciseTexts;
   /** It also rotates tips and encouragement, so that a repeated workout is worded differently. */
   finishedCount: number;
+  /** The tips that its sets have had so far. */
+  tipCount: number;
   /** The easier option, while the introduction had no time for it and no set has had either. */
   deferredLine?: Line;
 }
@@ -25,6 +27,20 @@ export function pickVariant(
   return pickLine(context.speaker, kind, variants, context.finishedCount);
 }
 
+/** Returns the tip at `index` of today's rotation, or another when that one has been overused. */
+export function pickTip(
+  context: ExerciseContext,
+  kind: Line['kind'],
+  index: number,
+): Line | undefined {
+  const { tips } = context.texts;
+  const tipIndex = (context.finishedCount + index) % tips.length;
+  return (
+    pickVariant(context, kind, tips.slice(tipIndex, tipIndex + 1)) ??
+    pickVariant(context, kind, tips)
+  );
+}
+
 export function createSideLine(
   { speaker, texts }: ExerciseContext,
   sideNumber: number,
@@ -35,12 +51,15 @@ export function createSideLine(
 
 export function createAmountLine({ speaker, item }: ExerciseContext): Line {
   const { phrases } = speaker.coach;
-  const { mode, sides } = item.exercise;
+  const { mode, sides, isAlternating } = item.exercise;
+  const sideTexts = isAlternating
+    ? [`${phrases.eachSide},`, phrases.takingTurns]
+    : [phrases.eachSide];
   return createLine(
     speaker,
     'amount',
     ...listNumberTexts(speaker, item.amount),
     mode === 'reps' ? phrases.reps : phrases.seconds,
-    ...(sides === 2 ? [phrases.eachSide] : []),
+    ...(sides === 2 ? sideTexts : []),
   );
 }

@@ -2,11 +2,12 @@ import type { Announcements } from './announcements';
 import {
   createAmountLine,
   createSideLine,
+  pickTip,
   pickVariant,
   type ExerciseContext,
 } from './exerciseContext';
 import { FULL_SET_UP_COUNT } from './historyFacts';
-import { createClipLine, createLine, pickLine, type Line } from './line';
+import { createClipLine, createLine, hasSpoken, type Line } from './line';
 import { getSetUpClipId } from './mediaKeys';
 import { addLeadUp, type LeadUpEntry, type Schedule } from './schedule';
 
@@ -24,61 +25,64 @@ function createSetUpLine(context: ExerciseContext): Line | undefined {
     : createLine(speaker, 'setUp', texts.briefSetUp);
 }
 
-/** Returns the name, the set-up, the side and the amount, in the order in which she needs them. */
-function listInstructionLines(context: ExerciseContext): (Line | undefined)[] {
-  const { speaker, item } = context;
-  const { name, position, isAlternating } = item.exercise;
-  const nameLine = createLine(speaker, 'name', name);
-  const setUpLine = createSetUpLine(context);
-  const sideLine = createSideLine(context, 1);
-  const amountLine = createAmountLine(context);
-  if (isAlternating) {
-    return [
-      nameLine,
-      setUpLine,
-      amountLine,
-      createLine(speaker, 'side', speaker.coach.phrases.takingTurns),
-      sideLine,
-    ];
-  }
-  // The side says which way to lie down, so it comes before the rest of the position.
-  return position === 'sideLying'
-    ? [nameLine, sideLine, setUpLine, amountLine]
-    : [nameLine, setUpLine, sideLine, amountLine];
-}
-
 /** Every other time, a tip stands in for the refinement, so that it is not heard every time. */
 function createAdviceLine(context: ExerciseContext): Line | undefined {
   const { speaker, mode, texts, finishedCount } = context;
   if (mode !== 'full') return undefined;
   if (isLearning(context)) return pickVariant(context, 'easierOption', [texts.easierOption]);
-  return finishedCount % 2 === 0
-    ? createLine(speaker, 'refinement', texts.refinement)
-    : pickLine(speaker, 'refinement', texts.tips, finishedCount + texts.tips.length - 1);
+  if (finishedCount % 2 === 0) return createLine(speaker, 'refinement', texts.refinement);
+  // The tip that the sets reach last.
+  return pickTip(context, 'refinement', texts.tips.length - 1);
+}
+
+function createLeadInLine(
+  context: ExerciseContext,
+  { leadingLines }: Announcements,
+): Line | undefined {
+  const hasLeadIn =
+    context.mode === 'full' && leadingLines.length === 0 && context.item.startSeconds > 0;
+  return hasLeadIn
+    ? pickVariant(context, 'progress', context.speaker.coach.phrases.leadIns)
+    : undefined;
+}
+
+/** Returns the lines about the exercise, in the order in which she needs them. */
+function listExerciseEntries(
+  context: ExerciseContext,
+  historyLine: Line | undefined,
+): LeadUpEntry[] {
+  const { name, position, isAlternating } = context.item.exercise;
+  const nameEntry = {
+    line: createLine(context.speaker, 'name', name),
+    priority: PRIORITIES.instruction,
+  };
+  const sideEntry = { line: createSideLine(context, 1), priority: PRIORITIES.instruction };
+  const movementEntries = [
+    { line: createSetUpLine(context), priority: PRIORITIES.instruction },
+    { line: createAdviceLine(context), priority: PRIORITIES.advice },
+  ];
+  const amountEntries = [
+    { line: createAmountLine(context), priority: PRIORITIES.instruction },
+    { line: historyLine, priority: PRIORITIES.announcement },
+  ];
+  if (isAlternating) return [nameEntry, ...movementEntries, ...amountEntries, sideEntry];
+  // The side says which way to lie down, so it comes before the rest of the position.
+  if (position === 'sideLying') return [nameEntry, sideEntry, ...movementEntries, ...amountEntries];
+  return [nameEntry, ...movementEntries, sideEntry, ...amountEntries];
 }
 
 export function addIntroduction(
   schedule: Schedule,
   context: ExerciseContext,
-  { leadingLines, historyLine }: Announcements,
+  announcements: Announcements,
 ): void {
-  const hasLeadIn =
-    context.mode === 'full' && leadingLines.length === 0 && schedule.startSeconds > 0;
-  const adviceLine = createAdviceLine(context);
-  const instructionEntries = listInstructionLines(context).flatMap((line): LeadUpEntry[] => [
-    { line, priority: PRIORITIES.instruction },
-    ...(line?.kind === 'amount' ? [{ line: historyLine, priority: PRIORITIES.announcement }] : []),
-  ]);
+  const { leadingLines, previewLine } = announcements;
+  const isPreviewDue = previewLine !== undefined && !hasSpoken(context.speaker, previewLine);
+  const openingLines = isPreviewDue ? [...leadingLines, previewLine] : leadingLines;
   const omittedLines = addLeadUp(schedule, [
-    ...leadingLines.map((line) => ({ line, priority: PRIORITIES.announcement })),
-    {
-      line: hasLeadIn
-        ? pickVariant(context, 'progress', context.speaker.coach.phrases.leadIns)
-        : undefined,
-      priority: PRIORITIES.leadIn,
-    },
-    ...instructionEntries,
-    { line: adviceLine, priority: PRIORITIES.advice },
+    ...openingLines.map((line) => ({ line, priority: PRIORITIES.announcement })),
+    { line: createLeadInLine(context, announcements), priority: PRIORITIES.leadIn },
+    ...listExerciseEntries(context, announcements.historyLine),
   ]);
   context.deferredLine = omittedLines.find(({ kind }) => kind === 'easierOption');
 }

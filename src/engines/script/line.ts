@@ -65,6 +65,10 @@ export function pickLine(
   return pickedText === undefined ? undefined : createLine(speaker, kind, pickedText);
 }
 
+export function hasSpoken({ useCounts }: Speaker, { clipIds }: Line): boolean {
+  return clipIds.every((clipId) => useCounts.has(clipId));
+}
+
 /** Returns ['twenty', 'four'] for 24. */
 export function listNumberTexts({ coach }: Speaker, value: number): string[] {
   const ones = value % 10;

@@ -1,4 +1,4 @@
-import type { Area, Catalog } from '@/types/catalog';
+import type { Area } from '@/types/catalog';
 import type { CoachPhrases } from '@/types/coaching';
 
 import { createLine, listNumberTexts, type Line, type Speaker } from './line';
@@ -45,26 +45,4 @@ export function listOpeningLines(
   return [
     createLine(speaker, 'opening', ...lengthTexts, ...listFocusTexts(phrases, opening.areas)),
   ];
-}
-
-export function findNewExerciseId({
-  mode,
-  opening,
-  exercises,
-}: TimelineRequest): string | undefined {
-  if (mode !== 'full' || opening.kind !== 'plan') return undefined;
-  return exercises.find(({ exerciseId }) => exerciseId === opening.newExerciseId)?.exerciseId;
-}
-
-export function createNewExerciseLine(
-  speaker: Speaker,
-  exerciseId: string,
-  catalog: Catalog,
-): Line {
-  return createLine(
-    speaker,
-    'opening',
-    speaker.coach.phrases.newToday,
-    catalog.getExercise(exerciseId).name,
-  );
 }

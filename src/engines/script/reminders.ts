@@ -1,17 +1,17 @@
 /** The breath cues, tips and encouragement that counted sets and holds share. */
 import { getCycleSeconds } from '@/engines/workout/breaths';
 
-import { pickVariant, type ExerciseContext } from './exerciseContext';
-import { createLine } from './line';
+import { pickTip, pickVariant, type ExerciseContext } from './exerciseContext';
+import { createLine, type Line } from './line';
 import { addLine, type Schedule } from './schedule';
 
 /** The demonstrator pauses this long at each end of a movement, so a cue may run over by as much. */
 const PHASE_OVERRUN_SECONDS = 0.3;
 /** In full coaching, a reminder comes before she has heard only counts for this long. */
 const MAX_QUIET_SECONDS = 9;
-/** A reminder ends this soon after its time: before the next count, or the next breath but one. */
+/** A reminder ends this soon after the start of its cycle. */
 const REMINDER_SECONDS = 3;
-const REMINDER_KINDS = ['tip', 'encouragement', 'tip', 'breath'] as const;
+const REMINDER_KINDS = ['tip', 'encouragement', 'tip', 'breath'];
 
 /** Cues each phase of the cycle that starts at `cycleStartSeconds`. */
 export function addPhaseCues(
@@ -31,13 +31,17 @@ export function addPhaseCues(
   }
 }
 
+function pickNextTip(context: ExerciseContext): Line | undefined {
+  return pickTip(context, 'tip', context.tipCount++);
+}
+
 /** Adds the next tip in the first gap from `earliestStartSeconds`. */
 export function addTip(
   schedule: Schedule,
   context: ExerciseContext,
   earliestStartSeconds: number,
 ): void {
-  addLine(schedule, pickVariant(context, 'tip', context.texts.tips), earliestStartSeconds);
+  addLine(schedule, pickNextTip(context), earliestStartSeconds);
 }
 
 export function addDeferredLine(
@@ -58,24 +62,37 @@ function getQuietSeconds(schedule: Schedule, seconds: number, limitSeconds: numb
   return endSeconds - (previousCue?.endSeconds ?? schedule.startSeconds);
 }
 
-/** Adds a reminder at the start of each cycle without which the set would be quiet for too long. */
+function pickEncouragement(context: ExerciseContext): Line | undefined {
+  const { encouragements, holdEncouragements } = context.speaker.coach.phrases;
+  return pickVariant(
+    context,
+    'encouragement',
+    context.texts.entry ? holdEncouragements : encouragements,
+  );
+}
+
+/**
+ * Adds a reminder at the start of each cycle without which the set would be quiet for too long.
+ * The last one ends by `latestEndSeconds`.
+ */
 export function fillQuietStretches(
   schedule: Schedule,
   context: ExerciseContext,
-  encouragements: readonly string[],
+  latestEndSeconds: number,
 ): void {
   const cycleSeconds = getCycleSeconds(context.texts.phases);
-  const variants = { tip: context.texts.tips, encouragement: encouragements };
+  const lastStartSeconds = latestEndSeconds - REMINDER_SECONDS;
   let reminderCount = 0;
-  for (
-    let seconds = schedule.startSeconds;
-    seconds < schedule.endSeconds;
-    seconds += cycleSeconds
-  ) {
-    if (getQuietSeconds(schedule, seconds, seconds + cycleSeconds) <= MAX_QUIET_SECONDS) continue;
-    const kind = REMINDER_KINDS[reminderCount++ % REMINDER_KINDS.length] ?? 'breath';
-    const line = kind === 'breath' ? undefined : pickVariant(context, kind, variants[kind]);
-    if (!addLine(schedule, line, seconds, seconds + REMINDER_SECONDS))
-      addPhaseCues(schedule, context, seconds);
+  for (let seconds = schedule.startSeconds; seconds <= lastStartSeconds; seconds += cycleSeconds) {
+    const nextSeconds = seconds + cycleSeconds;
+    const limitSeconds = nextSeconds <= lastStartSeconds ? nextSeconds : schedule.endSeconds;
+    if (getQuietSeconds(schedule, seconds, limitSeconds) <= MAX_QUIET_SECONDS) continue;
+
+    const kind = REMINDER_KINDS[reminderCount++ % REMINDER_KINDS.length];
+    if (kind !== 'breath' || nextSeconds > latestEndSeconds) {
+      const line = kind === 'tip' ? pickNextTip(context) : pickEncouragement(context);
+      if (addLine(schedule, line, seconds, seconds + REMINDER_SECONDS)) continue;
+    }
+    addPhaseCues(schedule, context, seconds);
   }
 }

@@ -68,25 +68,38 @@ function addProgressCues(schedule: Schedule, context: ExerciseContext): void {
   }
 }
 
+function addEntry(schedule: Schedule, context: ExerciseContext): void {
+  const { entry } = context.texts;
+  const { begin, entries } = context.speaker.coach.phrases;
+  const line = entry
+    ? (pickVariant(context, 'entry', [entry]) ?? pickVariant(context, 'entry', entries))
+    : createLine(context.speaker, 'entry', begin);
+  addLine(schedule, line, schedule.startSeconds);
+}
+
 /** Writes a hold, or a movement that flows through its phases until the time is up. */
 export function addTimedSet(schedule: Schedule, context: ExerciseContext): void {
-  const { speaker, mode, item, texts } = context;
-  const { phrases } = speaker.coach;
-  const { startSeconds } = schedule;
-  const cycleSeconds = getCycleSeconds(texts.phases);
-  const isCuedFlow = mode === 'full' && !texts.entry;
-
-  if (isCuedFlow) addPhaseCues(schedule, context, startSeconds);
-  else addLine(schedule, createLine(speaker, 'entry', texts.entry ?? phrases.begin), startSeconds);
+  const { mode, texts } = context;
+  const { startSeconds, endSeconds } = schedule;
+  const isFlowing = !texts.entry;
   addEnding(schedule, context);
-  addProgressCues(schedule, context);
-  if (mode !== 'full') return;
+  if (mode !== 'full') {
+    addEntry(schedule, context);
+    addProgressCues(schedule, context);
+    return;
+  }
 
-  // The second cycle is cued only where it ends before the last seconds.
-  const hasSecondCycle = item.amount >= 2 * cycleSeconds + WARNING_SECONDS;
+  if (isFlowing) addPhaseCues(schedule, context, startSeconds);
+  else addEntry(schedule, context);
+  const cycleSeconds = getCycleSeconds(texts.phases);
+  const endingStartSeconds = endSeconds - WARNING_SECONDS;
+  const hasSecondCycle = startSeconds + 2 * cycleSeconds <= endingStartSeconds;
   if (hasSecondCycle) addPhaseCues(schedule, context, startSeconds + cycleSeconds);
-  const cuedSeconds = (hasSecondCycle ? 2 : 1) * cycleSeconds;
-  addTip(schedule, context, startSeconds + (isCuedFlow ? cuedSeconds : ENTRY_SECONDS));
-  addDeferredLine(schedule, context, startSeconds + item.amount / 2);
-  fillQuietStretches(schedule, context, phrases.holdEncouragements);
+  addProgressCues(schedule, context);
+
+  const cuedSeconds = hasSecondCycle ? 2 * cycleSeconds : cycleSeconds;
+  const adviceSeconds = startSeconds + (isFlowing ? cuedSeconds : ENTRY_SECONDS);
+  addDeferredLine(schedule, context, adviceSeconds);
+  addTip(schedule, context, adviceSeconds);
+  fillQuietStretches(schedule, context, endingStartSeconds);
 }

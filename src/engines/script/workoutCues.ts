@@ -36,7 +36,7 @@ export function listWorkoutCues(
 ): Cue[] {
   const speaker = createSpeaker(catalog.coach, request.voice);
   const cues: Cue[] = [];
-  for (const announcements of listAnnouncements(speaker, request, listItems(segments), catalog)) {
+  for (const announcements of listAnnouncements(speaker, request, listItems(segments))) {
     const { item } = announcements;
     const context: ExerciseContext = {
       speaker,
@@ -44,6 +44,7 @@ export function listWorkoutCues(
       item,
       texts: catalog.coach.getTexts(item.exercise.id),
       finishedCount: request.history[item.exercise.id]?.finishedCount ?? 0,
+      tipCount: 0,
     };
     for (const segment of segments) {
       if (segment.item === item) cues.push(...listSegmentCues(segment, context, announcements));

@@ -51,6 +51,15 @@ describe('the opening', () => {
 });
 
 describe('along the way', () => {
+  test('the new exercise is named in the second introduction when the first has no time', () => {
+    const opening = { kind: 'plan', areas: ['belly', 'arms', 'back'], newExerciseId: 'baby-swan' };
+    const { cues } = buildTestTimeline([createExercise('heel-slides'), ...EXERCISES], { opening });
+
+    expect(cues.filter(({ text }) => text.startsWith('New today'))).toMatchObject([
+      { exerciseId: 'pelvic-tilts' },
+    ]);
+  });
+
   test('the new exercise is announced when it comes', () => {
     const opening = { kind: 'plan', areas: [], newExerciseId: 'bridge' };
 

@@ -19,8 +19,8 @@ test.each([0, 1])('after %i times she hears the full set-up and the easier optio
   expect(listIntroduction(BRIDGE, { history: createHistory([BRIDGE], count) })).toEqual([
     'Bridge.',
     setUp,
-    'Eight reps.',
     'Or lift only halfway.',
+    'Eight reps.',
     ...TONES,
   ]);
 });
@@ -29,8 +29,8 @@ test('the third time she hears the brief set-up and a refinement', () => {
   expect(listIntroduction(BRIDGE, { history: createHistory([BRIDGE], 2) })).toEqual([
     'Bridge.',
     briefSetUp,
-    'Eight reps.',
     refinement,
+    'Eight reps.',
     ...TONES,
   ]);
 });
@@ -66,8 +66,7 @@ test('she hears which side to lie on before the rest of the position', () => {
 test('she hears that the sides alternate, and which one starts', () => {
   expect(listIntroduction(createExercise('heel-slides'), { mode: 'countsOnly' })).toEqual([
     'Heel slides.',
-    'Six reps each side.',
-    'Taking turns.',
+    'Six reps each side, taking turns.',
     'Left leg first.',
     ...TONES,
   ]);
