@@ -40,14 +40,8 @@ export interface Exercise {
   progressionId?: string;
   /** 0 for the easiest step. */
   stepIndex?: number;
-  /** Spoken during the preceding rest: how to get into position, and one form cue. */
-  cueText: string;
-  /** A short form reminder, shown under the video during the work. */
-  formTip: string;
   demoVideoKey: string;
-  /** Media key of the spoken `name`. */
-  nameAudioKey: string;
-  /** Media key of the spoken `cueText`. */
+  /** Media key of the full set-up, in the first voice. */
   cueAudioKey: string;
 }
 

@@ -34,6 +34,7 @@ export interface CoachPhrases {
   minutes: string;
   eachSide: string;
   takingTurns: string;
+  keepFlowing: string;
   secondSet: string;
   lastSet: string;
   switchSides: string;

@@ -16,10 +16,17 @@ export const CREDITS: TextDocument = {
       ],
     },
     {
-      heading: 'The voice',
+      heading: 'The voices',
       paragraphs: [
-        "The coach's voice is synthetic. It was made with the Festival speech synthesis system and its CMU ARCTIC SLT voice.",
-        'The voice is © 2003 Carnegie Mellon University, with parts © 1998-2000 Alan W Black and Kevin Lenzo, © 2001-2010 Nagoya Institute of Technology and © 2001-2008 Tokyo Institute of Technology. They do not endorse Matwell.',
+        "The coach's voices are synthetic. The female voice was made with the Festival speech synthesis system and its CMU ARCTIC SLT voice.",
+        'That voice is © 2003 Carnegie Mellon University, with parts © 1998-2000 Alan W Black and Kevin Lenzo, © 2001-2010 Nagoya Institute of Technology and © 2001-2008 Tokyo Institute of Technology. They do not endorse Matwell.',
+        'The male voice was made with RHVoice and its Bdl voice, © Olga Yakovleva, under the GNU Lesser General Public License 2.1 or later.',
+      ],
+    },
+    {
+      heading: 'The music',
+      paragraphs: [
+        'The music was written as notes by a language model. Its instruments are from the Fluid R3 SoundFont, © 2000-2002, 2008 Frank Wen and © 2008 Toby Smithe, under the MIT License.',
       ],
     },
     {

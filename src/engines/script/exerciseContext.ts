@@ -49,17 +49,21 @@ export function createSideLine(
   return text === undefined ? undefined : createLine(speaker, 'side', text);
 }
 
-export function createAmountLine({ speaker, item }: ExerciseContext): Line {
+/** Returns whether the exercise is a movement that repeats until its time is up. */
+export function isFlowing({ item, texts }: ExerciseContext): boolean {
+  return item.exercise.mode === 'hold' && !texts.entry;
+}
+
+export function createAmountLine(context: ExerciseContext): Line {
+  const { speaker, item } = context;
   const { phrases } = speaker.coach;
   const { mode, sides, isAlternating } = item.exercise;
-  const sideTexts = isAlternating
-    ? [`${phrases.eachSide},`, phrases.takingTurns]
-    : [phrases.eachSide];
-  return createLine(
-    speaker,
-    'amount',
+  const texts = [
     ...listNumberTexts(speaker, item.amount),
     mode === 'reps' ? phrases.reps : phrases.seconds,
-    ...(sides === 2 ? sideTexts : []),
-  );
+    ...(sides === 2 ? [phrases.eachSide] : []),
+  ];
+  if (isAlternating) texts.push(', ' + phrases.takingTurns);
+  if (isFlowing(context)) texts.push(', ' + phrases.keepFlowing);
+  return createLine(speaker, 'amount', ...texts);
 }

@@ -40,9 +40,9 @@ export function createClipLine(
   return { kind, clipIds, text, seconds };
 }
 
-/** Returns one sentence from `texts`, each of which is the text of a clip. */
+/** Returns one sentence from `texts`, each of which has the words of one clip. */
 export function createLine(speaker: Speaker, kind: CueKind, ...texts: string[]): Line {
-  const words = texts.join(' ');
+  const words = texts.join(' ').replaceAll(' ,', ',');
   const sentence =
     words.charAt(0).toUpperCase() + words.slice(1) + (words.endsWith('.') ? '' : '.');
   return createClipLine(speaker, kind, texts.map(getClipId), sentence);

@@ -1,6 +1,6 @@
 import { getCycleSeconds } from '@/engines/workout/breaths';
 
-import { pickVariant, type ExerciseContext } from './exerciseContext';
+import { isFlowing, pickVariant, type ExerciseContext } from './exerciseContext';
 import { createCountLine, createLine } from './line';
 import { addDeferredLine, addPhaseCues, addTip, fillQuietStretches } from './reminders';
 import { addLine, type Schedule } from './schedule';
@@ -81,7 +81,7 @@ function addEntry(schedule: Schedule, context: ExerciseContext): void {
 export function addTimedSet(schedule: Schedule, context: ExerciseContext): void {
   const { mode, texts } = context;
   const { startSeconds, endSeconds } = schedule;
-  const isFlowing = !texts.entry;
+
   addEnding(schedule, context);
   if (mode !== 'full') {
     addEntry(schedule, context);
@@ -89,7 +89,7 @@ export function addTimedSet(schedule: Schedule, context: ExerciseContext): void 
     return;
   }
 
-  if (isFlowing) addPhaseCues(schedule, context, startSeconds);
+  if (isFlowing(context)) addPhaseCues(schedule, context, startSeconds);
   else addEntry(schedule, context);
   const cycleSeconds = getCycleSeconds(texts.phases);
   const endingStartSeconds = endSeconds - WARNING_SECONDS;
@@ -98,7 +98,7 @@ export function addTimedSet(schedule: Schedule, context: ExerciseContext): void 
   addProgressCues(schedule, context);
 
   const cuedSeconds = hasSecondCycle ? 2 * cycleSeconds : cycleSeconds;
-  const adviceSeconds = startSeconds + (isFlowing ? cuedSeconds : ENTRY_SECONDS);
+  const adviceSeconds = startSeconds + (isFlowing(context) ? cuedSeconds : ENTRY_SECONDS);
   addDeferredLine(schedule, context, adviceSeconds);
   addTip(schedule, context, adviceSeconds);
   fillQuietStretches(schedule, context, endingStartSeconds);

@@ -1,8 +1,19 @@
 import type { Cue } from '@/engines/script/cue';
-import { findCaptionCue } from '@/engines/workout/playbackState';
 
 /** Text of this length fits two lines of the player. */
 const SHORT_CAPTION_LENGTH = 52;
+
+/** A caption stays this long after its speech, so that a short one can be read. */
+const CAPTION_HOLD_SECONDS = 1.5;
+
+/** Counts and tones have no caption. */
+function findCaptionCue(cues: readonly Cue[], positionSeconds: number): Cue | undefined {
+  const cue = cues.findLast(
+    ({ kind, startSeconds }) =>
+      startSeconds <= positionSeconds && kind !== 'count' && kind !== 'tone',
+  );
+  return cue && positionSeconds < cue.endSeconds + CAPTION_HOLD_SECONDS ? cue : undefined;
+}
 
 function listSentences(text: string): string[] {
   if (text.length <= SHORT_CAPTION_LENGTH) return [text];

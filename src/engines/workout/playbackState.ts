@@ -1,13 +1,9 @@
-import type { Cue } from '@/engines/script/cue';
 import type { Side } from '@/types/coach';
 
 import type { Breath } from './breaths';
 import { getRepetitionAt, getSegmentSide } from './repetitions';
 import type { ExerciseSegment, Segment, TimelineExercise } from './segments';
 import type { Timeline } from './timeline';
-
-/** A caption stays this long after its speech, so that a short one can be read. */
-const CAPTION_HOLD_SECONDS = 1.5;
 
 export interface PlaybackState {
   segment: Segment;
@@ -19,8 +15,6 @@ export interface PlaybackState {
   isMirrored: boolean;
   /** Present during work only. */
   breath?: Breath;
-  /** The cue that is being spoken. Counts and tones have no caption. */
-  captionCue?: Cue;
 }
 
 export function isCountingRepetitions(segment: Segment): boolean {
@@ -30,14 +24,6 @@ export function isCountingRepetitions(segment: Segment): boolean {
 /** Returns whether the user is waiting for the next work segment. */
 export function isResting(segment: Segment): boolean {
   return segment.kind !== 'work' && segment.kind !== 'closing';
-}
-
-export function findCaptionCue(cues: readonly Cue[], positionSeconds: number): Cue | undefined {
-  const cue = cues.findLast(
-    ({ kind, startSeconds }) =>
-      startSeconds <= positionSeconds && kind !== 'count' && kind !== 'tone',
-  );
-  return cue && positionSeconds < cue.endSeconds + CAPTION_HOLD_SECONDS ? cue : undefined;
 }
 
 export function getPlaybackState(timeline: Timeline, positionSeconds: number): PlaybackState {
@@ -57,7 +43,6 @@ export function getPlaybackState(timeline: Timeline, positionSeconds: number): P
       ({ startSeconds, endSeconds }) =>
         startSeconds <= positionSeconds && positionSeconds < endSeconds,
     ),
-    captionCue: findCaptionCue(timeline.cues, positionSeconds),
   };
 }
 

@@ -7,7 +7,7 @@ import type { TrackState } from '@/stores/track/trackState';
 import type { Workout } from '@/types/workout';
 
 /** What follows from the track's state. */
-interface Playback extends TrackState, Omit<PlaybackState, 'captionCue'> {
+interface Playback extends TrackState, PlaybackState {
   timeline: Timeline;
   caption?: string;
 }

@@ -12,6 +12,8 @@ const DICTIONARY_PATH = join(MODEL_DIRECTORY, 'cmudict-en-us.dict');
 const GENERAL_ENGLISH_OPTIONS = {
   '-lm': join(MODEL_DIRECTORY, 'en-us.lm.bin'),
   '-dict': DICTIONARY_PATH,
+  // A tenth of the default search width, which keeps a full check to minutes.
+  '-maxhmmpf': '3000',
 };
 const SAMPLE_RATE = '16000';
 /** The recognizer expects the silence that trimming removed. */

@@ -1,4 +1,5 @@
 import { catalog } from '@/catalog/catalog';
+import { findCaption } from '@/engines/track/captions';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { getPlaybackState } from '@/engines/workout/playbackState';
 import { PACES } from '@/types/workout';
@@ -96,6 +97,8 @@ describe('the playback state', () => {
     [41.1, undefined],
     [42, 'Last one.'],
   ])('at %d s has the caption %s', (positionSeconds, expectedText) => {
-    expect(getState(createExercise('bridge'), positionSeconds).captionCue?.text).toBe(expectedText);
+    const { cues } = buildTestTimeline([createExercise('bridge')]);
+
+    expect(findCaption(cues, positionSeconds)).toBe(expectedText);
   });
 });
