@@ -6,6 +6,7 @@ import { createDeviceRecordStore } from '@/services/recordStore/deviceRecordStor
 import type { Services } from '@/services/services';
 
 import { createBrowserBackupFileStore } from './browser/browserBackupFileStore';
+import { createBrowserColorScheme } from './browser/browserColorScheme';
 import { createBrowserMediaServices } from './browser/browserMediaServices';
 import { launchParameters } from './browser/launchParameters';
 import { createFakeAppearance } from './fakeAppearance';
@@ -47,7 +48,7 @@ function getDevHost(): string {
 function createBrowserStandIns(switches: SwitchesStore): Partial<Services> {
   return {
     ...createBrowserMediaServices(switches),
-    appearance: createFakeAppearance(),
+    appearance: createFakeAppearance(createBrowserColorScheme()),
     backupFileStore: createBrowserBackupFileStore(),
     secureStore: createFakeSecureStore(createDeviceRecordStore('secure')),
   };

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Appearance } from '@/services/appearance/appearance';
-import { createDeviceAppearance } from '@/services/appearance/deviceAppearance';
 import type { ThemePreference } from '@/types/theme';
 
+export type SystemColorScheme = Omit<Appearance, 'setPreference'>;
+
 /** Keeps the preference itself, since a browser's colour scheme cannot be overridden. */
-export function createFakeAppearance(): Appearance {
-  const system = createDeviceAppearance();
+export function createFakeAppearance(system: SystemColorScheme): Appearance {
   const preferenceStore = createStore<ThemePreference>(() => 'system');
   return {
     getThemeName() {

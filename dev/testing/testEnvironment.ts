@@ -1,3 +1,4 @@
+import { createDeviceAppearance } from '@/services/appearance/deviceAppearance';
 import { createTokenStore } from '@/services/tokenStore/tokenStore';
 import { createRuntime } from '@/stores/createRuntime';
 
@@ -41,7 +42,7 @@ export function createTestEnvironment({
   const services = {
     ...createFakeMediaServices(),
     api: createFakeApi(tokenStore),
-    appearance: createFakeAppearance(),
+    appearance: createFakeAppearance(createDeviceAppearance()),
     backupFileStore: createFakeBackupFileStore(),
     billing: createFakeBilling(switches, clock),
     clock,
