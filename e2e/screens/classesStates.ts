@@ -19,6 +19,7 @@ function createOpener(
   };
 }
 
+const openClasses = createOpener('/classes', 'First lessons');
 const openCheckIn = createOpener('/check-in', 'Get ready');
 
 async function openHold(page: Page) {
@@ -27,7 +28,7 @@ async function openHold(page: Page) {
 }
 
 export const classesStates: ScreenState[] = [
-  { name: 'classes', open: createOpener('/classes', 'First lessons') },
+  { name: 'classes', open: openClasses },
   {
     name: 'classes-shorter',
     async open(page) {
@@ -38,10 +39,33 @@ export const classesStates: ScreenState[] = [
     },
   },
   { name: 'classes-ready-made', open: createOpener('/ready-made', 'The traditional order') },
-  { name: 'class-overview', open: createOpener('/workout?classId=custom', 'Main exercises') },
+  {
+    name: 'class-overview',
+    async open(page) {
+      await openClasses(page);
+      await pressControl(page, 'See the exercises');
+      await expectText(page, 'Gentle whole body class');
+    },
+  },
   {
     name: 'class-overview-ready-made',
-    open: createOpener('/workout?classId=before-bed', 'Wind down quietly'),
+    async open(page) {
+      await openClasses(page);
+      await pressControl(page, /^Before bed/);
+      await expectText(page, 'Wind down quietly');
+    },
+  },
+  {
+    name: 'class-stillness',
+    async open(page) {
+      await openScenario(page, 'subscribed', { path: '/ready-made', switches: FAST_PLAYBACK });
+      await pressControl(page, /^Before bed/);
+      await pressControl(page, 'Start');
+      await expect(page.getByRole('heading', { name: 'Lie still' })).toBeVisible({
+        timeout: 90_000,
+      });
+      await pressControl(page, 'Pause');
+    },
   },
   {
     name: 'lesson',

@@ -32,5 +32,5 @@ export const programmeStates: ScreenState[] = [
       await expect(page.getByRole('button', { name: 'Add glutes' })).toBeVisible();
     },
   },
-  { name: 'programme-recap', open: (page) => openScenario(page, 'history-ten-years') },
+  { name: 'programme-recap', open: (page) => openScenario(page, 'programme-finished') },
 ];

@@ -27,7 +27,7 @@ export async function openScenario(
     ...switches,
   });
   const query = new URLSearchParams(parameters.map(([name, value]) => [name, String(value)]));
-  await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
+  await page.goto(`${path}?${query}`);
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
 }
 

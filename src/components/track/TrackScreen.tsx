@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { goBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
 import type { TrackSession } from '@/stores/track/trackSession';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { MusicSheet } from './MusicSheet';
@@ -123,5 +123,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stageBeside: { flex: 3 },
   picture: { flexGrow: 1, height: MIN_PICTURE_HEIGHT },
   panel: { gap: spacing.md, paddingBottom: spacing.xs },
-  panelBeside: { flex: 2, justifyContent: 'center' },
+  // The card gives the mat an edge to end at.
+  panelBeside: {
+    flex: 2,
+    justifyContent: 'center',
+    marginRight: sizes.gutter,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
 }));
