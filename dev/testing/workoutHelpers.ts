@@ -1,11 +1,13 @@
+import { changePlan } from '@/stores/plan/planActions';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import { startWorkout } from '@/stores/workout/workoutActions';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 
+import { createTestRuntime } from './testEnvironment';
 import { endTrack, finishExercises } from '../scenarios/simulation';
 
 export function getNextPlanDraft(runtime) {
-  return getPlanDraft(requirePlan(runtime.records.getState()), runtime.services.clock.getToday());
+  return getPlanDraft(requirePlan(runtime.records.getState()));
 }
 
 /** Starts `draft` and finishes its first `finishedCount` exercises, without the player. */
@@ -20,4 +22,15 @@ export function completeWorkout(runtime, draft = getNextPlanDraft(runtime)) {
   const workout = playExercises(runtime, draft.exercises.length, draft);
   endTrack(runtime, workout.id);
   return workout;
+}
+
+/** Returns a runtime whose plan for `answers` starts today. */
+export function createPlanRuntime(answers) {
+  const environment = createTestRuntime();
+  changePlan(environment.runtime, answers);
+  return environment;
+}
+
+export function listNextIds(runtime) {
+  return getNextPlanDraft(runtime).exercises.map((item) => item.exerciseId);
 }

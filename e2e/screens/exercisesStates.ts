@@ -84,11 +84,6 @@ const OPENERS: Record<string, ScreenState['open']> = {
     await openScenario(page, 'all-cautions', { path: '/settings/cautions' });
     await showText(page, /^Changes are saved/);
   },
-  async 'cautions-preview'(page) {
-    await openOnboardingStep(page, 'preview');
-    await pressControl(page, /^Go easy on my/);
-    await pressControl(page, 'Wrists', 'checkbox');
-  },
   hidden: openPath('all-cautions', '/settings/hidden-exercises'),
   'hidden-empty': openPath('subscribed', '/settings/hidden-exercises'),
   async 'detail-progression'(page) {

@@ -63,6 +63,17 @@ describe('the questions', () => {
     expect(screen.getByText('17 March 2027')).toBeVisible();
   });
 
+  it('case 27: says on the areas page that Arms alone will not train the goal, and adds its area', async () => {
+    const environment = await renderStep('areas', { answers: { areas: [] } });
+    await pressControl('Arms', 'checkbox');
+    expect(screen.getByText("This plan won't train your goal")).toBeOnTheScreen();
+
+    await pressControl('Add glutes');
+    await pressControl('Next');
+
+    expect(readRecords(environment).onboarding.areas).toEqual(['glutes', 'arms']);
+  });
+
   it('acceptance check 2: blocks Next without an area', async () => {
     await renderStep('areas', { answers: { areas: undefined } });
 

@@ -13,8 +13,8 @@ export type Phase = (typeof PHASES)[number];
 /** An exercise that the user put into the next workout, which a rebuild has to keep. */
 const swappedInSchema = z.object({
   exerciseId: idSchema,
-  /** Present when the swap holds for that date only. */
-  date: calendarDateSchema.optional(),
+  /** The swap holds for as long as this exercise is excluded. */
+  replacedId: idSchema,
 });
 export type SwappedInExercise = z.infer<typeof swappedInSchema>;
 

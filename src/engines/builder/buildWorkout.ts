@@ -1,4 +1,9 @@
-import { isLoadedFlexion, isMain, listUncoveredAreas } from '@/engines/exercises/traits';
+import {
+  hasAnyArea,
+  isLoadedFlexion,
+  isMain,
+  listUncoveredAreas,
+} from '@/engines/exercises/traits';
 import type { User } from '@/engines/training/user';
 import type { Exercise } from '@/types/catalog';
 import type { WorkoutExercise } from '@/types/workout';
@@ -28,6 +33,9 @@ const FRAME_SECONDS_PER_MINUTE = 8;
 const BASE_MAIN_COUNT = 3;
 const MAIN_COUNT_PER_MINUTE = 0.5;
 const WARM_UP_COUNT_PER_MINUTE = 0.4;
+/** This share of a strong workout's main exercises has the first difficulty, or else the second. */
+const HARD_SHARE = 0.5;
+const HARD_DIFFICULTIES = [3, 2];
 
 export interface BuiltWorkout {
   exercises: WorkoutExercise[];
@@ -62,17 +70,24 @@ function coverAreas(selection: Selection): void {
 function addWarmUpAndCoolDown(selection: Selection): void {
   const { request, user } = selection;
   const maxSeconds = Math.max(MIN_FRAME_LIMIT_SECONDS, FRAME_SECONDS_PER_MINUTE * request.minutes);
-  const isShort = (exercise: Exercise): boolean =>
-    createItem(exercise, 1, user).seconds <= maxSeconds;
-  addUpTo(selection, 1, (exercise) => exercise.role === 'warmUp' && isShort(exercise));
-  addUpTo(selection, 1, (exercise) => exercise.role === 'coolDown' && isShort(exercise));
+  const isSuitable = (exercise: Exercise): boolean =>
+    hasAnyArea(exercise, request.areas) && createItem(exercise, 1, user).seconds <= maxSeconds;
+  addUpTo(selection, 1, (exercise) => exercise.role === 'warmUp' && isSuitable(exercise));
+  addUpTo(selection, 1, (exercise) => exercise.role === 'coolDown' && isSuitable(exercise));
   selection.items = completeFrame(selection.items, selection);
+}
+
+function addHardExercises(selection: Selection, count: number): void {
+  for (const difficulty of HARD_DIFFICULTIES) {
+    addUpTo(selection, count, (exercise) => exercise.difficulty >= difficulty);
+  }
 }
 
 function addPlannedCounts(selection: Selection): void {
   const { minutes, effort } = selection.request;
   const { mobilityShare } = EFFORT_RULES[effort];
   const mainCount = (1 - mobilityShare) * (BASE_MAIN_COUNT + MAIN_COUNT_PER_MINUTE * minutes);
+  if (effort === 'strong') addHardExercises(selection, Math.round(HARD_SHARE * mainCount));
   addUpTo(selection, Math.round(mainCount), isMain);
 
   const warmUpCount = Math.round(mobilityShare * WARM_UP_COUNT_PER_MINUTE * minutes);

@@ -7,13 +7,16 @@ import { countPositionChanges, orderItems } from './order';
 import { EFFORT_RULES, SHORT_WORKOUT_MINUTES, type WorkoutRequest } from './request';
 import { isSpineBalanced } from './spineBalance';
 
-const SHORT_WORKOUT_LIMITS = { positionChangeCount: 3, flexionCount: 3, wristCount: 2 };
-const LONG_WORKOUT_LIMITS = { positionChangeCount: 4, flexionCount: 4, wristCount: 3 };
+/** A request has the limits of the first row that admits its minutes. Only a class exceeds 20. */
+// prettier-ignore
+const LIMITS_BY_LENGTH = [
+  { minutes: SHORT_WORKOUT_MINUTES, positionChangeCount: 3, flexionCount: 3, wristCount: 2, stepCount: 2, positionExerciseCount: 3, mobilitySetCount: 1 },
+  { minutes: 20,                    positionChangeCount: 4, flexionCount: 4, wristCount: 3, stepCount: 2, positionExerciseCount: 3, mobilitySetCount: 1 },
+  { minutes: 30,                    positionChangeCount: 5, flexionCount: 5, wristCount: 3, stepCount: 5, positionExerciseCount: 5, mobilitySetCount: 2 },
+];
 const BASE_EXERCISE_COUNT = 4;
 const EXERCISE_COUNT_PER_MINUTE = 0.6;
 const MIN_MOBILITY_LIMIT_SECONDS = 120;
-const MAX_PROGRESSION_STEP_COUNT = 2;
-const MAX_POSITION_EXERCISE_COUNT = 3;
 export const MAX_SET_COUNT = 3;
 /** For an exercise that is unknown, or of `DEMANDING_DIFFICULTY` or more. */
 const MAX_DEMANDING_SET_COUNT = 2;
@@ -34,6 +37,10 @@ export interface Limits {
   positionChangeCount: number;
   /** For the main exercises of each position except supine. */
   positionExerciseCount: number;
+  /** For the steps of each progression. */
+  stepCount: number;
+  /** For each warm-up and cool-down. */
+  mobilitySetCount: number;
   flexionCount: number;
   wristCount: number;
   /** For the candidates that she does not know. */
@@ -42,15 +49,17 @@ export interface Limits {
 
 export function getStrictLimits(request: WorkoutRequest): Limits {
   const { areas, minutes, effort, maxUnknownDifficulty = Infinity } = request;
+  const countLimits = LIMITS_BY_LENGTH.find((row) => minutes <= row.minutes);
+  if (!countLimits) throw new Error(`request.minutes must be at most 30, received ${minutes}`);
   const totalSeconds = minutes * 60;
   const mobilitySeconds = EFFORT_RULES[effort].mobilityShare * totalSeconds;
   return {
-    ...(minutes <= SHORT_WORKOUT_MINUTES ? SHORT_WORKOUT_LIMITS : LONG_WORKOUT_LIMITS),
+    ...countLimits,
     areas,
     totalSeconds,
     mobilitySeconds: Math.max(MIN_MOBILITY_LIMIT_SECONDS, mobilitySeconds),
+    mobilitySetCount: Math.max(countLimits.mobilitySetCount, EFFORT_RULES[effort].mobilitySetCount),
     supportingSeconds: 0,
-    positionExerciseCount: MAX_POSITION_EXERCISE_COUNT,
     unknownDifficulty: maxUnknownDifficulty,
     exerciseCount: BASE_EXERCISE_COUNT + EXERCISE_COUNT_PER_MINUTE * minutes,
   };
@@ -107,7 +116,7 @@ function isOverused(added: Exercise, items: readonly Item[], limits: Limits): bo
     isMain(other) && other.position === added.position;
   return (
     isMain(added) &&
-    (countItems(items, isSameProgression) > MAX_PROGRESSION_STEP_COUNT ||
+    (countItems(items, isSameProgression) > limits.stepCount ||
       (added.position !== 'supine' &&
         countItems(items, isSamePosition) > limits.positionExerciseCount))
   );

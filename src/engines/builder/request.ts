@@ -28,7 +28,7 @@ interface EffortRules {
   maxDifficulty: number;
   /** The share of the time that warm-ups and cool-downs may take. */
   mobilityShare: number;
-  maxMobilitySets: number;
+  mobilitySetCount: number;
   /** The moving time of all the sets of one exercise. */
   maxWorkSeconds: number;
   /** Added to a known exercise's score for each difficulty above 1. */
@@ -37,10 +37,10 @@ interface EffortRules {
 
 // prettier-ignore
 export const EFFORT_RULES: Record<Effort, EffortRules> = {
-  stretch: { maxDifficulty: 0, mobilityShare: 1,    maxMobilitySets: 2, maxWorkSeconds: 100, difficultyScore: 0 },
-  light:   { maxDifficulty: 2, mobilityShare: 0.45, maxMobilitySets: 2, maxWorkSeconds: 80,  difficultyScore: -1 },
-  normal:  { maxDifficulty: 5, mobilityShare: 0.25, maxMobilitySets: 1, maxWorkSeconds: 130, difficultyScore: 0.5 },
-  strong:  { maxDifficulty: 5, mobilityShare: 0.25, maxMobilitySets: 1, maxWorkSeconds: 130, difficultyScore: 1 },
+  stretch: { maxDifficulty: 0, mobilityShare: 1,    mobilitySetCount: 2, maxWorkSeconds: 100, difficultyScore: 0 },
+  light:   { maxDifficulty: 2, mobilityShare: 0.45, mobilitySetCount: 2, maxWorkSeconds: 80,  difficultyScore: -1 },
+  normal:  { maxDifficulty: 5, mobilityShare: 0.25, mobilitySetCount: 1, maxWorkSeconds: 130, difficultyScore: 0.5 },
+  strong:  { maxDifficulty: 5, mobilityShare: 0.25, mobilitySetCount: 1, maxWorkSeconds: 130, difficultyScore: 1 },
 };
 
 /** Up to this length, a workout has the tighter limits and fewer repeats. */

@@ -156,10 +156,10 @@ export function addUpTo(selection: Selection, count: number, filter: ExerciseFil
 }
 
 function canHaveSets({ exercise, amount }: Item, sets: number, selection: Selection): boolean {
-  const { request, user } = selection;
-  const { maxMobilitySets, maxWorkSeconds } = EFFORT_RULES[request.effort];
+  const { request, user, limits } = selection;
+  const { maxWorkSeconds } = EFFORT_RULES[request.effort];
   return (
-    sets <= (isMain(exercise) ? getMaxMainSetCount(exercise, user) : maxMobilitySets) &&
+    sets <= (isMain(exercise) ? getMaxMainSetCount(exercise, user) : limits.mobilitySetCount) &&
     sets <= (request.setRanges?.[exercise.id]?.max ?? MAX_SET_COUNT) &&
     sets * getSetSeconds(exercise, amount) <= maxWorkSeconds
   );

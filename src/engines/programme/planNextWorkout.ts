@@ -18,10 +18,13 @@ export function planNextWorkout(
   earlierSwaps: readonly SwappedInExercise[] = [],
 ): PlannedWorkout {
   const user = getPlanUser(programme, requester);
-  const swappedIn = earlierSwaps.filter(({ exerciseId, date = user.date }) => {
+  const isOut = (exerciseId: string): boolean => {
     const exercise = user.catalog.findExercise(exerciseId);
-    return date === user.date && exercise !== undefined && !isExcluded(exercise, user);
-  });
+    return exercise === undefined || isExcluded(exercise, user);
+  };
+  const swappedIn = earlierSwaps.filter(
+    (swap) => isOut(swap.replacedId) && !isOut(swap.exerciseId),
+  );
   const required = swappedIn.map(({ exerciseId }) => user.catalog.getExercise(exerciseId));
   const request = getPlanRequest(programme, required, user);
   const { exercises } = buildWorkout(request, user);

@@ -16,25 +16,25 @@ function countWorkoutDays(week: HistoryWeek, plan: Schedule, firstDate = week.we
 
 /**
  * Returns how many active days `week` needs: as many as `plan` schedules in it, which is fewer in
- * the plan's first week. A week that began before the plan keeps the target stored with it.
+ * the plan's first week. A stored week keeps the target that is stored with it.
  */
 export function getWeeklyTarget(week: HistoryWeek, plan: Schedule): number {
-  if (week.weekStart >= plan.startDate) return plan.weekDays.length;
   return week.targetDayCount ?? (countWorkoutDays(week, plan) || plan.weekDays.length);
 }
 
-/** Returns the week in which `newPlan` starts, with a target that counts each plan's own days. */
+/** Returns the week of `changeDate`, with a target that counts each plan's own days. */
 export function adjustWeeklyTarget(
   week: HistoryWeek,
   oldPlan: Schedule,
   newPlan: Schedule,
+  changeDate: CalendarDate,
 ): HistoryWeek {
   // An empty week is not stored, so it has only the new plan's days.
   if (week.targetDayCount === undefined) return week;
   const dayCount =
     getWeeklyTarget(week, oldPlan) -
-    countWorkoutDays(week, oldPlan, newPlan.startDate) +
-    countWorkoutDays(week, newPlan);
+    countWorkoutDays(week, oldPlan, changeDate) +
+    countWorkoutDays(week, newPlan, changeDate);
   return { ...week, targetDayCount: Math.min(DAYS_PER_WEEK, Math.max(1, dayCount)) };
 }
 

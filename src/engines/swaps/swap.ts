@@ -58,7 +58,7 @@ export function swapInPlan(plan: Plan, swap: Swap, user: User): Plan {
     replaceExercise(workout, swap.exerciseId, replacement, user) ?? nextWorkout.exercises;
   const swappedIn: SwappedInExercise[] = [
     ...nextWorkout.swappedIn,
-    { exerciseId: replacement.id, date: swap.date },
+    { exerciseId: replacement.id, replacedId: swap.exerciseId },
   ];
   const description = describeWorkout(exercises, nextWorkout.name.effort, plan, user);
   return { ...plan, nextWorkout: { exercises, swappedIn, ...description } };

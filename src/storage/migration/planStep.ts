@@ -72,18 +72,15 @@ function migrateTraining(
 /** Returns the replacements of her day swaps, and the permanent ones that she has yet to play. */
 function listSwappedIn(user: User): SwappedInExercise[] {
   const { replacements, daySwaps } = user.preferences;
-  const swappedIn: SwappedInExercise[] = [
-    ...Object.values(daySwaps?.replacements ?? {}).map((id) => ({
-      exerciseId: id,
-      date: user.date,
-    })),
-    ...Object.values(replacements).map((exerciseId) => ({ exerciseId })),
-  ];
-  return swappedIn.filter(({ exerciseId, date }) => {
-    const exercise = catalog.findExercise(exerciseId);
-    if (exercise === undefined || !hasAnyArea(exercise, user.answers.areas)) return false;
-    return date !== undefined || !isKnown(exercise, user);
-  });
+  const dayReplacements = daySwaps?.replacements ?? {};
+  return Object.entries({ ...replacements, ...dayReplacements }).flatMap(
+    ([replacedId, exerciseId]) => {
+      const exercise = catalog.findExercise(exerciseId);
+      if (exercise === undefined || !hasAnyArea(exercise, user.answers.areas)) return [];
+      const isDue = replacedId in dayReplacements || !isKnown(exercise, user);
+      return isDue ? { exerciseId, replacedId } : [];
+    },
+  );
 }
 
 /** The completed workouts place the programme at the matching week. */

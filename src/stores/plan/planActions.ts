@@ -61,8 +61,9 @@ export function changePlan(runtime: Runtime, changes: PlanChanges): void {
   const plan = needsNewProgramme(records.profile, profile)
     ? createNextPlan(runtime, profile, weekDays)
     : { ...records.plan, weekDays };
-  const week = records.history.getWeek(runtime.services.clock.getToday());
-  runtime.records.save({ profile, plan, weeks: [adjustWeeklyTarget(week, records.plan, plan)] });
+  const today = runtime.services.clock.getToday();
+  const week = adjustWeeklyTarget(records.history.getWeek(today), records.plan, plan, today);
+  runtime.records.save({ profile, plan, weeks: [week] });
 }
 
 /** Starts today, from where she is. Does nothing until the current programme is finished. */
