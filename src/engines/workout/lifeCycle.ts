@@ -29,8 +29,8 @@ export type WorkoutEvent =
   /** The values are totals, so that a repeated event changes nothing. */
   | ({ type: 'progressed' } & WorkoutProgress)
   | { type: 'ended'; reason: WorkoutEndReason }
-  /** `exerciseIds` are the skipped exercises to play. By default, all when nothing else remains. */
-  | { type: 'resumed'; exerciseIds?: string[] }
+  /** The skipped exercises are played again when nothing else remains. */
+  | { type: 'resumed' }
   /** `exercises` take the place of those without a finished set. */
   | { type: 'exercisesReplaced'; exercises: WorkoutExercise[] }
   /** An undefined `rating` declines the offer. */
@@ -100,10 +100,9 @@ function endWorkout(
   }
 }
 
-function resumeWorkout(workout: Workout, exerciseIds: string[] | undefined): Workout {
+function resumeWorkout(workout: Workout): Workout {
   const isAtEnd = listRemainingExercises(workout).length === 0;
-  const reopenedIds = exerciseIds ?? (isAtEnd ? workout.skippedExerciseIds : []);
-  const skippedExerciseIds = workout.skippedExerciseIds.filter((id) => !reopenedIds.includes(id));
+  const skippedExerciseIds = isAtEnd ? [] : workout.skippedExerciseIds;
   return { ...workout, skippedExerciseIds, isRatingPending: false };
 }
 
@@ -142,7 +141,7 @@ export function reduceWorkout(
     case 'ended':
       return endWorkout(workout, event.reason, now);
     case 'resumed':
-      return { ...resumeWorkout(workout, event.exerciseIds), updatedAt: now };
+      return { ...resumeWorkout(workout), updatedAt: now };
     case 'exercisesReplaced':
       return replaceExercises(workout, event.exercises);
   }
