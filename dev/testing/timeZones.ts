@@ -39,12 +39,23 @@ export const instantArbitrary = fc
   .tuple(fc.constantFrom(...BOUNDARY_DATES), fc.integer({ min: -48 * 4, max: 48 * 4 }))
   .map(([date, quarterHourCount]) => Date.parse(date) + (quarterHourCount * HOUR_MS) / 4);
 
+/** Returns the app's local date for `instant` on a phone that is set to `timeZone`. */
+export function getDateInZone(instant: Date, timeZone: string) {
+  const { DateTimeFormat } = Intl;
+  const spy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, timeZone }));
+  const date = getLocalDate(instant);
+  spy.mockRestore();
+  return date;
+}
+
 /** Returns a runtime with a plan, whose clock reads `device`. A test may change both properties. */
 export function createZonedRuntime(device: { instantMs: number; timeZone: string }) {
   const { services } = createTestEnvironment({ now: '2026-12-01T09:00' });
   const clock = {
     getNow: () => new Date(device.instantMs),
-    getToday: () => getLocalDate(new Date(device.instantMs), device.timeZone),
+    getToday: () => getDateInZone(new Date(device.instantMs), device.timeZone),
     subscribe: () => () => undefined,
   };
   return createRuntime({ ...services, clock });

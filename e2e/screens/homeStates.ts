@@ -47,9 +47,9 @@ export const homeStates: ScreenState[] = [
   {
     name: 'home-save-failed',
     async open(page) {
-      await openScenario(page, 'subscribed');
+      await openRating(page);
       await setSwitch(page, 'Storage fault', 'diskFull');
-      await pressControl(page, 'Start');
+      await pressControl(page, 'Just right');
       await expect(page.getByText("Couldn't save")).toBeVisible();
     },
   },

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 
 import sampleBackup from '@/storage/__tests__/samples/backup-v1.json';
 import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
-import { BRIDGE, startTestWorkout } from '@dev/testing/playerFixtures';
+import { BRIDGE, startTestWorkout, TEN_EXERCISES } from '@dev/testing/playerFixtures';
 import { advanceTime, pressControl, renderApp, setAppState } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 
@@ -143,6 +143,19 @@ describe('the Retry of a failed save', () => {
 
     const overlay = within(screen.UNSAFE_getByType(TrueSheetOverlay));
     expect(overlay.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('stays away for the rest of a workout after "Not now"', async () => {
+    const environment = createTestRuntime();
+    const { id } = startTestWorkout(environment.runtime, TEN_EXERCISES);
+    await renderApp({ environment, url: `/player/${id}` });
+    environment.switches.setState({ storageFault: 'diskFull' });
+    await advanceTime(50_000);
+    await pressControl('Not now');
+
+    await advanceTime(50_000);
+
+    expect(screen.queryByText("Couldn't save")).toBeNull();
   });
 
   it('case 49: keeps a played workout when another action fails after it', async () => {

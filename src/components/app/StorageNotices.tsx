@@ -1,6 +1,7 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,8 +17,18 @@ import { formatDamage } from './damageText';
 export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
-  const isWriteNoticeShown = useRecords(({ writeStatus }) => writeStatus === 'failed');
+  const hasWriteFailed = useRecords(({ writeStatus }) => writeStatus === 'failed');
+  const playingWorkoutId = useStore(runtime.workoutSession, (state) => state.playingWorkoutId);
+  const [quietWorkoutId, setQuietWorkoutId] = useState<string>();
   const { unreadableKeys } = useRecords((records) => records.damage);
+  // A workout saves after every set, so "Not now" in the player lasts until the player closes.
+  const isQuiet = playingWorkoutId !== undefined && playingWorkoutId === quietWorkoutId;
+  const isWriteNoticeShown = hasWriteFailed && !isQuiet;
+
+  function postponeWrite(): void {
+    setQuietWorkoutId(playingWorkoutId);
+    runtime.records.postponeWrite();
+  }
 
   if (!isWriteNoticeShown && unreadableKeys.length === 0) return null;
   return (
@@ -29,7 +40,7 @@ export function StorageNotices(): ReactElement | null {
             title="Couldn't save"
             text="Your phone may be out of space. Free some up and try again. Until then, keep Matwell open so that your latest changes aren't lost."
           >
-            <Button title="Not now" variant="link" onPress={runtime.records.postponeWrite} />
+            <Button title="Not now" variant="link" onPress={postponeWrite} />
             <Button title="Retry" variant="link" onPress={runtime.records.retryWrite} />
           </Banner>
         ) : (

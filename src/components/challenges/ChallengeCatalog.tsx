@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsWide } from '@/components/ui/useIsWide';
-import { INTENSITY_LABELS } from '@/engines/challenges/challengeText';
 import { AREA_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
@@ -18,6 +17,7 @@ import { CHALLENGE_DAY_COUNT, type Area, type Challenge } from '@/types/catalog'
 
 import { CardGrid } from './CardGrid';
 import { openChallenge } from './challengeLinks';
+import { INTENSITY_LABELS } from './challengeText';
 import { useChallengeActions } from './useChallengeActions';
 
 /** As many as a phone shows without scrolling. The rest render right after the first frame. */

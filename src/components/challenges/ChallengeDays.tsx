@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { formatEnrollmentSummary, formatUnlockDate } from '@/engines/challenges/challengeText';
 import { getDayStatus } from '@/engines/challenges/enrollment';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
+import { formatEnrollmentSummary, formatUnlockDate } from './challengeText';
 import { DayGrid } from './DayGrid';
 import { DaySheet } from './DaySheet';
 import { TickBar, TickCount } from './TickCount';

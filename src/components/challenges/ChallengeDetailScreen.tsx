@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useShownEnrollment } from '@/hooks/useChallenge';
 import type { Challenge } from '@/types/catalog';
 
 import { ActiveChallenge } from './ActiveChallenge';
 import { ChallengePreview } from './ChallengePreview';
 import { FinishedChallenge } from './FinishedChallenge';
+import { useShownEnrollment } from './useChallenge';
 
 interface ChallengeDetailScreenProps {
   challenge: Challenge;

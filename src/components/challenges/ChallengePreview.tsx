@@ -9,7 +9,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { formatDayLength, INTENSITY_LABELS } from '@/engines/challenges/challengeText';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
 import { AREA_LABELS } from '@/engines/text/labels';
@@ -19,6 +18,7 @@ import { getUser } from '@/stores/plan/planSelectors';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 
 import { ChallengeCover } from './ChallengeCover';
+import { formatDayLength, INTENSITY_LABELS } from './challengeText';
 import { ChallengeWeeks } from './ChallengeWeeks';
 import { useChallengeActions } from './useChallengeActions';
 

@@ -8,13 +8,13 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatWorkoutSize } from '@/engines/text/format';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
-import { useChallengeDraft } from '@/hooks/useChallenge';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { usePace } from '@/hooks/useUser';
 import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { formatChallengeWeek, formatDayKind } from './dayLabels';
+import { useChallengeDraft } from './useChallenge';
 
 interface DayControlProps {
   enrollment: ChallengeEnrollment;

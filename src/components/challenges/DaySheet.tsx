@@ -5,12 +5,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { StartOverButton } from '@/components/workout/StartOverButton';
 import { findTick } from '@/engines/challenges/enrollment';
 import { formatPastDate } from '@/engines/text/formatDate';
-import { useCreditedDate } from '@/hooks/useChallenge';
 import { useToday } from '@/hooks/useToday';
 import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { DayExercisesCard, StartDayButton } from './DayControls';
+import { useCreditedDate } from './useChallenge';
 import { useChallengeActions } from './useChallengeActions';
 
 interface DaySheetProps {

@@ -6,12 +6,12 @@ import { CompletionHero } from '@/components/ui/CompletionHero';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { formatFinishDate } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { ChallengeDays } from './ChallengeDays';
+import { formatFinishDate } from './challengeText';
 import { useChallengeActions } from './useChallengeActions';
 
 const TITLE = `All ${CHALLENGE_DAY_COUNT} days, done`;

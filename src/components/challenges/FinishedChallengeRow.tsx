@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { catalog } from '@/catalog/catalog';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatFinishDate } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
 import type { StoredEnrollment } from '@/types/challenge';
 
 import { openFinishedEnrollment } from './challengeLinks';
+import { formatFinishDate } from './challengeText';
 
 export function FinishedChallengeRow({
   enrollment,

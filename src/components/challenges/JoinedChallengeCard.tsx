@@ -7,12 +7,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
-import { formatNextStep } from '@/engines/challenges/challengeText';
 import { useToday } from '@/hooks/useToday';
 import { radii, spacing, useTheme } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { openChallenge } from './challengeLinks';
+import { formatNextStep } from './challengeText';
 import { formatTickCount, TickBar, TickCount } from './TickCount';
 
 interface JoinedChallengeCardProps {

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatUnlockDate } from '@/engines/challenges/challengeText';
 import { getDayStatus } from '@/engines/challenges/enrollment';
 import { formatPastDate } from '@/engines/text/formatDate';
-import { useCreditedDate } from '@/hooks/useChallenge';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
+import { formatUnlockDate } from './challengeText';
 import { StartDayButton } from './DayControls';
+import { useCreditedDate } from './useChallenge';
 import { useChallengeActions } from './useChallengeActions';
 
 interface NextDayActionsProps {

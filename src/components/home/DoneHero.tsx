@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { formatPlayedSize } from '@/components/progress/progressText';
 import { CompletionHero } from '@/components/ui/CompletionHero';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import { formatDoneTitle } from '@/engines/home/homeState';
-import { formatPlayedSize } from '@/engines/progress/progressText';
 import type { Workout } from '@/types/workout';
+
+import { formatDoneTitle } from './workoutText';
 
 interface DoneHeroProps {
   workout: Workout;

@@ -5,13 +5,13 @@ import { Badge } from '@/components/ui/Badge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StartOverButton } from '@/components/workout/StartOverButton';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import { formatResumePosition } from '@/engines/home/homeState';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
 import { findResumeExercise } from '@/engines/workout/workout';
 import type { Workout } from '@/types/workout';
 
 import { HeroActions } from './HeroActions';
 import { HeroLayout } from './HeroLayout';
+import { formatResumePosition } from './workoutText';
 
 export function InProgressHero({ workout }: { workout: Workout }): ReactElement {
   const nextExercise = findResumeExercise(workout);

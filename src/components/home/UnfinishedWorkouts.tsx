@@ -4,11 +4,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import { formatResumePosition } from '@/engines/home/homeState';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useToday } from '@/hooks/useToday';
 import { listResumableExtraWorkouts } from '@/stores/workout/workoutSelectors';
+
+import { formatResumePosition } from './workoutText';
 
 export function UnfinishedWorkouts(): ReactElement | null {
   const today = useToday();

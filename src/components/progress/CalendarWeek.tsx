@@ -53,8 +53,8 @@ function Day({
         >
           {formatDate(date, 'day')}
         </Text>
-        {isPartlyDone && <View style={styles.dot} />}
       </View>
+      {isPartlyDone && <View style={styles.dot} />}
     </Touchable>
   );
 }
@@ -120,9 +120,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   active: { backgroundColor: colors.activeBand },
   dot: {
     position: 'absolute',
-    bottom: 1,
-    width: 5,
-    height: 5,
+    bottom: -2,
+    width: 6,
+    height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.success,
   },

@@ -5,11 +5,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import {
-  formatAmountUnit,
-  formatChange,
-  formatChartDescription,
-} from '@/engines/progress/progressText';
 import { summarizeSeries, type Series, type SeriesSummary } from '@/engines/progress/series';
 import { formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
@@ -17,12 +12,13 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
 import { AmountChart, MAX_CHART_POINT_COUNT } from './AmountChart';
+import { formatAmountUnit, formatChange, formatChartDescription } from './progressText';
 import { RECENT_MONTH_COUNT, type ExerciseLogRange } from './useExerciseLogs';
 
 /** Each value is a count of months; undefined is all history. */
 const RANGE_OPTIONS = [
   { value: 1, title: 'Month' },
-  { value: RECENT_MONTH_COUNT, title: 'Quarter' },
+  { value: RECENT_MONTH_COUNT, title: `${RECENT_MONTH_COUNT} mo` },
   { value: 12, title: 'Year' },
   { value: undefined, title: 'All' },
 ];

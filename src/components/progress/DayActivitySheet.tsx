@@ -8,7 +8,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatChallengeTitle, formatWorkoutTitle } from '@/components/workout/workoutTitle';
 import { getDayActivity } from '@/engines/progress/monthCalendar';
-import { formatWorkoutOutcome } from '@/engines/progress/progressText';
 import { formatSets } from '@/engines/text/format';
 import { formatPastDate } from '@/engines/text/formatDate';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
@@ -17,6 +16,8 @@ import { useToday } from '@/hooks/useToday';
 import type { CalendarDate } from '@/types/calendar';
 import type { History } from '@/types/history';
 import type { Workout } from '@/types/workout';
+
+import { formatWorkoutOutcome } from './progressText';
 
 function WorkoutCard({ workout }: { workout: Workout }): ReactElement {
   const { exercises } = workout;

@@ -11,10 +11,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { formatLog } from '@/engines/progress/progressText';
 import { formatCount } from '@/engines/text/format';
 import { formatPastDate } from '@/engines/text/formatDate';
-import { useFocusedRecords } from '@/hooks/useFocusedRecords';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
@@ -22,7 +20,9 @@ import type { ExerciseSummary, History } from '@/types/history';
 import type { ExerciseLog } from '@/types/workout';
 
 import { ChartCard } from './ChartCard';
+import { formatLog } from './progressText';
 import { useExerciseLogs } from './useExerciseLogs';
+import { useFocusedRecords } from './useFocusedRecords';
 
 const LATEST_LOG_COUNT = 10;
 /** Fits the longest word of a name, in points of unscaled text. */

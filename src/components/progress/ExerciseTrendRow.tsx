@@ -9,8 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { plotSparkline, toLinePath } from '@/engines/progress/chartLayout';
 import type { ExerciseTrend } from '@/engines/progress/exerciseTrends';
-import { formatTrend } from '@/engines/progress/progressText';
 import { spacing, useTheme } from '@/theme';
+
+import { formatTrend } from './progressText';
 
 const WIDTH = 56;
 const HEIGHT = 28;

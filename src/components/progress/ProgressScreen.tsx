@@ -13,7 +13,6 @@ import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { countActiveDays } from '@/engines/progress/activeDays';
 import { listExerciseTrends } from '@/engines/progress/exerciseTrends';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
-import { useFocusedRecords } from '@/hooks/useFocusedRecords';
 import { useToday } from '@/hooks/useToday';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
@@ -23,6 +22,7 @@ import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
 import { MonthCalendar } from './MonthCalendar';
 import { TotalsCard } from './TotalsCard';
+import { useFocusedRecords } from './useFocusedRecords';
 import { WeekCard } from './WeekCard';
 
 function Title({ activeDayCount }: { activeDayCount: number }): ReactElement {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
-import { formatTargetHint } from '@/engines/progress/progressText';
 import { countDaysToTarget, getWeeklyTarget } from '@/engines/progress/weekStreak';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 import type { HistorySummary, HistoryWeek } from '@/types/history';
 
+import { formatTargetHint } from './progressText';
 import { Total } from './Total';
 
 interface TotalsCardProps {

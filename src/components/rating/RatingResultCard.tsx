@@ -43,7 +43,12 @@ function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: numbe
       </View>
       <Text color="textMuted">{change.from}</Text>
       <Icon name="arrow-forward" size={16} color="textMuted" />
-      <Text variant="figure" color="success" align="right" style={styles.amount}>
+      <Text
+        variant="figure"
+        color={change.to > change.from ? 'success' : 'primary'}
+        align="right"
+        style={styles.amount}
+      >
         {change.to}
       </Text>
     </Animated.View>

@@ -1,7 +1,6 @@
 import { getNextWorkoutDate, getStartedSchedule, isWorkoutDay } from '@/engines/programme/schedule';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
-import { formatDate } from '@/engines/text/formatDate';
-import { findResumeExercise, isResumable } from '@/engines/workout/workout';
+import { isResumable } from '@/engines/workout/workout';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
 import type { Plan } from '@/types/plan';
@@ -31,19 +30,4 @@ export function getDueDate(plan: Plan, week: HistoryWeek, today: CalendarDate): 
   const isDueToday =
     isWorkoutDay(getStartedSchedule(plan, today), today) && !findCompletedPlanWorkout(week, today);
   return isDueToday ? today : getNextWorkoutDate(getStartedSchedule(plan, today), today);
-}
-
-/** Returns "Pick up at exercise 4 of 10". */
-export function formatResumePosition(workout: Workout): string {
-  const { exercises } = workout;
-  const resumeExercise = findResumeExercise(workout);
-  const position = resumeExercise ? exercises.indexOf(resumeExercise) + 1 : exercises.length;
-  return `Pick up at exercise ${position} of ${exercises.length}`;
-}
-
-/** Returns "Wednesday, done", or "Day 3, done" for a challenge, since the plan may still be due. */
-export function formatDoneTitle({ source, date }: Workout): string {
-  if (source.kind === 'class') return 'Class, done';
-  const day = source.kind === 'plan' ? formatDate(date, 'weekday') : `Day ${source.dayNumber}`;
-  return `${day}, done`;
 }

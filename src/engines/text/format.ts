@@ -30,7 +30,7 @@ export function formatMinutes(seconds: number): string {
 }
 
 /** Returns "8 reps" or "20 sec". */
-export function formatQuantity(exercise: Exercise, amount: number): string {
+function formatQuantity(exercise: Exercise, amount: number): string {
   return exercise.mode === 'reps' ? formatCount(amount, 'rep') : `${amount} sec`;
 }
 

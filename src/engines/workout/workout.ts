@@ -21,10 +21,6 @@ export function isSameSource(first: WorkoutSource, second: WorkoutSource): boole
   return getSourceKey(first) === getSourceKey(second);
 }
 
-export function listFinishedExercises(workout: Workout): WorkoutExercise[] {
-  return workout.exercises.filter((item) => workout.finishedExerciseIds.includes(item.exerciseId));
-}
-
 export function listSkippedExercises(workout: Workout): WorkoutExercise[] {
   return workout.exercises.filter((item) => workout.skippedExerciseIds.includes(item.exerciseId));
 }

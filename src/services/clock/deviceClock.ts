@@ -6,9 +6,8 @@ import type { Clock } from './clock';
 const MINUTE_MS = 60_000;
 
 /** Uses a new formatter on each call, because Hermes caches the time zone of `Date` until restart. */
-export function getLocalDate(instant: Date, timeZone?: string): CalendarDate {
+export function getLocalDate(instant: Date): CalendarDate {
   const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    timeZone,
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',

@@ -1,8 +1,8 @@
 import { catalog } from '@/catalog/catalog';
+import { formatChartDescription, formatLog, formatTrend } from '@/components/progress/progressText';
 import { listDates } from '@/engines/calendar/dates';
 
 import { getAmountRange, listAxisAmounts, listAxisDates, plotSeries } from '../chartLayout';
-import { formatChartDescription, formatLog, formatTrend } from '../progressText';
 import { reduceSeries } from '../series';
 
 const AREA = { left: 0, right: 100, top: 0, bottom: 50 };

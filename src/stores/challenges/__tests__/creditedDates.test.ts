@@ -1,4 +1,4 @@
-import { formatFinishDate } from '@/engines/challenges/challengeText';
+import { formatFinishDate } from '@/components/challenges/challengeText';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import { listJustFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
 import { listResumableExtraWorkouts } from '@/stores/workout/workoutSelectors';

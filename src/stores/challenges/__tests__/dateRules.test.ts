@@ -6,10 +6,10 @@ import { DAY_NUMBERS, getDayStatus } from '@/engines/challenges/enrollment';
 import { listCalendarWeeks } from '@/engines/progress/monthCalendar';
 import { listWeekStripDays } from '@/engines/progress/weekStrip';
 import { formatDate } from '@/engines/text/formatDate';
-import { getLocalDate } from '@/services/clock/deviceClock';
 import { createRuntime } from '@/stores/createRuntime';
 import {
   createZonedRuntime,
+  getDateInZone,
   HOUR_MS,
   instantArbitrary,
   timeZoneArbitrary,
@@ -59,7 +59,7 @@ describe('dates in a time zone', () => {
         const expectedName = new Intl.DateTimeFormat('en-GB', { timeZone, weekday: 'long' }).format(
           instantMs,
         );
-        const date = getLocalDate(new Date(instantMs), timeZone);
+        const date = getDateInZone(new Date(instantMs), timeZone);
 
         expect(formatDate(date, 'weekday')).toBe(expectedName);
         expect(expectedName.slice(0, 2)).toBe(
@@ -72,7 +72,7 @@ describe('dates in a time zone', () => {
   it('puts every local date in a week that starts on Monday', () => {
     assertProperty(
       fc.property(instantArbitrary, timeZoneArbitrary, (instantMs, timeZone) => {
-        const date = getLocalDate(new Date(instantMs), timeZone);
+        const date = getDateInZone(new Date(instantMs), timeZone);
 
         expect(formatDate(getWeekStart(date), 'weekday')).toBe('Monday');
         expect(listDates(getWeekStart(date), 7)).toContain(date);
@@ -84,7 +84,7 @@ describe('dates in a time zone', () => {
     assertProperty(
       fc.property(instantArbitrary, timeZoneArbitrary, (joinedMs, timeZone) => {
         const dates = Array.from({ length: 20 }, (_, stepIndex) =>
-          getLocalDate(new Date(joinedMs + stepIndex * 5 * HOUR_MS), timeZone),
+          getDateInZone(new Date(joinedMs + stepIndex * 5 * HOUR_MS), timeZone),
         );
         const enrollment = { startDate: dates[0], ticks: [] };
 

@@ -67,6 +67,15 @@ describe('starting', () => {
     expect(listWorkouts(runtime)).toMatchObject([{ exercises }]);
   });
 
+  it('keeps the exercises of the workout in the player, although none is finished', () => {
+    const { runtime, workout, draft } = playWorkout(0);
+    runtime.workoutSession.setState({ playingWorkoutId: workout.id });
+
+    startWorkout(runtime, { ...draft, exercises: TEN_EXERCISES.slice(0, 2) });
+
+    expect(listWorkouts(runtime)).toMatchObject([{ exercises: workout.exercises }]);
+  });
+
   it('keeps the pace that the workout started with', () => {
     const { runtime } = createTestRuntime();
     runtime.records.save({ coach: { ...runtime.records.getState().coach, pace: 'relaxed' } });

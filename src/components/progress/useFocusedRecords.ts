@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import type { RecordsState } from '@/stores/records/recordsStore';
 
-import { useRecords } from './useRecords';
-import { useRuntime } from './useRuntime';
+import { useRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { RecordsState } from '@/stores/records/recordsStore';
 
 /** Returns the records as of the screen's last focus, so that a hidden screen ignores saves. */
 export function useFocusedRecords(): RecordsState {

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import { getCreditedDate, loadTicks } from '@/engines/challenges/enrollmentHistory';
+import { usePlanRecords, useRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useToday } from '@/hooks/useToday';
 import { getChallengeDraft } from '@/stores/workout/workoutDrafts';
 import type { CalendarDate } from '@/types/calendar';
 import type { ChallengeEnrollment } from '@/types/challenge';
 import type { WorkoutDraft } from '@/types/workout';
 
-import { usePlanRecords, useRecords } from './useRecords';
-import { useRuntime } from './useRuntime';
-import { useToday } from './useToday';
 
 interface ShownEnrollment {
   /** Undefined when the challenge is not joined. */

@@ -1,3 +1,10 @@
+import {
+  DAY_NUMBERS,
+  findNextDayNumber,
+  getDayStatus,
+  getUnlockDate,
+} from '@/engines/challenges/enrollment';
+import { getFinishDate } from '@/engines/challenges/finishedChallenges';
 import { formatMinutes } from '@/engines/text/format';
 import { formatPastDate, formatUpcomingDate } from '@/engines/text/formatDate';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
@@ -6,8 +13,6 @@ import type { Catalog, Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment, StoredEnrollment } from '@/types/challenge';
 import type { WorkoutExercise } from '@/types/workout';
 
-import { DAY_NUMBERS, findNextDayNumber, getDayStatus, getUnlockDate } from './enrollment';
-import { getFinishDate } from './finishedChallenges';
 
 export const INTENSITY_LABELS: Record<Challenge['intensity'], string> = {
   gentle: 'Gentle',

@@ -1,5 +1,6 @@
+import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
+
 import { formatEnrollmentSummary, formatNextStep } from '../challengeText';
-import { DAY_NUMBERS } from '../enrollment';
 
 function createTickedEnrollment(dayNumbers) {
   const ticks = dayNumbers.map((dayNumber) => ({ dayNumber }));
