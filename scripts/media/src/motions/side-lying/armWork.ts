@@ -43,13 +43,13 @@ const sideLyingTricepsPress: Motion = {
   keyframes: createOutAndBack({
     contacts: { shoulderR: 'free' },
     pose: {
-      pelvis: { side: 16 },
+      pelvis: { pitch: -94, roll: -85, side: 16 },
       lumbar: { side: 12, twist: -6 },
       thoracic: { side: 5, twist: -22 },
       neck: { side: 2 },
-      shoulderL: { flex: 66, abduct: -34, rotate: -70 },
+      shoulderL: { flex: 59, abduct: -34, rotate: -70 },
       scapulaL: { protract: 10 },
-      elbowL: { flex: 14 },
+      elbowL: { flex: 26 },
       wristL: { deviate: 12 },
       hipR: { abduct: -5, rotate: 11 },
       hipL: { abduct: -6, rotate: -6 },
