@@ -38,6 +38,7 @@ test('case 1: after unlocking, the counter and the video are in step at once', a
 
 test('the video of the next exercise does not play while the phone is locked', async () => {
   await renderPlayer(TEN_EXERCISES);
+  await advanceTime(1000);
   await setAppState('background');
   getVideoPlayer().pause();
 

@@ -111,6 +111,7 @@ test("offline in the dark theme, the light theme's video plays", async () => {
     },
   });
 
+  await advanceTime(1000);
   await act(async () => services.appearance.setPreference('dark'));
 
   expect(getVideoPlayer()).toMatchObject({
@@ -122,6 +123,7 @@ test("offline in the dark theme, the light theme's video plays", async () => {
 test('a change of the theme fetches its video and plays that', async () => {
   const { services } = await renderPlayer([BRIDGE]);
 
+  await advanceTime(1000);
   await act(async () => services.appearance.setPreference('dark'));
   await advanceTime();
 

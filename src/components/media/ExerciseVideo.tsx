@@ -16,6 +16,8 @@ interface ExerciseVideoProps extends Omit<LoopingVideoOptions, 'uri'> {
   variant?: 'stage' | 'panel';
   footerHeight?: number;
   isMirrored?: boolean;
+  /** Shows the still, and does not load the video yet. */
+  isDeferred?: boolean;
   /** Sets the size. The picture fits inside it. */
   style?: StyleProp<ViewStyle>;
 }
@@ -26,10 +28,11 @@ export function ExerciseVideo({
   variant = 'stage',
   footerHeight,
   isMirrored = false,
+  isDeferred = false,
   style,
   ...playback
 }: ExerciseVideoProps): ReactElement {
-  const { uri, themeName } = useVideoFile(exercise);
+  const { uri, themeName } = useVideoFile(isDeferred ? undefined : exercise);
   const { player, isReady, markReady } = useLoopingVideo({ uri, ...playback });
   return (
     <ExercisePicture

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
@@ -16,9 +15,9 @@ export function PlayerCaption({ children }: { children?: ReactNode }): ReactElem
   const styles = useStyles();
   const caption = usePlayerState((state) => state.caption);
   const { isLandscape, isCompact, stageWidth, captionHeight } = usePlayerLayout();
-  const { left, right } = useSafeAreaInsets();
+
   const textBox = {
-    width: stageWidth - left - right - (isLandscape ? 4 : 2) * sizes.gutter,
+    width: stageWidth - (isLandscape ? 4 : 2) * sizes.gutter,
     height: captionHeight - spacing.xs,
     maxFontSize: MAX_FONT_SIZES[isCompact ? 'compact' : 'regular'],
   };

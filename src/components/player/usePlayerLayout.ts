@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The windows in which every part has its full size. */
 const FULL_SIZES = {
@@ -28,6 +29,7 @@ export interface PlayerLayout {
 
 export function usePlayerLayout(): PlayerLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
   const isLandscape = width > height;
   const orientation = isLandscape ? 'landscape' : 'portrait';
   const fullSize = FULL_SIZES[orientation];
@@ -45,7 +47,7 @@ export function usePlayerLayout(): PlayerLayout {
     scale,
     isCompact,
     panelWidth,
-    stageWidth: isLandscape ? width - panelWidth : width,
+    stageWidth: isLandscape ? width - panelWidth - left - right : width,
     captionHeight: CAPTION_HEIGHTS[isCompact || isLandscape ? 'compact' : 'regular'],
   };
 }

@@ -8,7 +8,6 @@ import type { CoachVoice } from '@/types/coach';
 import type { AudioPlatform } from './audioPlatform';
 import { configureAudioSession, releasePlayer } from './audioSession';
 import type { CoachAudio, SamplePlayer } from './coachAudio';
-import { createMusicPlayer } from './musicPlayer';
 import { createTrackPlayer } from './trackPlayer';
 
 function getClipAssetId(clipId: string, voice: CoachVoice): number {
@@ -39,18 +38,7 @@ export function createCoachAudio(platform: AudioPlatform): CoachAudio {
       await configureAudioSession(options.music.keepsOtherAudio);
       // Android 12 and later refuse to start the foreground service from the background.
       if (Platform.OS === 'android') await waitForForeground();
-      const file = platform.writeFile(content);
-      try {
-        return createTrackPlayer(
-          platform,
-          file,
-          createMusicPlayer(platform, options.music),
-          options,
-        );
-      } catch (error) {
-        file.remove();
-        throw error;
-      }
+      return createTrackPlayer(platform, platform.writeFile(content), options);
     },
 
     async openSample(source) {

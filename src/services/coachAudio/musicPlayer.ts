@@ -1,10 +1,11 @@
-import { createSilence } from '@/engines/track/mp3';
+import type { AudioPlayer, AudioSource } from 'expo-audio';
 
 import type { AudioPlatform } from './audioPlatform';
 import { releasePlayer } from './audioSession';
 import type { Music } from './coachAudio';
 
-const SILENCE_SECONDS = 12;
+/** The output of `createSilence(6)`. */
+const SILENCE_ASSET_ID: number = require('@assets/silence.mp3');
 /** Only errors are read from the status, and they are reported at once. */
 const STATUS_INTERVAL_MS = 60_000;
 
@@ -14,47 +15,56 @@ export interface MusicPlayer {
   release(): void;
 }
 
+function getSource(uri: string | undefined): AudioSource {
+  return uri ? { uri } : SILENCE_ASSET_ID;
+}
+
 /**
  * Loops the music, or silence when there is none or it cannot be decoded. Android abandons the audio
  * focus, and iOS suspends a locked app, as soon as no player plays: this one covers the track's
  * seeks and replacements.
  */
 export function createMusicPlayer(platform: AudioPlatform, initialMusic: Music): MusicPlayer {
-  const silence = platform.writeFile(createSilence(SILENCE_SECONDS));
-  let uri = initialMusic.uri ?? silence.uri;
+  let music = initialMusic;
   let isPlaying = false;
-  const player = platform.createPlayer(
-    { uri },
-    { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
-  );
-  player.loop = true;
-  player.volume = initialMusic.volume;
-  const subscription = player.addListener('playbackStatusUpdate', ({ error }) => {
-    if (error) loadSource(silence.uri);
-  });
+  /** Created when it first plays, so that it never delays the track. */
+  let player: AudioPlayer | undefined;
 
-  function loadSource(newUri: string): void {
-    if (newUri === uri) return;
-    uri = newUri;
-    player.replace({ uri });
+  function openPlayer(): AudioPlayer {
+    const newPlayer = platform.createPlayer(getSource(music.uri), {
+      updateInterval: STATUS_INTERVAL_MS,
+      keepAudioSessionActive: true,
+    });
+    newPlayer.loop = true;
+    newPlayer.volume = music.volume;
+    newPlayer.addListener('playbackStatusUpdate', ({ error }) => {
+      if (error) setMusic({ ...music, uri: undefined });
+    });
+    return newPlayer;
+  }
+
+  function setMusic(newMusic: Music): void {
+    const hasNewSource = newMusic.uri !== music.uri;
+    music = newMusic;
+    if (!player) return;
+    player.volume = music.volume;
+    if (!hasNewSource) return;
+    player.replace(getSource(music.uri));
     if (isPlaying) player.play();
   }
 
   return {
     setPlaying(shouldPlay) {
       if (shouldPlay === isPlaying) return;
+      player ??= openPlayer();
       if (shouldPlay) player.play();
       else player.pause();
       isPlaying = shouldPlay;
     },
-    setMusic(music) {
-      player.volume = music.volume;
-      loadSource(music.uri ?? silence.uri);
-    },
+    setMusic,
     release() {
-      subscription.remove();
-      releasePlayer(player);
-      silence.remove();
+      if (player) releasePlayer(player);
+      player = undefined;
     },
   };
 }

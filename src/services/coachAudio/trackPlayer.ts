@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { AudioFile, AudioPlatform } from './audioPlatform';
 import { configureAudioSession, deactivateAudioSession, releasePlayer } from './audioSession';
 import type { TrackOptions, TrackPlayer, TrackStatus } from './coachAudio';
-import type { MusicPlayer } from './musicPlayer';
+import { createMusicPlayer } from './musicPlayer';
 
 const STATUS_INTERVAL_MS = 250;
 
@@ -35,14 +35,14 @@ function createNativePlayer(platform: AudioPlatform, uri: string, title: string)
   return player;
 }
 
-/** Takes over `initialFile` and `musicPlayer`, and releases them with the track. */
+/** Takes over `initialFile`, and deletes it with the player. */
 export function createTrackPlayer(
   platform: AudioPlatform,
   initialFile: AudioFile,
-  musicPlayer: MusicPlayer,
-  { title, onStatus, onError }: TrackOptions,
+  { title, music: initialMusic, onStatus, onError }: TrackOptions,
 ): TrackPlayer {
   let file = initialFile;
+  const musicPlayer = createMusicPlayer(platform, initialMusic);
   const player = createNativePlayer(platform, file.uri, title);
   const subscription = player.addListener('playbackStatusUpdate', receiveStatus);
   /** One for each caller that waits for the current source to load. */
@@ -63,7 +63,7 @@ export function createTrackPlayer(
   }
 
   function reportStatus(status: TrackStatus): void {
-    // The lock screen pauses and resumes only the track, and requests no audio focus.
+    // The music follows the status, because the lock screen controls only the track.
     musicPlayer.setPlaying(status.isPlaying && !player.paused);
     onStatus(status);
   }
@@ -89,10 +89,7 @@ export function createTrackPlayer(
   }
 
   return {
-    play() {
-      player.play();
-      musicPlayer.setPlaying(true);
-    },
+    play: () => player.play(),
     pause() {
       player.pause();
       musicPlayer.setPlaying(false);

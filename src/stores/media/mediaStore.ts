@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Clips, Track } from '@/engines/track/composeTrack';
 import type { MediaFile } from '@/services/api/api';
 import type { CachedFile } from '@/services/mediaCache/mediaCache';
 
@@ -27,6 +28,8 @@ export interface MediaStore extends StoreApi<MediaState> {
   abortController: AbortController;
   /** The content of the clips of the script that was read last, by file version. */
   clipContents: ReadonlyMap<string, Uint8Array>;
+  /** The track that was composed last, with a key that identifies what it was composed from. */
+  composedTrack?: { key: string; clips: Clips; track: Track };
 }
 
 export function createMediaStore(): MediaStore {

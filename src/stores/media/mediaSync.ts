@@ -14,7 +14,7 @@ import { findResumableWorkout } from '@/stores/workout/workoutSelectors';
 import { loadMediaFiles } from './mediaActions';
 import { downloadMedia } from './mediaDownloads';
 import { listClipKeys, listMusicKeys, listVideoKeys } from './mediaKeys';
-import { readClips } from './readClips';
+import { prepareTrack } from './prepareTrack';
 
 /** Keeps the work of a pre-fetch away from the launch or the tap that caused it. */
 export const PREFETCH_DELAY_MS = 500;
@@ -71,17 +71,17 @@ function isPlayerOpen({ workoutSession }: Runtime): boolean {
   return workoutSession.getState().playingWorkoutId !== undefined;
 }
 
-/** Downloads upcoming media on Wi-Fi, and reads the next plan workout's clips into memory. */
+/** Downloads upcoming media on Wi-Fi, and composes the next plan workout's track. */
 async function prefetchMedia(runtime: Runtime, signal: AbortSignal): Promise<void> {
   // The player fetches its own media, and saves too often to be followed.
   if (isPlayerOpen(runtime)) return;
   const timelines = listUpcomingTimelines(runtime);
   const [nextTimeline] = timelines;
   if (!nextTimeline) return;
-  // Read before the download too, which then replaces any clip that turned out to be damaged.
-  await readClips(runtime, nextTimeline);
+  // Composed before the download too, which then replaces any clip that turned out to be damaged.
+  await prepareTrack(runtime, nextTimeline);
   await downloadMedia(runtime, listUpcomingKeys(runtime, timelines), { isWifiOnly: true, signal });
-  if (!isPlayerOpen(runtime)) await readClips(runtime, nextTimeline);
+  if (!isPlayerOpen(runtime)) await prepareTrack(runtime, nextTimeline);
 }
 
 /** Pre-fetches whenever what comes next may have changed. A new request replaces the earlier one. */

@@ -38,7 +38,7 @@ function findClipSource(
 
 /**
  * Reads the script's clips that are on the device. They stay in memory until another script is
- * read, so that a track is composed, and composed again, without reading its files.
+ * read, so that a change of the track reads only the new files.
  */
 export async function readClips(runtime: Runtime, { clipIds, voice }: Script): Promise<Clips> {
   await loadMediaFiles(runtime);

@@ -2,12 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Cue } from '@/engines/script/cue';
 import type { Script } from '@/engines/script/script';
-import { composeTrack } from '@/engines/track/composeTrack';
 import { shouldJoinLateCues } from '@/engines/track/lateCues';
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { listMissingKeys } from '@/stores/media/mediaActions';
 import { listClipKeys } from '@/stores/media/mediaKeys';
-import { readClips } from '@/stores/media/readClips';
+import { prepareTrack } from '@/stores/media/prepareTrack';
 import type { Runtime } from '@/stores/runtime';
 
 import { createTrackOutput } from './trackOutput';
@@ -67,10 +66,7 @@ export function createTrackLoader(
     loadedScript = undefined;
     if (store.getState().phase !== 'ready') store.setState({ phase: 'preparing' });
     try {
-      const { file, spokenCues, omittedCues } = composeTrack(
-        script,
-        await readClips(runtime, script),
-      );
+      const { file, spokenCues, omittedCues } = await prepareTrack(runtime, script);
       // The refresh can end the session, which supersedes this load.
       transport.refresh();
       if (loadId !== latestLoadId) return;

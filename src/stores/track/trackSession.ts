@@ -97,13 +97,16 @@ export function createTrackSession(runtime: Runtime, request: TrackRequest): Tra
       services.appearance.subscribe(downloads.restart),
       subscribeToForeground(transport.refresh),
     ];
-    downloads.restart();
-    void waitForOpeningClips(runtime, store, script, downloadWait.signal).then(() => {
-      if (isOpen && store.getState().phase !== 'ended') void loadTrack();
+    // Deferred, so that the screen is drawn before the track is written.
+    const timeout = setTimeout(async () => {
+      downloads.restart();
+      await waitForOpeningClips(runtime, store, script, downloadWait.signal);
+      if (isOpen && store.getState().phase !== 'ended') await loadTrack();
     });
 
     return () => {
       isOpen = false;
+      clearTimeout(timeout);
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       stopWork();
     };
