@@ -38,8 +38,8 @@ export function listAnnouncements(
   items: readonly TimelineExercise[],
 ): Announcements[] {
   const { phrases } = speaker.coach;
-  const { mode, opening } = request;
-  const durationSeconds = (items.at(-1)?.endSeconds ?? 0) + CLOSING_SECONDS;
+  const { mode, opening, stillnessSeconds = 0 } = request;
+  const durationSeconds = (items.at(-1)?.endSeconds ?? 0) + CLOSING_SECONDS + stillnessSeconds;
   const newItem =
     mode === 'full' && opening.kind === 'plan'
       ? items.find(({ exercise }) => exercise.id === opening.newExerciseId)

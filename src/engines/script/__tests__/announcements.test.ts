@@ -22,6 +22,12 @@ function listFacts(history, overrides = {}) {
 }
 
 describe('the opening', () => {
+  test('counts a stillness in the length, as the overview does', () => {
+    const timeline = buildTestTimeline(EXERCISES, { stillnessSeconds: 120 });
+
+    expect(listTexts(timeline, 'opening')).toEqual(['Seven minutes for your glutes.']);
+  });
+
   test.each([
     [
       { kind: 'plan', areas: ['glutes'], newExerciseId: 'dart' },
