@@ -72,7 +72,7 @@ const sideLyingLegCircles: Motion = {
     },
   })),
   arrows: [
-    createCircleArrow('toesL', (angle) => [8, 19 - 19 * Math.cos(angle), 19 * Math.sin(angle)]),
+    createCircleArrow('toesL', (angle) => [-4, 19 - 19 * Math.cos(angle), 19 * Math.sin(angle)]),
   ],
 };
 

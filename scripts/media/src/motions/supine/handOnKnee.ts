@@ -87,7 +87,7 @@ const kneePress: Motion = {
     },
     { time: 20 / 24, ...HAND_LIFTED },
   ],
-  markers: [{ at: 'kneeL', offset: [-5, -2, 0], radius: 12, during: [0.3, 0.72] }],
+  markers: [{ at: 'kneeL', offset: [-5, -7, 0], radius: 9, during: [0.3, 0.72] }],
 };
 
 export const HAND_ON_KNEE: Motion[] = [kneeStirs, kneePress];
