@@ -24,7 +24,7 @@ export const LONGEST_WORKOUT_ANSWERS: Partial<PlanAnswers> = {
 /** Reads a real clip, bundled or not. */
 export function readClipFile(clipId: string, voice: CoachVoice) {
   const directory = isBundledClip(clipId) ? 'assets/voice' : 'server/media';
-  return readFileSync(join(ROOT_DIRECTORY, directory, getClipKey(clipId, voice)));
+  return readFileSync(`${ROOT_DIRECTORY}/${directory}/${getClipKey(clipId, voice)}`);
 }
 
 /** Returns the request for a new user's first workout, in which the coach says the most. */

@@ -49,7 +49,7 @@ export function createTrackDownloads(
   };
 }
 
-export function listOpeningKeys({ cues, voice }: Script): string[] {
+function listOpeningKeys({ cues, voice }: Script): string[] {
   const openingCues = cues.filter(({ startSeconds }) => startSeconds < OPENING_SECONDS);
   return listClipKeys({ clipIds: openingCues.flatMap(({ clipIds }) => clipIds), voice });
 }
