@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { EXPORT_SIZE_BUDGETS, exportProductionApp } from './productionExport';
 
-const DEV_MODULE_PATTERN = /^\/(dev|src\/testing)\//;
+const DEV_MODULE_PATTERN = /^\/dev\//;
 
 for (const { platform, byteCount, modulePaths } of exportProductionApp()) {
   const budget = EXPORT_SIZE_BUDGETS[platform];

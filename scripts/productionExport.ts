@@ -5,7 +5,7 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'dist';
 
 /** Bytecode plus assets, in bytes. */
-export const EXPORT_SIZE_BUDGETS = { android: 10_700_000, ios: 10_100_000 } as const;
+export const EXPORT_SIZE_BUDGETS = { android: 10_000_000, ios: 9_400_000 } as const;
 
 type Platform = keyof typeof EXPORT_SIZE_BUDGETS;
 
