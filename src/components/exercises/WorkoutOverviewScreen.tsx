@@ -65,7 +65,7 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
   return (
     <Screen
       header={
-        <TopBar>
+        <TopBar trailing={<View />}>
           <Text variant="overline" align="center">
             {formatOverline(overview, today)}
           </Text>

@@ -126,6 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The card gives the mat an edge to end at.
   panelBeside: {
     flex: 2,
+    alignSelf: 'stretch',
     justifyContent: 'center',
     marginRight: sizes.gutter,
     marginTop: spacing.xs,
