@@ -16,7 +16,7 @@ export interface OpenCheckIn {
   isHoldChanged: boolean;
 }
 
-export function findLatestResult(results: readonly CheckIn[], planId: string): CheckIn | undefined {
+function findLatestResult(results: readonly CheckIn[], planId: string): CheckIn | undefined {
   return results.findLast((result) => result.planId === planId);
 }
 
