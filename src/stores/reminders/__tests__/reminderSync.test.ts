@@ -1,12 +1,11 @@
 import { AppState } from 'react-native';
 
 import { formatWorkoutName } from '@/catalog/workoutNames';
-import { requirePlan } from '@/stores/plan/planSelectors';
-import { changePlan, setReminderTime } from '@/stores/settings/settingsActions';
+import { changePlan } from '@/stores/plan/planActions';
+import { setReminderTime } from '@/stores/settings/settingsActions';
 import { refreshEntitlement } from '@/stores/subscription/subscriptionActions';
-import { endWorkout, finishExercises, startWorkout } from '@/stores/workout/workoutActions';
-import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { startReminderSync } from '../reminderSync';
 
@@ -30,10 +29,6 @@ async function startSync(options = {}) {
       await jest.advanceTimersByTimeAsync(0);
     },
   };
-}
-
-function startPlanWorkout(runtime) {
-  return startWorkout(runtime, getPlanDraft(requirePlan(runtime.records.getState()), MONDAY));
 }
 
 describe('startReminderSync', () => {
@@ -61,13 +56,7 @@ describe('startReminderSync', () => {
   it('case 11: after training on Monday at 08:00, the next reminder is on Wednesday', async () => {
     const { runtime, calls } = await startSync();
 
-    const { id, exercises } = startPlanWorkout(runtime);
-    finishExercises(
-      runtime,
-      id,
-      exercises.map((item) => item.exerciseId),
-    );
-    endWorkout(runtime, id, 'trackEnded');
+    completeWorkout(runtime);
 
     expect(calls.at(-1).time).toBe('18:00');
     expect(calls.at(-1).dates[0]).toBe(WEDNESDAY);
@@ -76,7 +65,7 @@ describe('startReminderSync', () => {
   it("suspends today's reminder only while an unfinished workout plays", async () => {
     const { runtime, calls } = await startSync();
 
-    runtime.workoutSession.setState({ playingWorkoutId: startPlanWorkout(runtime).id });
+    runtime.workoutSession.setState({ playingWorkoutId: playExercises(runtime, 0).id });
     runtime.workoutSession.setState({ playingWorkoutId: undefined });
 
     expect(calls.map(({ dates }) => dates[0])).toEqual([MONDAY, WEDNESDAY, MONDAY]);
