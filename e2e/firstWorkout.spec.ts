@@ -27,7 +27,7 @@ test('a new user goes from Welcome through a whole coached workout to a changed 
   await pressControl(page, 'Too easy');
   await expect(page.getByRole('heading', { name: /, done$/ })).toBeVisible();
 
-  const amountsAfter = await readOverviewAmounts(page, /^Next: /);
+  const amountsAfter = await readOverviewAmounts(page, /^Next · /);
   const sharedNames = [...amountsAfter.keys()].filter((name) => amountsBefore.has(name));
   expect(sharedNames.length).toBeGreaterThan(0);
   expect(sharedNames.map((name) => amountsAfter.get(name))).toEqual(
