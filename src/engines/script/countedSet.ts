@@ -44,7 +44,7 @@ export function addCountedSet(
     startSeconds + CUED_REPETITION_COUNT * repSeconds,
     endSeconds - repSeconds,
   );
-  addTip(schedule, context, cuedEndSeconds);
+  addTip(schedule, context, cuedEndSeconds, endSeconds);
   if (mode === 'brief') return;
 
   const cycleSeconds = getCycleSeconds(texts.phases);

@@ -35,13 +35,14 @@ function pickNextTip(context: ExerciseContext): Line | undefined {
   return pickTip(context, 'tip', context.tipCount++);
 }
 
-/** Adds the next tip in the first gap from `earliestStartSeconds`. */
+/** Adds the next tip in the first free gap of the given span. */
 export function addTip(
   schedule: Schedule,
   context: ExerciseContext,
   earliestStartSeconds: number,
+  latestEndSeconds: number,
 ): void {
-  addLine(schedule, pickNextTip(context), earliestStartSeconds);
+  addLine(schedule, pickNextTip(context), earliestStartSeconds, latestEndSeconds);
 }
 
 export function addDeferredLine(

@@ -100,6 +100,6 @@ export function addTimedSet(schedule: Schedule, context: ExerciseContext): void 
   const cuedSeconds = hasSecondCycle ? 2 * cycleSeconds : cycleSeconds;
   const adviceSeconds = startSeconds + (isFlowing(context) ? cuedSeconds : ENTRY_SECONDS);
   addDeferredLine(schedule, context, adviceSeconds);
-  addTip(schedule, context, adviceSeconds);
+  addTip(schedule, context, adviceSeconds, endingStartSeconds);
   fillQuietStretches(schedule, context, endingStartSeconds);
 }

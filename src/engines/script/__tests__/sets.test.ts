@@ -120,6 +120,10 @@ describe('a timed set', () => {
     ]);
   });
 
+  test('has no tip between the warning and the exit', () => {
+    expect(listFirstSet(createExercise('mermaid', 21)).at(-2)).toBe('16 Five seconds left.');
+  });
+
   test('has an exit on every side, also after its own has been heard five times', () => {
     expect(listTexts(buildTestTimeline([createExercise('side-plank', 15, 3)]), 'exit')).toEqual([
       ...Array(5).fill('And lower your hips.'),
