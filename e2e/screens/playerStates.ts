@@ -47,6 +47,12 @@ function createOpener(open: typeof openWork, amountPattern: RegExp, viewport?: t
   };
 }
 
+/** Runs in the page. */
+function isLastExercise() {
+  const bar = document.querySelector('[aria-label="Exercises finished"]');
+  return Number(bar.ariaValueNow) === Number(bar.ariaValueMax) - 1;
+}
+
 async function openHangingDownload(page: Page) {
   await page.route(MEDIA_FILE_URL, () => undefined);
   await startWorkout(page, SLOW_PLAYBACK);
@@ -127,6 +133,18 @@ export const playerStates: ScreenState[] = [
       await startWorkout(page, { networkType: 'none' });
       await waitForPlayback(page);
       await pressControl(page, 'Close');
+    },
+  },
+  {
+    name: 'player-closing',
+    async open(page) {
+      await startWorkout(page, { playbackRate: 16, networkType: 'none' });
+      await page.waitForFunction(isLastExercise, undefined, { timeout: 120_000 });
+      await pressControl(page, 'Pause');
+      await setSwitch(page, /playback speed/i, '1');
+      await pressControl(page, 'Skip');
+      await pressControl(page, 'Pause');
+      await expect(page.getByRole('heading', { name: 'Well done' })).toBeVisible();
     },
   },
   {

@@ -19,6 +19,11 @@ function getSource(uri: string | undefined): AudioSource {
   return uri ? { uri } : SILENCE_ASSET_ID;
 }
 
+function configurePlayer(player: AudioPlayer, { volume }: Music): void {
+  player.loop = true;
+  player.volume = volume;
+}
+
 /**
  * Loops the music, or silence when there is none or it cannot be decoded. Android abandons the audio
  * focus, and iOS suspends a locked app, as soon as no player plays: this one covers the track's
@@ -35,8 +40,7 @@ export function createMusicPlayer(platform: AudioPlatform, initialMusic: Music):
       updateInterval: STATUS_INTERVAL_MS,
       keepAudioSessionActive: true,
     });
-    newPlayer.loop = true;
-    newPlayer.volume = music.volume;
+    configurePlayer(newPlayer, music);
     newPlayer.addListener('playbackStatusUpdate', ({ error }) => {
       if (error) setMusic({ ...music, uri: undefined });
     });
@@ -47,10 +51,9 @@ export function createMusicPlayer(platform: AudioPlatform, initialMusic: Music):
     const hasNewSource = newMusic.uri !== music.uri;
     music = newMusic;
     if (!player) return;
-    player.volume = music.volume;
-    if (!hasNewSource) return;
-    player.replace(getSource(music.uri));
-    if (isPlaying) player.play();
+    if (hasNewSource) player.replace(getSource(music.uri));
+    configurePlayer(player, music);
+    if (hasNewSource && isPlaying) player.play();
   }
 
   return {
