@@ -1,13 +1,43 @@
-import { defineConfig } from '@playwright/test';
+import path from 'node:path';
+
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_PORT, PREVIEW_PORT, USES_DEV_SERVERS } from './e2e/support/addresses';
+import {
+  API_PORT,
+  PREVIEW_PORT,
+  REFERENCE_DIRECTORY,
+  REFERENCE_PORTS,
+  USES_DEV_SERVERS,
+  type BuildPorts,
+} from './e2e/support/addresses';
 
 // Playwright's own build cannot decode H.264. The headless shell runs the tests a third faster.
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
   which.sync('chromium-headless-shell', { nothrow: true }) ??
   which.sync('chromium');
+
+type WebServers = Extract<PlaywrightTestConfig['webServer'], unknown[]>;
+
+/** Returns the API server and the static preview of the checkout in `directory`. */
+function listServers(directory: string, { apiPort, previewPort }: BuildPorts): WebServers {
+  return [
+    {
+      command: 'node --import tsx dev/main.ts --temporary-database',
+      cwd: path.join(directory, 'server'),
+      env: { PORT: String(apiPort) },
+      url: `http://localhost:${apiPort}/health/ready`,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    },
+    {
+      command: `serve dev/dist --single --no-compression --no-clipboard --no-request-logging --listen tcp://localhost:${previewPort}`,
+      cwd: directory,
+      env: { NO_UPDATE_CHECK: '1' },
+      port: previewPort,
+    },
+  ];
+}
 
 export default defineConfig({
   testDir: 'e2e',
@@ -40,17 +70,7 @@ export default defineConfig({
   webServer: USES_DEV_SERVERS
     ? []
     : [
-        {
-          command: 'node --import tsx dev/main.ts --temporary-database',
-          cwd: 'server',
-          env: { PORT: String(API_PORT) },
-          url: `http://localhost:${API_PORT}/health/ready`,
-          gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
-        },
-        {
-          command: `serve dev/dist --single --no-compression --no-clipboard --no-request-logging --listen tcp://localhost:${PREVIEW_PORT}`,
-          env: { NO_UPDATE_CHECK: '1' },
-          port: PREVIEW_PORT,
-        },
+        ...listServers('.', { apiPort: API_PORT, previewPort: PREVIEW_PORT }),
+        ...(REFERENCE_DIRECTORY ? listServers(REFERENCE_DIRECTORY, REFERENCE_PORTS) : []),
       ],
 });

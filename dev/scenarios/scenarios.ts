@@ -1,5 +1,5 @@
 import { catalog } from '@/catalog/catalog';
-import { addCalendarDays } from '@/engines/calendar/dates';
+import { addCalendarDays, DAYS_PER_WEEK } from '@/engines/calendar/dates';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { hideExercise, setCaution, swapExercise } from '@/stores/exercises/preferenceActions';
@@ -90,11 +90,11 @@ function simulateExclusions(simulation: Simulation, today: CalendarDate): void {
   swapExercise(runtime, { exerciseId: 'bridge', replacementId: 'bridge-hold' });
 }
 
-/** Plays one programme, copies it to fill the years, and plays three weeks of the latest one. */
-function simulateTenYears(simulation: Simulation, today: CalendarDate): void {
+/** Plays one 7-week programme, copies it to fill the years, and plays some weeks of the latest. */
+function simulateTenYears(simulation: Simulation, today: CalendarDate, latestWeekCount = 3): void {
   const programmeDayCount = 49;
   const copyCount = 70;
-  const latestStartDate = addCalendarDays(today, -21);
+  const latestStartDate = addCalendarDays(today, -latestWeekCount * DAYS_PER_WEEK);
   const startDate = addCalendarDays(latestStartDate, -(copyCount + 1) * programmeDayCount);
   startPlan(simulation, { ...ANSWERS, sessionsPerWeek: 6 }, startDate);
   const endDate = addCalendarDays(startDate, programmeDayCount);
@@ -103,7 +103,8 @@ function simulateTenYears(simulation: Simulation, today: CalendarDate): void {
 
   simulation.setDate(latestStartDate);
   startNextProgramme(simulation.runtime);
-  completeWorkouts(simulation, { endDate: today, workoutCount: 18, ratings: LEVEL_RATINGS });
+  const workoutCount = latestWeekCount * 6;
+  completeWorkouts(simulation, { endDate: today, workoutCount, ratings: LEVEL_RATINGS });
 
   for (let challengeIndex = 0; challengeIndex < 100; challengeIndex++) {
     const challengeId = getChallengeId(AREAS[challengeIndex % AREAS.length] ?? 'belly');
@@ -111,6 +112,11 @@ function simulateTenYears(simulation: Simulation, today: CalendarDate): void {
     joinAndTick(simulation, challengeId, joinDate, DAY_NUMBERS);
   }
   joinTwoChallenges(simulation, today);
+}
+
+function simulateTenYearsToRating(simulation: Simulation, today: CalendarDate): void {
+  simulateTenYears(simulation, today);
+  endTrack(simulation.runtime, playExercises(simulation, today));
 }
 
 interface Scenario {
@@ -128,6 +134,11 @@ export const SCENARIOS = {
   'history-ten-years': { entitlement: 'active', simulate: simulateTenYears },
   'workout-in-progress': { entitlement: 'active', simulate: simulateStartedWorkout },
   'rating-pending': { entitlement: 'active', simulate: simulateEndedWorkout },
+  'ten-years-rating-pending': { entitlement: 'active', simulate: simulateTenYearsToRating },
+  'ten-years-programme-finished': {
+    entitlement: 'active',
+    simulate: (simulation, today) => simulateTenYears(simulation, today, 7),
+  },
   'last-workout': { entitlement: 'active', simulate: simulateProgramme(60, 26) },
   'programme-finished': { entitlement: 'active', simulate: simulateProgramme(63, 27) },
   'goal-date-passed': { entitlement: 'active', simulate: simulateProgramme(70, 19) },
