@@ -18,7 +18,7 @@ const LAYERS = [
   ['src/stores'],
   ['src/storage'],
   ['src/services'],
-  ['src/catalog'],
+  ['src/catalog', 'src/text'],
   ['src/engines', 'src/theme'],
   ['src/types'],
 ];
@@ -27,6 +27,9 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer,
   from: LAYERS.slice(0, index + 1).flat(),
 }));
+
+/** The app shares the legal documents and the modules of `src/common` with the server. */
+const serverZone = { target: ['app', 'src'], from: 'server', except: ['legal', 'src/common'] };
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'scripts/media/out', 'src/services/api/schema.d.ts']),
@@ -76,7 +79,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: ['index.tsx', 'src'], from: 'dev' }] },
+        { zones: [...layerZones, serverZone, { target: ['index.tsx', 'src'], from: 'dev' }] },
       ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
     },
@@ -87,6 +90,11 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@/theme'] }],
     },
+  },
+  {
+    // An import here would pull server code or a Node module into the app's bundle.
+    files: ['server/src/common/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['*'] }] },
   },
   {
     // jest.mock factories run before imports, so they have to use require.

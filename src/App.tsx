@@ -3,9 +3,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
-import { setRegionalFormat } from '@/engines/text/formatDate';
 import { readRegionalFormat } from '@/services/regionalFormat/readRegionalFormat';
 import type { Services } from '@/services/services';
+import { setRegionalFormat } from '@/text/formatDate';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 

@@ -2,8 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCodePageRestoration } from '@/components/account/useCodePage';
+import { useReminderTaps } from '@/components/app/useReminderTaps';
 import { useStackOptions } from '@/components/app/useStackOptions';
-import { useReminderTaps } from '@/hooks/useReminderTaps';
 
 // A deep link opens on top of the tabs, so that Back has somewhere to go.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { RateScreen } from '@/components/rating/RateScreen';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { findWorkoutToRate } from '@/engines/workout/openWorkouts';
 import { useRuntime } from '@/hooks/useRuntime';
-import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
 export default function RateRoute(): ReactElement {
   const { records } = useRuntime();

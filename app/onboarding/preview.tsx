@@ -13,14 +13,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { getProgrammePosition } from '@/engines/programme/position';
-import { formatAreas } from '@/engines/text/format';
-import { GOAL_LABELS, LEVEL_LABELS } from '@/engines/text/labels';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { getStepHref, useOnboardingStep, usePlanPreview } from '@/hooks/useOnboarding';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus } from '@/hooks/useSignInStatus';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { finishOnboarding } from '@/stores/onboarding/onboardingActions';
+import { formatAreas } from '@/text/format';
+import { GOAL_LABELS, LEVEL_LABELS } from '@/text/labels';
 import { spacing } from '@/theme';
 
 export default function PlanPreviewRoute(): ReactElement {

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate } from '@/text/formatDate';
 import { spacing } from '@/theme';
 
 import type { DevEnvironment } from '../devEnvironment';

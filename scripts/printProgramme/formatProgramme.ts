@@ -1,9 +1,9 @@
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName, PHASE_LABELS } from '@/catalog/workoutNames';
 import { formatShortfall } from '@/components/exercises/exerciseText';
 import type { Recap } from '@/engines/programme/recap';
 import type { Cue } from '@/engines/script/cue';
-import { formatSets } from '@/engines/text/format';
+import { formatSets } from '@/text/format';
+import { formatWorkoutName, PHASE_LABELS } from '@/text/workoutNames';
 import type { ExerciseRole } from '@/types/catalog';
 
 import type { PrintOptions } from './options';

@@ -7,10 +7,10 @@ import {
 } from '@/engines/programme/position';
 import { getRecap, type Recap } from '@/engines/programme/recap';
 import { getNextWorkoutDate } from '@/engines/programme/schedule';
+import { createDraftRequest } from '@/engines/script/createRequest';
 import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
 import { setCaution } from '@/stores/exercises/preferenceActions';
 import { getUser, requirePlan } from '@/stores/plan/planSelectors';
-import { createDraftRequest } from '@/stores/player/timelineRequest';
 import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 import type { PlannedWorkout } from '@/types/programme';
 import { createMemoryRecordStore } from '@dev/fakeRecordStores';

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getClassWorkout } from '@/engines/classes/classWorkout';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import { setCaution } from '@/stores/exercises/preferenceActions';
 import { getUser } from '@/stores/plan/planSelectors';
-import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { hasClip, serveMedia } from '@dev/testing/fakeMediaServices';
 import { advanceTime, pressControl, relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';

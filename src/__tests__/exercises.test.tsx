@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { formatSets } from '@/engines/text/format';
-import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
+import { formatSets } from '@/text/format';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft } from '@dev/testing/workoutHelpers';

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import { changePlan } from '@/stores/plan/planActions';
 import { rateWorkout } from '@/stores/workout/ratingActions';
-import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
+import { formatWorkoutName } from '@/text/workoutNames';
 import { endTrack } from '@dev/scenarios/simulation';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';

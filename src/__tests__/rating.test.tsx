@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { createRuntime } from '@/stores/createRuntime';
+import { formatWorkoutName } from '@/text/workoutNames';
 import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
 import { advanceTime, pressControl, pressSystemBack, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';

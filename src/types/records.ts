@@ -1,12 +1,12 @@
 import type { z } from 'zod/v3';
 
 import { accountSchema, pendingCodeSchema } from './account';
-import { enrollmentsSchema } from './challenge';
+import { enrollmentsSchema, type ChallengeEnrollment } from './challenge';
 import { checkInLogSchema, DEFAULT_CHECK_IN_LOG } from './checkIns';
 import { classChoicesSchema, DEFAULT_CLASS_CHOICES } from './classes';
 import { coachSettingsSchema, DEFAULT_COACH_SETTINGS } from './coach';
 import { damageSchema, NO_DAMAGE } from './damage';
-import { historySummarySchema, type HistoryWeek } from './history';
+import { historySummarySchema, type History, type HistoryWeek } from './history';
 import { lastRatingSchema } from './lastRating';
 import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
 import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
@@ -70,6 +70,13 @@ type DefaultRecords = Pick<RecordValues, KeyWith<{ defaultValue: unknown }>>;
 
 /** The summary has no default, because an absent one is recounted. */
 export type Records = Partial<RecordValues> & DefaultRecords & Pick<RecordValues, 'summary'>;
+
+export interface LoadedRecords extends Records {
+  /** A new object after each change to history, so that it works as a memo dependency. */
+  history: History;
+  /** Derived from `enrollments` and the ticks in `history`. */
+  activeEnrollments: ChallengeEnrollment[];
+}
 
 /** The values of one atomic save. A property that is present and undefined removes its record. */
 export type RecordChanges = Partial<RecordValues> & { weeks?: HistoryWeek[] };

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { Player } from '@/components/player/Player';
 import { EntitlementGate } from '@/components/subscription/EntitlementGate';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { findOpenWorkout } from '@/engines/workout/openWorkouts';
 import { useRuntime } from '@/hooks/useRuntime';
-import { findOpenWorkout } from '@/stores/workout/workoutSelectors';
 
 function WorkoutPlayer({ workoutId }: { workoutId: string }): ReactElement {
   const { records } = useRuntime();

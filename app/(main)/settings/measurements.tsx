@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { parseMeasurements } from '@/components/fields/measurements';
 import { MeasurementsField } from '@/components/fields/MeasurementsField';
 import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
-import { parseMeasurements } from '@/engines/profile/measurements';
 import { useRuntime } from '@/hooks/useRuntime';
 import { updateProfile } from '@/stores/settings/settingsActions';
 

@@ -10,11 +10,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { TopBar } from '@/components/ui/TopBar';
-import { formatMegabytes } from '@/engines/text/formatMegabytes';
 import { useMedia } from '@/hooks/useMedia';
 import { useMediaSize } from '@/hooks/useMediaSize';
 import { useRuntime } from '@/hooks/useRuntime';
 import { clearMedia } from '@/stores/media/mediaActions';
+import { formatMegabytes } from '@/text/formatMegabytes';
 
 export default function MediaSettingsRoute(): ReactElement {
   const runtime = useRuntime();

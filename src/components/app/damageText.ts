@@ -1,6 +1,6 @@
-import { formatCount } from '@/engines/text/format';
-import { formatDate } from '@/engines/text/formatDate';
 import { WEEK_KEY_PREFIX } from '@/storage/recordFormat';
+import { formatCount } from '@/text/format';
+import { formatDate } from '@/text/formatDate';
 import { calendarDateSchema } from '@/types/primitives';
 
 /** `progression`, `activeEnrollments` and `pastEnrollments` are keys of format version 1. */

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatCount } from '@/engines/text/format';
-import { GOAL_LABELS } from '@/engines/text/labels';
+import { formatCount } from '@/text/format';
+import { GOAL_LABELS } from '@/text/labels';
 import type { HistorySummary } from '@/types/history';
 import type { RecordSnapshot } from '@/types/records';
 

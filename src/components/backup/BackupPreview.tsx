@@ -5,11 +5,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { summarizeWeeks } from '@/engines/progress/historySummary';
-import { formatDate } from '@/engines/text/formatDate';
 import { useRecords } from '@/hooks/useRecords';
 import type { Backup } from '@/storage/backupFile';
 import type { SettingsSource } from '@/stores/backup/backupActions';
 import { hasPlan } from '@/stores/plan/planSelectors';
+import { formatDate } from '@/text/formatDate';
 
 import { BackupContents } from './BackupContents';
 import { SettingsChoiceSheet } from './SettingsChoiceSheet';

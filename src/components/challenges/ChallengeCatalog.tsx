@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsWide } from '@/components/ui/useIsWide';
-import { AREA_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
+import { AREA_LABELS } from '@/text/labels';
 import { createThemedStyles, radii, spacing, useTheme } from '@/theme';
 import { CHALLENGE_DAY_COUNT, type Area, type Challenge } from '@/types/catalog';
 

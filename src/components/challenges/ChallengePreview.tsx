@@ -11,10 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
-import { AREA_LABELS } from '@/engines/text/labels';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { getUser } from '@/stores/plan/planSelectors';
+import { AREA_LABELS } from '@/text/labels';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 
 import { ChallengeCover } from './ChallengeCover';

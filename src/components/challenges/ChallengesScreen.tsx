@@ -9,8 +9,8 @@ import { useIsWide } from '@/components/ui/useIsWide';
 import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { MAX_ACTIVE_CHALLENGE_COUNT } from '@/engines/challenges/enrollment';
 import { listFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
-import { formatCount } from '@/engines/text/format';
 import { useRecords } from '@/hooks/useRecords';
+import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 

@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatWorkoutSize } from '@/engines/text/format';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { usePace } from '@/hooks/useUser';
 import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
+import { formatWorkoutSize } from '@/text/format';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { formatChallengeWeek, formatDayKind } from './dayLabels';

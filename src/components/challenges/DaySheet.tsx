@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { StartOverButton } from '@/components/workout/StartOverButton';
 import { findTick } from '@/engines/challenges/enrollment';
-import { formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
 import { useResumableWorkout } from '@/hooks/useWorkoutDraft';
+import { formatPastDate } from '@/text/formatDate';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 import { DayExercisesCard, StartDayButton } from './DayControls';

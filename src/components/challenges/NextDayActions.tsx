@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { getDayStatus } from '@/engines/challenges/enrollment';
-import { formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
+import { formatPastDate } from '@/text/formatDate';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { ChallengeEnrollment } from '@/types/challenge';
 

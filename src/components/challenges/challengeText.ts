@@ -5,14 +5,13 @@ import {
   getUnlockDate,
 } from '@/engines/challenges/enrollment';
 import { getFinishDate } from '@/engines/challenges/finishedChallenges';
-import { formatMinutes } from '@/engines/text/format';
-import { formatPastDate, formatUpcomingDate } from '@/engines/text/formatDate';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { formatMinutes } from '@/text/format';
+import { formatPastDate, formatUpcomingDate } from '@/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Catalog, Challenge } from '@/types/catalog';
 import type { ChallengeEnrollment, StoredEnrollment } from '@/types/challenge';
 import type { WorkoutExercise } from '@/types/workout';
-
 
 export const INTENSITY_LABELS: Record<Challenge['intensity'], string> = {
   gentle: 'Gentle',

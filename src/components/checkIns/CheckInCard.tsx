@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getTrend, listSeries } from '@/engines/checkIns/results';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { CheckIn } from '@/types/checkIns';
 

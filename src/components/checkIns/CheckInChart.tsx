@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { countCompletedWeeks, listMilestoneWeeks } from '@/engines/checkIns/milestones';
 import { getTrend } from '@/engines/checkIns/results';
-import { formatCount } from '@/engines/text/format';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { formatCount } from '@/text/format';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { CheckIn } from '@/types/checkIns';
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { getTrend, listSeries } from '@/engines/checkIns/results';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
 
 import { CheckInChart } from './CheckInChart';

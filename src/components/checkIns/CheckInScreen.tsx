@@ -11,7 +11,6 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Text } from '@/components/ui/Text';
 import type { OpenCheckIn } from '@/engines/checkIns/results';
-import { formatCount } from '@/engines/text/format';
 import { findCaption } from '@/engines/track/captions';
 import { useRuntime } from '@/hooks/useRuntime';
 import {
@@ -20,6 +19,7 @@ import {
   type CheckInSession,
 } from '@/stores/checkIns/checkInSession';
 import type { TrackState } from '@/stores/track/trackState';
+import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
 
 const COUNT_FONT_SIZES = { introduction: 112, twoDigits: 208, threeDigits: 168 };

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { getMilestoneKey } from '@/engines/checkIns/milestones';
 import { listSeries } from '@/engines/checkIns/results';
-import { formatCount } from '@/engines/text/format';
-import { formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
+import { formatCount } from '@/text/format';
+import { formatPastDate } from '@/text/formatDate';
 import type { CheckIn } from '@/types/checkIns';
 
 import { CheckInChart } from './CheckInChart';

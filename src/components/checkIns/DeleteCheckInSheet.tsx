@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { formatCount } from '@/engines/text/format';
 import { useRuntime } from '@/hooks/useRuntime';
 import { deleteCheckIn } from '@/stores/checkIns/checkInActions';
+import { formatCount } from '@/text/format';
 import type { CheckIn } from '@/types/checkIns';
 
 import { formatHoldName } from './checkInText';

@@ -1,6 +1,6 @@
 import { catalog } from '@/catalog/catalog';
 import type { OpenCheckIn, Trend } from '@/engines/checkIns/results';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import type { CheckIn } from '@/types/checkIns';
 
 export function formatHoldName({ exerciseId }: CheckIn): string {

@@ -1,4 +1,4 @@
-import { AREA_LABELS } from '@/engines/text/labels';
+import { AREA_LABELS } from '@/text/labels';
 import type { ClassEffort, ClassFocus, ClassSelection, ReadyMadeId } from '@/types/classes';
 
 export const FOCUS_LABELS: Record<ClassFocus, string> = { wholeBody: 'Whole body', ...AREA_LABELS };

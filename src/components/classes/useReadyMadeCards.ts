@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { openWorkoutOverview } from '@/components/exercises/exerciseNavigation';
 import { getClassWorkout } from '@/engines/classes/classWorkout';
 import { READY_MADE_CLASSES } from '@/engines/classes/readyMadeClasses';
-import { formatMinutes } from '@/engines/text/format';
 import { isAllowed, type User } from '@/engines/training/user';
 import { getCoverExerciseId } from '@/engines/workout/coverExercise';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { useUser } from '@/hooks/useUser';
+import { formatMinutes } from '@/text/format';
 import { READY_MADE_IDS, type ReadyMadeId } from '@/types/classes';
 
 import { EFFORT_LABELS, READY_MADE_TEXTS } from './classText';

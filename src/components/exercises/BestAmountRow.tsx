@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatAmount } from '@/engines/text/format';
 import { useRecords } from '@/hooks/useRecords';
+import { formatAmount } from '@/text/format';
 import type { Exercise } from '@/types/catalog';
 
 /** Opens the exercise's chart. It is absent until she has finished the exercise once. */

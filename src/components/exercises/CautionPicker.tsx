@@ -6,10 +6,10 @@ import { Banner } from '@/components/ui/Banner';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Text } from '@/components/ui/Text';
 import { countAllowedExercises } from '@/engines/exercises/exclusion';
-import { CAUTION_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setCaution } from '@/stores/exercises/preferenceActions';
+import { CAUTION_LABELS } from '@/text/labels';
 import { spacing } from '@/theme';
 import { CAUTIONS } from '@/types/catalog';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { searchExercises } from '@/engines/exercises/search';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
 
 interface LibraryEmptyStateProps {

@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { searchExercises } from '@/engines/exercises/search';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
 import type { Area } from '@/types/catalog';
 

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { hasQuickVersion } from '@/engines/builder/quickWorkout';
-import { formatUpcomingDate } from '@/engines/text/formatDate';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useToday } from '@/hooks/useToday';
 import { useUser } from '@/hooks/useUser';
 import type { WorkoutOverview } from '@/stores/exercises/workoutOverview';
+import { formatUpcomingDate } from '@/text/formatDate';
 import { spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 

@@ -5,7 +5,7 @@ import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatSets } from '@/engines/text/format';
+import { formatSets } from '@/text/format';
 import type { WorkoutExercise } from '@/types/workout';
 
 interface WorkoutExerciseListProps {

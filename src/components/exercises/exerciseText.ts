@@ -1,7 +1,7 @@
 import type { Shortfall, ShortfallReason } from '@/engines/builder/shortfall';
 import type { Exclusion } from '@/engines/exercises/exclusion';
-import { formatList } from '@/engines/text/format';
-import { AREA_LABELS, CAUTION_LABELS } from '@/engines/text/labels';
+import { formatList } from '@/text/format';
+import { AREA_LABELS, CAUTION_LABELS } from '@/text/labels';
 import { CAUTIONS, type Caution, type Exercise } from '@/types/catalog';
 
 const SHORTFALL_TEXTS: Record<ShortfallReason, string> = {

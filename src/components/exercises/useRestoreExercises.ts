@@ -1,9 +1,9 @@
 import { catalog } from '@/catalog/catalog';
 import { showToast } from '@/components/ui/Toast';
 import { getExclusion } from '@/engines/exercises/exclusion';
-import { formatCount } from '@/engines/text/format';
 import { useRuntime } from '@/hooks/useRuntime';
 import { restoreExercises } from '@/stores/exercises/preferenceActions';
+import { formatCount } from '@/text/format';
 import type { Exercise } from '@/types/catalog';
 
 import { formatCautions } from './exerciseText';

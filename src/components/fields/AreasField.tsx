@@ -9,7 +9,7 @@ import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { useIsWide } from '@/components/ui/useIsWide';
-import { AREA_LABELS } from '@/engines/text/labels';
+import { AREA_LABELS } from '@/text/labels';
 import { spacing } from '@/theme';
 import { AREAS, type Area } from '@/types/catalog';
 

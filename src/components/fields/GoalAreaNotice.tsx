@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { isGoalTrained } from '@/engines/programme/target';
-import { AREA_LABELS, GOAL_LABELS } from '@/engines/text/labels';
+import { AREA_LABELS, GOAL_LABELS } from '@/text/labels';
 import type { Area } from '@/types/catalog';
 import type { Goal } from '@/types/profile';
 

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Text } from '@/components/ui/Text';
-import { GOAL_LABELS } from '@/engines/text/labels';
+import { GOAL_LABELS } from '@/text/labels';
 import { GOALS, type Goal } from '@/types/profile';
 
 import type { AnswerValues } from './answerValues';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { LEVEL_LABELS } from '@/engines/text/labels';
+import { LEVEL_LABELS } from '@/text/labels';
 import { LEVELS, type Level } from '@/types/profile';
 
 import type { AnswerValues } from './answerValues';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import { parseHeight, parseWeight, type MeasurementValues } from '@/engines/profile/measurements';
-import { switchUnitSystem } from '@/engines/profile/switchUnitSystem';
 import { spacing } from '@/theme';
 import type { UnitSystem } from '@/types/profile';
 
 import { LabelledField } from './LabelledField';
+import { parseHeight, parseWeight, type MeasurementValues } from './measurements';
+import { switchUnitSystem } from './switchUnitSystem';
 
 const UNIT_SYSTEM_OPTIONS = [
   { value: 'metric', title: 'Metric' },

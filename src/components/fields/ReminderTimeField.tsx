@@ -7,7 +7,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
-import { formatTime } from '@/engines/text/formatDate';
+import { formatTime } from '@/text/formatDate';
 import { spacing } from '@/theme';
 import type { TimeOfDay } from '@/types/calendar';
 

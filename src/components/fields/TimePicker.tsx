@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { getTimeOfDay, toReferenceInstant } from '@/engines/profile/timeOfDay';
-import { formatTime } from '@/engines/text/formatDate';
+import { formatTime } from '@/text/formatDate';
 import { useTheme } from '@/theme';
 import type { TimeOfDay } from '@/types/calendar';
 

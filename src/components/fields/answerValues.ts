@@ -1,6 +1,7 @@
-import { getMeasurementValues, type MeasurementValues } from '@/engines/profile/measurements';
 import type { TimeOfDay } from '@/types/calendar';
 import type { OnboardingDraft, PlanAnswers } from '@/types/profile';
+
+import { getMeasurementValues, type MeasurementValues } from './measurements';
 
 /**
  * The form values of every field in this directory. A field finds its form through react-hook-form's

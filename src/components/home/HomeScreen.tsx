@@ -10,10 +10,10 @@ import { useRecapPrompt } from '@/components/recap/useRecapPrompt';
 import { Screen } from '@/components/ui/Screen';
 import type { HomeState } from '@/engines/home/homeState';
 import { countActiveDays } from '@/engines/progress/activeDays';
-import { formatCount } from '@/engines/text/format';
 import { useHomeState } from '@/hooks/useHomeState';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { formatCount } from '@/text/format';
 
 import { ActiveChallenges } from './ActiveChallenges';
 import { DoneHero } from './DoneHero';

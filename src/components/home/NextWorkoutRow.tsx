@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { PictureRow } from '@/components/ui/PictureRow';
-import { formatWorkoutSize } from '@/engines/text/format';
-import { formatUpcomingDay } from '@/engines/text/formatDate';
 import { useDueDate } from '@/hooks/useHomeState';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { formatWorkoutSize } from '@/text/format';
+import { formatUpcomingDay } from '@/text/formatDate';
+import { formatWorkoutName } from '@/text/workoutNames';
 
 export function NextWorkoutRow(): ReactElement {
   const today = useToday();

@@ -4,10 +4,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
+import { listResumableExtraWorkouts } from '@/engines/workout/openWorkouts';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useToday } from '@/hooks/useToday';
-import { listResumableExtraWorkouts } from '@/stores/workout/workoutSelectors';
 
 import { formatResumePosition } from './workoutText';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { Badge } from '@/components/ui/Badge';
-import { formatAreas, formatWorkoutSize } from '@/engines/text/format';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
+import { formatAreas, formatWorkoutSize } from '@/text/format';
+import { formatWorkoutName } from '@/text/workoutNames';
 import type { PlannedWorkout } from '@/types/programme';
 
 import { HeroActions } from './HeroActions';

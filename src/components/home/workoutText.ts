@@ -1,5 +1,5 @@
-import { formatDate } from '@/engines/text/formatDate';
 import { findResumeExercise } from '@/engines/workout/workout';
+import { formatDate } from '@/text/formatDate';
 import type { Workout } from '@/types/workout';
 
 /** Returns "Pick up at exercise 4 of 10". */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate } from '@/text/formatDate';
 import { spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 

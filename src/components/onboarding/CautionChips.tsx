@@ -6,10 +6,10 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { CAUTION_LABELS } from '@/engines/text/labels';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setCaution } from '@/stores/exercises/preferenceActions';
+import { CAUTION_LABELS } from '@/text/labels';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { CAUTIONS } from '@/types/catalog';
 

@@ -6,7 +6,7 @@ import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
-import { formatCount, formatSets } from '@/engines/text/format';
+import { formatCount, formatSets } from '@/text/format';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { WorkoutExercise } from '@/types/workout';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/engines/text/format';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatCount } from '@/text/format';
+import { formatDate } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 

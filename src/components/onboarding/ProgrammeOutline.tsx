@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { PHASE_DESCRIPTIONS } from '@/components/programme/programmeText';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { ProgrammeWeek } from '@/engines/programme/position';
+import { PHASE_LABELS } from '@/text/workoutNames';
 import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 import { PHASES } from '@/types/programme';

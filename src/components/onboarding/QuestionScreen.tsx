@@ -3,12 +3,12 @@ import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { getAnswerValues, type AnswerValues } from '@/components/fields/answerValues';
+import { parseMeasurements } from '@/components/fields/measurements';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { parseMeasurements } from '@/engines/profile/measurements';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useOnboardingDraft, useOnboardingStep } from '@/hooks/useOnboarding';
 import { useSystemBack } from '@/hooks/useSystemBack';

@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { DAYS_PER_WEEK, getWeekDay, getWeekStart, listDates } from '@/engines/calendar/dates';
-import { formatCount } from '@/engines/text/format';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatCount } from '@/text/format';
+import { formatDate } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Plan } from '@/types/plan';
 

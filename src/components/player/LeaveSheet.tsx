@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { formatCount } from '@/engines/text/format';
 import { hasReachedCompletion } from '@/engines/workout/workout';
 import { useToday } from '@/hooks/useToday';
+import { formatCount } from '@/text/format';
 import type { CalendarDate } from '@/types/calendar';
 import type { Workout } from '@/types/workout';
 

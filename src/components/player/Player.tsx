@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { goBack } from '@/components/ui/navigation';
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
+import { findWorkoutToRate } from '@/engines/workout/openWorkouts';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
-import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import type { Workout } from '@/types/workout';
 
 import { LeaveSheet } from './LeaveSheet';

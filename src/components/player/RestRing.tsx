@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { formatCount } from '@/engines/text/format';
 import { isAudible } from '@/stores/player/playerState';
+import { formatCount } from '@/text/format';
 import { useTheme } from '@/theme';
 
 import { LargeNumber } from './LargeNumber';

@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatSets } from '@/engines/text/format';
 import { omitFinishedSets } from '@/engines/workout/playerProgress';
 import { countMissingExercises, listSkippedExercises } from '@/engines/workout/workout';
+import { formatSets } from '@/text/format';
 import { spacing } from '@/theme';
 
 import { usePlayerController, usePlayerState } from './usePlayer';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { formatAmount, formatSets } from '@/engines/text/format';
 import type { ExerciseSegment } from '@/engines/workout/segments';
+import { formatAmount, formatSets } from '@/text/format';
 import { sizes, spacing } from '@/theme';
 
 import { fitText } from './fitText';

@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/engines/text/format';
 import type { TimelineExercise } from '@/engines/workout/segments';
+import { formatCount } from '@/text/format';
 import { durationsMs, spacing } from '@/theme';
 
 import { LargeNumber } from './LargeNumber';

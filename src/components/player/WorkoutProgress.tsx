@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
-import { formatMinutes } from '@/engines/text/format';
 import type { Segment } from '@/engines/workout/segments';
+import { formatMinutes } from '@/text/format';
 import { createThemedStyles, durationsMs, radii, spacing } from '@/theme';
 
 import { usePlayerState } from './usePlayer';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
+import { PHASE_LABELS } from '@/text/workoutNames';
 import { createThemedStyles, radii, sizes, spacing, type ColorName } from '@/theme';
 import { PHASES } from '@/types/programme';
 

@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/Column';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { ProgrammePosition } from '@/engines/programme/position';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate } from '@/text/formatDate';
 import { createThemedStyles, spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { PHASE_LABELS } from '@/text/workoutNames';
 import { sizes, spacing } from '@/theme';
 
 import { formatWeekPosition } from './programmeText';

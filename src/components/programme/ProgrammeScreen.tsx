@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useIsWide } from '@/components/ui/useIsWide';
-import { GOAL_LABELS } from '@/engines/text/labels';
 import { usePlanRecords } from '@/hooks/useRecords';
+import { GOAL_LABELS } from '@/text/labels';
 
 import { PathSteps } from './PathSteps';
 import { PhaseWeeks } from './PhaseWeeks';

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardHeading } from '@/components/ui/CardHeading';
 import { suggestSecondArea } from '@/engines/programme/secondArea';
-import { AREA_LABELS } from '@/engines/text/labels';
 import { useUser } from '@/hooks/useUser';
+import { AREA_LABELS } from '@/text/labels';
 
 export function SecondAreaCard(): ReactElement | null {
   const area = suggestSecondArea(useUser());

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PHASE_LABELS } from '@/catalog/workoutNames';
 import { Text } from '@/components/ui/Text';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
+import { PHASE_LABELS } from '@/text/workoutNames';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import { PHASES } from '@/types/programme';
-
 
 function WeekBar({ week }: { week: ProgrammeWeek }): ReactElement {
   const styles = useStyles();

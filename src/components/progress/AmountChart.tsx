@@ -13,7 +13,7 @@ import {
   type PlotPoint,
 } from '@/engines/progress/chartLayout';
 import { reduceSeries, type Series, type SeriesSummary } from '@/engines/progress/series';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate } from '@/text/formatDate';
 import { textStyles, useTheme } from '@/theme';
 
 export const MAX_CHART_POINT_COUNT = 48;

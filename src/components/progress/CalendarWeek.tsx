@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarDay } from '@/engines/progress/monthCalendar';
-import { formatDate, formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
+import { formatDate, formatPastDate } from '@/text/formatDate';
 import { createThemedStyles, radii, sizes } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 

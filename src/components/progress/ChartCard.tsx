@@ -6,8 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { summarizeSeries, type Series, type SeriesSummary } from '@/engines/progress/series';
-import { formatPastDate } from '@/engines/text/formatDate';
 import { useToday } from '@/hooks/useToday';
+import { formatPastDate } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { getYear, listMonthStarts } from '@/engines/calendar/months';
 import type { MonthRange } from '@/engines/progress/monthCalendar';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate } from '@/text/formatDate';
 import { spacing } from '@/theme';
 import type { CalendarDate } from '@/types/calendar';
 

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { listWeekStripDays, type WeekStripDay } from '@/engines/progress/weekStrip';
-import { formatDate } from '@/engines/text/formatDate';
 import { usePlanRecords, useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { formatDate } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 /** Seven columns share the width, so their text scales less than body text. */

@@ -1,12 +1,11 @@
 import { getAmountRange } from '@/engines/progress/chartLayout';
 import type { ExerciseTrend } from '@/engines/progress/exerciseTrends';
 import { summarizeSeries, type Series, type SeriesPoint } from '@/engines/progress/series';
-import { formatAmount, formatCount, formatMinutes } from '@/engines/text/format';
-import { formatDate } from '@/engines/text/formatDate';
-import { RATING_LABELS } from '@/engines/text/labels';
+import { formatAmount, formatCount, formatMinutes } from '@/text/format';
+import { formatDate } from '@/text/formatDate';
+import { RATING_LABELS } from '@/text/labels';
 import type { Exercise } from '@/types/catalog';
 import type { ExerciseLog, Workout } from '@/types/workout';
-
 
 /** Returns "Up 3", "Down 2" or "Steady". */
 export function formatChange(change: number): string {

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
-import { RATING_LABELS } from '@/engines/text/labels';
+import { RATING_LABELS } from '@/text/labels';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 import type { Rating } from '@/types/workout';
 

@@ -12,10 +12,10 @@ import { Divider } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntrance } from '@/components/ui/useEntrance';
-import { formatAmount } from '@/engines/text/format';
 import type { AmountChange } from '@/engines/training/amounts';
 import { useToday } from '@/hooks/useToday';
 import type { RatingResult } from '@/stores/workout/ratingSelectors';
+import { formatAmount } from '@/text/format';
 import { durationsMs, spacing } from '@/theme';
 
 import { getRatingSummary } from './ratingSummary';

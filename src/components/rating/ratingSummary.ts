@@ -1,7 +1,7 @@
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import { formatPastDate } from '@/engines/text/formatDate';
-import { RATING_LABELS } from '@/engines/text/labels';
 import type { RatingResult } from '@/stores/workout/ratingSelectors';
+import { formatPastDate } from '@/text/formatDate';
+import { RATING_LABELS } from '@/text/labels';
 import type { CalendarDate } from '@/types/calendar';
 import type { Rating, Workout } from '@/types/workout';
 

@@ -1,8 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { findWorkoutToRate } from '@/engines/workout/openWorkouts';
 import { useRecords } from '@/hooks/useRecords';
-import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 
 /** Opens a pending rating whenever the calling screen has the focus. Returns whether one exists. */
 export function useRatingPrompt(): boolean {

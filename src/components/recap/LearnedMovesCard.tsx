@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 

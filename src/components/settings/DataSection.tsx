@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/ListCard';
-import { formatMegabytes } from '@/engines/text/formatMegabytes';
 import { useMediaSize } from '@/hooks/useMediaSize';
 import { usePlanRecords } from '@/hooks/useRecords';
+import { formatMegabytes } from '@/text/formatMegabytes';
 
 import { LinkRow } from './LinkRow';
 import { formatMeasurements } from './settingsLabels';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/ListCard';
-import { formatAreas } from '@/engines/text/format';
-import { GOAL_LABELS, LEVEL_LABELS } from '@/engines/text/labels';
 import { usePlanRecords } from '@/hooks/useRecords';
+import { formatAreas } from '@/text/format';
+import { GOAL_LABELS, LEVEL_LABELS } from '@/text/labels';
 
 import { LinkRow } from './LinkRow';
 import { ReminderRows } from './ReminderRows';

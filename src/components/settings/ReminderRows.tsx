@@ -7,12 +7,12 @@ import { Divider } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatTime } from '@/engines/text/formatDate';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
 import { switchReminder } from '@/stores/settings/settingsActions';
+import { formatTime } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { LinkRow } from './LinkRow';

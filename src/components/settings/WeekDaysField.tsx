@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { WEEK_DAYS } from '@/engines/calendar/dates';
-import { formatCount } from '@/engines/text/format';
+import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
 import type { WeekDay } from '@/types/calendar';
 import { SESSIONS_PER_WEEK_OPTIONS } from '@/types/profile';

@@ -1,5 +1,5 @@
+import { getMeasurementValues, type Measurements } from '@/components/fields/measurements';
 import { WEEK_DAYS } from '@/engines/calendar/dates';
-import { getMeasurementValues, type Measurements } from '@/engines/profile/measurements';
 import type { WeekDay } from '@/types/calendar';
 
 const WEEK_DAY_NAMES = [

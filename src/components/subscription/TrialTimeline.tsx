@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { toCalendarDate } from '@/engines/calendar/dates';
 import { getCancellationDeadline, getTrialEnd } from '@/engines/subscription/trial';
-import { formatDate } from '@/engines/text/formatDate';
+import { formatDate } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Product } from '@/types/subscription';
 

@@ -2,8 +2,8 @@ import { countDaysBetween, toCalendarDate } from '@/engines/calendar/dates';
 import { getTimeOfDay } from '@/engines/profile/timeOfDay';
 import { hasLapsed } from '@/engines/subscription/entitlement';
 import { getCancellationDeadline } from '@/engines/subscription/trial';
-import { formatCount } from '@/engines/text/format';
-import { formatDate, formatTime } from '@/engines/text/formatDate';
+import { formatCount } from '@/text/format';
+import { formatDate, formatTime } from '@/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
 import type { Entitlement, Product } from '@/types/subscription';
 

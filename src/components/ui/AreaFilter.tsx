@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AREA_LABELS } from '@/engines/text/labels';
+import { AREA_LABELS } from '@/text/labels';
 import { sizes, spacing } from '@/theme';
 import { AREAS, type Area } from '@/types/catalog';
 

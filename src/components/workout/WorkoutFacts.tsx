@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { catalog } from '@/catalog/catalog';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatCount, formatMinutes } from '@/engines/text/format';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { usePace } from '@/hooks/useUser';
+import { formatCount, formatMinutes } from '@/text/format';
 import { spacing } from '@/theme';
 import type { WorkoutExercise } from '@/types/workout';
 

@@ -1,7 +1,7 @@
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { formatClassTitle } from '@/components/classes/classText';
-import { formatAreas } from '@/engines/text/format';
+import { formatAreas } from '@/text/format';
+import { formatWorkoutName } from '@/text/workoutNames';
 import type { WorkoutSource } from '@/types/workout';
 
 /** History can name a challenge that the catalog lacks. */

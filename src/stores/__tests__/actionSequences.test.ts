@@ -6,6 +6,7 @@ import { summarizeWeeks } from '@/engines/progress/historySummary';
 import { listSwapOptions } from '@/engines/swaps/swap';
 import { isAllowed } from '@/engines/training/user';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { findWorkoutToRate } from '@/engines/workout/openWorkouts';
 import { parseBackup, serializeBackup } from '@/storage/backupFile';
 import { createSnapshot } from '@/stores/backup/backupActions';
 import {
@@ -26,7 +27,6 @@ import { getUser } from '@/stores/plan/planSelectors';
 import { answerWelcomeBack } from '@/stores/plan/welcomeBackActions';
 import { rateWorkout } from '@/stores/workout/ratingActions';
 import { dispatchWorkoutEvent, expireWorkouts } from '@/stores/workout/workoutActions';
-import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import { AREAS, CAUTIONS } from '@/types/catalog';
 import { GOALS, LEVELS, SESSION_MINUTES_OPTIONS } from '@/types/profile';
 import { RATINGS } from '@/types/workout';

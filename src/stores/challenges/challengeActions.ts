@@ -9,9 +9,9 @@ import {
 import { getCreditedDate, loadTicks } from '@/engines/challenges/enrollmentHistory';
 import { getTickChanges, getUndoChanges, updateEnrollment } from '@/engines/challenges/tickChanges';
 import { putWeeklyTarget } from '@/engines/progress/weekStreak';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import type { Runtime } from '@/stores/runtime';
 import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
-import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import type { ChallengeEnrollment } from '@/types/challenge';
 
 function findActiveEnrollment(

@@ -3,10 +3,10 @@ import * as preferenceChanges from '@/engines/exercises/preferenceChanges';
 import { listExclusionEvents } from '@/engines/swaps/startedWorkout';
 import { getSwappedPreferences, swapInPlan, type Swap } from '@/engines/swaps/swap';
 import { applyStepBack, findStepBack } from '@/engines/training/steps';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import { getUser, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
 import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
-import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { CAUTIONS, type Caution } from '@/types/catalog';
 import type { RecordChanges } from '@/types/records';
 

@@ -2,14 +2,14 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { catalog } from '@/catalog/catalog';
 import { findNextDayNumber } from '@/engines/challenges/enrollment';
+import { createDraftRequest, createWorkoutRequest } from '@/engines/script/createRequest';
+import { findResumableWorkout } from '@/engines/workout/openWorkouts';
 import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { hasPlan } from '@/stores/plan/planSelectors';
-import { createDraftRequest, createWorkoutRequest } from '@/stores/player/timelineRequest';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
-import { findResumableWorkout } from '@/stores/workout/workoutSelectors';
 
 import { loadMediaFiles } from './mediaActions';
 import { downloadMedia } from './mediaDownloads';

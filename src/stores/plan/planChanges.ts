@@ -1,8 +1,5 @@
-import { advancePlan } from '@/engines/programme/lifeCycle';
 import { refreshPlan, type PlanState } from '@/engines/programme/refreshPlan';
-import { recordWorkout } from '@/engines/training/recordWorkout';
 import type { RecordChanges, Records } from '@/types/records';
-import type { Workout } from '@/types/workout';
 
 import { getUser, hasPlan, type PlanRecords } from './planSelectors';
 
@@ -16,13 +13,4 @@ export function getRefreshChanges(before: Records, after: Records): RecordChange
   if (!hasPlan(after)) return {};
   const plan = refreshPlan(getPlanState(hasPlan(before) ? before : after), getPlanState(after));
   return plan === after.plan ? {} : { plan };
-}
-
-/** Returns what `workout` earns when it becomes completed or skipped. */
-export function getTrainingChanges({ plan, training }: Records, workout: Workout): RecordChanges {
-  const { source, status } = workout;
-  const changes = { training: recordWorkout(training, workout) };
-  if (status !== 'completed' || source.kind !== 'plan' || source.planId !== plan?.id)
-    return changes;
-  return { ...changes, plan: advancePlan(plan, workout, training) };
 }

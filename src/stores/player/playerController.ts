@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { catalog } from '@/catalog/catalog';
+import { createWorkoutRequest } from '@/engines/script/createRequest';
 import type { TimelineRequest } from '@/engines/script/request';
 import { getPreviousItem, isResting } from '@/engines/workout/playbackState';
 import {
@@ -20,7 +21,6 @@ import type { Workout } from '@/types/workout';
 
 import { canGoToPrevious, getPlayback, type PlayerState, type PlayerStore } from './playerState';
 import { createProgressRecorder } from './progressRecorder';
-import { createWorkoutRequest } from './timelineRequest';
 
 /** Plays the remaining exercises of one workout. It needs neither a timer nor React to do so. */
 export interface PlayerController extends Pick<

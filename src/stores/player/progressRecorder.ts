@@ -1,6 +1,6 @@
+import { findOpenWorkout } from '@/engines/workout/openWorkouts';
 import type { Runtime } from '@/stores/runtime';
 import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
-import { findOpenWorkout } from '@/stores/workout/workoutSelectors';
 import type { Workout } from '@/types/workout';
 
 import type { PlayerStore } from './playerState';

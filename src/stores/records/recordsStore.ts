@@ -8,13 +8,14 @@ import { openRecordDatabase } from '@/storage/recordDatabase';
 import { getRefreshChanges } from '@/stores/plan/planChanges';
 import type { ChallengeEnrollment } from '@/types/challenge';
 import type { History, HistoryRecords, HistorySummary, HistoryWeek } from '@/types/history';
-import { DEFAULT_RECORDS, type RecordChanges, type Records } from '@/types/records';
+import {
+  DEFAULT_RECORDS,
+  type LoadedRecords,
+  type RecordChanges,
+  type Records,
+} from '@/types/records';
 
-export interface RecordsState extends Records {
-  /** A new object after each change to history, so that it works as a memo dependency. */
-  history: History;
-  /** Derived from `enrollments` and the ticks in `history`. */
-  activeEnrollments: ChallengeEnrollment[];
+export interface RecordsState extends LoadedRecords {
   /** Unless it is `written`, some changes are in memory only. `postponed` hides the notice. */
   writeStatus: 'written' | 'failed' | 'postponed';
 }

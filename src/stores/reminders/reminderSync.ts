@@ -1,10 +1,10 @@
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { getTimeOfDay } from '@/engines/profile/timeOfDay';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { listReminderDates } from '@/engines/reminders/reminderDates';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { Runtime } from '@/stores/runtime';
 import { isEntitled } from '@/stores/subscription/subscriptionSelectors';
+import { formatWorkoutName } from '@/text/workoutNames';
 import type { CalendarDate, TimeOfDay } from '@/types/calendar';
 
 import { refreshReminderPermission } from './reminderActions';

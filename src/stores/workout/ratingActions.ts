@@ -1,13 +1,13 @@
 import { catalog } from '@/catalog/catalog';
 import { applyRating } from '@/engines/training/rating';
 import { reduceWorkout } from '@/engines/workout/lifeCycle';
+import { findOpenWorkout } from '@/engines/workout/openWorkouts';
+import { getWeekWith } from '@/engines/workout/workoutChanges';
 import type { Runtime } from '@/stores/runtime';
 import type { TrainingState } from '@/types/training';
 import type { Rating, Workout } from '@/types/workout';
 
 import { findRatingResult } from './ratingSelectors';
-import { getWeekWith } from './workoutChanges';
-import { findOpenWorkout } from './workoutSelectors';
 
 /** Saves `workout` with `rating`, and `training` with its effect. */
 function saveRating(

@@ -6,12 +6,16 @@ import {
   reduceWorkout,
   type WorkoutEvent,
 } from '@/engines/workout/lifeCycle';
+import {
+  findOpenWorkout,
+  findStartedWorkout,
+  listOpenWorkouts,
+} from '@/engines/workout/openWorkouts';
 import { hasProgress } from '@/engines/workout/workout';
+import { getEndChanges, getWeekWith, getWeekWithout } from '@/engines/workout/workoutChanges';
 import type { Runtime } from '@/stores/runtime';
 import type { Workout, WorkoutDraft } from '@/types/workout';
 
-import { getEndChanges, getWeekWith, getWeekWithout } from './workoutChanges';
-import { findOpenWorkout, findStartedWorkout, listOpenWorkouts } from './workoutSelectors';
 
 function saveEvent(runtime: Runtime, workoutId: string, event: WorkoutEvent): void {
   const { clock } = runtime.services;

@@ -1,5 +1,5 @@
 import { catalog } from '@/catalog/catalog';
-import { formatWorkoutName } from '@/catalog/workoutNames';
+import { formatWorkoutName } from '@/text/workoutNames';
 import { AREAS } from '@/types/catalog';
 import { playProgramme } from '@dev/testing/playProgramme';
 import { createTestPlan, createUser, listIds } from '@dev/testing/programmeFixtures';

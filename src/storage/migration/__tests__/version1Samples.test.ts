@@ -2,12 +2,12 @@ import { listFinishedEnrollments } from '@/engines/challenges/finishedChallenges
 import { countActiveDays } from '@/engines/progress/activeDays';
 import { listExerciseTrends } from '@/engines/progress/exerciseTrends';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
+import { findResumableWorkout, findWorkoutToRate } from '@/engines/workout/openWorkouts';
 import { createStoreWith, readScenarioSample } from '@/storage/__tests__/sampleRecords';
 import totalsByScenario from '@/storage/__tests__/samples/version1/totals.json';
 import { parseBackup } from '@/storage/backupFile';
 import { importBackup } from '@/stores/backup/backupActions';
 import { createRecordsStore } from '@/stores/records/recordsStore';
-import { findResumableWorkout, findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 
 /** The date on which the samples were written. */

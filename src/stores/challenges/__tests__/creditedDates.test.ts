@@ -1,7 +1,7 @@
 import { formatFinishDate } from '@/components/challenges/challengeText';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import { listJustFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
-import { listResumableExtraWorkouts } from '@/stores/workout/workoutSelectors';
+import { listResumableExtraWorkouts } from '@/engines/workout/openWorkouts';
 import { endTrack } from '@dev/scenarios/simulation';
 import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
 import { createTestRuntime } from '@dev/testing/testEnvironment';

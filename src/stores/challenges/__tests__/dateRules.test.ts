@@ -5,8 +5,8 @@ import { getMonthStart } from '@/engines/calendar/months';
 import { DAY_NUMBERS, getDayStatus } from '@/engines/challenges/enrollment';
 import { listCalendarWeeks } from '@/engines/progress/monthCalendar';
 import { listWeekStripDays } from '@/engines/progress/weekStrip';
-import { formatDate } from '@/engines/text/formatDate';
 import { createRuntime } from '@/stores/createRuntime';
+import { formatDate } from '@/text/formatDate';
 import {
   createZonedRuntime,
   getDateInZone,

@@ -1,7 +1,7 @@
 import { catalog } from '@/catalog/catalog';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import { listRemainingExercises } from '@/engines/workout/workout';
 import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
-import { listOpenWorkouts } from '@/stores/workout/workoutSelectors';
 import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { createPlanRuntime, listNextIds, playExercises } from '@dev/testing/workoutHelpers';

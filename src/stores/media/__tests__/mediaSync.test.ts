@@ -1,10 +1,10 @@
 import { catalog } from '@/catalog/catalog';
+import { createDraftRequest } from '@/engines/script/createRequest';
 import { buildTimeline } from '@/engines/workout/timeline';
 import { ApiError } from '@/services/api/api';
 import { listClipKeys, listMusicKeys, listVideoKeys } from '@/stores/media/mediaKeys';
 import { startMediaSync } from '@/stores/media/mediaSync';
 import { createPlayerController } from '@/stores/player/playerController';
-import { createDraftRequest } from '@/stores/player/timelineRequest';
 import { updateCoachSettings } from '@/stores/settings/settingsActions';
 import { startWorkout } from '@/stores/workout/workoutActions';
 import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';

@@ -1,8 +1,8 @@
+import { findWorkoutToRate } from '@/engines/workout/openWorkouts';
 import { listExerciseLogs } from '@/engines/workout/workout';
 import { startCalendarSync } from '@/stores/calendar/calendarSync';
 import { createRuntime } from '@/stores/createRuntime';
 import { rateWorkout } from '@/stores/workout/ratingActions';
-import { findWorkoutToRate } from '@/stores/workout/workoutSelectors';
 import {
   BRIDGE,
   EXERCISE_SECONDS,

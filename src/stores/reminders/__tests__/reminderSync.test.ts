@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 
-import { formatWorkoutName } from '@/catalog/workoutNames';
 import { changePlan } from '@/stores/plan/planActions';
 import { setReminderTime } from '@/stores/settings/settingsActions';
 import { refreshEntitlement } from '@/stores/subscription/subscriptionActions';
+import { formatWorkoutName } from '@/text/workoutNames';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 

@@ -3,8 +3,8 @@ import {
   parseHeight,
   parseMeasurements,
   parseWeight,
-} from '@/engines/profile/measurements';
-import { switchUnitSystem } from '@/engines/profile/switchUnitSystem';
+} from '@/components/fields/measurements';
+import { switchUnitSystem } from '@/components/fields/switchUnitSystem';
 
 function createValues(inputs) {
   return { ...getMeasurementValues({}), ...inputs };

@@ -1,24 +1,33 @@
 import { getTickChanges } from '@/engines/challenges/tickChanges';
+import { advancePlan } from '@/engines/programme/lifeCycle';
 import { putWorkout } from '@/engines/progress/historyWeek';
 import { putWeeklyTarget } from '@/engines/progress/weekStreak';
-import { getTrainingChanges } from '@/stores/plan/planChanges';
-import type { RecordsState } from '@/stores/records/recordsStore';
+import { recordWorkout } from '@/engines/training/recordWorkout';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
-import type { RecordChanges } from '@/types/records';
+import type { LoadedRecords, RecordChanges, Records } from '@/types/records';
 import type { Workout } from '@/types/workout';
 
-export function getWeekWith({ history, plan }: RecordsState, workout: Workout): HistoryWeek {
+export function getWeekWith({ history, plan }: LoadedRecords, workout: Workout): HistoryWeek {
   return putWeeklyTarget(putWorkout(history.getWeek(workout.date), workout), plan);
 }
 
-export function getWeekWithout({ history }: RecordsState, workout: Workout): HistoryWeek {
+export function getWeekWithout({ history }: LoadedRecords, workout: Workout): HistoryWeek {
   const week = history.getWeek(workout.date);
   return { ...week, workouts: week.workouts.filter(({ id }) => id !== workout.id) };
 }
 
+function getTrainingChanges({ plan, training }: Records, workout: Workout): RecordChanges {
+  const { source, status } = workout;
+  const changes = { training: recordWorkout(training, workout) };
+  if (status !== 'completed' || source.kind !== 'plan' || source.planId !== plan?.id) {
+    return changes;
+  }
+  return { ...changes, plan: advancePlan(plan, workout, training) };
+}
+
 function getChallengeChanges(
-  records: RecordsState,
+  records: LoadedRecords,
   workout: Workout,
   today: CalendarDate,
 ): RecordChanges {
@@ -37,7 +46,7 @@ function getChallengeChanges(
 
 /** Returns what `workout` earns when it becomes completed or skipped, whatever its source. */
 export function getEndChanges(
-  records: RecordsState,
+  records: LoadedRecords,
   workout: Workout,
   today: CalendarDate,
 ): RecordChanges {

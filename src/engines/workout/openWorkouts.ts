@@ -1,7 +1,8 @@
-import { isResumable, isSameSource, isWorkoutOpen } from '@/engines/workout/workout';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryRecords } from '@/types/history';
 import type { Workout, WorkoutSource } from '@/types/workout';
+
+import { isResumable, isSameSource, isWorkoutOpen } from './workout';
 
 export function listOpenWorkouts({ history, summary }: HistoryRecords): Workout[] {
   return summary.openWeekStarts.flatMap((weekStart) =>

@@ -1,9 +1,10 @@
 import { getClassAreas, getStillnessSeconds } from '@/engines/classes/classWorkout';
-import type { Opening, TimelineRequest } from '@/engines/script/request';
 import { getShortfallCount, listRemainingSets } from '@/engines/workout/playerProgress';
 import { hasProgress } from '@/engines/workout/workout';
-import type { RecordsState } from '@/stores/records/recordsStore';
+import type { Records } from '@/types/records';
 import type { Workout, WorkoutDraft, WorkoutSource } from '@/types/workout';
+
+import type { Opening, TimelineRequest } from './request';
 
 function getOpening(source: WorkoutSource): Opening {
   switch (source.kind) {
@@ -17,7 +18,7 @@ function getOpening(source: WorkoutSource): Opening {
 }
 
 /** Returns what the coach would say if `draft` started now. */
-export function createDraftRequest(records: RecordsState, draft: WorkoutDraft): TimelineRequest {
+export function createDraftRequest(records: Records, draft: WorkoutDraft): TimelineRequest {
   const { mode, voice, pace } = records.coach;
   return {
     exercises: draft.exercises,
@@ -32,7 +33,7 @@ export function createDraftRequest(records: RecordsState, draft: WorkoutDraft): 
 }
 
 /** Returns what the coach says for the rest of `workout`. */
-export function createWorkoutRequest(records: RecordsState, workout: Workout): TimelineRequest {
+export function createWorkoutRequest(records: Records, workout: Workout): TimelineRequest {
   const isResumed = hasProgress(workout) || workout.skippedExerciseIds.length > 0;
   return {
     ...createDraftRequest(records, workout),

@@ -1,4 +1,4 @@
-import { formatDate, formatPastDate, formatTime, setRegionalFormat } from '../formatDate';
+import { formatDate, formatPastDate, formatTime, setRegionalFormat } from '@/text/formatDate';
 
 const BRITISH = { isMonthFirst: false, uses24HourClock: true };
 const AMERICAN = { isMonthFirst: true, uses24HourClock: false };

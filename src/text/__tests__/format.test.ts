@@ -1,7 +1,6 @@
 import { catalog } from '@/catalog/catalog';
-
-import { formatAreas, formatCount, formatSets } from '../format';
-import { formatUpcomingDate } from '../formatDate';
+import { formatAreas, formatCount, formatSets } from '@/text/format';
+import { formatUpcomingDate } from '@/text/formatDate';
 
 it.each([
   [0, '0 days'],

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useRuntime } from './useRuntime';
+import { useRuntime } from '@/hooks/useRuntime';
 
 /** Opens Home when the user taps a reminder, unless a workout is playing. */
 export function useReminderTaps(): void {
