@@ -68,13 +68,17 @@ function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void
 }
 
 /** Completes the last `workoutCount` workouts that were due in the `dayCount` days before today. */
-function simulateProgramme(dayCount: number, workoutCount: number): Scenario['simulate'] {
+function simulateProgramme(
+  dayCount: number,
+  workoutCount: number,
+  rating: Rating = 'justRight',
+): Scenario['simulate'] {
   return (simulation, today) => {
     startPlan(simulation, ANSWERS, addCalendarDays(today, -dayCount));
     completeWorkouts(simulation, {
       endDate: today,
       workoutCount,
-      ratings: ['justRight'],
+      ratings: [rating],
       checkInSeconds: CHECK_IN_SECONDS,
     });
   };
@@ -141,6 +145,7 @@ export const SCENARIOS = {
   },
   'last-workout': { entitlement: 'active', simulate: simulateProgramme(60, 26) },
   'programme-finished': { entitlement: 'active', simulate: simulateProgramme(63, 27) },
+  'target-not-reached': { entitlement: 'active', simulate: simulateProgramme(63, 27, 'tooHard') },
   'goal-date-passed': { entitlement: 'active', simulate: simulateProgramme(70, 19) },
   'all-cautions': { entitlement: 'active', simulate: simulateExclusions },
   lapsed: { entitlement: 'lapsed', simulate: simulateSixWeeks },

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, pressControl, setSwitch } from '../support/fixtures';
+import { expectText, openScenario, pressControl, setSwitch } from '../support/fixtures';
 
 async function openRating(page: Page) {
   await openScenario(page, 'rating-pending');
@@ -25,10 +25,27 @@ export const homeStates: ScreenState[] = [
   { name: 'home-rest-day', open: (page) => openDaysLater(page, '1', 1) },
   { name: 'home-in-progress', open: (page) => openScenario(page, 'workout-in-progress') },
   {
-    name: 'home-goal-reached',
+    name: 'home-light-day',
     async open(page) {
-      await openScenario(page, 'history-ten-years');
-      await page.getByRole('button', { name: 'Set a new goal' }).scrollIntoViewIfNeeded();
+      await openDaysLater(page, '15', 1);
+      await pressControl(page, 'Restart gently');
+      await page.getByText('Light day').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'home-offers',
+    async open(page) {
+      await openScenario(page, 'subscribed');
+      await page.getByRole('button', { name: 'Browse exercises' }).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'home-goal-date-passed', open: (page) => openScenario(page, 'goal-date-passed') },
+  {
+    name: 'home-programme-finished',
+    async open(page) {
+      await openScenario(page, 'programme-finished');
+      await pressControl(page, 'Not just yet');
+      await expectText(page, 'You finished your programme');
     },
   },
   {

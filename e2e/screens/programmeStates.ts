@@ -1,10 +1,16 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, pressControl } from '../support/fixtures';
+import type { ScenarioName } from '../../dev/scenarios/scenarios';
+import { expectText, openScenario, pressControl } from '../support/fixtures';
 import { openOnboardingStep } from '../support/onboarding';
 
 const path = '/programme';
+
+async function openRecap(page: Page, scenario: ScenarioName) {
+  await openScenario(page, scenario);
+  await expectText(page, 'Start your next programme');
+}
 
 export const programmeStates: ScreenState[] = [
   { name: 'programme-first-day', open: (page) => openScenario(page, 'subscribed', { path }) },
@@ -32,5 +38,13 @@ export const programmeStates: ScreenState[] = [
       await expect(page.getByRole('button', { name: 'Add glutes' })).toBeVisible();
     },
   },
-  { name: 'programme-recap', open: (page) => openScenario(page, 'programme-finished') },
+  {
+    name: 'programme-goal-date-passed',
+    open: (page) => openScenario(page, 'goal-date-passed', { path }),
+  },
+  { name: 'programme-recap', open: (page) => openRecap(page, 'programme-finished') },
+  {
+    name: 'programme-recap-target-not-reached',
+    open: (page) => openRecap(page, 'target-not-reached'),
+  },
 ];

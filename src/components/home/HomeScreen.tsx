@@ -64,12 +64,9 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
       overlapsHero={isDone}
     >
       <JustFinishedChallenges />
-      <LastRating />
+      <LastRating variant="result" />
       <UnfinishedWorkouts />
       <PlanSuggestions />
-      <ProgrammeNotice />
-      <LessonOffer />
-      <CheckInOffer />
       <WeekCard
         title={activeDayCount > 0 ? formatCount(activeDayCount, 'active day') : 'This week'}
         formatDetail={(weekCount) =>
@@ -77,9 +74,13 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
         }
       />
       {isDone && <NextWorkoutRow />}
-      <ClassesRow />
+      <ProgrammeNotice />
       <SignInPrompt />
+      <ClassesRow />
       <ActiveChallenges />
+      <LessonOffer />
+      <CheckInOffer />
+      <LastRating variant="row" />
       <HomeShortcuts />
     </Screen>
   );

@@ -6,13 +6,16 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { hasQuickVersion } from '@/engines/builder/quickWorkout';
 import { useHomeState } from '@/hooks/useHomeState';
+import { useRecords } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
 import { usePlanDraft } from '@/hooks/useWorkoutDraft';
+import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
 
 export function HomeShortcuts(): ReactElement {
   const user = useUser();
   const draft = usePlanDraft();
   const isWorkoutDue = useHomeState().kind === 'workoutDay';
+  const hasChallenge = useRecords((records) => records.activeEnrollments.length > 0);
   const [isQuickSheetOpen, setIsQuickSheetOpen] = useState(false);
 
   return (
@@ -24,6 +27,14 @@ export function HomeShortcuts(): ReactElement {
             title="Short on time?"
             description="About 5 minutes, and it still counts."
             onPress={() => setIsQuickSheetOpen(true)}
+          />
+        )}
+        {!hasChallenge && (
+          <ListRow
+            icon="flag-outline"
+            title={`Try a ${CHALLENGE_DAY_COUNT}-day challenge`}
+            description="A few extra minutes a day."
+            onPress={() => router.navigate('/challenges')}
           />
         )}
         <ListRow

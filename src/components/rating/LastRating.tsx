@@ -16,8 +16,13 @@ import { RatingOption } from './RatingOption';
 import { RatingResultCard } from './RatingResultCard';
 import { formatAnswer } from './ratingSummary';
 
-/** The latest rating's result on the day that it was given, and afterwards a row that changes it. */
-export function LastRating(): ReactElement | null {
+interface LastRatingProps {
+  /** `result` renders only on the day of the rating, and `row` only on later days. */
+  variant: 'result' | 'row';
+}
+
+/** The latest rating's result, or a row that changes it. */
+export function LastRating({ variant }: LastRatingProps): ReactElement | null {
   const runtime = useRuntime();
   const today = useToday();
   const records = useRecords(
@@ -27,7 +32,8 @@ export function LastRating(): ReactElement | null {
   );
   const result = useMemo(() => records && findRatingResult(records), [records]);
   const [isChanging, setIsChanging] = useState(false);
-  if (!result) return null;
+  const isResultVariant = variant === 'result';
+  if (!result || (result.ratedOn === today) !== isResultVariant) return null;
 
   const answer = formatAnswer(result, today);
   const openSheet = (): void => setIsChanging(true);
@@ -40,7 +46,7 @@ export function LastRating(): ReactElement | null {
 
   return (
     <>
-      {result.ratedOn === today ? (
+      {isResultVariant ? (
         <RatingResultCard result={result} onChangeAnswer={openSheet} />
       ) : (
         <ListCard>
