@@ -10,9 +10,9 @@ export default function AreasRoute(): ReactElement {
       question="areas"
       title="Where shall we focus?"
       subtitle="Choose one area or several."
+      notice={<GoalAreaFormNotice />}
     >
       <AreasField />
-      <GoalAreaFormNotice />
     </QuestionScreen>
   );
 }

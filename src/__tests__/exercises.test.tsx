@@ -133,6 +133,6 @@ describe('library', () => {
     await searchLibrary('side triceps');
 
     expect(screen.getByText('Hidden')).toBeOnTheScreen();
-    expect(screen.getByText('Left out for your wrists and shoulders')).toBeOnTheScreen();
+    expect(screen.getByText('Left out for your neck, wrists and shoulders')).toBeOnTheScreen();
   });
 });

@@ -136,7 +136,7 @@ describe('exclusions', () => {
   it('refuses to hide one of the last exercises', async () => {
     const environment = createTestRuntime();
     for (const { id } of catalog.exercises) hideExercise(environment.runtime, id);
-    await renderApp({ environment, url: '/exercise/seated-chest-expansion' });
+    await renderApp({ environment, url: '/exercise/chest-opener' });
 
     await pressControl('Hide from my workouts');
 

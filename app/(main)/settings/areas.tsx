@@ -6,9 +6,12 @@ import { PlanFormScreen } from '@/components/settings/PlanFormScreen';
 
 export default function AreasSettingsRoute(): ReactElement {
   return (
-    <PlanFormScreen title="Areas" subtitle="Every workout covers each area that you choose.">
+    <PlanFormScreen
+      title="Areas"
+      subtitle="Every workout covers each area that you choose."
+      notice={<GoalAreaFormNotice />}
+    >
       <AreasField />
-      <GoalAreaFormNotice />
     </PlanFormScreen>
   );
 }

@@ -9,9 +9,9 @@ export default function GoalSettingsRoute(): ReactElement {
     <PlanFormScreen
       title="Goal"
       subtitle="Your goal decides the move that your programme leads to."
+      notice={<GoalAreaFormNotice />}
     >
       <GoalField />
-      <GoalAreaFormNotice />
     </PlanFormScreen>
   );
 }

@@ -96,13 +96,13 @@ export function ExerciseDetailScreen({
         />
       )}
       <ExerciseInstructions exercise={exercise} />
-      <BestAmountRow exercise={exercise} />
-      <ProgressionCard exercise={exercise} />
       <StepBackButton
         exercise={exercise}
         isInWorkout={workoutExercise !== undefined}
         onSteppedBack={workoutExercise && goBack}
       />
+      <BestAmountRow exercise={exercise} />
+      <ProgressionCard exercise={exercise} />
       {exclusion.removal !== 'hidden' && (
         <Button
           title="Hide from my workouts"

@@ -64,32 +64,19 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
 
   return (
     <Screen
-      header={
-        <TopBar trailing={<View />}>
-          <Text variant="overline" align="center">
-            {formatOverline(overview, today)}
-          </Text>
-        </TopBar>
-      }
+      header={<TopBar overline={formatOverline(overview, today)} title={title} />}
       footer={<OverviewActions overview={overview} />}
     >
       <View style={styles.heading}>
-        <Text variant="headline" role="heading" align="center">
-          {title}
-        </Text>
         {planned?.name && (
-          <Text variant="label" color="accent" align="center">
+          <Text variant="label" color="accent">
             {formatAreas(planned.areas)}
             {planned.name.effort === 'light' && ' · A light day'}
           </Text>
         )}
         <WorkoutFacts exercises={exercises} stillnessSeconds={getStillnessSeconds(target)} />
-        {readyMade?.note && (
-          <Text variant="bodySmall" align="center">
-            {readyMade.note}
-          </Text>
-        )}
-        <Text variant="caption" color="textMuted" align="center">
+        {readyMade?.note && <Text variant="bodySmall">{readyMade.note}</Text>}
+        <Text variant="caption" color="textMuted">
           {startedWorkout ? 'Tap an exercise to watch it.' : 'Tap an exercise to watch or swap it.'}
         </Text>
       </View>
@@ -108,4 +95,4 @@ export function WorkoutOverviewScreen({ target }: { target: WorkoutTarget }): Re
   );
 }
 
-const styles = StyleSheet.create({ heading: { alignItems: 'center', gap: spacing.xxs } });
+const styles = StyleSheet.create({ heading: { gap: spacing.xxs } });

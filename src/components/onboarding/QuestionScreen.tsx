@@ -38,6 +38,8 @@ interface QuestionScreenProps {
   skippedAnswers?: OnboardingDraft;
   /** Runs between a valid answer and the next page. */
   onSubmit?: (values: AnswerValues) => Promise<void>;
+  /** Stays in view above the button, and can read the form. */
+  notice?: ReactNode;
   /** A field of `@/components/fields`. */
   children: ReactNode;
 }
@@ -49,6 +51,7 @@ export function QuestionScreen({
   subtitle,
   skippedAnswers,
   onSubmit,
+  notice,
   children,
 }: QuestionScreenProps): ReactElement {
   const form = useForm({ defaultValues: getAnswerValues(useOnboardingDraft()) });
@@ -106,7 +109,12 @@ export function QuestionScreen({
           />
         </TopBar>
       }
-      footer={<Button title="Next" onPress={handleNext} />}
+      footer={
+        <>
+          {notice && <FormProvider {...form}>{notice}</FormProvider>}
+          <Button title="Next" onPress={handleNext} />
+        </>
+      }
     >
       <View style={styles.heading}>
         <Text variant="headline" role="heading">

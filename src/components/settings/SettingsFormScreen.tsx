@@ -26,6 +26,8 @@ export interface SettingsFormScreenProps {
     values: SettingsValues,
     handlers: { onConfirm: () => void; onCancel: () => void },
   ) => ReactNode;
+  /** Stays in view above the button, and can read the form. */
+  notice?: ReactNode;
   /** The fields, which find the form through `FormProvider`. */
   children: ReactNode;
 }
@@ -36,6 +38,7 @@ export function SettingsFormScreen({
   subtitle,
   onSave,
   renderConfirmation,
+  notice,
   children,
 }: SettingsFormScreenProps): ReactElement {
   const { profile, plan } = usePlanRecords();
@@ -72,7 +75,12 @@ export function SettingsFormScreen({
     <Screen
       scrollRef={scrollRef}
       header={<TopBar title={title} />}
-      footer={<Button title="Save" isDisabled={!isDirty} onPress={handleSave} />}
+      footer={
+        <>
+          {notice && <FormProvider {...form}>{notice}</FormProvider>}
+          <Button title="Save" isDisabled={!isDirty} onPress={handleSave} />
+        </>
+      }
     >
       <Text color="textMuted" style={styles.subtitle}>
         {subtitle}

@@ -34,7 +34,7 @@ const BASE_MAIN_COUNT = 3;
 const MAIN_COUNT_PER_MINUTE = 0.5;
 const WARM_UP_COUNT_PER_MINUTE = 0.4;
 /** This share of a strong workout's main exercises has the first difficulty, or else the second. */
-const HARD_SHARE = 0.5;
+const HARD_SHARE = 0.4;
 const HARD_DIFFICULTIES = [3, 2];
 
 export interface BuiltWorkout {

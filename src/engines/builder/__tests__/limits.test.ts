@@ -52,6 +52,11 @@ const RULES = {
       items.filter(({ role }) => role === 'warmUp').map((item) => +(item.position === 'supine')),
     ),
   'stays within the number of exercises': ({ items, minutes }) => items.length <= 6 + 0.6 * minutes,
+  'limits the changes of position': ({ items, minutes }) =>
+    items.slice(1).filter((item, index) => item.position !== items[index].position).length <=
+    (minutes === 10 ? 4 : 5),
+  'has no main exercise with a long set when it is light': ({ mains, isLight }) =>
+    !isLight || mains.every((item) => getSetSeconds(item, item.amount) <= 80),
   'keeps warm-ups and cool-downs to their share': ({ mobility, minutes, isLight }) =>
     getWorkoutSeconds(mobility, catalog, 'normal') - 6 <= minutes * 60 * (isLight ? 0.45 : 0.25) ||
     mobility.length === 2,

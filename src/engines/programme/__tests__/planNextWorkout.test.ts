@@ -60,6 +60,16 @@ describe('phases', () => {
   });
 });
 
+it('practises the step in every workout while more steps than phases are left', () => {
+  const workouts = listWorkouts({ goal: 'belly', areas: [...AREAS] }, ['tooHard', 'justRight'], 6);
+
+  const stepCounts = workouts.map(
+    ({ all }) => all.filter(({ progressionId }) => progressionId === 'rollUp').length,
+  );
+
+  expect(stepCounts).not.toContain(0);
+});
+
 describe('light workouts', () => {
   it.each([
     [3, []],
