@@ -59,6 +59,7 @@ export function getStrictLimits(request: WorkoutRequest): Limits {
     totalSeconds,
     mobilitySeconds: Math.max(MIN_MOBILITY_LIMIT_SECONDS, mobilitySeconds),
     mobilitySetCount: Math.max(countLimits.mobilitySetCount, EFFORT_RULES[effort].mobilitySetCount),
+    flexionCount: request.maxFlexionCount ?? countLimits.flexionCount,
     supportingSeconds: 0,
     unknownDifficulty: maxUnknownDifficulty,
     exerciseCount: BASE_EXERCISE_COUNT + EXERCISE_COUNT_PER_MINUTE * minutes,

@@ -17,6 +17,8 @@ export interface WorkoutRequest {
   repeatCount?: number;
   /** An unknown exercise that is harder enters only as a required one, or at the relaxed limits. */
   maxUnknownDifficulty?: number;
+  /** Replaces the limit on loaded flexion that the length gives. */
+  maxFlexionCount?: number;
   /** Bounds on the number of sets, by exercise id. */
   setRanges?: Record<string, { min: number; max: number }>;
   /** The exercises to choose from, in place of those that are available to the user. */

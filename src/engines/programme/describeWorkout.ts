@@ -1,6 +1,6 @@
 import { listExercises, sumSeconds, toItems, type Item } from '@/engines/builder/items';
 import { findBest } from '@/engines/builder/ranking';
-import { isMain } from '@/engines/exercises/traits';
+import { hasFirstArea, isMain } from '@/engines/exercises/traits';
 import { isAvailable } from '@/engines/training/steps';
 import { isKnown, type User } from '@/engines/training/user';
 import type { Area, Exercise } from '@/types/catalog';
@@ -14,13 +14,10 @@ const MIN_FOCUS_SHARE = 0.45;
 
 type WorkoutDescription = Omit<PlannedWorkout, 'exercises' | 'swappedIn'>;
 
-/** An exercise lists the area that it works most first, and counts for its first chosen one. */
+/** A main exercise counts only for the area that it works most. */
 function getFocus(items: readonly Item[], areas: readonly Area[]): WorkoutFocus {
   const getAreaSeconds = (area: Area): number =>
-    sumSeconds(
-      items,
-      (exercise) => isMain(exercise) && exercise.areas.find((own) => areas.includes(own)) === area,
-    );
+    sumSeconds(items, (exercise) => isMain(exercise) && hasFirstArea(exercise, [area]));
   const leadingArea = findBest(areas, getAreaSeconds);
   if (leadingArea === undefined) return 'wholeBody';
   const isLeading = getAreaSeconds(leadingArea) >= MIN_FOCUS_SHARE * sumSeconds(items, isMain);

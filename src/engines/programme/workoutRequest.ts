@@ -22,6 +22,10 @@ const LIGHT_WORKOUT_INDEXES: Record<number, readonly number[]> = { 4: [2], 5: [2
 /** A new exercise is due in the first workout of a week, and again after this many. */
 const NEW_EXERCISE_INTERVAL = 3;
 const MAX_NEW_DIFFICULTY_AFTER_TOO_HARD = 1;
+/** A beginner's first workouts, beside their goal step and new exercise, start with the gentlest. */
+const GENTLE_START_WORKOUT_COUNT = 2;
+const GENTLE_START_DIFFICULTY = 1;
+const GENTLE_START_FLEXION_COUNT = 1;
 const SHORT_WORKOUT_REPEAT_COUNT = 2;
 const LONG_WORKOUT_REPEAT_COUNT = 3;
 /** Each outweighs the terms after it in the ranking of new exercises. */
@@ -149,6 +153,8 @@ export function getPlanRequest(
   const required = goalStep ? [...swappedIn, goalStep] : swappedIn;
   const needsNewExercise =
     isNewExerciseDue(stage) && required.every((exercise) => isKnown(exercise, user));
+  const isGentleStart =
+    user.answers.level === 'new' && stage.recentWorkouts.length < GENTLE_START_WORKOUT_COUNT;
   const isShort = sessionMinutes <= SHORT_WORKOUT_MINUTES;
   return {
     areas,
@@ -161,7 +167,8 @@ export function getPlanRequest(
       needsNewExercise ? rankNewExercises(stage, user) : [],
     ],
     repeatCount: isShort ? SHORT_WORKOUT_REPEAT_COUNT : LONG_WORKOUT_REPEAT_COUNT,
-    maxUnknownDifficulty: stage.maxNewDifficulty,
+    maxUnknownDifficulty: isGentleStart ? GENTLE_START_DIFFICULTY : stage.maxNewDifficulty,
+    maxFlexionCount: isGentleStart && isShort ? GENTLE_START_FLEXION_COUNT : undefined,
     setRanges: getSetRanges(stage),
   };
 }

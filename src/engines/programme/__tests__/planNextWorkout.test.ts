@@ -28,6 +28,20 @@ function listRepeats(workouts) {
 const getMaxDifficulty = (exercises) =>
   Math.max(0, ...exercises.map(({ difficulty }) => difficulty));
 
+it("keeps a beginner's first two workouts to the gentlest exercises", () => {
+  const workouts = listWorkouts(BEGINNER, ['justRight'], 2);
+
+  const counts = workouts.map(({ all }) => ({
+    harder: all.filter(({ difficulty }) => difficulty > 1).length,
+    flexion: all.filter(({ role, spine }) => role === 'main' && spine === 'flexion').length,
+  }));
+
+  expect(counts).toEqual([
+    { harder: 1, flexion: 1 },
+    { harder: 2, flexion: 1 },
+  ]);
+});
+
 describe('phases', () => {
   it('introduce difficulty 2, then 3, then 4 to a beginner', () => {
     const workouts = listWorkouts(BEGINNER);
