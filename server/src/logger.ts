@@ -4,7 +4,7 @@ interface SerializedError {
   type: string;
   code?: string;
   responseCode?: number;
-  frames?: string[];
+  stackFrames?: string[];
   cause?: SerializedError;
 }
 
@@ -24,7 +24,7 @@ function serializeError(error: unknown): SerializedError {
     type: error.constructor.name,
     code,
     responseCode,
-    frames: error.stack?.match(/(?<=^ {4}at ).+:\d+:\d+\)?$/gm) ?? undefined,
+    stackFrames: error.stack?.match(/(?<=^ {4}at ).+:\d+:\d+\)?$/gm) ?? undefined,
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

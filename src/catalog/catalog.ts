@@ -1,4 +1,5 @@
-import type { Catalog, Challenge, Exercise } from '@/types/catalog';
+import type { Challenge, Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 
 import challengesJson from './challenges.json';
 import { coachCatalog } from './coachCatalog';

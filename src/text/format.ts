@@ -1,5 +1,6 @@
 import { getWorkoutSeconds } from '@/engines/workout/durations';
-import { AREAS, type Area, type Catalog, type Exercise } from '@/types/catalog';
+import { AREAS, type Area, type Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { Pace, WorkoutExercise } from '@/types/workout';
 
 import { AREA_LABELS } from './labels';

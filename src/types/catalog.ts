@@ -1,5 +1,3 @@
-import type { CoachCatalog } from './coaching';
-
 export const AREAS = ['belly', 'glutes', 'thighs', 'arms', 'back', 'posture'] as const;
 export type Area = (typeof AREAS)[number];
 
@@ -58,17 +56,4 @@ export interface Challenge {
   weekNames: string[];
   /** One list for each of the 28 days. */
   dailyExerciseIds: string[][];
-}
-
-/** The `find` methods return undefined for an unknown id; the `get` methods throw. */
-export interface Catalog {
-  exercises: readonly Exercise[];
-  challenges: readonly Challenge[];
-  coach: CoachCatalog;
-  findExercise(exerciseId: string): Exercise | undefined;
-  getExercise(exerciseId: string): Exercise;
-  /** Returns the progression of `exercise`, easiest first. It is empty unless the role is `main`. */
-  listSteps(exercise: Exercise): readonly Exercise[];
-  findChallenge(challengeId: string): Challenge | undefined;
-  getChallenge(challengeId: string): Challenge;
 }

@@ -26,13 +26,13 @@ interface ActiveChallengeProps {
 
 /** Challenge Detail after joining. */
 export function ActiveChallenge({ challenge, enrollment }: ActiveChallengeProps): ReactElement {
-  const { leave } = useChallengeActions();
+  const { leaveChallenge } = useChallengeActions();
   const [isLeaving, setIsLeaving] = useState(false);
   const dayNumber = findNextDayNumber(enrollment, useToday());
 
   function confirmLeave(): void {
     setIsLeaving(false);
-    leave(enrollment.id);
+    leaveChallenge(enrollment.id);
   }
 
   return (

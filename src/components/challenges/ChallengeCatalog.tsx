@@ -27,7 +27,7 @@ function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
   const { cardSurface } = useTheme();
   const styles = useStyles();
   const { id, title, area, intensity, coverExerciseId } = challenge;
-  const { join } = useChallengeActions();
+  const { joinChallenge } = useChallengeActions();
   const isJoined = useRecords((records) =>
     records.activeEnrollments.some((enrollment) => enrollment.challengeId === id),
   );
@@ -50,7 +50,9 @@ function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
         label={`${buttonTitle} ${title}`}
         variant="tonal"
         icon={isJoined ? 'checkmark' : 'add'}
-        onPress={() => join(id, () => showToast(`You've joined ${title}`, 'Day 1 is ready.'))}
+        onPress={() =>
+          joinChallenge(id, () => showToast(`You've joined ${title}`, 'Day 1 is ready.'))
+        }
         style={[styles.button, isJoined && styles.joined]}
       />
     </View>

@@ -29,7 +29,7 @@ const CONTENT_HEIGHT = 400;
 export function ChallengePreview({ challenge }: { challenge: Challenge }): ReactElement {
   const records = usePlanRecords();
   const today = useToday();
-  const { join } = useChallengeActions();
+  const { joinChallenge } = useChallengeActions();
   const days = useMemo(() => {
     const user = getUser(records, today);
     return DAY_NUMBERS.map((day) => getChallengeWorkout(challenge, day, user));
@@ -39,7 +39,7 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
     <Screen
       header={<TopBar />}
       hero={<ChallengeCover challenge={challenge} contentHeight={CONTENT_HEIGHT} />}
-      footer={<Button title="Join" icon="add" onPress={() => join(challenge.id)} />}
+      footer={<Button title="Join" icon="add" onPress={() => joinChallenge(challenge.id)} />}
     >
       <Text variant="overline">
         {AREA_LABELS[challenge.area]} · {CHALLENGE_DAY_COUNT} days

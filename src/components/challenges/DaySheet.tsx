@@ -38,8 +38,8 @@ export function DaySheet({ enrollment, dayNumber, onClose }: DaySheetProps): Rea
 
   function toggleTick(): void {
     onClose();
-    if (tick) actions.undo(enrollment.id, dayNumber);
-    else actions.tick(enrollment.id, dayNumber);
+    if (tick) actions.undoTick(enrollment.id, dayNumber);
+    else actions.tickDay(enrollment.id, dayNumber);
   }
 
   return (

@@ -30,7 +30,7 @@ export function FinishedChallenge({
 }: FinishedChallengeProps): ReactElement {
   const today = useToday();
   const isFocused = useIsFocused();
-  const { join } = useChallengeActions();
+  const { joinChallenge } = useChallengeActions();
   useAnnouncement(isFocused ? TITLE : undefined);
 
   return (
@@ -50,7 +50,11 @@ export function FinishedChallenge({
             title="Find your next challenge"
             onPress={() => router.dismissTo('/challenges')}
           />
-          <Button title="Join again" variant="link" onPress={() => join(challenge.id, onJoined)} />
+          <Button
+            title="Join again"
+            variant="link"
+            onPress={() => joinChallenge(challenge.id, onJoined)}
+          />
         </>
       }
     >

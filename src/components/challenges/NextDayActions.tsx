@@ -23,7 +23,7 @@ interface NextDayActionsProps {
 export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
-  const { tick } = useChallengeActions();
+  const { tickDay } = useChallengeActions();
   const status = getDayStatus(enrollment, dayNumber, today);
   const date = useCreditedDate(enrollment, dayNumber);
   const dateText = date === today ? 'today' : formatPastDate(date, today, 'dayMonth');
@@ -44,7 +44,7 @@ export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): 
       <Button
         title={`Already done? Tick ${status === 'today' ? 'today' : `day ${dayNumber} for ${dateText}`}`}
         variant="link"
-        onPress={() => tick(enrollment.id, dayNumber)}
+        onPress={() => tickDay(enrollment.id, dayNumber)}
       />
     </>
   );

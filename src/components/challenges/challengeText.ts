@@ -9,7 +9,8 @@ import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { formatMinutes } from '@/text/format';
 import { formatPastDate, formatUpcomingDate } from '@/text/formatDate';
 import type { CalendarDate } from '@/types/calendar';
-import type { Catalog, Challenge } from '@/types/catalog';
+import type { Challenge } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { ChallengeEnrollment, StoredEnrollment } from '@/types/challenge';
 import type { WorkoutExercise } from '@/types/workout';
 

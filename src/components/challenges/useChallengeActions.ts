@@ -44,33 +44,33 @@ function showRefusal({ title, text }: Message): void {
 }
 
 interface ChallengeActions {
-  join(challengeId: string, onJoined?: () => void): void;
-  leave(enrollmentId: string): void;
-  tick(enrollmentId: string, dayNumber: number): void;
-  undo(enrollmentId: string, dayNumber: number): void;
+  joinChallenge(challengeId: string, onJoined?: () => void): void;
+  leaveChallenge(enrollmentId: string): void;
+  tickDay(enrollmentId: string, dayNumber: number): void;
+  undoTick(enrollmentId: string, dayNumber: number): void;
 }
 
 /** Returns the challenge actions with their messages and haptics. */
 export function useChallengeActions(): ChallengeActions {
   const runtime = useRuntime();
   return {
-    join: (challengeId, onJoined) => {
+    joinChallenge: (challengeId, onJoined) => {
       const refusal = joinChallenge(runtime, challengeId);
       if (refusal) return showRefusal(JOIN_REFUSALS[refusal]);
       playHaptic('success');
       AccessibilityInfo.announceForAccessibility('Joined. Day 1 is ready.');
       onJoined?.();
     },
-    leave: (enrollmentId) => {
+    leaveChallenge: (enrollmentId) => {
       leaveChallenge(runtime, enrollmentId);
       goBack();
     },
-    tick: (enrollmentId, dayNumber) => {
+    tickDay: (enrollmentId, dayNumber) => {
       tickDay(runtime, enrollmentId, dayNumber);
       playHaptic('success');
       AccessibilityInfo.announceForAccessibility(`Day ${dayNumber} ticked`);
     },
-    undo: (enrollmentId, dayNumber) => {
+    undoTick: (enrollmentId, dayNumber) => {
       const refusal = undoTick(runtime, enrollmentId, dayNumber);
       if (refusal) showRefusal(UNDO_REFUSALS[refusal]);
       else AccessibilityInfo.announceForAccessibility(`Day ${dayNumber} is open again`);

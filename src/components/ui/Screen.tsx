@@ -9,7 +9,7 @@ import { Columns } from './Columns';
 import { HeroPane, HeroPanel, type HeroColor } from './ScreenHero';
 import { TabBarPresenceContext } from './TabBarPresenceContext';
 import { Text } from './Text';
-import { ToastSlot } from './Toast';
+import { ToastOutlet } from './Toast';
 import { useIsWide } from './useIsWide';
 
 interface ScreenProps {
@@ -107,7 +107,7 @@ export function Screen({
             </Column>
           </ScrollView>
         )}
-        <ToastSlot />
+        <ToastOutlet />
         {(footer || !hasTabBar) && (
           <View style={[styles.bottomEdge, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
             {footer && <Column style={styles.footer}>{footer}</Column>}

@@ -52,7 +52,7 @@ function Toast({ message }: { message: ToastMessage }): ReactElement | null {
   const styles = useStyles();
   if (!useIsFocused()) return null;
   return (
-    <Animated.View role="alert" entering={FADE_IN} style={styles.slot}>
+    <Animated.View role="alert" entering={FADE_IN} style={styles.container}>
       <Column>
         <Touchable label={formatMessage(message)} onPress={hideToast} style={styles.toast}>
           <View style={styles.texts}>
@@ -73,13 +73,13 @@ function Toast({ message }: { message: ToastMessage }): ReactElement | null {
 }
 
 /** Where a screen shows the toast. It takes its own space, so that it covers no control. */
-export function ToastSlot(): ReactElement | null {
+export function ToastOutlet(): ReactElement | null {
   const message = useToastStore((state) => state.message);
   return message ? <Toast message={message} /> : null;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  slot: {
+  container: {
     paddingVertical: spacing.xs,
     backgroundColor: colors.page,
     boxShadow: shadows.scrollEdge,

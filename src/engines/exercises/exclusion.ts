@@ -1,5 +1,6 @@
 import { findDaySwapId, isAllowed, isHidden, type User } from '@/engines/training/user';
-import { CAUTIONS, type Catalog, type Caution, type Exercise } from '@/types/catalog';
+import { CAUTIONS, type Caution, type Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { ExercisePreferences } from '@/types/plan';
 
 /** Which of the user's choices keep an exercise out of her workouts. */

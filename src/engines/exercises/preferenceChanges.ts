@@ -1,6 +1,7 @@
 import { LEVEL_DIFFICULTY } from '@/engines/training/user';
 import type { CalendarDate } from '@/types/calendar';
-import type { Catalog, Exercise, ExerciseRole } from '@/types/catalog';
+import type { Exercise, ExerciseRole } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { ExercisePreferences } from '@/types/plan';
 
 import { isLoadedFlexion } from './traits';

@@ -1,4 +1,5 @@
-import type { Area, Catalog, Exercise } from '@/types/catalog';
+import type { Area, Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 
 import { isMain } from './traits';
 

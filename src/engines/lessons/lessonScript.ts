@@ -1,7 +1,7 @@
 import { createLine, createSpeaker } from '@/engines/script/line';
 import { addLine, createSchedule } from '@/engines/script/schedule';
 import { createScript, type Script } from '@/engines/script/script';
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { CoachVoice } from '@/types/coach';
 import type { Lesson } from '@/types/lessons';
 

@@ -1,5 +1,5 @@
 import { INTRODUCTION_SECONDS } from '@/engines/workout/durations';
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import { MAX_CHECK_IN_SECONDS } from '@/types/checkIns';
 import type { CoachVoice } from '@/types/coach';
 

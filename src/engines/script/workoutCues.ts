@@ -1,5 +1,5 @@
 import { listItems, type ExerciseSegment, type Segment } from '@/engines/workout/segments';
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 
 import { listAnnouncements, type Announcements } from './announcements';
 import { addClosing } from './closing';

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@/engines/calendar/dates';
 import type { CalendarDate } from '@/types/calendar';
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { TrainingState } from '@/types/training';
 
 import { getCurrentAmount, scaleAmount } from './amounts';

@@ -1,4 +1,4 @@
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { TrainingState } from '@/types/training';
 import type { Rating } from '@/types/workout';
 

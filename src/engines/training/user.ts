@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/types/calendar';
-import type { Catalog, Exercise } from '@/types/catalog';
+import type { Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { ExercisePreferences } from '@/types/plan';
 import type { Level, PlanAnswers } from '@/types/profile';
 import type { TrainingState } from '@/types/training';

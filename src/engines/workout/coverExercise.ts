@@ -1,4 +1,4 @@
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { WorkoutExercise } from '@/types/workout';
 
 /** Returns the exercise whose picture stands for a workout: its first main exercise, if any. */

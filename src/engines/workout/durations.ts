@@ -1,7 +1,7 @@
-import type { Catalog, Exercise } from '@/types/catalog';
+import type { Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { Pace, WorkoutExercise } from '@/types/workout';
 
-export const REP_SECONDS = 3;
 /** The rest before each exercise, the first included, in which the coach introduces it. */
 export const INTRODUCTION_SECONDS = 20;
 export const SET_REST_SECONDS: Record<Pace, number> = { normal: 10, relaxed: 20 };

@@ -1,4 +1,5 @@
-import type { Catalog, Exercise } from '@/types/catalog';
+import type { Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { Pace, WorkoutExercise } from '@/types/workout';
 
 import {

@@ -1,7 +1,7 @@
 import type { TimelineRequest } from '@/engines/script/request';
 import { createScript, type Script } from '@/engines/script/script';
 import { listWorkoutCues } from '@/engines/script/workoutCues';
-import type { Catalog } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 
 import { listBreaths, type Breath } from './breaths';
 import { listItems, listSegments, type Segment, type TimelineExercise } from './segments';

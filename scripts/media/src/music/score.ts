@@ -1,6 +1,6 @@
 /** The notation of the music loops. Every bar has four beats. */
 
-export const BEATS_PER_BAR = 4;
+const BEATS_PER_BAR = 4;
 
 export interface Part {
   /** The General MIDI program, from 0. */
