@@ -24,7 +24,6 @@ export default function BackupSettingsRoute(): ReactElement {
   const [damageText, setDamageText] = useState<string>();
 
   async function shareBackup(): Promise<void> {
-    setDamageText(undefined);
     setHasExportFailed(false);
     try {
       await exportBackup(runtime);
@@ -32,6 +31,8 @@ export default function BackupSettingsRoute(): ReactElement {
       runtime.services.errorReporter.reportError(error);
       setHasExportFailed(true);
     }
+    // Closed last, because iOS cannot present the share sheet while another is being dismissed.
+    setDamageText(undefined);
   }
 
   function checkThenShare(): void {
@@ -86,6 +87,7 @@ export default function BackupSettingsRoute(): ReactElement {
           title="Some saved data couldn't be read"
           text={`${damageText} This backup will have everything else. Keep any older backup: importing it brings lost history back.`}
           confirmTitle="Export the rest"
+          isBusy={pendingName === 'export'}
           onConfirm={() => void runTask('export', shareBackup)}
           onCancel={() => setDamageText(undefined)}
         />

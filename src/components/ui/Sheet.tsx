@@ -8,6 +8,7 @@ import { radii, sizes, spacing, useTheme } from '@/theme';
 
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+import { useDismissOnUnmount } from './useDismissOnUnmount';
 import { useSheetTapGuard } from './useTapGuard';
 
 const SCRIM_OPACITIES = { light: 0.45, dark: 0.7 };
@@ -41,9 +42,11 @@ export function Sheet({
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const isSettled = useSheetTapGuard();
+  const dismissalProps = useDismissOnUnmount();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <TrueSheet
+      {...dismissalProps}
       detents={['auto']}
       initialDetentIndex={0}
       initialDetentAnimated={!isMotionReduced}
