@@ -110,12 +110,14 @@ export const playerStates: ScreenState[] = [
     async open(page) {
       await startWorkout(page, { ...SLOW_PLAYBACK, networkType: 'none' });
       await setSwitch(page, /storage/i, 'diskFull');
+      // The records cannot be saved either, and their notice would cover the player's.
+      await page.addLocatorHandler(page.getByRole('button', { name: 'Not now' }), () =>
+        pressControl(page, 'Not now'),
+      );
       // A change of the coaching writes a new track.
       await pressControl(page, 'Sound');
       await pressControl(page, 'Brief', 'radio');
-      await pressControl(page, 'Not now');
       await pressControl(page, 'Carry on');
-      await pressControl(page, 'Not now');
       await expect(page.getByText('Your phone is out of space')).toBeVisible();
     },
   },
