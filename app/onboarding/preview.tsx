@@ -48,23 +48,27 @@ export default function PlanPreviewRoute(): ReactElement {
           </Text>
         </TopBar>
       }
+      firstColumn={
+        <>
+          <View style={styles.heading}>
+            <Text variant="display" role="heading" align="center">
+              {GOAL_LABELS[profile.goal]}
+            </Text>
+            <Text color="textMuted" align="center">
+              {formatAreas(profile.areas)} · {LEVEL_LABELS[profile.level]}
+            </Text>
+          </View>
+          <GoalAreaNotice
+            goal={profile.goal}
+            areas={profile.areas}
+            onChange={(areas) => saveAnswers({ areas })}
+          />
+          <GoalDateCard goalDate={plan.estimatedGoalDate} weekCount={weeks.length} />
+          <ProgrammeOutline weeks={weeks} target={target} />
+        </>
+      }
       footer={<Button title="Continue" onPress={openNextPage} />}
     >
-      <View style={styles.heading}>
-        <Text variant="display" role="heading" align="center">
-          {GOAL_LABELS[profile.goal]}
-        </Text>
-        <Text color="textMuted" align="center">
-          {formatAreas(profile.areas)} · {LEVEL_LABELS[profile.level]}
-        </Text>
-      </View>
-      <GoalAreaNotice
-        goal={profile.goal}
-        areas={profile.areas}
-        onChange={(areas) => saveAnswers({ areas })}
-      />
-      <GoalDateCard goalDate={plan.estimatedGoalDate} weekCount={weeks.length} />
-      <ProgrammeOutline weeks={weeks} target={target} />
       <ScheduleCard plan={plan} sessionMinutes={profile.sessionMinutes} />
       <FirstWorkout exercises={plan.nextWorkout.exercises} />
     </Screen>

@@ -16,7 +16,7 @@ export default function ReminderRoute(): ReactElement {
   return (
     <QuestionScreen
       question="reminder"
-      title="When shall we remind you?"
+      title="What time suits you?"
       subtitle="One gentle nudge around this time, on workout days only."
       onSubmit={requestPermission}
     >

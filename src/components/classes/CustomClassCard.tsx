@@ -23,7 +23,7 @@ import type { WorkoutTarget } from '@/types/plan';
 import { EFFORT_LABELS } from './classText';
 import { FocusChips } from './FocusChips';
 
-/** Below this window width, the six lengths need the card's padding to stay large enough to tap. */
+/** Below this window width, the six lengths need part of the padding and gutters to stay 48 points wide. */
 const NARROW_WIDTH = 360;
 const MINUTES_OPTIONS = CLASS_MINUTES_OPTIONS.map((value) => ({ value, title: String(value) }));
 const EFFORT_OPTIONS = CLASS_EFFORTS.map((value) => ({ value, title: EFFORT_LABELS[value] }));
@@ -75,10 +75,11 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
 export function CustomClassCard(): ReactElement {
   const runtime = useRuntime();
   const choices = useRecords((records) => records.classChoices);
-  const inset = useWindowDimensions().width < NARROW_WIDTH ? spacing.xs : spacing.md;
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const inset = isNarrow ? spacing.xs : spacing.md;
 
   return (
-    <Card style={{ gap: spacing.xs, paddingHorizontal: inset }}>
+    <Card style={[{ gap: spacing.xs, paddingHorizontal: inset }, isNarrow && styles.narrowCard]}>
       <Field label="Focus">
         <FocusChips
           inset={inset}
@@ -110,6 +111,7 @@ export function CustomClassCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  narrowCard: { marginHorizontal: -spacing.sm },
   field: { gap: spacing.xxs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xxs },
   start: { flex: 1, paddingHorizontal: spacing.xs },

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     padding: 6,
     paddingRight: spacing.sm,
   },
-  picture: { width: '42%', maxWidth: 180, borderRadius: radii.cell },
+  picture: { width: '42%', maxWidth: 150, borderRadius: radii.cell },
   texts: { flex: 1 },
 });
