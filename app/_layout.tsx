@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StorageNotices } from '@/components/app/StorageNotices';
 import { SystemTheme } from '@/components/app/SystemTheme';
 import { useStackOptions } from '@/components/app/useStackOptions';
-import { ToastTimer } from '@/components/ui/Toast';
+import { ToastHost } from '@/components/ui/Toast';
 import { useRecords } from '@/hooks/useRecords';
 import { hasPlan } from '@/stores/plan/planSelectors';
 import { fontAssets } from '@/theme';
@@ -34,7 +34,7 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
-      <ToastTimer />
+      <ToastHost />
       <StorageNotices />
     </SystemTheme>
   );

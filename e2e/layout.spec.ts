@@ -3,6 +3,9 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { waitUntilSettled } from './support/appearances';
 import { openScenario, pressControl } from './support/fixtures';
 
+/** A sheet slides in, and ignores a second tap, before it can be dismissed. */
+const SHEET_SETTLE_MS = 1000;
+
 const SMALL_PHONE = { width: 320, height: 568 };
 
 function expectWhollyInView(locator: Locator) {
@@ -52,7 +55,8 @@ test('case 73: a toast lies between the scrolling content and the tab bar', asyn
     .getByRole('button', { name: /^Join / })
     .first()
     .click();
-  await lastJoinButton.scrollIntoViewIfNeeded();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await lastJoinButton.evaluate((button) => button.scrollIntoView());
 
   const toast = (await page.getByRole('alert').boundingBox())!;
   const button = (await lastJoinButton.boundingBox())!;
@@ -63,6 +67,7 @@ test('case 73: a toast lies between the scrolling content and the tab bar', asyn
 
 test('a sheet can be dragged shut', async ({ page }) => {
   await openDiscardSheet(page);
+  await page.waitForTimeout(SHEET_SETTLE_MS);
   const { x, y, width } = (await page.getByRole('dialog').boundingBox())!;
 
   await page.mouse.move(x + width / 2, y + 10);

@@ -1,6 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type Message,
+  type MessageComponentProps,
+} from 'react-native-flash-message';
 import Animated from 'react-native-reanimated';
 import { create } from 'zustand';
 
@@ -15,53 +21,48 @@ import { FADE_IN } from './useEntrance';
 
 const TOAST_DURATION_MS = 4000;
 
-interface ToastMessage {
-  title: string;
-  text?: string;
-}
-
-const useToastStore = create<{ message?: ToastMessage }>(() => ({}));
+const useToastStore = create<{ toast?: Message }>(() => ({}));
 
 /** Shows a short message on the current screen. A tap or the timeout hides it. */
 export function showToast(title: string, text?: string): void {
-  useToastStore.setState({ message: { title, text } });
+  showMessage({ message: title, description: text });
 }
 
-function hideToast(): void {
-  useToastStore.setState({ message: undefined });
+function formatToast({ message, description }: Message): string {
+  return description ? `${message}. ${description}` : message;
 }
 
-function formatMessage({ title, text }: ToastMessage): string {
-  return text ? `${title}. ${text}` : title;
-}
-
-/** Announces each toast and hides it in time. It is mounted once, since a toast outlives screens. */
-export function ToastTimer(): null {
-  const message = useToastStore((state) => state.message);
-  useAnnouncement(message && formatMessage(message));
+/** Hands the message to `ToastOutlet`, since drawn in place it would lie over the screen's controls. */
+function ToastPortal({ message: toast }: MessageComponentProps): null {
+  useAnnouncement(formatToast(toast));
   useEffect(() => {
-    if (!message) return undefined;
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
-  useEffect(() => hideToast, []);
+    useToastStore.setState({ toast });
+    return () => useToastStore.setState({ toast: undefined });
+  }, [toast]);
   return null;
 }
 
-function Toast({ message }: { message: ToastMessage }): ReactElement | null {
+/** Mounted once, since a toast outlives screens. */
+export function ToastHost(): ReactElement {
+  return (
+    <FlashMessage duration={TOAST_DURATION_MS} animated={false} MessageComponent={ToastPortal} />
+  );
+}
+
+function Toast({ toast }: { toast: Message }): ReactElement | null {
   const styles = useStyles();
   if (!useIsFocused()) return null;
   return (
     <Animated.View role="alert" entering={FADE_IN} style={styles.container}>
       <Column>
-        <Touchable label={formatMessage(message)} onPress={hideToast} style={styles.toast}>
+        <Touchable label={formatToast(toast)} onPress={() => hideMessage()} style={styles.toast}>
           <View style={styles.texts}>
             <Text variant="labelSmall" color="onPrimarySurface">
-              {message.title}
+              {toast.message}
             </Text>
-            {message.text && (
+            {toast.description && (
               <Text variant="caption" color="onPrimarySurfaceMuted">
-                {message.text}
+                {toast.description}
               </Text>
             )}
           </View>
@@ -74,8 +75,8 @@ function Toast({ message }: { message: ToastMessage }): ReactElement | null {
 
 /** Where a screen shows the toast. It takes its own space, so that it covers no control. */
 export function ToastOutlet(): ReactElement | null {
-  const message = useToastStore((state) => state.message);
-  return message ? <Toast message={message} /> : null;
+  const toast = useToastStore((state) => state.toast);
+  return toast ? <Toast toast={toast} /> : null;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
