@@ -108,17 +108,12 @@ export const playerStates: ScreenState[] = [
   {
     name: 'player-disk-full',
     async open(page) {
-      await startWorkout(page, { ...SLOW_PLAYBACK, networkType: 'none' });
+      await openScenario(page, 'subscribed', { switches: { networkType: 'none' } });
       await setSwitch(page, /storage/i, 'diskFull');
-      // The records cannot be saved either, and their notice would cover the player's.
-      await page.addLocatorHandler(page.getByRole('button', { name: 'Not now' }), () =>
-        pressControl(page, 'Not now'),
-      );
-      // A change of the coaching writes a new track.
-      await pressControl(page, 'Sound');
-      await pressControl(page, 'Brief', 'radio');
-      await pressControl(page, 'Carry on');
+      await pressControl(page, /^Start/);
       await expect(page.getByText('Your phone is out of space')).toBeVisible();
+      // The workout cannot be saved either, and that notice covers the player's.
+      await pressControl(page, 'Not now');
     },
   },
   {
