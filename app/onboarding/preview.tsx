@@ -42,7 +42,7 @@ export default function PlanPreviewRoute(): ReactElement {
   return (
     <Screen
       header={
-        <TopBar onLeadingPress={goBack}>
+        <TopBar onLeadingPress={goBack} trailing={<View />}>
           <Text variant="overline" align="center">
             Your plan
           </Text>

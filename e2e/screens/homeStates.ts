@@ -27,7 +27,8 @@ export const homeStates: ScreenState[] = [
   {
     name: 'home-light-day',
     async open(page) {
-      await openDaysLater(page, '15', 1);
+      await openScenario(page, 'history-six-weeks');
+      await page.goto('/?dayOffset=21');
       await pressControl(page, 'Restart gently');
       await page.getByText('Light day').scrollIntoViewIfNeeded();
     },

@@ -95,7 +95,7 @@ describe('the recap', () => {
   it('claims no target that she has not reached', async () => {
     await renderApp({ environment: playWorkouts(WORKOUT_COUNT, 'tooHard') });
 
-    expect(screen.getByText(/^As far as: /)).toBeOnTheScreen();
+    expect(screen.getByText(/^Furthest step: /)).toBeOnTheScreen();
     expect(screen.queryByText(/reached/)).toBeNull();
   });
 

@@ -51,7 +51,11 @@ export function JoinedChallengeCard({
           <View aria-hidden style={styles.fill}>
             <TickBar enrollment={enrollment} />
           </View>
-          <TickCount enrollment={enrollment} variant="title" totalVariant="caption" />
+          <TickCount
+            enrollment={enrollment}
+            variant={hasPicture ? 'title' : 'labelSmall'}
+            totalVariant="caption"
+          />
         </View>
       </View>
     </Touchable>
@@ -66,7 +70,7 @@ const styles = StyleSheet.create({
     marginRight: spacing.xxs,
     borderRadius: radii.option,
   },
-  body: { flex: 1, gap: spacing.xxs, padding: spacing.xs },
+  body: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs },
   texts: { flexGrow: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },

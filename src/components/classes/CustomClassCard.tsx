@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { openWorkoutOverview } from '@/components/exercises/exerciseNavigation';
@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -23,8 +24,6 @@ import type { WorkoutTarget } from '@/types/plan';
 import { EFFORT_LABELS } from './classText';
 import { FocusChips } from './FocusChips';
 
-/** Below this window width, the six lengths need part of the padding and gutters to stay 48 points wide. */
-const NARROW_WIDTH = 360;
 const MINUTES_OPTIONS = CLASS_MINUTES_OPTIONS.map((value) => ({ value, title: String(value) }));
 const EFFORT_OPTIONS = CLASS_EFFORTS.map((value) => ({ value, title: EFFORT_LABELS[value] }));
 
@@ -75,7 +74,8 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
 export function CustomClassCard(): ReactElement {
   const runtime = useRuntime();
   const choices = useRecords((records) => records.classChoices);
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  // The six lengths need part of a narrow window's gutters to stay 48 points wide.
+  const isNarrow = useIsNarrow();
   const inset = isNarrow ? spacing.xs : spacing.md;
 
   return (

@@ -15,7 +15,7 @@ interface DoneHeroProps {
 export function DoneHero({ workout, isAnimated }: DoneHeroProps): ReactElement {
   return (
     <CompletionHero
-      title={`${formatDoneTitle(workout)}`}
+      title={formatDoneTitle(workout)}
       text={`${formatWorkoutTitle(workout.source)} · ${formatPlayedSize(workout)}`}
       isAnimated={isAnimated}
     />

@@ -45,7 +45,12 @@ export function HeroLayout({
         </View>
       </Column>
       {maxHeight >= MIN_PICTURE_HEIGHT && (
-        <ExercisePicture exerciseId={pictureExerciseId} variant="stage" style={{ maxHeight }} />
+        <ExercisePicture
+          exerciseId={pictureExerciseId}
+          variant="stage"
+          isTrimmed
+          style={{ maxHeight }}
+        />
       )}
       <Column style={styles.actions}>{children}</Column>
     </View>
@@ -53,7 +58,7 @@ export function HeroLayout({
 }
 
 const styles = StyleSheet.create({
-  hero: { marginTop: -spacing.xs, paddingBottom: spacing.md },
+  hero: { marginTop: -spacing.xs, paddingBottom: spacing.sm },
   heading: { gap: 0 },
   title: { marginTop: -spacing.xxs },
   detailRow: {
@@ -61,8 +66,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 6,
-    paddingTop: spacing.xxs,
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
   },
   detail: { flexShrink: 1 },
   actions: { paddingTop: spacing.xxs },

@@ -51,7 +51,7 @@ const useStyles = createThemedStyles(({ cardSurface }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: 10,
+    padding: spacing.xs,
     paddingRight: 0,
   },
   texts: { flex: 1 },

@@ -49,7 +49,7 @@ export function WorkReadout({ item }: { item: TimelineExercise }): ReactElement 
   return (
     <View style={styles.readout}>
       <View style={styles.row}>
-        <View style={styles.counter}>
+        <View style={[styles.counter, isLandscape && styles.landscapeCounter]}>
           <WorkCounter item={item} />
         </View>
         <View style={[styles.guide, { minWidth }]}>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
   readout: { gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center' },
   counter: { flex: 1, alignItems: 'center' },
+  landscapeCounter: { alignItems: 'flex-start' },
   guide: { alignItems: 'center', gap: spacing.xs },
 });

@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 100 },
+  texts: { flexGrow: 1, flexBasis: 88 },
   cells: { flexDirection: 'row', gap: spacing.xxs },
   cell: {
     minWidth: sizes.target,

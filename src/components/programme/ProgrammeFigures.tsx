@@ -46,7 +46,7 @@ export function ProgrammeFigures({ position, goalDate }: ProgrammeFiguresProps):
         </View>
       </View>
       <View style={styles.divider} />
-      <View style={styles.half}>
+      <View style={[styles.half, styles.goalDate]}>
         <Figure label="Estimated goal date" value={formatDate(goalDate, 'shortDayMonth')} />
         <Text variant="micro" color="onPrimarySurfaceMuted">
           {position.isPastGoalDate ? 'Carry on at your own pace' : 'An estimate, not a promise'}
@@ -59,6 +59,7 @@ export function ProgrammeFigures({ position, goalDate }: ProgrammeFiguresProps):
 const useStyles = createThemedStyles(({ colors }) => ({
   figures: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   half: { flex: 1, gap: spacing.xxs },
+  goalDate: { minWidth: 136 },
   bar: { paddingVertical: spacing.xxs },
   divider: { width: 1, backgroundColor: colors.primarySurfaceOverlay },
 }));

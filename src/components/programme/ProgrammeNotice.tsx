@@ -27,7 +27,7 @@ export function ProgrammeNotice(): ReactElement | null {
     <Card>
       <CardHeading
         title={`${formatWorkoutsDone(position)} workouts done`}
-        text="Your goal date was only an estimate. The programme carries on from here, at your pace."
+        text="Your goal date was only an estimate. The programme carries on at your pace."
       />
     </Card>
   );

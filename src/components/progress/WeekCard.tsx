@@ -77,7 +77,7 @@ export function WeekCard({ title, formatDetail }: WeekCardProps): ReactElement {
   const activeDayCount = days.filter((day) => day.status === 'active').length;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SectionHeader
         title={title}
         variant="label"
@@ -94,14 +94,15 @@ export function WeekCard({ title, formatDetail }: WeekCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: 6, paddingVertical: spacing.sm },
   days: { flexDirection: 'row', marginHorizontal: -spacing.xs },
   day: { flex: 1, alignItems: 'center', gap: spacing.xxs },
   dayName: { width: 52 },
   circle: {
     width: '92%',
-    maxWidth: 36,
+    maxWidth: 34,
     // Yoga derives the height from the width before it applies maxWidth.
-    maxHeight: 36,
+    maxHeight: 34,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { RATING_LABELS } from '@/text/labels';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 import type { Rating } from '@/types/workout';
@@ -30,6 +31,7 @@ export function RatingOption({ rating, isCompact, onPress }: RatingOptionProps):
   const styles = useStyles();
   const { icon, description } = RATING_DETAILS[rating];
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       label={RATING_LABELS[rating]}
@@ -39,7 +41,7 @@ export function RatingOption({ rating, isCompact, onPress }: RatingOptionProps):
       style={[cardSurface, styles.option, isCompact && styles.compact]}
     >
       {!hasLargeText && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, isCompact && styles.compactIcon]}>
           <Icon name={icon} size={26} />
         </View>
       )}
@@ -49,7 +51,7 @@ export function RatingOption({ rating, isCompact, onPress }: RatingOptionProps):
           {description}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
+      {!isNarrow && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </Touchable>
   );
 }
@@ -72,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.selected,
   },
+  compactIcon: { width: sizes.target, height: sizes.target },
   texts: { flex: 1 },
 }));

@@ -12,6 +12,7 @@ import { Divider } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntrance } from '@/components/ui/useEntrance';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { AmountChange } from '@/engines/training/amounts';
 import { useToday } from '@/hooks/useToday';
 import type { RatingResult } from '@/stores/workout/ratingSelectors';
@@ -25,6 +26,7 @@ const COLLAPSED_ROW_COUNT = 3;
 function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: number }): ReactElement {
   const exercise = catalog.getExercise(change.exerciseId);
   const entrance = useEntrance(FadeInDown.delay(rowIndex * durationsMs.rowStagger));
+  const isNarrow = useIsNarrow();
   return (
     <Animated.View
       accessible
@@ -33,7 +35,7 @@ function ChangeRow({ change, rowIndex }: { change: AmountChange; rowIndex: numbe
       entering={entrance}
       style={styles.row}
     >
-      <ExerciseThumbnail exerciseId={exercise.id} />
+      {!isNarrow && <ExerciseThumbnail exerciseId={exercise.id} />}
       <View style={styles.name}>
         <Text variant="labelSmall">{exercise.name}</Text>
         <Text variant="caption" color="textMuted">
@@ -103,7 +105,7 @@ export function RatingResultCard({ result, onChangeAnswer }: RatingResultCardPro
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.sm },
+  rows: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1, paddingLeft: spacing.xxs },
   amount: { minWidth: 30 },

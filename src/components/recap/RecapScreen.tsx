@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { isProgrammeFinished } from '@/engines/programme/position';
 import { getRecap } from '@/engines/programme/recap';
 import { usePlanRecords } from '@/hooks/useRecords';
@@ -53,6 +54,7 @@ export function RecapScreen(): ReactElement {
   // Read once, so that the screen keeps the finished programme while it closes.
   const [recap] = useState(() => isProgrammeFinished(plan, profile) && getRecap(plan, user));
   const [planId] = useState(plan.id);
+  const isWide = useIsWide();
 
   function closeRecap(): void {
     dismissRecap(runtime);
@@ -66,11 +68,17 @@ export function RecapScreen(): ReactElement {
 
   useSystemBack(closeRecap);
   if (!recap) return <Redirect href="/programme" />;
+  const totals = <RecapTotalsCard recap={recap} />;
   return (
     <Screen
       heroColor="primarySurface"
       overlapsHero
-      hero={<RecapHeading weekCount={recap.weekCount} />}
+      hero={
+        <>
+          <RecapHeading weekCount={recap.weekCount} />
+          {isWide && <Column>{totals}</Column>}
+        </>
+      }
       footer={
         <>
           <Button title="Start your next programme" onPress={startProgramme} />
@@ -78,9 +86,9 @@ export function RecapScreen(): ReactElement {
         </>
       }
     >
-      <RecapTotalsCard recap={recap} />
-      {plan.id === planId && <CheckInRow />}
+      {!isWide && totals}
       {recap.learnedExercises.length > 0 && <LearnedMovesCard exercises={recap.learnedExercises} />}
+      {plan.id === planId && <CheckInRow />}
       <CheckInCard planId={planId} />
     </Screen>
   );

@@ -18,7 +18,9 @@ export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
           <Badge
             icon={isTargetReached ? 'star' : 'trending-up'}
             title={
-              isTargetReached ? `${furthestStep.name} reached` : `As far as: ${furthestStep.name}`
+              isTargetReached
+                ? `${furthestStep.name} reached`
+                : `Furthest step: ${furthestStep.name}`
             }
             style={styles.badge}
           />
@@ -37,7 +39,7 @@ export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
 const useStyles = createThemedStyles(({ colors, cardSurface }) => ({
   card: { ...cardSurface, overflow: 'hidden' },
   stage: { backgroundColor: colors.stage },
-  badge: { alignSelf: 'flex-end', margin: spacing.sm, marginBottom: -spacing.xs, zIndex: 1 },
+  badge: { alignSelf: 'flex-end', margin: spacing.sm, marginBottom: 0 },
   totals: { flexDirection: 'row', padding: spacing.sm },
   divider: { width: 1, backgroundColor: colors.border },
 }));

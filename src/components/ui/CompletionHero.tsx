@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { Column } from './Column';
 import { CompletionBadge } from './CompletionBadge';
+import { ExercisePicture } from './ExercisePicture';
 import { Text } from './Text';
+import { useIsWide } from './useIsWide';
 
 interface CompletionHeroProps {
   title: string;
@@ -15,6 +17,7 @@ interface CompletionHeroProps {
 
 /** The hero of a finished workout or challenge, for a `Screen` whose `heroColor` is `primarySurface`. */
 export function CompletionHero({ title, text, isAnimated }: CompletionHeroProps): ReactElement {
+  const isWide = useIsWide();
   return (
     <Column style={styles.hero}>
       <CompletionBadge isAnimated={isAnimated} />
@@ -24,8 +27,12 @@ export function CompletionHero({ title, text, isAnimated }: CompletionHeroProps)
       <Text color="onPrimarySurfaceMuted" align="center">
         {text}
       </Text>
+      {isWide && <ExercisePicture exerciseId="mermaid" style={styles.picture} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: spacing.xxs, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xxs, marginTop: -spacing.xs, paddingBottom: spacing.md },
+  picture: { marginTop: spacing.lg, borderRadius: radii.card },
+});

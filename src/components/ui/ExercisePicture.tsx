@@ -7,6 +7,7 @@ import { stillAssets } from '@/catalog/stillAssets';
 import {
   getInsetLayout,
   getPictureLayout,
+  getTrimmedAspectRatio,
   includeMat,
   PICTURE_ASPECT_RATIO,
   type SceneBounds,
@@ -35,6 +36,8 @@ interface ExercisePictureProps {
    */
   variant?: 'frame' | 'stage' | 'panel';
   isMirrored?: boolean;
+  /** For `stage`: leaves out the empty space above and below a low move. */
+  isTrimmed?: boolean;
   /** For `panel`: the height at the bottom that the body keeps clear of, and the mat may enter. */
   footerHeight?: number;
   /** Without a label the picture is decorative. */
@@ -44,6 +47,10 @@ interface ExercisePictureProps {
   /** The theme of the file that `video` shows. While it is undefined, the still covers `video`. */
   videoThemeName?: ThemeName;
   style?: StyleProp<ViewStyle>;
+}
+
+function getBounds(exerciseId: string): SceneBounds {
+  return BODY_BOUNDS[exerciseId] ?? WHOLE_PICTURE;
 }
 
 function Still({ exerciseId }: { exerciseId: string }): ReactElement {
@@ -70,7 +77,7 @@ function FittedPicture({
   const styles = useStyles();
   const { name: themeName } = useTheme();
   const [box, setBox] = useState<Size>();
-  const body = BODY_BOUNDS[exerciseId] ?? WHOLE_PICTURE;
+  const body = getBounds(exerciseId);
   const bounds = variant === 'stage' ? includeMat(body) : body;
   const matchesStage = (videoThemeName ?? themeName) === themeName;
   const bodyBox = box && { ...box, height: box.height - footerHeight };
@@ -99,8 +106,11 @@ function FittedPicture({
 /** Every still and video of an exercise. The mat always ends at an edge, and the body is whole. */
 export function ExercisePicture(props: ExercisePictureProps): ReactElement {
   const styles = useStyles();
-  const { exerciseId, variant = 'frame', isMirrored = false, label, style } = props;
+  const { exerciseId, variant = 'frame', isMirrored = false, isTrimmed, label, style } = props;
   const isFrame = variant === 'frame';
+  const aspectRatio = isTrimmed
+    ? getTrimmedAspectRatio(getBounds(exerciseId))
+    : PICTURE_ASPECT_RATIO;
   return (
     <View
       {...(label
@@ -108,7 +118,8 @@ export function ExercisePicture(props: ExercisePictureProps): ReactElement {
         : { 'aria-hidden': true })}
       style={[styles.box, isFrame && styles.frame, isMirrored && styles.mirrored, style]}
     >
-      <View style={styles.naturalSize} />
+      {/* On the box itself, an aspect ratio would make a height limit narrow the box too. */}
+      <View style={{ width: '100%', aspectRatio }} />
       {isFrame ? <Still exerciseId={exerciseId} /> : <FittedPicture {...props} />}
     </View>
   );
@@ -116,8 +127,6 @@ export function ExercisePicture(props: ExercisePictureProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   box: { width: '100%', overflow: 'hidden', backgroundColor: colors.stage },
-  // On the box itself, an aspect ratio would make a height limit narrow the box too.
-  naturalSize: { width: '100%', aspectRatio: PICTURE_ASPECT_RATIO },
   frame: { borderRadius: radii.thumbnail },
   mirrored: { transform: [{ scaleX: -1 }] },
   clip: { position: 'absolute', overflow: 'hidden' },

@@ -57,8 +57,8 @@ export function PictureRow({
 }
 
 const useStyles = createThemedStyles(({ cardSurface }) => ({
-  card: { ...cardSurface, padding: 10, paddingRight: spacing.md },
+  card: { ...cardSurface, padding: spacing.xs, paddingRight: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1, paddingLeft: spacing.xxs },
-  footer: { paddingTop: spacing.sm, paddingLeft: 6, paddingBottom: 2 },
+  footer: { paddingTop: spacing.sm, paddingLeft: spacing.xs, paddingBottom: spacing.xxs },
 }));

@@ -7,6 +7,8 @@ const BODY_MARGIN = 8;
 const FRAME_MARGIN = 20;
 /** Beyond this multiple of the box's width, a picture looks blurred. */
 const MAX_ZOOM = 1.4;
+/** The space that a trimmed picture keeps around its scene, as a fraction of its height. */
+const TRIM_MARGIN = 0.12;
 
 export interface Size {
   width: number;
@@ -73,6 +75,11 @@ function placePicture(frame: Size, bounds: BodyBounds): Rectangle {
 /** Returns the body's bounds, extended up and down to the mat's edges. */
 export function includeMat({ left, right, sceneTop, sceneBottom }: SceneBounds): BodyBounds {
   return { left, right, top: sceneTop, bottom: sceneBottom };
+}
+
+/** Returns the aspect ratio of a box that is as wide as the picture and as tall as its scene. */
+export function getTrimmedAspectRatio({ sceneTop, sceneBottom }: SceneBounds): number {
+  return PICTURE_ASPECT_RATIO / Math.min(1, sceneBottom - sceneTop + TRIM_MARGIN);
 }
 
 /** Returns the largest 3:2 frame in the middle of `box`, filled by the whole picture. */

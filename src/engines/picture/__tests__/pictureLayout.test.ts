@@ -1,6 +1,6 @@
 import bodyBounds from '@/catalog/bodyBounds.json';
 
-import { getPictureLayout, includeMat } from '../pictureLayout';
+import { getPictureLayout, getTrimmedAspectRatio, includeMat } from '../pictureLayout';
 
 const BOXES = [
   { width: 390, height: 366 },
@@ -57,5 +57,16 @@ describe('getPictureLayout', () => {
 
   it('insets a seated body in the same box', () => {
     expect(getPictureLayout({ width: 390, height: 140 }, SEATED).isInset).toBe(true);
+  });
+});
+
+describe('getTrimmedAspectRatio', () => {
+  it.each([320, 390, 820])('gives a box of width %i that every move spans', (width) => {
+    const insetMoves = Object.entries(bodyBounds).filter(([, bounds]) => {
+      const box = { width, height: width / getTrimmedAspectRatio(bounds) };
+      return getPictureLayout(box, includeMat(bounds)).isInset;
+    });
+
+    expect(insetMoves).toEqual([]);
   });
 });
