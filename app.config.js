@@ -44,6 +44,7 @@ module.exports = function createConfig({ projectRoot }) {
       },
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
+    experiments: { reactCompiler: true },
     plugins: [
       resolvePath('plugins/withoutPushEntitlement.js'),
       resolvePath('plugins/withAndroidBackupRules.js'),

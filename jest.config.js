@@ -3,6 +3,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Ships only ES modules, which Jest must transform. */
 const UNTRANSPILED_PACKAGE = '@lodev09/react-native-true-sheet';
 
+const PROJECT_SOURCE_PATTERN = '^(?!.*node_modules).*\\.tsx?$';
+
 /** Returns the Jest project that runs the tests of `testMatch` under the preset of `platform`. */
 function createProject(platform, testMatch) {
   return {
@@ -10,6 +12,13 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts/printProgramme'],
     testMatch,
+    transform: {
+      // The tests run the React Compiler's output, as the app does.
+      [PROJECT_SOURCE_PATTERN]: [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGE}|`),
     ),

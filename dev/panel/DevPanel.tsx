@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -75,6 +75,7 @@ interface DevPanelProps {
 export function DevPanel({ environment, onSelectScenario, onClose }: DevPanelProps): ReactElement {
   const { apiUrl, services, switches } = environment;
   const values = useStore(switches);
+  const today = useSyncExternalStore(services.clock.subscribe, services.clock.getToday);
   const switchNames = Object.keys(SWITCH_OPTIONS) as (keyof typeof SWITCH_OPTIONS)[];
 
   function setSwitch(name: keyof typeof SWITCH_OPTIONS, value: string): void {
@@ -95,7 +96,7 @@ export function DevPanel({ environment, onSelectScenario, onClose }: DevPanelPro
         onSelect={onSelectScenario}
       />
       <OptionGroup
-        title={`Add days to ${formatDate(services.clock.getToday(), 'shortWeekdayDayMonth')}`}
+        title={`Add days to ${formatDate(today, 'shortWeekdayDayMonth')}`}
         options={[...DAY_STEPS, 'reset' as const]}
         onSelect={(step) =>
           switches.setState({ dayOffset: step === 'reset' ? 0 : values.dayOffset + step })

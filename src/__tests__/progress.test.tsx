@@ -58,7 +58,7 @@ describe('Progress', () => {
 
     await pressControl('Progress', 'tab');
 
-    expect(getButton('Wednesday 13 January, active')).toBeOnTheScreen();
+    expect(getButton('Wednesday 13 January, today, active')).toBeOnTheScreen();
   });
 
   it('lists the exercises that she has finished', async () => {

@@ -7,9 +7,14 @@ import { AREA_LABELS } from './labels';
 
 const MAX_NAMED_AREA_COUNT = 3;
 
+/** Returns "1,200" for an integer. `toLocaleString` would set up an Intl formatter at each call. */
+export function formatInteger(integer: number): string {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Returns "1 day" or "1,200 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "Neck, wrists and knees". */

@@ -1,5 +1,4 @@
 export const durationsMs = {
-  press: 120,
   select: 160,
   repetition: 180,
   page: 300,

@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { ThemeName } from '@/types/theme';
 
@@ -25,7 +25,9 @@ function createTheme(name: ThemeName, colors: Colors, card: Shadow, button: Shad
     name,
     colors,
     shadows: { card, button, scrollEdge: `0 -2px 8px 4px ${colors.page}` },
-    cardSurface: { backgroundColor: colors.card, borderRadius: radii.card, boxShadow: card },
+    ...StyleSheet.create({
+      cardSurface: { backgroundColor: colors.card, borderRadius: radii.card, boxShadow: card },
+    }),
   };
 }
 

@@ -1,6 +1,6 @@
 // Imported by its own path: the package root would bundle every weight.
 import { PlayfairDisplay_600SemiBold } from '@expo-google-fonts/playfair-display/600SemiBold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export const ICON_FONT_FAMILY = 'icons';
 
@@ -29,7 +29,7 @@ function createTextStyle(
   return { fontFamily, fontSize, lineHeight, letterSpacing };
 }
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   display: { ...createTextStyle(SERIF, 36, 42, -0.4), fontVariant: ['lining-nums'] },
   headline: { ...createTextStyle(SERIF, 30, 36, -0.3), fontVariant: ['lining-nums'] },
   barTitle: { ...createTextStyle(SERIF, 26, 33, -0.3), fontVariant: ['lining-nums'] },
@@ -48,6 +48,6 @@ export const textStyles = {
   caption: createTextStyle(MEDIUM, 13, 18, 0.15),
   micro: createTextStyle(MEDIUM, 12, 16, 0.15),
   overline: { ...createTextStyle(SEMIBOLD, 12, 16, 1.2), textTransform: 'uppercase' },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textStyles;

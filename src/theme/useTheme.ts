@@ -1,8 +1,9 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { ThemeName } from '@/types/theme';
 
+import type { ColorName } from './colors';
 import { THEMES, type Theme } from './themes';
 
 export const ThemeNameContext = createContext<ThemeName>('light');
@@ -25,3 +26,9 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     return getSheet(useTheme());
   };
 }
+
+/** Returns one text style for each colour of the theme. */
+export const useTextColors = createThemedStyles(({ colors }) => {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(entries) as Record<ColorName, TextStyle>;
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HomeScreen } from '@/components/home/HomeScreen';
@@ -6,8 +7,10 @@ import { EntitlementGate } from '@/components/subscription/EntitlementGate';
 
 export default function HomeRoute(): ReactElement | null {
   const isRatingPending = useRatingPrompt();
+  const isFocused = useIsFocused();
 
-  if (isRatingPending) return null;
+  // Home must not flash before the rating. Once covered, it renders, so that the answer is quick.
+  if (isRatingPending && isFocused) return null;
   return (
     <EntitlementGate>
       <HomeScreen />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { getDayStatus } from '@/engines/challenges/enrollment';
+import type { ChallengeDayStatus } from '@/engines/challenges/enrollment';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
@@ -22,11 +22,13 @@ interface ChallengeDaysProps {
 /** The title, the count and the grid of an active or finished challenge. */
 export function ChallengeDays({ challenge, enrollment }: ChallengeDaysProps): ReactElement {
   const today = useToday();
+  // Unlike the enrollment, it survives a tick, and so does `selectDay`.
+  const { startDate } = enrollment;
   const [selectedDayNumber, setSelectedDayNumber] = useState<number>();
 
-  function selectDay(dayNumber: number): void {
-    if (getDayStatus(enrollment, dayNumber, today) === 'locked') {
-      showToast(formatUnlockDate(enrollment, dayNumber, today), 'One new day opens each day.');
+  function selectDay(dayNumber: number, status: ChallengeDayStatus): void {
+    if (status === 'locked') {
+      showToast(formatUnlockDate({ startDate }, dayNumber, today), 'One new day opens each day.');
     } else {
       setSelectedDayNumber(dayNumber);
     }

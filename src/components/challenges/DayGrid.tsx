@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
@@ -33,18 +33,31 @@ interface DayCellProps {
   dayNumber: number;
   status: ChallengeDayStatus;
   columnCount: number;
-  onPress: () => void;
+  onPress: (dayNumber: number, status: ChallengeDayStatus) => void;
 }
 
-function DayCell({ dayNumber, status, columnCount, onPress }: DayCellProps): ReactElement {
+function EnteringIcon({ children }: { children: ReactElement }): ReactElement {
+  const entrance = useEntrance(ZoomIn.springify(durationsMs.page));
+  return <Animated.View entering={entrance}>{children}</Animated.View>;
+}
+
+/** Memoized, so that a tick renders one cell of the grid. */
+const DayCell = memo(function DayCell({
+  dayNumber,
+  status,
+  columnCount,
+  onPress,
+}: DayCellProps): ReactElement {
   const styles = useStyles();
   const [initialStatus] = useState(status);
-  const entrance = useEntrance(ZoomIn.springify(durationsMs.page));
   const color = status === 'today' ? 'onPrimary' : STATUS_STYLES[status].color;
+  const icon = (
+    <Icon name={STATUS_STYLES[status].icon} size={status === 'locked' ? 15 : 18} color={color} />
+  );
   return (
     <Touchable
       label={`Day ${dayNumber}, ${status}`}
-      onPress={onPress}
+      onPress={() => onPress(dayNumber, status)}
       // Rounded down, so that rounding errors cannot wrap the last cell of a row.
       style={[styles.target, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
     >
@@ -52,21 +65,15 @@ function DayCell({ dayNumber, status, columnCount, onPress }: DayCellProps): Rea
         <Text variant="labelSmall" color={color} maxFontSizeMultiplier={1.5}>
           {dayNumber}
         </Text>
-        <Animated.View key={status} entering={status === initialStatus ? undefined : entrance}>
-          <Icon
-            name={STATUS_STYLES[status].icon}
-            size={status === 'locked' ? 15 : 18}
-            color={color}
-          />
-        </Animated.View>
+        {status === initialStatus ? icon : <EnteringIcon key={status}>{icon}</EnteringIcon>}
       </View>
     </Touchable>
   );
-}
+});
 
 interface DayGridProps {
   enrollment: ChallengeEnrollment;
-  onDayPress: (dayNumber: number) => void;
+  onDayPress: DayCellProps['onPress'];
 }
 
 export function DayGrid({ enrollment, onDayPress }: DayGridProps): ReactElement {
@@ -81,7 +88,7 @@ export function DayGrid({ enrollment, onDayPress }: DayGridProps): ReactElement 
           dayNumber={dayNumber}
           status={getDayStatus(enrollment, dayNumber, today)}
           columnCount={width < MIN_SEVEN_COLUMN_WIDTH ? 4 : 7}
-          onPress={() => onDayPress(dayNumber)}
+          onPress={onDayPress}
         />
       ))}
     </View>

@@ -21,7 +21,7 @@ export const INTENSITY_LABELS: Record<Challenge['intensity'], string> = {
 
 /** Returns "Day 12 opens tomorrow". */
 export function formatUnlockDate(
-  enrollment: ChallengeEnrollment,
+  enrollment: Pick<ChallengeEnrollment, 'startDate'>,
   dayNumber: number,
   today: CalendarDate,
 ): string {

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { LIST_WINDOW_SIZE } from '@/components/ui/VirtualizedListCard';
 import { searchExercises } from '@/engines/exercises/search';
 import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
@@ -50,6 +51,7 @@ export function LibraryScreen(): ReactElement {
           data={exercises}
           keyExtractor={(exercise) => exercise.id}
           renderItem={({ item }) => <LibraryRow exercise={item} />}
+          windowSize={LIST_WINDOW_SIZE}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[columnLayout, styles.list]}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { CheckInOffer } from '@/components/checkIns/CheckInOffer';
 import { ClassesRow } from '@/components/classes/ClassesRow';
@@ -90,5 +90,5 @@ export function HomeScreen(): ReactElement {
   useRecapPrompt();
   // Starting a workout changes the state. Deferring it lets the player's first frame come first.
   const planState = useDeferredValue(useHomeState());
-  return useMemo(() => <HomeContent planState={planState} />, [planState]);
+  return <HomeContent planState={planState} />;
 }

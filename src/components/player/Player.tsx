@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { goBack } from '@/components/ui/navigation';
@@ -23,24 +23,18 @@ export function Player({ workout }: { workout: Workout }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'leave' | 'sound'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
-  const requestLeave = useCallback(() => {
+  function requestLeave(): void {
     if (controller.store.getState().segment.kind === 'closing') return controller.leave();
     controller.pause();
     setOpenSheet('leave');
-  }, [controller]);
-  useSystemBack(requestLeave);
+  }
 
-  const openSound = useCallback(() => {
+  function openSound(): void {
     controller.pause();
     setOpenSheet('sound');
-  }, [controller]);
+  }
 
-  // Memoised, because the navigation hooks render this component again as the screen opens.
-  const view = useMemo(
-    () => <PlayerView onClose={requestLeave} onOpenSound={openSound} />,
-    [requestLeave, openSound],
-  );
-
+  useSystemBack(requestLeave);
   // Waits for focus, since the track can end while an exercise's detail is open above the player.
   useFocusEffect(
     useCallback(() => {
@@ -52,7 +46,7 @@ export function Player({ workout }: { workout: Workout }): ReactElement {
 
   return (
     <PlayerContext value={controller}>
-      {view}
+      <PlayerView onClose={requestLeave} onOpenSound={openSound} />
       {openSheet === 'leave' && !hasEnded && <LeaveSheet onClose={closeSheet} />}
       {openSheet === 'sound' && !hasEnded && <SoundSheet onClose={closeSheet} />}
     </PlayerContext>

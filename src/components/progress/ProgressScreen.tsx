@@ -16,6 +16,7 @@ import { countWeekStreak } from '@/engines/progress/weekStreak';
 import { useToday } from '@/hooks/useToday';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
+import { formatInteger } from '@/text/format';
 import { spacing } from '@/theme';
 
 import { EmptyProgress } from './EmptyProgress';
@@ -33,7 +34,7 @@ function Title({ activeDayCount }: { activeDayCount: number }): ReactElement {
       </Text>
       {activeDayCount > 0 && (
         <Text variant="playerLabel" color="success">
-          {activeDayCount.toLocaleString('en-GB')}{' '}
+          {formatInteger(activeDayCount)}{' '}
           <Text variant="caption" color="textMuted">
             {activeDayCount === 1 ? 'active day' : 'active days'}
           </Text>

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { formatInteger } from '@/text/format';
 
 interface TotalProps {
-  /** Undefined while it is loading. */
-  count: number | undefined;
+  count: number;
   singular: string;
   plural: string;
 }
 
 export function Total({ count, singular, plural }: TotalProps): ReactElement {
-  const figure = count?.toLocaleString('en-GB') ?? '…';
+  const figure = formatInteger(count);
   const unit = count === 1 ? singular : plural;
   return (
     <View accessible role="img" aria-label={`${figure} ${unit}`} style={styles.total}>

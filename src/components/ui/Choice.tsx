@@ -1,9 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 
-import { createThemedStyles, radii } from '@/theme';
+import { createThemedStyles, durationsMs, radii } from '@/theme';
 
 import { Touchable } from './Touchable';
+
+const AnimatedTouchable = Animated.createAnimatedComponent(Touchable);
+const COLOR_FADE: CSSTransitionProperties = {
+  transitionProperty: ['backgroundColor', 'borderColor'],
+  transitionDuration: durationsMs.select,
+};
 
 interface ChoiceProps {
   label: string;
@@ -20,10 +27,10 @@ interface ChoiceProps {
 export function Choice({ isSelected, style, ...props }: ChoiceProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
+    <AnimatedTouchable
       aria-checked={isSelected}
       haptic="selection"
-      style={[styles.surface, isSelected && styles.selected, style]}
+      style={[styles.surface, isSelected && styles.selected, style, COLOR_FADE]}
       {...props}
     />
   );

@@ -1,9 +1,7 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import bodyBounds from '@/catalog/bodyBounds.json';
-import { stillAssets } from '@/catalog/stillAssets';
 import {
   getInsetLayout,
   getPictureLayout,
@@ -15,6 +13,8 @@ import {
 } from '@/engines/picture/pictureLayout';
 import { createThemedStyles, radii, useTheme } from '@/theme';
 import type { ThemeName } from '@/types/theme';
+
+import { Still } from './Still';
 
 const BODY_BOUNDS: Partial<Record<string, SceneBounds>> = bodyBounds;
 const WHOLE_PICTURE: SceneBounds = {
@@ -53,19 +53,6 @@ function getBounds(exerciseId: string): SceneBounds {
   return BODY_BOUNDS[exerciseId] ?? WHOLE_PICTURE;
 }
 
-function Still({ exerciseId }: { exerciseId: string }): ReactElement {
-  const { name: themeName } = useTheme();
-  return (
-    <Image
-      source={stillAssets[themeName][exerciseId]}
-      contentFit="contain"
-      accessibilityLabel=""
-      aria-hidden
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
-
 /** Measures its box. Where the picture cannot span the box, it is inset in a visible frame. */
 function FittedPicture({
   exerciseId,
@@ -95,7 +82,7 @@ function FittedPicture({
       <View style={[styles.clip, layout?.frame, layout?.isInset ? styles.inset : styles.spanning]}>
         <View style={[styles.layer, layout?.picture]}>
           {video}
-          {!videoThemeName && <Still exerciseId={exerciseId} />}
+          {!videoThemeName && <Still exerciseId={exerciseId} style={StyleSheet.absoluteFill} />}
         </View>
         {layout?.isInset && <View style={[StyleSheet.absoluteFill, styles.insetBorder]} />}
       </View>
@@ -103,7 +90,7 @@ function FittedPicture({
   );
 }
 
-/** Every still and video of an exercise. The mat always ends at an edge, and the body is whole. */
+/** An exercise's still or video. The mat always ends at an edge, and the body is whole. */
 export function ExercisePicture(props: ExercisePictureProps): ReactElement {
   const styles = useStyles();
   const { exerciseId, variant = 'frame', isMirrored = false, isTrimmed, label, style } = props;
@@ -120,7 +107,11 @@ export function ExercisePicture(props: ExercisePictureProps): ReactElement {
     >
       {/* On the box itself, an aspect ratio would make a height limit narrow the box too. */}
       <View style={{ width: '100%', aspectRatio }} />
-      {isFrame ? <Still exerciseId={exerciseId} /> : <FittedPicture {...props} />}
+      {isFrame ? (
+        <Still exerciseId={exerciseId} style={StyleSheet.absoluteFill} />
+      ) : (
+        <FittedPicture {...props} />
+      )}
     </View>
   );
 }

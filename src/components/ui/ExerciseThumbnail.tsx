@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ExercisePicture } from './ExercisePicture';
+import { PICTURE_ASPECT_RATIO } from '@/engines/picture/pictureLayout';
+import { createThemedStyles, radii } from '@/theme';
+
+import { Still } from './Still';
 import { useHasLargeText } from './useHasLargeText';
 
 interface ExerciseThumbnailProps {
@@ -13,6 +16,15 @@ export function ExerciseThumbnail({
   exerciseId,
   width = 72,
 }: ExerciseThumbnailProps): ReactElement | null {
+  const styles = useStyles();
   if (useHasLargeText()) return null;
-  return <ExercisePicture exerciseId={exerciseId} style={{ width }} />;
+  return <Still exerciseId={exerciseId} style={[styles.frame, { width }]} />;
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    aspectRatio: PICTURE_ASPECT_RATIO,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.stage,
+  },
+}));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { ICON_FONT_FAMILY, useTheme, type ColorName } from '@/theme';
+import { ICON_FONT_FAMILY, useTextColors, type ColorName } from '@/theme';
 import iconGlyphs from '@/theme/iconGlyphs.json';
 
 /** To use another Ionicons name, write it and run `npm run generate:fonts`. */
@@ -15,15 +15,17 @@ interface IconProps {
 
 /** A decorative icon. The surrounding control or text carries its meaning. */
 export function Icon({ name, size = 22, color = 'primary' }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const textColors = useTextColors();
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
       selectable={false}
-      style={{ fontFamily: ICON_FONT_FAMILY, fontSize: size, color: colors[color] }}
+      style={[styles.icon, textColors[color], { fontSize: size }]}
     >
       {String.fromCodePoint(iconGlyphs[name])}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: ICON_FONT_FAMILY } });

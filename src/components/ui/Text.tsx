@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { textStyles, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { textStyles, useTextColors, type ColorName, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,19 +21,19 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   cue: 1.7,
 };
 
-export function Text({
-  variant = 'body',
-  color = variant === 'overline' ? 'accent' : 'text',
-  align,
-  style,
-  ...props
-}: TextProps): ReactElement {
-  const { colors } = useTheme();
+export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
+  const textColors = useTextColors();
+  const colorName = color ?? (variant === 'overline' ? 'accent' : 'text');
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[textStyles[variant], textColors[colorName], align && alignments[align], style]}
       {...props}
     />
   );
 }
+
+const alignments = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

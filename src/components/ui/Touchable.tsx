@@ -1,12 +1,16 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { durationsMs, playHaptic, type HapticName } from '@/theme';
+import { playHaptic, type HapticName } from '@/theme';
 
 import { useTapGuard } from './useTapGuard';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
   /** The accessibility label. It contains the visible text. */
@@ -26,7 +30,6 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
 
   const tapHandlers = useTapGuard(label, () => {
@@ -35,30 +38,21 @@ export function Touchable({
   });
 
   return (
-    <AnimatedPressable
+    <Pressable
       role={role}
       aria-label={label}
-      onPress={tapHandlers.onPress}
-      onPressIn={(event) => {
-        tapHandlers.onPressIn(event);
-        setIsPressed(true);
-      }}
-      onPressOut={() => setIsPressed(false)}
-      style={[
+      {...tapHandlers}
+      style={({ pressed: isPressed }) => [
         style,
-        {
-          opacity: isPressed ? 0.85 : 1,
-          transform: [{ scale: isPressed && !isMotionReduced ? 0.98 : 1 }],
-          transitionProperty: ['opacity', 'transform', 'backgroundColor', 'borderColor'],
-          transitionDuration: [
-            durationsMs.press,
-            durationsMs.press,
-            durationsMs.select,
-            durationsMs.select,
-          ],
-        },
+        isPressed && styles.dimmed,
+        isPressed && !isMotionReduced && styles.shrunk,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.85 },
+  shrunk: { transform: [{ scale: 0.98 }] },
+});

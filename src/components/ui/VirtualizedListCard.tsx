@@ -18,6 +18,8 @@ interface VirtualizedListCardProps<Item> {
 }
 
 const INITIAL_ROW_COUNT = 6;
+/** The height that a list keeps rendered, in screens: the visible one and two on each side. */
+export const LIST_WINDOW_SIZE = 5;
 
 /** For `Screen`'s `list`: a `ListCard` of any length at the end of the screen. */
 export function VirtualizedListCard<Item>({
@@ -34,6 +36,7 @@ export function VirtualizedListCard<Item>({
       data={items}
       keyExtractor={getKey}
       initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       contentContainerStyle={[columnLayout, styles.content, hasColumns && isWide && styles.wide]}
       renderItem={({ item, index }) => (

@@ -16,7 +16,10 @@ export const DAY_NUMBERS: readonly number[] = Array.from(
   (_, dayIndex) => dayIndex + 1,
 );
 
-export function getUnlockDate(enrollment: StoredEnrollment, dayNumber: number): CalendarDate {
+export function getUnlockDate(
+  enrollment: Pick<StoredEnrollment, 'startDate'>,
+  dayNumber: number,
+): CalendarDate {
   return addCalendarDays(enrollment.startDate, dayNumber - 1);
 }
 
