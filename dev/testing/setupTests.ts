@@ -1,10 +1,11 @@
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-// Reanimated's own mock, which Expo Router's testing library also installs, lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
+import { Platform } from 'react-native';
+
+// Babel inlines this variable, except in Expo Router, which Jest does not transform.
+process.env.EXPO_OS = Platform.OS;
+
+jest.mock('react-native-reanimated', () => require('./reanimatedMock'));
+// Expo Router's testing library replaces the module above with this one.
+jest.mock('react-native-reanimated/mock', () => require('./reanimatedMock'));
 jest.mock('expo-video', () => require('./expoVideoMock'));
 jest.mock('@lodev09/react-native-true-sheet', () =>
   require('@lodev09/react-native-true-sheet/mock'),
