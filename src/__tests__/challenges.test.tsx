@@ -190,3 +190,16 @@ it('offers a way back from an unknown challenge', async () => {
 
   expect(screen).toHavePathname('/');
 });
+
+it('case 44: "Already done?" names the date that it credits for a missed day', async () => {
+  const environment = createTestRuntime();
+  createActiveEnrollment(environment.runtime);
+  environment.switches.setState({ dayOffset: 1 });
+  await renderApp({ environment, url: '/challenge/core-foundations' });
+
+  await pressControl('Already done? Tick today');
+
+  expect(
+    screen.getByRole('button', { name: 'Already done? Tick day 1 for 13 January' }),
+  ).toBeOnTheScreen();
+});

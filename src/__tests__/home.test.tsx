@@ -114,3 +114,13 @@ describe('Short on time?', () => {
     expect(screen.queryByText('Short on time?')).toBeNull();
   });
 });
+
+it('case 32: "Start over" plays a part-done workout from its first exercise', async () => {
+  const environment = await renderApp({ scenario: 'workout-in-progress' });
+
+  await pressControl('Start over');
+
+  const workout = readRecords(environment).history.getWeek('2027-01-13').workouts.at(-1);
+  expect(workout.finishedExerciseIds).toEqual([]);
+  expect(screen).toHavePathname(`/player/${workout.id}`);
+});

@@ -44,10 +44,14 @@ it.each(['/challenges', '/challenge/easy-arms', '/workout?challengeId=wake-up-yo
   },
 );
 
+/** A workout can be resumed once one of its sets is finished. */
+const FIRST_SET_END_MS = 50_000;
+
 describe('a link during a workout', () => {
   it.each(['/', '/workout'])('to %s never leads to a second coach', async (path) => {
     const { coachAudio } = (await renderApp()).services;
     await pressControl('Start');
+    await advanceTime(FIRST_SET_END_MS);
     const firstTrack = coachAudio.track;
     act(() => router.navigate(path));
     await advanceTime();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { rateWorkout } from '@/stores/workout/ratingActions';
@@ -92,4 +92,14 @@ it('offers a way back from an unknown exercise', async () => {
   await pressControl('Go back');
 
   expect(screen).toHavePathname('/');
+});
+
+it('case 46: the calendar follows today into the next month after she paged back and forth', async () => {
+  const { switches } = await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
+  await pressControl('Previous month');
+  await pressControl('Next month');
+
+  act(() => switches.setState({ dayOffset: 19 }));
+
+  expect(screen.getByRole('button', { name: /^February 2027/ })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { catalog } from '@/catalog/catalog';
 import { createRuntime } from '@/stores/createRuntime';
+import { rateWorkout } from '@/stores/workout/ratingActions';
 import { formatWorkoutName } from '@/text/workoutNames';
 import { createActiveEnrollment, getDayDraft } from '@dev/testing/challengeHelpers';
 import { advanceTime, pressControl, pressSystemBack, renderApp } from '@dev/testing/renderApp';
@@ -78,18 +79,31 @@ describe('rating', () => {
     expect(router.canDismiss()).toBe(false);
   });
 
-  it('names each workout of an earlier day that is still to be rated', async () => {
-    const environment = createTestRuntime();
-    const { runtime, switches } = environment;
-    const workoutName = formatWorkoutName(playExercises(runtime, Infinity).source.name);
-    playExercises(runtime, Infinity, getDayDraft(runtime, createActiveEnrollment(runtime), 1));
-    switches.setState({ dayOffset: 1 });
-    await renderApp({ environment });
+  describe('with two workouts of an earlier day', () => {
+    /** Returns the name of the plan's workout, which was played first. */
+    async function renderNextDay() {
+      const environment = createTestRuntime();
+      const { runtime, switches } = environment;
+      const workoutName = formatWorkoutName(playExercises(runtime, Infinity).source.name);
+      playExercises(runtime, Infinity, getDayDraft(runtime, createActiveEnrollment(runtime), 1));
+      switches.setState({ dayOffset: 1 });
+      await renderApp({ environment });
+      return workoutName;
+    }
 
-    expect(screen.getByText('Core foundations, day 1 · Wednesday 13 January')).toBeOnTheScreen();
-    await pressControl('Just right');
+    it('names the later one first', async () => {
+      await renderNextDay();
 
-    expect(screen.getByText(`${workoutName} · Wednesday 13 January`)).toBeOnTheScreen();
+      expect(screen.getByText('Core foundations, day 1 · Wednesday 13 January')).toBeOnTheScreen();
+    });
+
+    it('names the earlier one once the later is rated', async () => {
+      const workoutName = await renderNextDay();
+
+      await pressControl('Just right');
+
+      expect(screen.getByText(`${workoutName} · Wednesday 13 January`)).toBeOnTheScreen();
+    });
   });
 
   it('of a challenge day does not show a day with a due plan workout as done', async () => {
@@ -112,5 +126,45 @@ describe('rating', () => {
     await pressControl('Retry');
 
     expect(screen.getByRole('heading', { name: 'A little more next time' })).toBeOnTheScreen();
+  });
+});
+
+describe('a rating', () => {
+  it("case 31: of Friday's workout on Monday leaves Home on Monday's workout", async () => {
+    const environment = createTestRuntime({ now: '2027-01-11T09:00' });
+    environment.switches.setState({ dayOffset: 4 });
+    completeWorkout(environment.runtime);
+    environment.switches.setState({ dayOffset: 7 });
+    await renderApp({ environment });
+
+    await pressControl('Just right');
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+    expect(screen.queryByText(/, done$/)).toBeNull();
+  });
+
+  it('case 36: is replaced through "Change my answer"', async () => {
+    await renderApp({ scenario: 'rating-pending' });
+    await pressControl('Too hard');
+    await pressControl('Change my answer');
+
+    await pressControl('Too easy');
+
+    expect(screen.getByText('You said it felt too easy.')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'A little more next time' })).toBeOnTheScreen();
+  });
+
+  it('case 36: can be changed on a later day', async () => {
+    const environment = createTestRuntime();
+    rateWorkout(environment.runtime, completeWorkout(environment.runtime).id, 'tooHard');
+    environment.switches.setState({ dayOffset: 1 });
+    await renderApp({ environment });
+    await pressControl('Change my answer, You said your workout on 13 January felt too hard.');
+
+    await pressControl('Just right');
+
+    expect(readRecords(environment).history.getWeek('2027-01-13').workouts[0].rating).toBe(
+      'justRight',
+    );
   });
 });

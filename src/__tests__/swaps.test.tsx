@@ -49,12 +49,19 @@ describe('swap', () => {
     expect(readRecords(environment).preferences.hiddenExerciseIds).toEqual([]);
   });
 
-  it('replaces an exercise for good until Settings brings it back', async () => {
+  it('replaces an exercise for good', async () => {
+    await renderApp({ url: '/workout' });
+
+    const name = await swapMainExercise('Swap for good');
+
+    expect(listExerciseNames()).not.toContain(name);
+  });
+
+  it('ends when Settings brings the exercise back', async () => {
     const environment = await renderApp({ url: '/workout' });
     const name = await swapMainExercise('Swap for good');
-    expect(listExerciseNames()).not.toContain(name);
-
     await reopenApp(environment, '/settings/hidden-exercises');
+
     await pressControl(`Bring back ${name}`);
 
     await reopenApp(environment, '/workout');
@@ -105,12 +112,19 @@ describe('a step back', () => {
 });
 
 describe('exclusions', () => {
+  it('counts the exercises that suit all six cautions', async () => {
+    await renderApp({ url: '/settings/cautions' });
+
+    for (const name of CAUTION_NAMES) await pressControl(name, 'checkbox');
+
+    expect(screen.getByText(/^\d+ of \d+ exercises suit you$/)).toBeOnTheScreen();
+  });
+
   it('keeps a playable workout without cautioned exercises for all six cautions', async () => {
     const environment = await renderApp({ url: '/settings/cautions' });
 
     for (const name of CAUTION_NAMES) await pressControl(name, 'checkbox');
 
-    expect(screen.getByText(/^\d+ of \d+ exercises suit you$/)).toBeOnTheScreen();
     await reopenApp(environment, '/workout');
     expect(listExercises().flatMap((exercise) => exercise.cautions)).toEqual([]);
   });

@@ -34,9 +34,9 @@ describe('listReminderDates', () => {
     expect(listDatesWith({ currentTime })[0]).toBe(expectedDate);
   });
 
-  it('lists no date before the plan starts', () => {
+  it('starts today when a wrong clock has left the start of the plan in the future', () => {
     const plan = { startDate: '2027-01-15', weekDays: [1, 3, 5] };
 
-    expect(listDatesWith({ plan })[0]).toBe('2027-01-15');
+    expect(listDatesWith({ plan })[0]).toBe(MONDAY);
   });
 });
