@@ -22,7 +22,7 @@ const LIGHT_WORKOUT_INDEXES: Record<number, readonly number[]> = { 4: [2], 5: [2
 /** A new exercise is due in the first workout of a week, and again after this many. */
 const NEW_EXERCISE_INTERVAL = 3;
 const MAX_NEW_DIFFICULTY_AFTER_TOO_HARD = 1;
-/** A beginner's first workouts, beside their goal step and new exercise, start with the gentlest. */
+/** In a beginner's first short workouts, the required exercises would leave few gentle ones. */
 const GENTLE_START_WORKOUT_COUNT = 2;
 const GENTLE_START_DIFFICULTY = 1;
 const GENTLE_START_FLEXION_COUNT = 1;
@@ -153,9 +153,11 @@ export function getPlanRequest(
   const required = goalStep ? [...swappedIn, goalStep] : swappedIn;
   const needsNewExercise =
     isNewExerciseDue(stage) && required.every((exercise) => isKnown(exercise, user));
-  const isGentleStart =
-    user.answers.level === 'new' && stage.recentWorkouts.length < GENTLE_START_WORKOUT_COUNT;
   const isShort = sessionMinutes <= SHORT_WORKOUT_MINUTES;
+  const isGentleStart =
+    isShort &&
+    user.answers.level === 'new' &&
+    stage.recentWorkouts.length < GENTLE_START_WORKOUT_COUNT;
   return {
     areas,
     minutes: sessionMinutes,
@@ -168,7 +170,7 @@ export function getPlanRequest(
     ],
     repeatCount: isShort ? SHORT_WORKOUT_REPEAT_COUNT : LONG_WORKOUT_REPEAT_COUNT,
     maxUnknownDifficulty: isGentleStart ? GENTLE_START_DIFFICULTY : stage.maxNewDifficulty,
-    maxFlexionCount: isGentleStart && isShort ? GENTLE_START_FLEXION_COUNT : undefined,
+    maxFlexionCount: isGentleStart ? GENTLE_START_FLEXION_COUNT : undefined,
     setRanges: getSetRanges(stage),
   };
 }
