@@ -1,7 +1,8 @@
+import { catalog } from '@/catalog/catalog';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
+import { getChallengeDraft } from '@/engines/workout/workoutDrafts';
 import { joinChallenge, tickDay } from '@/stores/challenges/challengeActions';
 import { requirePlan } from '@/stores/plan/planSelectors';
-import { getChallengeDraft } from '@/stores/workout/workoutDrafts';
 
 /** Joins today and returns the enrollment. */
 export function createActiveEnrollment(runtime, challengeId = 'core-foundations') {
@@ -19,5 +20,11 @@ export function advanceToLastDay({ runtime, switches }) {
 
 export function getDayDraft(runtime, enrollment, dayNumber) {
   const records = requirePlan(runtime.records.getState());
-  return getChallengeDraft(records, enrollment, dayNumber, runtime.services.clock.getToday());
+  return getChallengeDraft(
+    records,
+    enrollment,
+    dayNumber,
+    runtime.services.clock.getToday(),
+    catalog,
+  );
 }

@@ -18,7 +18,7 @@ export function buildTestTimeline(
       voice: 'female',
       history: {},
       opening: { kind: 'plan', areas: ['glutes'] },
-      shortfallCount: 0,
+      missingExerciseCount: 0,
       ...overrides,
     },
     catalog,

@@ -40,7 +40,7 @@ export function createFirstRequest(
     voice: 'female',
     history: {},
     opening: { kind: 'plan', areas: user.answers.areas },
-    shortfallCount: 0,
+    missingExerciseCount: 0,
     ...changes,
   };
 }

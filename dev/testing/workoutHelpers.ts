@@ -1,7 +1,7 @@
+import { getPlanDraft } from '@/engines/workout/workoutDrafts';
 import { changePlan } from '@/stores/plan/planActions';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import { startWorkout } from '@/stores/workout/workoutActions';
-import { getPlanDraft } from '@/stores/workout/workoutDrafts';
 
 import { createTestRuntime } from './testEnvironment';
 import { endTrack, finishExercises } from '../scenarios/simulation';

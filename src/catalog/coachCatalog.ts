@@ -1,12 +1,11 @@
 import { getClipId } from '@/engines/script/mediaKeys';
+import { FRAME_SECONDS } from '@/engines/track/mp3';
 import { COACH_VOICES } from '@/types/coach';
 import type { CoachCatalog, ExerciseTexts } from '@/types/coaching';
 
 import clipsJson from './coaching/clips.json';
 import exerciseTextsJson from './coaching/exerciseTexts.json';
 import phrasesJson from './coaching/phrases.json';
-
-const FRAME_SECONDS = 0.024;
 
 // JSON imports widen string literals; the catalog's tests validate the file against the type.
 const textsByExerciseId = exerciseTextsJson as Partial<Record<string, ExerciseTexts>>;

@@ -4,8 +4,8 @@ import { useCallback, useMemo } from 'react';
 import { getAdjacentStep } from '@/engines/profile/onboardingSteps';
 import { updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
 import { createPlanRecords, getOnboardingDraft } from '@/stores/onboarding/onboardingSelectors';
-import type { PlanRecords } from '@/stores/plan/planSelectors';
 import type { OnboardingDraft, OnboardingStep } from '@/types/profile';
+import type { PlanRecords } from '@/types/records';
 
 import { useRecords } from './useRecords';
 import { useRuntime } from './useRuntime';

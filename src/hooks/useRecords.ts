@@ -1,8 +1,9 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { requirePlan, type PlanRecords } from '@/stores/plan/planSelectors';
+import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
+import type { PlanRecords } from '@/types/records';
 
 import { useRuntime } from './useRuntime';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { findResumableWorkout } from '@/engines/workout/openWorkouts';
-import { getPlanDraft } from '@/stores/workout/workoutDrafts';
+import { getPlanDraft } from '@/engines/workout/workoutDrafts';
 import type { Workout, WorkoutDraft, WorkoutSource } from '@/types/workout';
 
 import { usePlanRecords, useRecords } from './useRecords';

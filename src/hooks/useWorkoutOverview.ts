@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { getWorkoutOverview, type WorkoutOverview } from '@/stores/exercises/workoutOverview';
+import { catalog } from '@/catalog/catalog';
+import { getWorkoutOverview, type WorkoutOverview } from '@/engines/workout/workoutOverview';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { WorkoutTarget } from '@/types/plan';
 
@@ -10,5 +11,8 @@ import { useToday } from './useToday';
 export function useWorkoutOverview(target: WorkoutTarget): WorkoutOverview {
   const records = useRecords(requirePlan);
   const today = useToday();
-  return useMemo(() => getWorkoutOverview(records, target, today), [records, target, today]);
+  return useMemo(
+    () => getWorkoutOverview(records, target, today, catalog),
+    [records, target, today],
+  );
 }

@@ -9,8 +9,8 @@ import { damageSchema, NO_DAMAGE } from './damage';
 import { historySummarySchema, type History, type HistoryWeek } from './history';
 import { lastRatingSchema } from './lastRating';
 import { DEFAULT_LESSON_PROGRESS, lessonProgressSchema } from './lessons';
-import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema } from './plan';
-import { onboardingDraftSchema, profileSchema } from './profile';
+import { DEFAULT_PREFERENCES, exercisePreferencesSchema, planSchema, type Plan } from './plan';
+import { onboardingDraftSchema, profileSchema, type Profile } from './profile';
 import { appearanceSettingsSchema, DEFAULT_APPEARANCE_SETTINGS } from './theme';
 import { DEFAULT_TRAINING, trainingSchema } from './training';
 
@@ -76,6 +76,12 @@ export interface LoadedRecords extends Records {
   history: History;
   /** Derived from `enrollments` and the ticks in `history`. */
   activeEnrollments: ChallengeEnrollment[];
+}
+
+/** The records that workouts are derived from. They exist once onboarding is complete. */
+export interface PlanRecords extends Pick<Records, 'training' | 'preferences' | 'coach'> {
+  profile: Profile;
+  plan: Plan;
 }
 
 /** The values of one atomic save. A property that is present and undefined removes its record. */

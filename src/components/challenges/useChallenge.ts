@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 
+import { catalog } from '@/catalog/catalog';
 import { getCreditedDate, loadTicks } from '@/engines/challenges/enrollmentHistory';
+import { getChallengeDraft } from '@/engines/workout/workoutDrafts';
 import { usePlanRecords, useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import { getChallengeDraft } from '@/stores/workout/workoutDrafts';
 import type { CalendarDate } from '@/types/calendar';
 import type { ChallengeEnrollment } from '@/types/challenge';
 import type { WorkoutDraft } from '@/types/workout';
-
 
 interface ShownEnrollment {
   /** Undefined when the challenge is not joined. */
@@ -47,7 +47,7 @@ export function useChallengeDraft(
   const records = usePlanRecords();
   const today = useToday();
   return useMemo(
-    () => getChallengeDraft(records, { id, challengeId }, dayNumber, today),
+    () => getChallengeDraft(records, { id, challengeId }, dayNumber, today, catalog),
     [records, id, challengeId, dayNumber, today],
   );
 }

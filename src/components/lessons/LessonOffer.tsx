@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 
 import { LESSONS } from '@/catalog/lessons';
 import { OfferRow } from '@/components/home/OfferRow';
+import { isLessonOfferDue } from '@/engines/lessons/lessonOffer';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
-import { answerLessonOffer, isLessonOfferDue } from '@/stores/lessons/lessonActions';
+import { answerLessonOffer } from '@/stores/lessons/lessonActions';
 
 export function LessonOffer(): ReactElement | null {
   const runtime = useRuntime();

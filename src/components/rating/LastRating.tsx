@@ -1,15 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { catalog } from '@/catalog/catalog';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { findRatingResult } from '@/engines/training/ratingResult';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
 import { changeRating } from '@/stores/workout/ratingActions';
-import { findRatingResult } from '@/stores/workout/ratingSelectors';
 import { RATINGS, type Rating } from '@/types/workout';
 
 import { RatingOption } from './RatingOption';
@@ -30,7 +31,7 @@ export function LastRating({ variant }: LastRatingProps): ReactElement | null {
       ({ lastRating, history, training }) => lastRating && { lastRating, history, training },
     ),
   );
-  const result = useMemo(() => records && findRatingResult(records), [records]);
+  const result = useMemo(() => records && findRatingResult(records, catalog), [records]);
   const [isChanging, setIsChanging] = useState(false);
   const isResultVariant = variant === 'result';
   if (!result || (result.ratedOn === today) !== isResultVariant) return null;

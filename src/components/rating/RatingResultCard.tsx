@@ -14,8 +14,8 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useEntrance } from '@/components/ui/useEntrance';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { AmountChange } from '@/engines/training/amounts';
+import type { RatingResult } from '@/engines/training/ratingResult';
 import { useToday } from '@/hooks/useToday';
-import type { RatingResult } from '@/stores/workout/ratingSelectors';
 import { formatAmount } from '@/text/format';
 import { durationsMs, spacing } from '@/theme';
 

@@ -1,5 +1,5 @@
 import { formatWorkoutTitle } from '@/components/workout/workoutTitle';
-import type { RatingResult } from '@/stores/workout/ratingSelectors';
+import type { RatingResult } from '@/engines/training/ratingResult';
 import { formatPastDate } from '@/text/formatDate';
 import { RATING_LABELS } from '@/text/labels';
 import type { CalendarDate } from '@/types/calendar';

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { GoalDateCard } from '@/components/onboarding/GoalDateCard';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { showToast } from '@/components/ui/Toast';
+import {
+  getChangedProfile,
+  needsNewProgramme,
+  type PlanChanges,
+} from '@/engines/programme/changeAnswers';
 import { estimateGoalDate, getGoalWeekCount } from '@/engines/programme/schedule';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import {
-  changePlan,
-  getChangedProfile,
-  needsNewProgramme,
-  type PlanChanges,
-} from '@/stores/plan/planActions';
+import { changePlan } from '@/stores/plan/planActions';
 
 import {
   SettingsFormScreen,

@@ -17,7 +17,7 @@ import {
   addFirstFitting,
   addSets,
   addUpTo,
-  completeFrame,
+  addMissingMobility,
   createSelection,
   type Selection,
 } from './selection';
@@ -27,8 +27,8 @@ const TARGET_FILLED_SHARE = 0.95;
 const SUPPORTING_SHARE = 0.25;
 const MAX_OPENER_DIFFICULTY = 2;
 /** The first warm-up and the first cool-down each last at most the larger of these two. */
-const MIN_FRAME_LIMIT_SECONDS = 65;
-const FRAME_SECONDS_PER_MINUTE = 8;
+const MIN_FIRST_MOBILITY_SECONDS = 65;
+const FIRST_MOBILITY_SECONDS_PER_MINUTE = 8;
 /** Both counts are for a whole workout, and are shared out by the effort's `mobilityShare`. */
 const BASE_MAIN_COUNT = 3;
 const MAIN_COUNT_PER_MINUTE = 0.5;
@@ -69,12 +69,15 @@ function coverAreas(selection: Selection): void {
 
 function addWarmUpAndCoolDown(selection: Selection): void {
   const { request, user } = selection;
-  const maxSeconds = Math.max(MIN_FRAME_LIMIT_SECONDS, FRAME_SECONDS_PER_MINUTE * request.minutes);
+  const maxSeconds = Math.max(
+    MIN_FIRST_MOBILITY_SECONDS,
+    FIRST_MOBILITY_SECONDS_PER_MINUTE * request.minutes,
+  );
   const isSuitable = (exercise: Exercise): boolean =>
     hasAnyArea(exercise, request.areas) && createItem(exercise, 1, user).seconds <= maxSeconds;
   addUpTo(selection, 1, (exercise) => exercise.role === 'warmUp' && isSuitable(exercise));
   addUpTo(selection, 1, (exercise) => exercise.role === 'coolDown' && isSuitable(exercise));
-  selection.items = completeFrame(selection.items, selection);
+  selection.items = addMissingMobility(selection.items, selection);
 }
 
 function addHardExercises(selection: Selection, count: number): void {

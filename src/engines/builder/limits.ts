@@ -79,12 +79,12 @@ export function getRelaxedLimits(request: WorkoutRequest, supportingShare: numbe
   };
 }
 
-/** Raises the time limits where the shortest warm-up and cool-down, `frame`, need more. */
-export function admitFrame(limits: Limits, frame: readonly Item[]): Limits {
+/** Raises the time limits where the shortest warm-up and cool-down need more. */
+export function raiseTimeLimits(limits: Limits, shortestMobility: readonly Item[]): Limits {
   return {
     ...limits,
-    mobilitySeconds: Math.max(limits.mobilitySeconds, sumSeconds(frame, isMobility)),
-    supportingSeconds: limits.supportingSeconds + sumSupportingSeconds(frame, limits),
+    mobilitySeconds: Math.max(limits.mobilitySeconds, sumSeconds(shortestMobility, isMobility)),
+    supportingSeconds: limits.supportingSeconds + sumSupportingSeconds(shortestMobility, limits),
   };
 }
 

@@ -7,7 +7,7 @@ import type { Exercise, ExerciseRole } from '@/types/catalog';
 
 import { countItems, createItem, getTotalSeconds, type ExerciseFilter, type Item } from './items';
 import {
-  admitFrame,
+  raiseTimeLimits,
   getMaxMainSetCount,
   keepsLimits,
   keepsTimeLimits,
@@ -19,7 +19,7 @@ import { EFFORT_RULES, type WorkoutRequest } from './request';
 import { createBalanceScorer, getHistoryScore } from './score';
 
 const MAX_SUPPORTING_DIFFICULTY = 2;
-const FRAME_ROLES: readonly ExerciseRole[] = ['warmUp', 'coolDown'];
+const MOBILITY_ROLES: readonly ExerciseRole[] = ['warmUp', 'coolDown'];
 
 interface Candidate {
   exercise: Exercise;
@@ -34,7 +34,7 @@ export interface Selection {
   limits: Limits;
   candidates: Candidate[];
   /** The shortest warm-up and cool-down. Each stands in while `items` lacks its role. */
-  frame: Item[];
+  shortestMobility: Item[];
   items: Item[];
 }
 
@@ -73,7 +73,7 @@ function listCandidates(request: WorkoutRequest, user: User, limits: Limits): Ca
 }
 
 /** Prefers the chosen areas and then supine exercises, which add the fewest position changes. */
-function findFrameItem(options: readonly Item[], request: WorkoutRequest): Item | undefined {
+function findShortestMobility(options: readonly Item[], request: WorkoutRequest): Item | undefined {
   const inAreas = options.filter((item) => hasAnyArea(item.exercise, request.areas));
   const suitable = inAreas.length > 0 ? inAreas : options;
   const supine = suitable.filter((item) => item.exercise.position === 'supine');
@@ -82,20 +82,30 @@ function findFrameItem(options: readonly Item[], request: WorkoutRequest): Item 
 
 export function createSelection(request: WorkoutRequest, user: User, limits: Limits): Selection {
   const candidates = listCandidates(request, user, limits);
-  const frame = FRAME_ROLES.flatMap((role) => {
+  const shortestMobility = MOBILITY_ROLES.flatMap((role) => {
     const options = candidates.flatMap(({ exercise, item }) =>
       exercise.role === role ? item : [],
     );
-    return findFrameItem(options, request) ?? [];
+    return findShortestMobility(options, request) ?? [];
   });
-  return { request, user, limits: admitFrame(limits, frame), candidates, frame, items: [] };
+  return {
+    request,
+    user,
+    limits: raiseTimeLimits(limits, shortestMobility),
+    candidates,
+    shortestMobility,
+    items: [],
+  };
 }
 
 /** Returns `items` with a warm-up and a cool-down, so that every limit leaves room for both. */
-export function completeFrame(items: readonly Item[], { frame }: Selection): Item[] {
+export function addMissingMobility(
+  items: readonly Item[],
+  { shortestMobility }: Selection,
+): Item[] {
   const isMissing = ({ exercise }: Item): boolean =>
     !items.some((item) => item.exercise.role === exercise.role);
-  return [...items, ...frame.filter(isMissing)];
+  return [...items, ...shortestMobility.filter(isMissing)];
 }
 
 /** Returns the candidates that match `filter`, fit the time left and are not chosen, best first. */
@@ -115,9 +125,9 @@ function rankCandidates(selection: Selection, filter: ExerciseFilter): Item[] {
 
 function addIfWithinLimits(selection: Selection, added: readonly Item[]): boolean {
   const items = [...selection.items, ...added];
-  const framedItems = completeFrame(items, selection);
+  const completedItems = addMissingMobility(items, selection);
   const isWithinLimits = added.every(({ exercise }) =>
-    keepsLimits(framedItems, exercise, selection.limits),
+    keepsLimits(completedItems, exercise, selection.limits),
   );
   if (isWithinLimits) selection.items = items;
   return isWithinLimits;
@@ -172,7 +182,7 @@ export function addSets(selection: Selection): void {
       if (item.sets !== sets - 1 || !canHaveSets(item, sets, selection)) continue;
       const extended = createItem(item.exercise, sets, selection.user);
       const items = selection.items.map((other) => (other === item ? extended : other));
-      if (keepsTimeLimits(completeFrame(items, selection), selection.limits)) {
+      if (keepsTimeLimits(addMissingMobility(items, selection), selection.limits)) {
         selection.items = items;
       }
     }

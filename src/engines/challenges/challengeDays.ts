@@ -1,6 +1,5 @@
+import { DAYS_PER_WEEK } from '@/engines/calendar/dates';
 import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
-
-const DAYS_PER_WEEK = 7;
 
 /** Each week ends with a light day. In the last week it is the day before the finale. */
 const LIGHT_DAY_NUMBERS = [7, 14, 21, 27];

@@ -54,7 +54,7 @@ function getWidthForHeight(height: number, bounds: BodyBounds): number {
 }
 
 /** Centres `bounds` in `frame`, as large as they fit. The picture covers the frame's width. */
-function placePicture(frame: Size, bounds: BodyBounds): Rectangle {
+function positionPicture(frame: Size, bounds: BodyBounds): Rectangle {
   const fittingWidth = Math.min(
     (frame.width - 2 * BODY_MARGIN) / (bounds.right - bounds.left),
     getWidthForHeight(frame.height, bounds),
@@ -99,5 +99,9 @@ export function getInsetLayout(box: Size): PictureLayout {
 /** Spans `box` with the picture, or insets it when `box` is too low to show all of `bounds`. */
 export function getPictureLayout(box: Size, bounds: BodyBounds): PictureLayout {
   if (getWidthForHeight(box.height, bounds) < box.width) return getInsetLayout(box);
-  return { frame: { ...box, left: 0, top: 0 }, picture: placePicture(box, bounds), isInset: false };
+  return {
+    frame: { ...box, left: 0, top: 0 },
+    picture: positionPicture(box, bounds),
+    isInset: false,
+  };
 }

@@ -38,7 +38,10 @@ export function isProgrammeFinished(programme: Progress, answers: PlanAnswers): 
 }
 
 /** Workouts after the last one belong to the last week. */
-export function getWeekIndex({ completedWorkoutCount }: Progress, answers: PlanAnswers): number {
+export function getProgrammeWeekIndex(
+  { completedWorkoutCount }: Progress,
+  answers: PlanAnswers,
+): number {
   const weekIndex = Math.floor(completedWorkoutCount / answers.sessionsPerWeek);
   return Math.min(weekIndex, getGoalWeekCount(answers) - 1);
 }
@@ -71,7 +74,7 @@ export function getProgrammePosition(
 ): ProgrammePosition {
   const weekCount = getGoalWeekCount(answers);
   const workoutCount = countProgrammeWorkouts(answers);
-  const weekIndex = getWeekIndex(programme, answers);
+  const weekIndex = getProgrammeWeekIndex(programme, answers);
   const isFinished = isProgrammeFinished(programme, answers);
   return {
     weekNumber: weekIndex + 1,

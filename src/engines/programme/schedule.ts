@@ -10,7 +10,7 @@ import type { Plan } from '@/types/plan';
 import type { PlanAnswers } from '@/types/profile';
 
 type GoalAnswers = Pick<PlanAnswers, 'sessionsPerWeek' | 'level'>;
-type Schedule = Pick<Plan, 'startDate' | 'weekDays'>;
+export type Schedule = Pick<Plan, 'startDate' | 'weekDays'>;
 
 function getBaseWeekCount(sessionsPerWeek: number): number {
   if (sessionsPerWeek >= 4) {

@@ -13,7 +13,7 @@ import type { RecentWorkout } from '@/types/training';
 import type { Rating } from '@/types/workout';
 import type { PlanEffort } from '@/types/workoutName';
 
-import { getPhaseIndex, getWeekIndex } from './position';
+import { getPhaseIndex, getProgrammeWeekIndex } from './position';
 import { listStepsToTarget } from './target';
 
 const LAST_PHASE_INDEX = PHASES.indexOf('flow');
@@ -57,7 +57,7 @@ function getStage(programme: Programme, { answers, training, catalog }: User): S
     training.lightWorkoutCount > 0 ||
     hasStreak('tooHard') ||
     LIGHT_WORKOUT_INDEXES[answers.sessionsPerWeek]?.includes(indexInWeek);
-  const ownPhaseIndex = getPhaseIndex(getWeekIndex(programme, answers), answers);
+  const ownPhaseIndex = getPhaseIndex(getProgrammeWeekIndex(programme, answers), answers);
   const phaseIndex = Math.min(ownPhaseIndex + (hasStreak('tooEasy') ? 1 : 0), LAST_PHASE_INDEX);
   const fullEffort = phaseIndex === LAST_PHASE_INDEX && !wasTooHard ? 'strong' : 'normal';
   const phaseDifficulty = programme.startDifficulty + phaseIndex;

@@ -1,12 +1,9 @@
 import { DAYS_PER_WEEK, getWeekIndex, listDates } from '@/engines/calendar/dates';
-import { isWorkoutDay } from '@/engines/programme/schedule';
+import { isWorkoutDay, type Schedule } from '@/engines/programme/schedule';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryRecords, HistoryWeek } from '@/types/history';
-import type { Plan } from '@/types/plan';
 
 import { listActiveDatesUntil } from './historyWeek';
-
-type Schedule = Pick<Plan, 'startDate' | 'weekDays'>;
 
 function countWorkoutDays(week: HistoryWeek, plan: Schedule, firstDate = week.weekStart): number {
   return listDates(week.weekStart, DAYS_PER_WEEK).filter(

@@ -2,9 +2,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { DAYS_PER_WEEK, listDates } from '@/engines/calendar/dates';
 import { toReferenceInstant } from '@/engines/profile/timeOfDay';
-import { getStartedSchedule, isWorkoutDay } from '@/engines/programme/schedule';
+import { getStartedSchedule, isWorkoutDay, type Schedule } from '@/engines/programme/schedule';
 import type { CalendarDate, TimeOfDay } from '@/types/calendar';
-import type { Plan } from '@/types/plan';
 
 /** At six workouts a week this is 24 notifications; iOS keeps at most 64. */
 const SCHEDULED_DAY_COUNT = 4 * DAYS_PER_WEEK;
@@ -12,7 +11,7 @@ const SCHEDULED_DAY_COUNT = 4 * DAYS_PER_WEEK;
 const MAX_DELAY_MINUTES = 60;
 
 interface ReminderRequest {
-  plan: Pick<Plan, 'startDate' | 'weekDays'>;
+  plan: Schedule;
   reminderTime: TimeOfDay;
   today: CalendarDate;
   currentTime: TimeOfDay;

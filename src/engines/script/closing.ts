@@ -7,8 +7,10 @@ const CLOSING_DELAY_SECONDS = 0.5;
 
 function createClosingLine({ speaker }: Schedule, request: TimelineRequest): Line | undefined {
   const { closings } = speaker.coach.phrases;
-  if (request.shortfallCount > 1) return createLine(speaker, 'closing', closings.severalMissing);
-  if (request.shortfallCount === 1) return createLine(speaker, 'closing', closings.oneMissing);
+  if (request.missingExerciseCount > 1)
+    return createLine(speaker, 'closing', closings.severalMissing);
+  if (request.missingExerciseCount === 1)
+    return createLine(speaker, 'closing', closings.oneMissing);
   if (request.stillnessSeconds) return createLine(speaker, 'closing', closings.stillness);
   const rotation = request.history[request.exercises[0]?.exerciseId ?? '']?.finishedCount;
   return pickLine(speaker, 'closing', closings.completed, rotation);

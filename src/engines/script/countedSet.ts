@@ -5,8 +5,8 @@ import type { ExerciseSegment } from '@/engines/workout/segments';
 
 import { pickVariant, type ExerciseContext } from './exerciseContext';
 import { createCountLine } from './line';
-import { addDeferredLine, addPhaseCues, addTip, fillQuietStretches } from './reminders';
 import { addLine, type Schedule } from './schedule';
+import { addDeferredLine, addPhaseCues, addTip, fillQuietStretches } from './setCues';
 
 const CUED_REPETITION_COUNT = 2;
 const MIN_REPETITIONS_FOR_TWO_MORE = 6;

@@ -1,5 +1,5 @@
 import { getClassAreas, getStillnessSeconds } from '@/engines/classes/classWorkout';
-import { getShortfallCount, listRemainingSets } from '@/engines/workout/playerProgress';
+import { countMissingAtEnd, listRemainingSets } from '@/engines/workout/playerProgress';
 import { hasProgress } from '@/engines/workout/workout';
 import type { Records } from '@/types/records';
 import type { Workout, WorkoutDraft, WorkoutSource } from '@/types/workout';
@@ -27,7 +27,7 @@ export function createDraftRequest(records: Records, draft: WorkoutDraft): Timel
     voice,
     history: records.summary.exercises,
     opening: getOpening(draft.source),
-    shortfallCount: 0,
+    missingExerciseCount: 0,
     stillnessSeconds: getStillnessSeconds(draft.source),
   };
 }
@@ -39,7 +39,7 @@ export function createWorkoutRequest(records: Records, workout: Workout): Timeli
     ...createDraftRequest(records, workout),
     exercises: listRemainingSets(workout),
     pace: workout.pace,
-    shortfallCount: getShortfallCount(workout),
+    missingExerciseCount: countMissingAtEnd(workout),
     ...(isResumed && { opening: { kind: 'resume' } }),
   };
 }

@@ -28,7 +28,7 @@ export interface TimelineRequest {
    * How many more exercises she would have to finish to complete the workout when the track ends.
    * It changes only the cues of the closing segment.
    */
-  shortfallCount: number;
+  missingExerciseCount: number;
   /** Silence after the closing words, which then invite her to lie still. */
   stillnessSeconds?: number;
 }

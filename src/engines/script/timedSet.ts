@@ -2,8 +2,8 @@ import { getCycleSeconds } from '@/engines/workout/breaths';
 
 import { isFlowing, pickVariant, type ExerciseContext } from './exerciseContext';
 import { createCountLine, createLine } from './line';
-import { addDeferredLine, addPhaseCues, addTip, fillQuietStretches } from './reminders';
 import { addLine, type Schedule } from './schedule';
+import { addDeferredLine, addPhaseCues, addTip, fillQuietStretches } from './setCues';
 
 /** The exit takes the place of "two, one". */
 const COUNTED_LAST_SECONDS = [5, 4, 3];

@@ -16,7 +16,7 @@ interface LateCues {
 }
 
 /** Returns whether to compose the track again now. It keeps the replacements few and inaudible. */
-export function shouldJoinLateCues(lateCues: LateCues): boolean {
+export function shouldAddLateCues(lateCues: LateCues): boolean {
   const { arrivedCues, expectsMoreCues, spokenCues, positionSeconds, isPlaying } = lateCues;
   const hasCueWithin = (cues: readonly Cue[], seconds: number): boolean =>
     cues.some(

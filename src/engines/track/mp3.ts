@@ -4,7 +4,7 @@
  */
 const FRAME_HEADER = 0xfff364c4;
 export const FRAME_BYTES = 144;
-const FRAME_SECONDS = 0.024;
+export const FRAME_SECONDS = 0.024;
 
 /** Returns the offset of the frame that starts nearest to `seconds`. */
 export function getFrameOffset(seconds: number): number {

@@ -3,6 +3,7 @@ import type { Exercise } from '@/types/catalog';
 import type { Catalog } from '@/types/catalogInterface';
 import type { ExercisePreferences } from '@/types/plan';
 import type { Level, PlanAnswers } from '@/types/profile';
+import type { PlanRecords } from '@/types/records';
 import type { TrainingState } from '@/types/training';
 import type { Pace } from '@/types/workout';
 
@@ -18,6 +19,14 @@ export interface User {
   catalog: Catalog;
   /** The date whose day swaps apply. Absent for a workout that cannot be played today. */
   date?: CalendarDate;
+}
+
+export function toUser(
+  { profile, training, preferences, coach }: Omit<PlanRecords, 'plan'>,
+  date: CalendarDate | undefined,
+  catalog: Catalog,
+): User {
+  return { answers: profile, training, preferences, pace: coach.pace, catalog, date };
 }
 
 export function isKnown(exercise: Exercise, { training }: Pick<User, 'training'>): boolean {

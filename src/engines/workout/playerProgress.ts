@@ -19,7 +19,7 @@ export function listRemainingSets(workout: Workout): WorkoutExercise[] {
 }
 
 /** Returns how many exercises the workout lacks to count, once all the remaining ones are played. */
-export function getShortfallCount(workout: Workout): number {
+export function countMissingAtEnd(workout: Workout): number {
   return Math.max(0, countMissingExercises(workout) - listRemainingExercises(workout).length);
 }
 

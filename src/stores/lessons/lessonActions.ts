@@ -1,12 +1,4 @@
-import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
-
-/** A user with this many completed workouts is not new. */
-const SETTLED_WORKOUT_COUNT = 3;
-
-export function isLessonOfferDue({ lessons, summary }: RecordsState): boolean {
-  return !lessons.isOfferAnswered && summary.completedWorkoutCount < SETTLED_WORKOUT_COUNT;
-}
 
 export function answerLessonOffer({ records }: Runtime): void {
   const { lessons } = records.getState();

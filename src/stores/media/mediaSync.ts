@@ -5,11 +5,11 @@ import { findNextDayNumber } from '@/engines/challenges/enrollment';
 import { createDraftRequest, createWorkoutRequest } from '@/engines/script/createRequest';
 import { findResumableWorkout } from '@/engines/workout/openWorkouts';
 import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
+import { getChallengeDraft, getPlanDraft } from '@/engines/workout/workoutDrafts';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import { hasPlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
-import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
 
 import { loadMediaFiles } from './mediaActions';
 import { downloadMedia } from './mediaDownloads';
@@ -26,7 +26,7 @@ function listUpcomingTimelines(runtime: Runtime): Timeline[] {
   const { today } = runtime.calendar.getState();
   const challengeDrafts = records.activeEnrollments.flatMap((enrollment) => {
     const dayNumber = findNextDayNumber(enrollment, today);
-    return dayNumber ? [getChallengeDraft(records, enrollment, dayNumber, today)] : [];
+    return dayNumber ? [getChallengeDraft(records, enrollment, dayNumber, today, catalog)] : [];
   });
   return [getPlanDraft(records), ...challengeDrafts].map((draft) => {
     const workout = findResumableWorkout(records, draft.source, today);

@@ -3,10 +3,10 @@ import { nanoid } from 'nanoid/non-secure';
 import { requireAnswers } from '@/engines/profile/onboardingSteps';
 import { DEFAULT_REMINDER_TIME } from '@/engines/profile/timeOfDay';
 import { createPlan } from '@/engines/programme/lifeCycle';
-import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
+import { getUser } from '@/stores/plan/planSelectors';
 import type { CalendarDate, Timestamp } from '@/types/calendar';
 import { onboardingDraftSchema, type OnboardingDraft } from '@/types/profile';
-import type { Records } from '@/types/records';
+import type { PlanRecords , Records } from '@/types/records';
 
 const INITIAL_DRAFT: OnboardingDraft = { reminderTime: DEFAULT_REMINDER_TIME };
 

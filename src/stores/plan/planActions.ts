@@ -1,41 +1,19 @@
 import { nanoid } from 'nanoid/non-secure';
 
+import {
+  getChangedProfile,
+  getStartDifficulty,
+  needsNewProgramme,
+  type PlanChanges,
+} from '@/engines/programme/changeAnswers';
 import { createPlan } from '@/engines/programme/lifeCycle';
 import { isProgrammeFinished } from '@/engines/programme/position';
 import { adjustWeeklyTarget } from '@/engines/progress/weekStreak';
-import { LEVEL_DIFFICULTY } from '@/engines/training/user';
 import type { Runtime } from '@/stores/runtime';
 import type { Plan } from '@/types/plan';
-import type { PlanAnswers, Profile } from '@/types/profile';
+import type { Profile } from '@/types/profile';
 
-import { getUser, requirePlan, type PlanRecords } from './planSelectors';
-
-/** An absent property keeps its value. `sessionsPerWeek` follows from `weekDays`. */
-export type PlanChanges = Partial<Omit<PlanAnswers, 'sessionsPerWeek'> & Pick<Plan, 'weekDays'>>;
-
-export function getChangedProfile(
-  { profile, plan }: PlanRecords,
-  { weekDays = plan.weekDays, ...answers }: PlanChanges,
-): Profile {
-  return { ...profile, ...answers, sessionsPerWeek: weekDays.length };
-}
-
-/** Another session length, or the same number of workouts on other days, keeps the programme. */
-export function needsNewProgramme(before: PlanAnswers, after: PlanAnswers): boolean {
-  return (
-    before.goal !== after.goal ||
-    before.level !== after.level ||
-    before.sessionsPerWeek !== after.sessionsPerWeek ||
-    before.areas.length !== after.areas.length ||
-    before.areas.some((area) => !after.areas.includes(area))
-  );
-}
-
-/** A finished programme raises the next one's difficulty; another level starts from its own. */
-function getStartDifficulty({ profile, plan }: PlanRecords, { level }: Profile): number {
-  if (level !== profile.level) return LEVEL_DIFFICULTY[level];
-  return plan.startDifficulty + (isProgrammeFinished(plan, profile) ? 1 : 0);
-}
+import { getUser, requirePlan } from './planSelectors';
 
 function createNextPlan(runtime: Runtime, profile: Profile, weekDays: Plan['weekDays']): Plan {
   const records = requirePlan(runtime.records.getState());

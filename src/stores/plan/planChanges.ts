@@ -1,7 +1,7 @@
 import { refreshPlan, type PlanState } from '@/engines/programme/refreshPlan';
-import type { RecordChanges, Records } from '@/types/records';
+import type { RecordChanges, Records , PlanRecords } from '@/types/records';
 
-import { getUser, hasPlan, type PlanRecords } from './planSelectors';
+import { getUser, hasPlan } from './planSelectors';
 
 /** The stored day swaps are today's: `expireDaySwaps` removes them when the date changes. */
 function getPlanState(records: PlanRecords): PlanState {

@@ -1,15 +1,7 @@
 import { catalog } from '@/catalog/catalog';
-import type { User } from '@/engines/training/user';
+import { toUser, type User } from '@/engines/training/user';
 import type { CalendarDate } from '@/types/calendar';
-import type { Plan } from '@/types/plan';
-import type { Profile } from '@/types/profile';
-import type { Records } from '@/types/records';
-
-/** The records that workouts are derived from. They exist once onboarding is complete. */
-export interface PlanRecords extends Pick<Records, 'training' | 'preferences' | 'coach'> {
-  profile: Profile;
-  plan: Plan;
-}
+import type { PlanRecords } from '@/types/records';
 
 export function hasPlan<State extends Partial<PlanRecords>>(
   records: State,
@@ -25,9 +17,6 @@ export function requirePlan<State extends Partial<PlanRecords>>(
 }
 
 /** The swaps that she made for `date` apply. */
-export function getUser(
-  { profile, training, preferences, coach }: Omit<PlanRecords, 'plan'>,
-  date: CalendarDate | undefined,
-): User {
-  return { answers: profile, training, preferences, pace: coach.pace, catalog, date };
+export function getUser(records: Omit<PlanRecords, 'plan'>, date: CalendarDate | undefined): User {
+  return toUser(records, date, catalog);
 }

@@ -6,7 +6,7 @@ import type { TimelineRequest } from '@/engines/script/request';
 import { getPreviousItem, isResting } from '@/engines/workout/playbackState';
 import {
   applySegment,
-  getShortfallCount,
+  countMissingAtEnd,
   reopenExercise,
   skipExercise,
 } from '@/engines/workout/playerProgress';
@@ -96,9 +96,9 @@ export function createPlayerController(
   /** The closing words must be true to what she does, so a skip can change the script. */
   function seekWithProgress(workout: Workout, positionSeconds: number): void {
     recorder.saveProgress(workout);
-    const shortfallCount = getShortfallCount(workout);
-    if (shortfallCount === request.shortfallCount) session.seek(positionSeconds);
-    else setRequest({ ...request, shortfallCount }, positionSeconds);
+    const missingExerciseCount = countMissingAtEnd(workout);
+    if (missingExerciseCount === request.missingExerciseCount) session.seek(positionSeconds);
+    else setRequest({ ...request, missingExerciseCount }, positionSeconds);
   }
 
   function readState(): PlayerState {

@@ -8,7 +8,7 @@ import type { Runtime } from '@/stores/runtime';
 
 import type { TrackState } from './trackState';
 
-/** A track waits for the clips of its first seconds only. Later clips join it while it plays. */
+/** A track waits for the clips of its first seconds only. Later clips are added while it plays. */
 const OPENING_SECONDS = 20;
 const OPENING_TIMEOUT_MS = 3000;
 /** A shorter wait is not worth a notice. */

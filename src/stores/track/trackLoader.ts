@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Cue } from '@/engines/script/cue';
 import type { Script } from '@/engines/script/script';
-import { shouldJoinLateCues } from '@/engines/track/lateCues';
+import { shouldAddLateCues } from '@/engines/track/lateCues';
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { listMissingKeys } from '@/stores/media/mediaActions';
 import { listClipKeys } from '@/stores/media/mediaKeys';
@@ -26,7 +26,7 @@ export interface TrackLoader {
   /** Takes note of new files and of the music setting. */
   applyMedia(): void;
   /** Loads the clips that have arrived, if this is a good position to do so. */
-  joinLateClips(): void;
+  addLateClips(): void;
   stopMusic(): void;
   release(): void;
 }
@@ -96,13 +96,13 @@ export function createTrackLoader(
     store.setState({ missingCues: missingCues.filter((cue) => !newCues.includes(cue)) });
   }
 
-  function joinLateClips(): void {
+  function addLateClips(): void {
     const { missingCues, isFetchingMedia, ...playback } = store.getState();
     const expectsMoreCues = isFetchingMedia && missingCues.length > 0;
-    if (loadedScript && shouldJoinLateCues({ ...playback, arrivedCues, expectsMoreCues })) {
+    if (loadedScript && shouldAddLateCues({ ...playback, arrivedCues, expectsMoreCues })) {
       void load(loadedScript);
     }
   }
 
-  return { load, applyMedia, joinLateClips, stopMusic: output.stopMusic, release };
+  return { load, applyMedia, addLateClips, stopMusic: output.stopMusic, release };
 }

@@ -69,7 +69,7 @@ export function createTrackSession(runtime: Runtime, request: TrackRequest): Tra
   function applyState({ phase, positionSeconds, playedSeconds }: TrackState): void {
     if (phase !== 'ready') return;
     if (positionSeconds >= script.durationSeconds - END_TOLERANCE_SECONDS) return end();
-    loader.joinLateClips();
+    loader.addLateClips();
     if (playedSeconds >= retriedAtSeconds + RETRY_INTERVAL_SECONDS) {
       retriedAtSeconds = playedSeconds;
       downloads.retry();

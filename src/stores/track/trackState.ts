@@ -10,7 +10,7 @@ export interface TrackState extends TransportStatus {
   phase: TrackPhase;
   /** The cues that the loaded track plays. */
   spokenCues: readonly Cue[];
-  /** The cues whose clips are not on the device. A cue in neither list joins before it is due. */
+  /** The cues whose clips are not on the device. A cue in neither list is added before it is due. */
   missingCues: readonly Cue[];
   /** False once each missing file of the script has arrived, or failed for the first time. */
   isFetchingMedia: boolean;

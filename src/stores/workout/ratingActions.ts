@@ -1,5 +1,6 @@
 import { catalog } from '@/catalog/catalog';
 import { applyRating } from '@/engines/training/rating';
+import { findRatingResult } from '@/engines/training/ratingResult';
 import { reduceWorkout } from '@/engines/workout/lifeCycle';
 import { findOpenWorkout } from '@/engines/workout/openWorkouts';
 import { getWeekWith } from '@/engines/workout/workoutChanges';
@@ -7,7 +8,6 @@ import type { Runtime } from '@/stores/runtime';
 import type { TrainingState } from '@/types/training';
 import type { Rating, Workout } from '@/types/workout';
 
-import { findRatingResult } from './ratingSelectors';
 
 /** Saves `workout` with `rating`, and `training` with its effect. */
 function saveRating(
@@ -49,6 +49,6 @@ export function rateWorkout(runtime: Runtime, workoutId: string, rating: Rating 
 
 /** Replaces the latest rating, with the same result as if `rating` had been the first answer. */
 export function changeRating(runtime: Runtime, rating: Rating): void {
-  const result = findRatingResult(runtime.records.getState());
+  const result = findRatingResult(runtime.records.getState(), catalog);
   if (result) saveRating(runtime, result.workout, rating, result.previousTraining);
 }

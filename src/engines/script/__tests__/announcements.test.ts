@@ -147,9 +147,12 @@ describe.each(['female', 'male'])('the closing in the %s voice', (voice) => {
   test.each([
     [1, 'That’s the end. One more move would complete this workout.'],
     [2, 'That’s the end. A few more moves would complete this workout.'],
-  ])('case 34: does not imply that a workout %i short counted', (shortfallCount, expectedText) => {
-    expect(listClosings({ shortfallCount })).toEqual([expectedText]);
-  });
+  ])(
+    'case 34: does not imply that a workout %i short counted',
+    (missingExerciseCount, expectedText) => {
+      expect(listClosings({ missingExerciseCount })).toEqual([expectedText]);
+    },
+  );
 
   test('invites her to lie still before a stillness', () => {
     expect(listClosings({ stillnessSeconds: 60 })).toEqual([
@@ -159,8 +162,8 @@ describe.each(['female', 'male'])('the closing in the %s voice', (voice) => {
 });
 
 test('the shortfall changes only the closing', () => {
-  const listEarlierCues = (shortfallCount) =>
-    buildTestTimeline(EXERCISES, { shortfallCount }).cues.slice(0, -1);
+  const listEarlierCues = (missingExerciseCount) =>
+    buildTestTimeline(EXERCISES, { missingExerciseCount }).cues.slice(0, -1);
 
   expect(listEarlierCues(2)).toEqual(listEarlierCues(0));
 });

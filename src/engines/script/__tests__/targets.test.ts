@@ -1,5 +1,6 @@
 import { catalog } from '@/catalog/catalog';
 import { isBundledClip } from '@/catalog/coachCatalog';
+import { FRAME_SECONDS } from '@/engines/track/mp3';
 import { COACH_VOICES } from '@/types/coach';
 import { playProgramme } from '@dev/testing/playProgramme';
 import { AREA_SETS, createUser } from '@dev/testing/programmeFixtures';
@@ -11,7 +12,6 @@ import {
 } from '@dev/testing/scriptFixtures';
 import { addToHistory, createScriptSample, listSampleWorkouts } from '@dev/testing/scriptSample';
 
-const FRAME_SECONDS = 0.024;
 const BYTES_PER_SECOND = 6000;
 /** Numbers, units, sides and breaths may repeat without limit. */
 const REPEATABLE_KINDS = ['count', 'amount', 'side', 'breath', 'tone'];

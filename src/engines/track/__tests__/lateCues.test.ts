@@ -1,4 +1,4 @@
-import { shouldJoinLateCues } from '@/engines/track/lateCues';
+import { shouldAddLateCues } from '@/engines/track/lateCues';
 
 const LATE_CUES = {
   arrivedCues: [{ startSeconds: 30, endSeconds: 32 }],
@@ -16,5 +16,5 @@ test.each([
   ['when one is about to be due', { positionSeconds: 29, expectsMoreCues: true }, true],
   ['when none has arrived', { positionSeconds: 5, arrivedCues: [] }, false],
 ])('whether late cues join %s', (_, changes, expected) => {
-  expect(shouldJoinLateCues({ ...LATE_CUES, ...changes })).toBe(expected);
+  expect(shouldAddLateCues({ ...LATE_CUES, ...changes })).toBe(expected);
 });

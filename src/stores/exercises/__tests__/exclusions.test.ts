@@ -1,13 +1,13 @@
 import { catalog } from '@/catalog/catalog';
 import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import { listRemainingExercises } from '@/engines/workout/workout';
+import { getWorkoutOverview } from '@/engines/workout/workoutOverview';
 import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
 import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { createPlanRuntime, listNextIds, playExercises } from '@dev/testing/workoutHelpers';
 
 import { hideExercise, restoreExercises, setCaution } from '../preferenceActions';
-import { getWorkoutOverview } from '../workoutOverview';
 
 const listCautions = (ids) => ids.flatMap((id) => catalog.getExercise(id).cautions);
 const getStartedWorkout = (runtime) => listOpenWorkouts(runtime.records.getState())[0];
@@ -102,7 +102,12 @@ it('says that cautions shorten a challenge day', () => {
   const { runtime } = createTestRuntime({ scenario: 'all-cautions' });
   const target = { kind: 'challenge', challengeId: 'arm-strength', dayNumber: 28 };
 
-  const { shortfall } = getWorkoutOverview(runtime.records.getState(), target, '2027-01-13');
+  const { shortfall } = getWorkoutOverview(
+    runtime.records.getState(),
+    target,
+    '2027-01-13',
+    catalog,
+  );
 
   expect(shortfall).toMatchObject({ reason: expect.stringMatching(/^cautions/), isShorter: true });
 });

@@ -1,13 +1,13 @@
 import { catalog } from '@/catalog/catalog';
 import { createDraftRequest } from '@/engines/script/createRequest';
 import { buildTimeline } from '@/engines/workout/timeline';
+import { getChallengeDraft, getPlanDraft } from '@/engines/workout/workoutDrafts';
 import { ApiError } from '@/services/api/api';
 import { listClipKeys, listMusicKeys, listVideoKeys } from '@/stores/media/mediaKeys';
 import { startMediaSync } from '@/stores/media/mediaSync';
 import { createPlayerController } from '@/stores/player/playerController';
 import { updateCoachSettings } from '@/stores/settings/settingsActions';
 import { startWorkout } from '@/stores/workout/workoutActions';
-import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
 import { completeWorkout } from '@dev/testing/workoutHelpers';
 
 import { advanceTimers, createMediaRuntime } from './mediaFixtures';
@@ -36,8 +36,8 @@ test('it takes the next plan workout and the next day of each challenge', async 
     listDraftKeys(
       runtime,
       getPlanDraft(records),
-      getChallengeDraft(records, first, 11, TODAY),
-      getChallengeDraft(records, second, 3, TODAY),
+      getChallengeDraft(records, first, 11, TODAY, catalog),
+      getChallengeDraft(records, second, 3, TODAY, catalog),
     ),
   );
 });

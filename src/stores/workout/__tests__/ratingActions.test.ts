@@ -1,10 +1,11 @@
+import { catalog } from '@/catalog/catalog';
+import { findRatingResult } from '@/engines/training/ratingResult';
 import { createRuntime } from '@/stores/createRuntime';
 import { endTrack } from '@dev/scenarios/simulation';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
 import { changeRating, rateWorkout } from '../ratingActions';
-import { findRatingResult } from '../ratingSelectors';
 import { startWorkout } from '../workoutActions';
 
 /** Completes the first workout without its last exercise, and gives each of `ratings`. */
@@ -78,7 +79,7 @@ describe('changeRating', () => {
 
     startWorkout(runtime, getNextPlanDraft(runtime));
 
-    expect(findRatingResult(runtime.records.getState())).toBeUndefined();
+    expect(findRatingResult(runtime.records.getState(), catalog)).toBeUndefined();
   });
 
   it('is not offered once something else has changed the amounts', () => {
@@ -86,6 +87,6 @@ describe('changeRating', () => {
 
     runtime.records.save({ training: { ...runtime.records.getState().training, amounts: {} } });
 
-    expect(findRatingResult(runtime.records.getState())).toBeUndefined();
+    expect(findRatingResult(runtime.records.getState(), catalog)).toBeUndefined();
   });
 });

@@ -1,8 +1,9 @@
+import { catalog } from '@/catalog/catalog';
 import { getHomeState } from '@/engines/home/homeState';
+import { getWorkoutOverview } from '@/engines/workout/workoutOverview';
 import { startCalendarSync } from '@/stores/calendar/calendarSync';
 import { createRuntime } from '@/stores/createRuntime';
 import { setCaution } from '@/stores/exercises/preferenceActions';
-import { getWorkoutOverview } from '@/stores/exercises/workoutOverview';
 import { endTrack, finishExercises } from '@dev/scenarios/simulation';
 import { TEN_EXERCISES } from '@dev/testing/playerFixtures';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
@@ -101,7 +102,12 @@ describe('leaving', () => {
 
     leaveWorkout(runtime, workout);
 
-    const overview = getWorkoutOverview(runtime.records.getState(), { kind: 'plan' }, MONDAY);
+    const overview = getWorkoutOverview(
+      runtime.records.getState(),
+      { kind: 'plan' },
+      MONDAY,
+      catalog,
+    );
     expect(overview.availability.kind).toBe('due');
     expect(services.recordStore.listKeys()).not.toContain(`week/${MONDAY}`);
   });

@@ -1,20 +1,21 @@
-import { catalog } from '@/catalog/catalog';
 import { getShortfall, type Shortfall } from '@/engines/builder/shortfall';
 import { getDayStatus, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getClassWorkout } from '@/engines/classes/classWorkout';
 import { getDueDate, getHomeState } from '@/engines/home/homeState';
 import { getChallengeShortfall } from '@/engines/swaps/challengeWorkout';
 import { getTargetWorkout } from '@/engines/swaps/swap';
-import { findResumableWorkout } from '@/engines/workout/openWorkouts';
-import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
-import type { RecordsState } from '@/stores/records/recordsStore';
-import { getChallengeDraft, getPlanDraft } from '@/stores/workout/workoutDrafts';
+import { toUser } from '@/engines/training/user';
 import type { CalendarDate } from '@/types/calendar';
+import type { Catalog } from '@/types/catalogInterface';
 import type { ClassSelection } from '@/types/classes';
 import type { WorkoutTarget } from '@/types/plan';
+import type { LoadedRecords , PlanRecords } from '@/types/records';
 import type { Workout, WorkoutDraft, WorkoutExercise } from '@/types/workout';
 
-type OverviewRecords = RecordsState & PlanRecords;
+import { findResumableWorkout } from './openWorkouts';
+import { getChallengeDraft, getPlanDraft } from './workoutDrafts';
+
+type OverviewRecords = LoadedRecords & PlanRecords;
 type ChallengeTarget = Extract<WorkoutTarget, { kind: 'challenge' }>;
 
 type WorkoutAvailability =
@@ -55,13 +56,14 @@ function getChallengeAvailability(
   records: OverviewRecords,
   { challengeId, dayNumber }: ChallengeTarget,
   today: CalendarDate,
+  catalog: Catalog,
 ): WorkoutAvailability {
   const enrollment = records.activeEnrollments.find((other) => other.challengeId === challengeId);
   if (!enrollment) return { kind: 'notJoined' };
   if (getDayStatus(enrollment, dayNumber, today) === 'locked') {
     return { kind: 'later', dueDate: getUnlockDate(enrollment, dayNumber) };
   }
-  const draft = getChallengeDraft(records, enrollment, dayNumber, today);
+  const draft = getChallengeDraft(records, enrollment, dayNumber, today, catalog);
   const workout = findResumableWorkout(records, draft.source, today);
   return workout ? { kind: 'started', draft: workout } : { kind: 'due', draft };
 }
@@ -71,6 +73,7 @@ function getClassOverview(
   records: OverviewRecords,
   selection: ClassSelection,
   date: CalendarDate,
+  catalog: Catalog,
 ): WorkoutOverview {
   const target = { kind: 'class', selection } as const;
   const workout = findResumableWorkout(records, target, date);
@@ -82,7 +85,7 @@ function getClassOverview(
       exercises: workout.exercises,
     };
   }
-  const { exercises, shortfall } = getClassWorkout(selection, getUser(records, date));
+  const { exercises, shortfall } = getClassWorkout(selection, toUser(records, date, catalog));
   const draft = { source: target, exercises };
   return { target, date, availability: { kind: 'due', draft }, exercises, shortfall };
 }
@@ -91,19 +94,20 @@ export function getWorkoutOverview(
   records: OverviewRecords,
   target: WorkoutTarget,
   today: CalendarDate,
+  catalog: Catalog,
 ): WorkoutOverview {
-  if (target.kind === 'class') return getClassOverview(records, target.selection, today);
+  if (target.kind === 'class') return getClassOverview(records, target.selection, today, catalog);
   const availability =
     target.kind === 'plan'
       ? getPlanAvailability(records, today)
-      : getChallengeAvailability(records, target, today);
+      : getChallengeAvailability(records, target, today, catalog);
   // Today's day swaps do not apply to a workout that cannot be played today.
   const date = availability.kind === 'later' ? availability.dueDate : today;
   if (availability.kind === 'started') {
     return { target, date, availability, exercises: availability.draft.exercises };
   }
 
-  const user = getUser(records, date);
+  const user = toUser(records, date, catalog);
   const workout = getTargetWorkout(target, records.plan, user);
   const exercises = [...workout.exercises];
   const shortfall =

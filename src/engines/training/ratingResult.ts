@@ -1,12 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { catalog } from '@/catalog/catalog';
-import { listAmountChanges, type AmountChange } from '@/engines/training/amounts';
-import { applyRating } from '@/engines/training/rating';
-import type { RecordsState } from '@/stores/records/recordsStore';
 import type { CalendarDate } from '@/types/calendar';
+import type { Catalog } from '@/types/catalogInterface';
+import type { LoadedRecords } from '@/types/records';
 import type { TrainingState } from '@/types/training';
 import type { Rating, Workout } from '@/types/workout';
+
+import { listAmountChanges, type AmountChange } from './amounts';
+import { applyRating } from './rating';
 
 export interface RatingResult {
   workout: Workout;
@@ -18,11 +19,10 @@ export interface RatingResult {
 }
 
 /** Returns the latest rating for as long as its effect can be replaced exactly. */
-export function findRatingResult({
-  lastRating,
-  history,
-  training,
-}: Pick<RecordsState, 'lastRating' | 'history' | 'training'>): RatingResult | undefined {
+export function findRatingResult(
+  { lastRating, history, training }: Pick<LoadedRecords, 'lastRating' | 'history' | 'training'>,
+  catalog: Catalog,
+): RatingResult | undefined {
   if (!lastRating) return undefined;
   const { workoutId, workoutDate, ratedOn, previous } = lastRating;
   const workout = history.getWeek(workoutDate).workouts.find(({ id }) => id === workoutId);

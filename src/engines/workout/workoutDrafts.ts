@@ -1,8 +1,9 @@
-import { catalog } from '@/catalog/catalog';
 import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
-import { getUser, type PlanRecords } from '@/stores/plan/planSelectors';
+import { toUser } from '@/engines/training/user';
 import type { CalendarDate } from '@/types/calendar';
+import type { Catalog } from '@/types/catalogInterface';
 import type { ChallengeEnrollment } from '@/types/challenge';
+import type { PlanRecords } from '@/types/records';
 import type { WorkoutDraft } from '@/types/workout';
 
 export function getPlanDraft({ plan, profile }: PlanRecords): WorkoutDraft {
@@ -19,10 +20,11 @@ export function getChallengeDraft(
   { id: enrollmentId, challengeId }: Pick<ChallengeEnrollment, 'id' | 'challengeId'>,
   dayNumber: number,
   date: CalendarDate,
+  catalog: Catalog,
 ): WorkoutDraft {
   const challenge = catalog.getChallenge(challengeId);
   return {
     source: { kind: 'challenge', enrollmentId, challengeId, dayNumber },
-    exercises: getChallengeWorkout(challenge, dayNumber, getUser(records, date)),
+    exercises: getChallengeWorkout(challenge, dayNumber, toUser(records, date, catalog)),
   };
 }
