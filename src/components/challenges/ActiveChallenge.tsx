@@ -17,7 +17,7 @@ import { NextDayActions } from './NextDayActions';
 import { useChallengeActions } from './useChallengeActions';
 
 /** The bars, the heading and the whole grid. */
-const CONTENT_HEIGHT = 622;
+const CONTENT_HEIGHT = 596;
 
 interface ActiveChallengeProps {
   challenge: Challenge;

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { WorkoutExerciseList } from '@/components/exercises/WorkoutExerciseList';
@@ -15,6 +16,7 @@ import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { getUser } from '@/stores/plan/planSelectors';
 import { AREA_LABELS } from '@/text/labels';
+import { spacing } from '@/theme';
 import { CHALLENGE_DAY_COUNT, type Challenge } from '@/types/catalog';
 
 import { ChallengeCover } from './ChallengeCover';
@@ -41,13 +43,15 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
       hero={<ChallengeCover challenge={challenge} contentHeight={CONTENT_HEIGHT} />}
       footer={<Button title="Join" icon="add" onPress={() => joinChallenge(challenge.id)} />}
     >
-      <Text variant="overline">
-        {AREA_LABELS[challenge.area]} · {CHALLENGE_DAY_COUNT} days
-      </Text>
-      <Text variant="headline" role="heading">
-        {challenge.title}
-      </Text>
-      <Text color="textMuted">{challenge.description}</Text>
+      <View style={styles.heading}>
+        <Text variant="overline">
+          {AREA_LABELS[challenge.area]} · {CHALLENGE_DAY_COUNT} days
+        </Text>
+        <Text variant="headline" role="heading">
+          {challenge.title}
+        </Text>
+        <Text color="textMuted">{challenge.description}</Text>
+      </View>
       <ListCard>
         <ListRow
           icon="pulse-outline"
@@ -66,3 +70,5 @@ export function ChallengePreview({ challenge }: { challenge: Challenge }): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: spacing.xxs, paddingVertical: spacing.xxs } });

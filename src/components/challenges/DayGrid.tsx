@@ -117,7 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: { padding: HALF_GAP },
   cell: {
     flexGrow: 1,
-    minHeight: 56,
+    minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.cell,

@@ -44,7 +44,7 @@ export function JoinedChallengeCard({
             <Text variant="caption" color="textMuted" style={styles.fill}>
               {nextStep}
             </Text>
-            <Icon name="chevron-forward" size={16} color="textMuted" />
+            {hasPicture && <Icon name="chevron-forward" size={16} color="textMuted" />}
           </View>
         </View>
         <View style={styles.line}>

@@ -38,6 +38,11 @@ export function CheckInRow(): ReactElement | null {
   const checkIn = useOpenCheckIn();
   if (!checkIn || checkIn.result) return null;
   return (
-    <PictureRow {...formatOffer(checkIn)} exerciseId={checkIn.hold.id} onPress={openCheckIn} />
+    <PictureRow
+      {...formatOffer(checkIn)}
+      exerciseId={checkIn.hold.id}
+      pictureWidth={72}
+      onPress={openCheckIn}
+    />
   );
 }

@@ -1,13 +1,13 @@
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { goBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/components/ui/useIsWide';
+import { useSpareHeight } from '@/components/ui/useSpareHeight';
 import { getTrend, listSeries } from '@/engines/checkIns/results';
 import { formatCount } from '@/text/format';
 import { spacing } from '@/theme';
@@ -17,26 +17,24 @@ import { formatHoldName, formatTrend } from './checkInText';
 import { DeleteCheckInSheet } from './DeleteCheckInSheet';
 import { useCheckInResults, useOpenCheckIn } from './useCheckIns';
 
-const PICTURE_HEIGHT_RATIO = 0.24;
+/** The height of everything but the picture. */
+const CONTENT_HEIGHT = 640;
 
 export function CheckInResultScreen(): ReactElement {
   // Read once, so that the screen keeps a deleted result while it closes.
   const [results] = useState(useCheckInResults());
   const [result] = useState(useOpenCheckIn()?.result);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
-  const { height } = useWindowDimensions();
-  const isWide = useIsWide();
+  const maxHeight = useSpareHeight(CONTENT_HEIGHT);
   if (!result) return <Redirect href="/check-ins" />;
 
   const series = listSeries(results, result);
   return (
     <Screen
       hero={
-        <ExercisePicture
-          exerciseId={result.exerciseId}
-          variant="panel"
-          style={!isWide && { maxHeight: height * PICTURE_HEIGHT_RATIO }}
-        />
+        maxHeight !== undefined && (
+          <ExercisePicture exerciseId={result.exerciseId} variant="panel" style={{ maxHeight }} />
+        )
       }
       footer={
         <>
@@ -85,7 +83,7 @@ export function CheckInResultScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: spacing.xxs },
+  heading: { paddingVertical: spacing.xxs },
   result: { fontSize: 48, lineHeight: 56 },
   delete: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

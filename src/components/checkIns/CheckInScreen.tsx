@@ -56,7 +56,7 @@ function Introduction({ session }: { session: CheckInSession }): ReactElement {
         accessible
         role="timer"
         aria-label={`Starts in ${formatCount(secondsLeft, 'second')}`}
-        style={styles.counter}
+        style={[styles.counter, styles.countdown]}
       >
         <Text variant="overline" color="success">
           Get ready
@@ -158,5 +158,6 @@ export function CheckInScreen({ checkIn }: { checkIn: OpenCheckIn }): ReactEleme
 const styles = StyleSheet.create({
   caption: { justifyContent: 'center' },
   counter: { alignItems: 'center', gap: spacing.xs },
+  countdown: { paddingBottom: spacing.xs },
   button: { minHeight: BUTTON_HEIGHT },
 });

@@ -5,21 +5,24 @@ import { StyleSheet } from 'react-native';
 import { LessonTiles } from '@/components/lessons/LessonTiles';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { spacing } from '@/theme';
 
 import { CustomClassCard } from './CustomClassCard';
+import { ReadyMadeRows } from './ReadyMadeRows';
 import { TileRow } from './TileRow';
 import { useReadyMadeCards } from './useReadyMadeCards';
 
 const READY_MADE_TILE_WIDTH = 144;
 
-export function ClassesScreen(): ReactElement {
+function ReadyMadeTiles(): ReactElement {
   const readyMadeCards = useReadyMadeCards();
   return (
-    <Screen header={<TopBar title="Classes" />} firstColumn={<CustomClassCard />}>
+    <>
       <SplitRow>
         <Text variant="title" role="heading">
           Ready-made
@@ -32,7 +35,33 @@ export function ClassesScreen(): ReactElement {
         />
       </SplitRow>
       <TileRow tiles={readyMadeCards} tileWidth={READY_MADE_TILE_WIDTH} />
-      <LessonTiles />
+    </>
+  );
+}
+
+export function ClassesScreen(): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Screen
+      header={<TopBar title="Classes" />}
+      firstColumn={
+        <>
+          <CustomClassCard />
+          {isWide && <LessonTiles />}
+        </>
+      }
+    >
+      {isWide ? (
+        <>
+          <SectionHeader title="Ready-made" />
+          <ReadyMadeRows />
+        </>
+      ) : (
+        <>
+          <ReadyMadeTiles />
+          <LessonTiles />
+        </>
+      )}
     </Screen>
   );
 }

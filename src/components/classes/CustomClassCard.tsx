@@ -51,7 +51,6 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
 
   return (
     <>
-      {shortfall?.isShorter && <ShortfallNotice shortfall={shortfall} />}
       <View style={styles.actions}>
         <Button
           title={availability.kind === 'started' ? 'Resume class' : `Start ${minutes}-minute class`}
@@ -66,6 +65,7 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
           onPress={() => openWorkoutOverview(target)}
         />
       </View>
+      {shortfall?.isShorter && <ShortfallNotice shortfall={shortfall} />}
     </>
   );
 }

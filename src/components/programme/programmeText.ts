@@ -17,7 +17,7 @@ export function formatWeekPosition(position: ProgrammePosition): string {
 export function formatPathPosition({ target, isReached, stepNumber, steps }: TargetPath): string {
   if (isReached) return `${target.name}: reached`;
   if (stepNumber === 0) return `Leads to: ${target.name}`;
-  return `${target.name}: step ${stepNumber} of ${steps.length}`;
+  return `${target.name}: step\u00a0${stepNumber}\u00a0of\u00a0${steps.length}`;
 }
 
 /** Returns "7 of 27". */

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { countActiveDays } from '@/engines/progress/activeDays';
 import { listExerciseTrends } from '@/engines/progress/exerciseTrends';
@@ -48,6 +49,13 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
   const today = useToday();
   const { history, plan, summary } = requirePlan(records);
   const trends = listExerciseTrends(summary.exercises);
+  const isWide = useIsWide();
+  const checkIns = (
+    <>
+      <CheckInCard />
+      <CheckInRow />
+    </>
+  );
 
   const header = (
     <>
@@ -67,12 +75,12 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
               weekStreak={countWeekStreak(records, plan, today)}
               currentWeek={history.getWeek(today)}
             />
+            {isWide && checkIns}
           </>
         }
       >
-        <CheckInCard />
-        <CheckInRow />
         <MonthCalendar history={history} />
+        {!isWide && checkIns}
       </Columns>
       <View style={styles.exercises}>
         <SectionHeader title="Your exercises" />

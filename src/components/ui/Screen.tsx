@@ -126,7 +126,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   scroll: { flexGrow: 1 },
   centred: { justifyContent: 'center' },
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  contentAfterHero: { paddingTop: spacing.sm },
+  contentAfterHero: { paddingTop: spacing.md },
   contentBesideHero: { flexGrow: 0 },
   wide: { maxWidth: sizes.maxTwoColumnWidth },
   bottomEdge: { backgroundColor: colors.page, boxShadow: shadows.scrollEdge },

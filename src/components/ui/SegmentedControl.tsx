@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsNarrow } from './useIsNarrow';
 
 /** More segments leave no room for a tick, and the border alone marks the selection. */
 const MAX_TICKED_OPTION_COUNT = 3;
@@ -29,8 +30,10 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const hasTick = options.length <= MAX_TICKED_OPTION_COUNT;
-  // Large text needs each segment to be as wide as its own title.
-  const flexBasis = useHasLargeText() ? 'auto' : 0;
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
+  // Equal widths would wrap a long title.
+  const flexBasis = hasLargeText || isNarrow ? 'auto' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isOnCard && styles.cardTrack]}>
       {options.map((option) => {
@@ -72,6 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
+    minWidth: sizes.target,
     minHeight: sizes.target,
     paddingHorizontal: 6,
     paddingVertical: spacing.xxs,
