@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStackOptions } from '@/components/app/useStackOptions';
+import { useOnboardingDraft } from '@/components/onboarding/useOnboarding';
 import { clampStep } from '@/engines/profile/onboardingSteps';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { useOnboardingDraft } from '@/hooks/useOnboarding';
 import { ONBOARDING_STEPS } from '@/types/profile';
 
 /** A link to a page that is not open yet leads to `index`, which resumes the draft. */

@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { getStepHref, useOnboardingDraft } from '@/components/onboarding/useOnboarding';
 import { Welcome } from '@/components/onboarding/Welcome';
 import { clampStep } from '@/engines/profile/onboardingSteps';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { getStepHref, useOnboardingDraft } from '@/hooks/useOnboarding';
 
 export default function WelcomeRoute(): ReactElement {
   const draft = useOnboardingDraft();

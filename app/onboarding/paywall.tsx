@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getStepHref, useOnboardingStep } from '@/components/onboarding/useOnboarding';
 import { Paywall } from '@/components/subscription/Paywall';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { getStepHref, useOnboardingStep } from '@/hooks/useOnboarding';
 import { useSystemBack } from '@/hooks/useSystemBack';
 
 export default function PaywallRoute(): ReactElement {

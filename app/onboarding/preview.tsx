@@ -8,13 +8,17 @@ import { FirstWorkout } from '@/components/onboarding/FirstWorkout';
 import { GoalDateCard } from '@/components/onboarding/GoalDateCard';
 import { ProgrammeOutline } from '@/components/onboarding/ProgrammeOutline';
 import { ScheduleCard } from '@/components/onboarding/ScheduleCard';
+import {
+  getStepHref,
+  useOnboardingStep,
+  usePlanPreview,
+} from '@/components/onboarding/useOnboarding';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { getProgrammePosition } from '@/engines/programme/position';
 import { useEntitlement } from '@/hooks/useEntitlement';
-import { getStepHref, useOnboardingStep, usePlanPreview } from '@/hooks/useOnboarding';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus } from '@/hooks/useSignInStatus';
 import { useSystemBack } from '@/hooks/useSystemBack';

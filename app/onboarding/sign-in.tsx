@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { SignInFlow } from '@/components/account/SignInFlow';
-import { useOnboardingStep } from '@/hooks/useOnboarding';
+import { useOnboardingStep } from '@/components/onboarding/useOnboarding';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus } from '@/hooks/useSignInStatus';
 import { finishOnboarding } from '@/stores/onboarding/onboardingActions';

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { catalog } from '@/catalog/catalog';
 import { PictureRow } from '@/components/ui/PictureRow';
-import { useDueDate } from '@/hooks/useHomeState';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { formatWorkoutSize } from '@/text/format';
 import { formatUpcomingDay } from '@/text/formatDate';
 import { formatWorkoutName } from '@/text/workoutNames';
+
+import { useDueDate } from './useDueDate';
 
 export function NextWorkoutRow(): ReactElement {
   const today = useToday();

@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
-import { useOnboardingDraft, useOnboardingStep } from '@/hooks/useOnboarding';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { spacing } from '@/theme';
 import {
@@ -18,6 +17,8 @@ import {
   type OnboardingDraft,
   type OnboardingQuestion,
 } from '@/types/profile';
+
+import { useOnboardingDraft, useOnboardingStep } from './useOnboarding';
 
 /** Each page saves only its own answers, since its other form values may be out of date. */
 const ANSWER_SELECTORS: Record<OnboardingQuestion, (values: AnswerValues) => OnboardingDraft> = {

@@ -7,12 +7,12 @@ import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSpareHeight } from '@/components/ui/useSpareHeight';
-import { useOnboardingDraft, useOnboardingStep } from '@/hooks/useOnboarding';
 import { useRuntime } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
 
 import { BenefitList } from './BenefitList';
 import { SafetyCard } from './SafetyCard';
+import { useOnboardingDraft, useOnboardingStep } from './useOnboarding';
 import { Wordmark } from './Wordmark';
 
 /** The height of everything but the picture. */

@@ -13,9 +13,9 @@ import type { TrackSession } from '@/stores/track/trackSession';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 
-import { MusicSheet } from './MusicSheet';
 import type { NoticeWording } from './NoticeBanner';
 import { TrackNotice } from './TrackNotice';
+import { TrackSoundSheet } from './TrackSoundSheet';
 
 /** Below this the screen scrolls instead. */
 const MIN_PICTURE_HEIGHT = 120;
@@ -99,7 +99,8 @@ export function TrackScreen({
         </ScrollView>
       </Pressable>
       {isSheetOpen && (
-        <MusicSheet
+        <TrackSoundSheet
+          pausedTitle="Paused"
           resumeTitle={resumeTitle}
           onResume={onResume}
           onClose={() => setIsSheetOpen(false)}

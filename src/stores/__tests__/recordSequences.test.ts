@@ -29,7 +29,7 @@ const MAX_DAYS_BACK = 7;
 const selectItem = (items, index) => items[index % items.length];
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
-function launch(world) {
+function launchApp(world) {
   world.stopSync?.();
   world.runtime = createRuntime(world.services);
   world.stopSync = startCalendarSync(world.runtime);
@@ -115,7 +115,7 @@ const ACTIONS = {
   retry: ({ runtime }) => runtime.records.retryWrite(),
   kill(world) {
     world.model = copy(world.written);
-    launch(world);
+    launchApp(world);
   },
   exportBackup(world) {
     const records = world.runtime.records.getState();
@@ -146,7 +146,7 @@ function createWorld() {
     written: copy(model),
     successCount: Infinity,
   };
-  launch(world);
+  launchApp(world);
   return Object.assign(world, { enrollment: createActiveEnrollment(world.runtime) });
 }
 

@@ -12,7 +12,7 @@ import { buildQuickWorkout, hasQuickVersion } from '../quickWorkout';
 const EFFORTS = ['stretch', 'light', 'normal', 'strong'];
 const MINUTES = [5, 10, 15, 20, 25, 30];
 
-function build(request, user = createUser()) {
+function buildTestWorkout(request, user = createUser()) {
   const fullRequest = {
     areas: ['glutes', 'thighs'],
     minutes: 10,
@@ -96,7 +96,7 @@ describe('a class', () => {
     );
 
     const shortRequests = requests.filter(
-      (request) => build(request, createUser({ level: 'new' })).filledShare < 0.8,
+      (request) => buildTestWorkout(request, createUser({ level: 'new' })).filledShare < 0.8,
     );
 
     expect(shortRequests).toEqual([]);
@@ -105,7 +105,7 @@ describe('a class', () => {
   it('is harder at the strong effort than at the normal one', () => {
     const { user } = playProgramme(createUser({ areas: [...AREAS] }), ['justRight']).end;
     const getMeanDifficulty = (effort) => {
-      const { exercises } = build({ areas: AREAS, minutes: 20, effort }, user);
+      const { exercises } = buildTestWorkout({ areas: AREAS, minutes: 20, effort }, user);
       return exercises.reduce((sum, { difficulty }) => sum + difficulty, 0) / exercises.length;
     };
 
@@ -113,7 +113,7 @@ describe('a class', () => {
   });
 
   it('has no unknown exercise above her level', () => {
-    const { exercises } = build(
+    const { exercises } = buildTestWorkout(
       { areas: ['belly'], minutes: 30, effort: 'strong' },
       createUser({ level: 'new' }),
     );
@@ -125,7 +125,10 @@ describe('a class', () => {
     ['cautions', { cautions: [...CAUTIONS] }],
     ['cautionsAndHiddenExercises', { cautions: ['shoulders'], hiddenExerciseIds: ['hundred'] }],
   ])('gives the reason %s when few exercises are left', (reason, preferences) => {
-    const { shortfall } = build({ areas: ['arms'], minutes: 30 }, createUser({}, preferences));
+    const { shortfall } = buildTestWorkout(
+      { areas: ['arms'], minutes: 30 },
+      createUser({}, preferences),
+    );
 
     expect(shortfall).toMatchObject({ reason, isShorter: true, hasSupportingExercises: true });
   });
@@ -133,7 +136,7 @@ describe('a class', () => {
   it('supports a loaded flexion with an extension of another area when cautions leave none', () => {
     const requiredChoices = [[catalog.getExercise('half-roll-back')]];
 
-    const { exercises } = build(
+    const { exercises } = buildTestWorkout(
       { areas: ['belly'], requiredChoices },
       createUser({}, { cautions: ['shoulders'] }),
     );

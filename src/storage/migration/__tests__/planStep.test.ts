@@ -29,7 +29,7 @@ function createWorkout(id, finishedExerciseIds, changes = {}) {
   };
 }
 
-function migrate(preferences = {}) {
+function migrateSample(preferences = {}) {
   const workouts = [
     createWorkout('earlier', ['clam'], {
       date: '2026-10-01',
@@ -50,7 +50,7 @@ function migrate(preferences = {}) {
 
 describe('a version 1 plan', () => {
   it('becomes a programme at the matching week, with the same days and goal date', () => {
-    const { plan } = migrate();
+    const { plan } = migrateSample();
 
     expect(plan).toMatchObject({
       id: 'plan-1',
@@ -64,7 +64,7 @@ describe('a version 1 plan', () => {
   });
 
   it('keeps the amounts, and takes the points from the ended workouts', () => {
-    const { amounts, justRightStreak, points } = migrate().training;
+    const { amounts, justRightStreak, points } = migrateSample().training;
 
     expect({ amounts, justRightStreak, points }).toEqual({
       amounts: { bridge: 13 },
@@ -74,7 +74,7 @@ describe('a version 1 plan', () => {
   });
 
   it('counts only the exercises that this plan taught her', () => {
-    expect(migrate().plan.learnedExerciseIds).toEqual(['bridge', 'baby-swan']);
+    expect(migrateSample().plan.learnedExerciseIds).toEqual(['bridge', 'baby-swan']);
   });
 
   it('keeps cautions, hidden exercises and swaps', () => {
@@ -85,7 +85,7 @@ describe('a version 1 plan', () => {
       daySwaps: { date: '2026-12-01', replacements: { bridge: 'bridge-hold' } },
     };
 
-    const migrated = migrate(preferences);
+    const migrated = migrateSample(preferences);
 
     const ids = listIds(migrated.plan.nextWorkout.exercises);
     expect(migrated.preferences).toEqual(preferences);
@@ -94,14 +94,14 @@ describe('a version 1 plan', () => {
   });
 
   it('plays an accepted harder exercise, above her level, in place of the original', () => {
-    const { plan, preferences } = migrate({ replacements: { bridge: 'single-leg-bridge' } });
+    const { plan, preferences } = migrateSample({ replacements: { bridge: 'single-leg-bridge' } });
 
     expect(preferences.hiddenExerciseIds).toEqual(['bridge']);
     expect(listIds(plan.nextWorkout.exercises)).toContain('single-leg-bridge');
   });
 
   it('keeps the original of an accepted offer whose exercise a caution excludes', () => {
-    const { preferences } = migrate({
+    const { preferences } = migrateSample({
       cautions: ['lowerBack'],
       replacements: { bridge: 'single-leg-bridge' },
     });
@@ -110,7 +110,7 @@ describe('a version 1 plan', () => {
   });
 
   it('announces each exercise that the lower-back caution used to exclude, when it first enters', () => {
-    const { plan, training, preferences } = migrate({ cautions: ['lowerBack'] });
+    const { plan, training, preferences } = migrateSample({ cautions: ['lowerBack'] });
     let state = { plan, user: createUser(answers, preferences, training) };
     const entries = [];
 

@@ -2,14 +2,14 @@ import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
 import { getAdjacentStep } from '@/engines/profile/onboardingSteps';
+import { useRecords } from '@/hooks/useRecords';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useToday } from '@/hooks/useToday';
 import { updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
 import { createPlanRecords, getOnboardingDraft } from '@/stores/onboarding/onboardingSelectors';
 import type { OnboardingDraft, OnboardingStep } from '@/types/profile';
 import type { PlanRecords } from '@/types/records';
 
-import { useRecords } from './useRecords';
-import { useRuntime } from './useRuntime';
-import { useToday } from './useToday';
 
 export function getStepHref(step: OnboardingStep): Href {
   return step === 'welcome' ? '/onboarding' : `/onboarding/${step}`;

@@ -1,18 +1,27 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { MusicField } from '@/components/coach/MusicField';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 
-interface MusicSheetProps {
+interface TrackSoundSheetProps {
+  pausedTitle: string;
   resumeTitle: string;
   onResume: () => void;
   onClose: () => void;
+  /** The settings above the music. */
+  children?: ReactNode;
 }
 
-/** The Sound sheet of a lesson or a check-in, whose words do not depend on the coaching mode. */
-export function MusicSheet({ resumeTitle, onResume, onClose }: MusicSheetProps): ReactElement {
+/** The Sound sheet of a paused workout, lesson or check-in. */
+export function TrackSoundSheet({
+  pausedTitle,
+  resumeTitle,
+  onResume,
+  onClose,
+  children,
+}: TrackSoundSheetProps): ReactElement {
   function resume(): void {
     onClose();
     onResume();
@@ -21,10 +30,11 @@ export function MusicSheet({ resumeTitle, onResume, onClose }: MusicSheetProps):
   return (
     <Sheet
       title="Sound"
-      titleAccessory={<Badge title="Paused" icon="pause" tone="selected" />}
+      titleAccessory={<Badge title={pausedTitle} icon="pause" tone="selected" />}
       onClose={onClose}
       actions={<Button title={resumeTitle} onPress={resume} />}
     >
+      {children}
       <MusicField />
     </Sheet>
   );
