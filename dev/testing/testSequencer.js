@@ -1,16 +1,19 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-const isIosTest = ({ context }) => context.config.displayName.name === 'ios';
+const isNodeTest = ({ context }) => context.config.displayName.name === 'node';
+const isScreenTest = ({ path }) => /src.__tests__/.test(path);
 
 /**
- * Starts one screen test ahead of the others, which run last. On a cold cache, workers that start
- * screen tests at the same time each transform React Native.
+ * Starts one screen test, and runs the Node tests beside it. On a cold cache, workers that load
+ * React Native at the same time each transform all of it.
  */
 module.exports = class extends Sequencer {
   sort(tests) {
     const sortedTests = super.sort(tests);
-    const iosTests = sortedTests.filter(isIosTest);
-    const otherTests = sortedTests.filter((test) => !isIosTest(test));
-    return [...iosTests.slice(0, 1), ...otherTests, ...iosTests.slice(1)];
+    const firstTests = [
+      ...sortedTests.filter(isScreenTest).slice(0, 1),
+      ...sortedTests.filter(isNodeTest),
+    ];
+    return [...new Set([...firstTests, ...sortedTests])];
   }
 };

@@ -44,7 +44,7 @@ function setDay(world, day) {
   rules.setDay(world.model, day);
 }
 
-function play({ runtime, model, enrollment }, dayNumber, finishedCount, reason) {
+function playModelledWorkout({ runtime, model, enrollment }, dayNumber, finishedCount, reason) {
   jest.setSystemTime(Date.now() + 1000);
   const draft = dayNumber ? getDayDraft(runtime, enrollment, dayNumber) : getNextPlanDraft(runtime);
   const { id } = startWorkout(runtime, { ...draft, exercises: TEN_EXERCISES });
@@ -72,7 +72,7 @@ const ACTIONS = {
     const dayNumber = selectItem([undefined, undefined, 1, 2, 3], index);
     if (dayNumber && !rules.isUnlocked(world.model, dayNumber)) return;
     const reason = selectItem(['trackEnded', 'left', 'abandoned', undefined], index);
-    play(world, dayNumber, selectItem([0, 3, 7, 8, 10, 10, 10], index), reason);
+    playModelledWorkout(world, dayNumber, selectItem([0, 3, 7, 8, 10, 10, 10], index), reason);
   },
   rate({ runtime }, index) {
     rateWorkout(
@@ -105,7 +105,7 @@ const ACTIONS = {
     const { today } = world.model;
     if (rules.getLatestDay(world.model) > today) return;
     setDay(world, today + 365);
-    play(world, undefined, 10, 'trackEnded').day = today;
+    playModelledWorkout(world, undefined, 10, 'trackEnded').day = today;
     setDay(world, today);
   },
   toggleDiskFault(world, index) {
