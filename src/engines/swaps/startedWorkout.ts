@@ -42,22 +42,10 @@ function replaceUnplayed(workout: Workout, user: User): WorkoutExercise[] | unde
 
 /** Returns the events that take her excluded exercises out of the rest of a started workout. */
 export function listExclusionEvents(workout: Workout, user: User): WorkoutEvent[] {
-  const events: WorkoutEvent[] = [];
+  // Not skipped, because a skipped exercise is offered again.
+  const events = Object.keys(workout.partialSets)
+    .filter((exerciseId) => isExcluded(user.catalog.getExercise(exerciseId), user))
+    .map((exerciseId): WorkoutEvent => ({ type: 'exerciseShortened', exerciseId }));
   const exercises = replaceUnplayed(workout, user);
-  const begunExcludedIds = Object.keys(workout.partialSets).filter((exerciseId) =>
-    isExcluded(user.catalog.getExercise(exerciseId), user),
-  );
-  if (begunExcludedIds.length > 0) {
-    const { finishedExerciseIds, partialSets, playedSeconds } = workout;
-    const skippedExerciseIds = [...workout.skippedExerciseIds, ...begunExcludedIds];
-    events.push({
-      type: 'progressed',
-      finishedExerciseIds,
-      skippedExerciseIds,
-      partialSets,
-      playedSeconds,
-    });
-  }
-  if (exercises) events.push({ type: 'exercisesReplaced', exercises });
-  return events;
+  return exercises ? [...events, { type: 'exercisesReplaced', exercises }] : events;
 }

@@ -33,6 +33,8 @@ export type WorkoutEvent =
   | { type: 'resumed' }
   /** `exercises` take the place of those without a finished set. */
   | { type: 'exercisesReplaced'; exercises: WorkoutExercise[] }
+  /** An exercise with sets left ends with the sets that are finished. */
+  | { type: 'exerciseShortened'; exerciseId: string }
   /** An undefined `rating` declines the offer. */
   | { type: 'rated'; rating: Rating | undefined };
 
@@ -121,6 +123,15 @@ function replaceExercises(workout: Workout, replacements: WorkoutExercise[]): Wo
   return { ...workout, exercises, skippedExerciseIds };
 }
 
+function shortenExercise(workout: Workout, exerciseId: string): Workout {
+  const sets = workout.partialSets[exerciseId];
+  if (sets === undefined) return workout;
+  const exercises = workout.exercises.map((item) =>
+    item.exerciseId === exerciseId ? { ...item, sets } : item,
+  );
+  return addProgress({ ...workout, exercises }, { ...workout, finishedExerciseIds: [exerciseId] });
+}
+
 /**
  * Returns `workout` after `event`: the same object when the event does not apply in its state, and
  * undefined when it ends with no finished set, which leaves no record.
@@ -144,6 +155,8 @@ export function reduceWorkout(
       return { ...resumeWorkout(workout), updatedAt: now };
     case 'exercisesReplaced':
       return replaceExercises(workout, event.exercises);
+    case 'exerciseShortened':
+      return shortenExercise(workout, event.exerciseId);
   }
 }
 

@@ -1,26 +1,19 @@
 import { catalog } from '@/catalog/catalog';
 import * as preferenceChanges from '@/engines/exercises/preferenceChanges';
-import { listExclusionEvents } from '@/engines/swaps/startedWorkout';
 import { getSwappedPreferences, swapInPlan, type Swap } from '@/engines/swaps/swap';
 import { applyStepBack, findStepBack } from '@/engines/training/steps';
 import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
-import { getUser, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
+import { getUser, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
-import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
+import { applyExclusions } from '@/stores/workout/workoutActions';
 import { CAUTIONS, type Caution } from '@/types/catalog';
 import type { RecordChanges } from '@/types/records';
 
 /** Saves `changes`, and takes what they exclude out of the workouts that are part-way through. */
 function saveExclusions(runtime: Runtime, changes: RecordChanges): void {
   runtime.records.save(changes);
-  const records = runtime.records.getState();
-  if (!hasPlan(records)) return;
-  const user = getUser(records, runtime.services.clock.getToday());
-  for (const workout of listOpenWorkouts(records)) {
-    if (workout.status !== 'inProgress') continue;
-    for (const event of listExclusionEvents(workout, user)) {
-      dispatchWorkoutEvent(runtime, workout.id, event);
-    }
+  for (const workout of listOpenWorkouts(runtime.records.getState())) {
+    applyExclusions(runtime, workout);
   }
 }
 

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 
+import { listExclusionEvents } from '@/engines/swaps/startedWorkout';
 import {
   createWorkout,
   hasDayEnded,
@@ -13,9 +14,11 @@ import {
 } from '@/engines/workout/openWorkouts';
 import { hasProgress } from '@/engines/workout/workout';
 import { getEndChanges, getWeekWith, getWeekWithout } from '@/engines/workout/workoutChanges';
+import { getUser, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
 import type { Workout, WorkoutDraft } from '@/types/workout';
 
+import { getPlanDraft } from './workoutDrafts';
 
 function saveEvent(runtime: Runtime, workoutId: string, event: WorkoutEvent): void {
   const { clock } = runtime.services;
@@ -68,6 +71,17 @@ export function endInterruptedWorkouts(runtime: Runtime): void {
   }
 }
 
+/** Takes her excluded exercises out of the rest of a workout in progress. Returns the workout. */
+export function applyExclusions(runtime: Runtime, workout: Workout): Workout {
+  const records = runtime.records.getState();
+  if (!hasPlan(records) || workout.status !== 'inProgress') return workout;
+  const user = getUser(records, runtime.services.clock.getToday());
+  for (const event of listExclusionEvents(workout, user)) {
+    dispatchWorkoutEvent(runtime, workout.id, event);
+  }
+  return findOpenWorkout(runtime.records.getState(), workout.id) ?? workout;
+}
+
 /** Resumes today's workout of the draft's source, or else starts the draft. Returns the workout. */
 export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
   const { clock } = runtime.services;
@@ -76,6 +90,8 @@ export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
   const started = findStartedWorkout(records, draft.source, date);
   const { playingWorkoutId } = runtime.workoutSession.getState();
   if (started && (hasProgress(started) || started.id === playingWorkoutId)) {
+    // An import or an update can have excluded an exercise since the start.
+    applyExclusions(runtime, started);
     dispatchWorkoutEvent(runtime, started.id, { type: 'resumed' });
     return findOpenWorkout(runtime.records.getState(), started.id) ?? started;
   }
@@ -92,8 +108,15 @@ export function startWorkout(runtime: Runtime, draft: WorkoutDraft): Workout {
   return workout;
 }
 
-/** Ends a part-done workout, whose finished sets stay in the history, and starts it again. */
+/**
+ * Ends a part-done workout, whose finished sets stay in the history, and starts it again. The
+ * workout of a replaced plan would not count for the programme, so the new plan's starts instead.
+ */
 export function restartWorkout(runtime: Runtime, workout: Workout): Workout {
   dispatchWorkoutEvent(runtime, workout.id, { type: 'ended', reason: 'abandoned' });
-  return startWorkout(runtime, workout);
+  const records = requirePlan(runtime.records.getState());
+  const { source } = workout;
+  const isPlanReplaced = source.kind === 'plan' && source.planId !== records.plan.id;
+  const draft = isPlanReplaced ? getPlanDraft(records) : workout;
+  return applyExclusions(runtime, startWorkout(runtime, draft));
 }

@@ -1,8 +1,12 @@
 import { catalog } from '@/catalog/catalog';
 import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
-import { listRemainingExercises } from '@/engines/workout/workout';
 import { getWorkoutOverview } from '@/engines/workout/workoutOverview';
-import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
+import { changePlan } from '@/stores/plan/planActions';
+import {
+  dispatchWorkoutEvent,
+  restartWorkout,
+  startWorkout,
+} from '@/stores/workout/workoutActions';
 import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { createPlanRuntime, listNextIds, playExercises } from '@dev/testing/workoutHelpers';
@@ -86,7 +90,7 @@ describe('a workout that is part-way through', () => {
     expect(getStartedWorkout(runtime).exercises).toEqual(workout.exercises);
   });
 
-  it('skips the remaining sets of an exercise that is hidden after its first set', () => {
+  it('ends an exercise that is hidden after its first set with that set', () => {
     const { runtime } = createTestRuntime();
     const { id } = playExercises(runtime, 1);
     const progress = { ...getStartedWorkout(runtime), partialSets: { bridge: 1 } };
@@ -94,7 +98,41 @@ describe('a workout that is part-way through', () => {
 
     hideExercise(runtime, 'bridge');
 
-    expect(listIds(listRemainingExercises(getStartedWorkout(runtime)))).not.toContain('bridge');
+    const { exercises, finishedExerciseIds } = getStartedWorkout(runtime);
+    expect(finishedExerciseIds).toContain('bridge');
+    expect(exercises).toContainEqual(expect.objectContaining({ exerciseId: 'bridge', sets: 1 }));
+  });
+
+  it('case 28: starts over without a finished exercise that is hidden since', () => {
+    const { runtime } = createTestRuntime();
+    const hiddenId = playExercises(runtime, 2).exercises[1].exerciseId;
+    hideExercise(runtime, hiddenId);
+
+    const { exercises } = restartWorkout(runtime, getStartedWorkout(runtime));
+
+    expect(listIds(exercises)).not.toContain(hiddenId);
+  });
+
+  it('resumes without an exercise that an import has hidden', () => {
+    const { runtime } = createTestRuntime();
+    const workout = playExercises(runtime, 2);
+    const hiddenId = workout.exercises[3].exerciseId;
+    const { preferences } = runtime.records.getState();
+    runtime.records.save({ preferences: { ...preferences, hiddenExerciseIds: [hiddenId] } });
+
+    const { exercises } = startWorkout(runtime, workout);
+
+    expect(listIds(exercises)).not.toContain(hiddenId);
+  });
+
+  it("starts over as the new plan's workout once the plan is replaced", () => {
+    const { runtime } = createTestRuntime();
+    const workout = playExercises(runtime, 2);
+    changePlan(runtime, { goal: 'back', areas: ['back'] });
+
+    const { source } = restartWorkout(runtime, workout);
+
+    expect(source).toMatchObject({ planId: runtime.records.getState().plan.id, areas: ['back'] });
   });
 });
 
