@@ -16,6 +16,8 @@ const enrollmentSchema = z.object({
   status: z.enum(['active', 'completed', 'left']),
   /** The date on which a completed enrollment got its last tick. */
   finishDate: calendarDateSchema.optional(),
+  /** One entry for each undone tick, so that an import does not bring the tick back. */
+  undoneDayNumbers: z.array(dayNumberSchema).optional(),
 });
 export type StoredEnrollment = z.infer<typeof enrollmentSchema>;
 

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 // The v3 API adds 110 KB of bytecode; the v4 API adds 600 KB.
 import { z } from 'zod/v3';
 
@@ -11,7 +12,12 @@ export const calendarDateSchema = z
   .string()
   .date()
   .regex(/^(19|20|21)/);
-export const timestampSchema = z.string().datetime();
+const UTC_OFFSET = /T.*[+-]\d\d:?\d\d$/;
+/** An editor may rewrite an instant with an offset. It becomes UTC, since instants compare as text. */
+export const timestampSchema = z
+  .string()
+  .transform((text) => (UTC_OFFSET.test(text) ? parseISO(text).toJSON() : text))
+  .pipe(z.string().datetime());
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const weekDaySchema = z.number().int().min(0).max(6);
 export const dayNumberSchema = z.number().int().min(1).max(CHALLENGE_DAY_COUNT);

@@ -42,7 +42,7 @@ export function mergeEnrollments(
   const merged = mergeByKey(
     enrollments,
     ({ id }) => id,
-    ({ status }) => [STATUS_RANKS[status]],
+    ({ status, undoneDayNumbers = [] }) => [undoneDayNumbers.length, STATUS_RANKS[status]],
   ).map(applyCompletion);
   const candidates = merged
     .filter(({ status }) => status === 'active')

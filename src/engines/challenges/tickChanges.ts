@@ -52,13 +52,12 @@ export function getUndoChanges(
   const ticks = week.ticks.filter(
     (other) => other.enrollmentId !== enrollment.id || other.dayNumber !== tick.dayNumber,
   );
-  const weeks = [{ ...week, ticks }];
-  if (enrollment.status === 'active') return { weeks };
   return {
-    weeks,
+    weeks: [{ ...week, ticks }],
     enrollments: updateEnrollment(enrollments, enrollment.id, {
       status: 'active',
       finishDate: undefined,
+      undoneDayNumbers: [...(enrollment.undoneDayNumbers ?? []), tick.dayNumber],
     }),
   };
 }

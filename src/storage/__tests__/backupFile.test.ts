@@ -21,6 +21,12 @@ describe('a valid backup', () => {
     ['in format version 1', JSON.stringify(version1Sample)],
     ['with a byte-order mark', `\uFEFF${SAMPLE_TEXT}`],
     ['with CRLF line endings', `${SAMPLE_TEXT.replaceAll('\n', '\r\n')}\r\n`],
+    [
+      'with its instants rewritten with an offset',
+      SAMPLE_TEXT.replace(/\d{4}-[\d-]+T[\d:.]+Z/g, (instant) =>
+        new Date(Date.parse(instant) - 5 * 3_600_000).toISOString().replace('Z', '0000-05:00'),
+      ),
+    ],
     ['with tab indentation', JSON.stringify(sample, null, '\t')],
     ['with its properties in another order', JSON.stringify({ records: null, ...sample })],
   ])('is read %s', (_, text) => {

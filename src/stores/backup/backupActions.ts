@@ -6,6 +6,7 @@ import {
   serializeBackup,
   type BackupResult,
 } from '@/storage/backupFile';
+import { expireDaySwaps } from '@/stores/exercises/preferenceActions';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import { requestReminderPermission } from '@/stores/reminders/reminderActions';
@@ -58,8 +59,9 @@ export function importBackup(
     weeks: addEmptiedWeeks(merged.weeks, records.history.listWeekStarts()),
   });
   runtime.workoutSession.setState({ justRatedWorkout: undefined });
-  // The backup may hold a workout that was in progress on the day of the export.
+  // The backup may hold a workout in progress and swaps from the day of the export.
   endInterruptedWorkouts(runtime);
+  expireDaySwaps(runtime);
   // A new phone has not been asked yet.
   if (runtime.records.getState().profile?.reminderTime) void requestReminderPermission(runtime);
 }

@@ -1,10 +1,11 @@
 import { MAX_BACKUP_BYTES } from '@/storage/backupFile';
-import { tickDay } from '@/stores/challenges/challengeActions';
-import { setCaution } from '@/stores/exercises/preferenceActions';
+import { tickDay, undoTick } from '@/stores/challenges/challengeActions';
+import { setCaution, swapExercise } from '@/stores/exercises/preferenceActions';
 import { finishLesson } from '@/stores/lessons/lessonActions';
+import { advanceToLastDay } from '@dev/testing/challengeHelpers';
 import { createPickedFile } from '@dev/testing/fakeBackupFileStore';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
-import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
+import { completeWorkout, listNextIds, playExercises } from '@dev/testing/workoutHelpers';
 
 import { exportBackup, importBackup, pickBackup } from '../backupActions';
 
@@ -77,6 +78,51 @@ describe('export, then import', () => {
 
     const { workouts } = newPhone.runtime.records.getState().history.getWeek('2027-01-13');
     expect(workouts).toMatchObject([{ status: 'skipped' }]);
+  });
+
+  it('drops a swap for an earlier day', async () => {
+    const oldPhone = createTestRuntime();
+    const expectedIds = listNextIds(oldPhone.runtime);
+    const swap = { exerciseId: expectedIds[0], replacementId: 'knee-stirs', date: '2027-01-13' };
+    swapExercise(oldPhone.runtime, swap);
+    const text = await exportText(oldPhone);
+    const newPhone = createTestRuntime({ scenario: 'first-launch', now: '2027-01-20T09:00' });
+
+    await importText(newPhone, text);
+
+    expect(listNextIds(newPhone.runtime)).toEqual(expectedIds);
+  });
+});
+
+describe('the last tick of a challenge, undone after an export', () => {
+  async function undoLastTick() {
+    const phone = createTestRuntime();
+    const { id } = advanceToLastDay(phone);
+    tickDay(phone.runtime, id, 28);
+    const olderText = await exportText(phone);
+    undoTick(phone.runtime, id, 28);
+    return { phone, id, olderText };
+  }
+
+  it('stays undone when that backup is imported', async () => {
+    const { phone, olderText } = await undoLastTick();
+
+    await importText(phone, olderText);
+
+    expect(phone.runtime.records.getState().activeEnrollments).toMatchObject([
+      { ticks: { length: 27 } },
+    ]);
+  });
+
+  it('is imported from a phone that ticked it again', async () => {
+    const { phone, id } = await undoLastTick();
+    const otherPhone = createTestRuntime({ scenario: 'first-launch' });
+    await importText(otherPhone, await exportText(phone));
+    tickDay(phone.runtime, id, 28);
+
+    await importText(otherPhone, await exportText(phone));
+
+    expect(otherPhone.runtime.records.getState().summary.activeDayCount).toBe(28);
   });
 });
 
