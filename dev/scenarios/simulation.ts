@@ -1,8 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import { catalog } from '@/catalog/catalog';
-import { countDaysBetween, listDates, toLocalDate } from '@/engines/calendar/dates';
-import { getUnlockDate } from '@/engines/challenges/enrollment';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  listDates,
+  toLocalDate,
+} from '@/engines/calendar/dates';
 import { findOpenCheckIn } from '@/engines/checkIns/results';
 import { isWorkoutDay } from '@/engines/programme/schedule';
 import { getExerciseSeconds } from '@/engines/workout/durations';
@@ -149,7 +153,7 @@ export function joinAndTick(
   const enrollment = runtime.records.getState().activeEnrollments.at(-1);
   if (enrollment?.challengeId !== challengeId) throw new Error(`failed to join "${challengeId}"`);
   for (const dayNumber of dayNumbers) {
-    setDate(getUnlockDate(enrollment, dayNumber));
+    setDate(addCalendarDays(enrollment.startDate, dayNumber - 1));
     tickDay(runtime, enrollment.id, dayNumber);
   }
 }

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import type { ChallengeDayStatus } from '@/engines/challenges/enrollment';
+import { addCalendarDays } from '@/engines/calendar/dates';
+import { getUnlockDate, type ChallengeDayStatus } from '@/engines/challenges/enrollment';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 import type { Challenge } from '@/types/catalog';
@@ -23,12 +24,13 @@ interface ChallengeDaysProps {
 export function ChallengeDays({ challenge, enrollment }: ChallengeDaysProps): ReactElement {
   const today = useToday();
   // Unlike the enrollment, it survives a tick, and so does `selectDay`.
-  const { startDate } = enrollment;
+  const firstUnlockDate = getUnlockDate(enrollment, 1, today);
   const [selectedDayNumber, setSelectedDayNumber] = useState<number>();
 
   function selectDay(dayNumber: number, status: ChallengeDayStatus): void {
     if (status === 'locked') {
-      showToast(formatUnlockDate({ startDate }, dayNumber, today), 'One new day opens each day.');
+      const unlockDate = addCalendarDays(firstUnlockDate, dayNumber - 1);
+      showToast(formatUnlockDate(dayNumber, unlockDate, today), 'One new day opens each day.');
     } else {
       setSelectedDayNumber(dayNumber);
     }

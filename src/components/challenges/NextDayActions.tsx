@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { getDayStatus } from '@/engines/challenges/enrollment';
+import { getDayStatus, getUnlockDate } from '@/engines/challenges/enrollment';
 import { useToday } from '@/hooks/useToday';
 import { formatPastDate } from '@/text/formatDate';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
@@ -33,7 +33,8 @@ export function NextDayActions({ enrollment, dayNumber }: NextDayActionsProps): 
       <View style={styles.notice}>
         <Icon name="checkmark-circle" color="success" />
         <Text variant="labelSmall" color="success" style={styles.text}>
-          All caught up. {formatUnlockDate(enrollment, dayNumber, today)}.
+          All caught up.{' '}
+          {formatUnlockDate(dayNumber, getUnlockDate(enrollment, dayNumber, today), today)}.
         </Text>
       </View>
     );

@@ -21,11 +21,11 @@ export const INTENSITY_LABELS: Record<Challenge['intensity'], string> = {
 
 /** Returns "Day 12 opens tomorrow". */
 export function formatUnlockDate(
-  enrollment: Pick<ChallengeEnrollment, 'startDate'>,
   dayNumber: number,
+  unlockDate: CalendarDate,
   today: CalendarDate,
 ): string {
-  return `Day ${dayNumber} opens ${formatUpcomingDate(getUnlockDate(enrollment, dayNumber), today)}`;
+  return `Day ${dayNumber} opens ${formatUpcomingDate(unlockDate, today)}`;
 }
 
 /** Returns "Finished 15 February". */
@@ -38,7 +38,9 @@ export function formatNextStep(enrollment: ChallengeEnrollment, today: CalendarD
   const dayNumber = findNextDayNumber(enrollment, today);
   if (dayNumber === undefined) return formatFinishDate(enrollment, today);
   const status = getDayStatus(enrollment, dayNumber, today);
-  if (status === 'locked') return formatUnlockDate(enrollment, dayNumber, today);
+  if (status === 'locked') {
+    return formatUnlockDate(dayNumber, getUnlockDate(enrollment, dayNumber, today), today);
+  }
   return `Day ${dayNumber} is ${status === 'today' ? 'ready' : 'still open'}`;
 }
 

@@ -12,7 +12,7 @@ import { addCalendarDays, countDaysBetween, getWeekStart, toCalendarDate } from 
 const MIN_OFFSET_DAY_COUNT = 7;
 const MAX_SPAN_DAY_COUNT = 7;
 
-type DatedRecords = Pick<Records, 'profile' | 'plan' | 'enrollments' | 'checkIns'> & {
+type DatedRecords = Pick<Records, 'profile' | 'plan' | 'training' | 'enrollments' | 'checkIns'> & {
   history: History;
 };
 type DateShift = (date: CalendarDate) => CalendarDate;
@@ -68,8 +68,8 @@ function shiftWeek(week: HistoryWeek, shiftDate: DateShift): HistoryWeek {
   };
 }
 
+/** `previousWorkout` keeps its date: with today's, today's day swaps would skip the next workout. */
 function shiftPlan(plan: Plan, shiftDate: DateShift): Plan {
-  const { previousWorkout } = plan;
   const startDate = shiftDate(plan.startDate);
   return {
     ...plan,
@@ -78,10 +78,6 @@ function shiftPlan(plan: Plan, shiftDate: DateShift): Plan {
       plan.estimatedGoalDate,
       countDaysBetween(plan.startDate, startDate),
     ),
-    previousWorkout: previousWorkout && {
-      ...previousWorkout,
-      date: shiftDate(previousWorkout.date),
-    },
   };
 }
 
@@ -98,6 +94,7 @@ export function getClockCorrection(
   const weeks = mergeWeeks(storedWeeks.map((week) => shiftWeek(week, shiftDate)));
   return {
     plan,
+    training: { ...records.training, welcomeBackAnsweredDate: undefined },
     enrollments: records.enrollments.map((enrollment) => ({
       ...enrollment,
       startDate: shiftDate(enrollment.startDate),

@@ -1,7 +1,7 @@
 import { addCalendarDays, countDaysBetween } from '@/engines/calendar/dates';
 import type { CalendarDate } from '@/types/calendar';
 import { CHALLENGE_DAY_COUNT } from '@/types/catalog';
-import type { ChallengeEnrollment, ChallengeTick, StoredEnrollment } from '@/types/challenge';
+import type { ChallengeEnrollment, ChallengeTick } from '@/types/challenge';
 
 export const MAX_ACTIVE_CHALLENGE_COUNT = 5;
 
@@ -16,11 +16,21 @@ export const DAY_NUMBERS: readonly number[] = Array.from(
   (_, dayIndex) => dayIndex + 1,
 );
 
+/**
+ * Returns the number of the day that belongs to `today`. Only a wrong clock, now or at the start,
+ * makes the ticks of other dates outnumber the days since `startDate`; the day then follows them.
+ */
+function getTodayNumber({ startDate, ticks }: ChallengeEnrollment, today: CalendarDate): number {
+  const otherTickCount = ticks.filter(({ date }) => date !== today).length;
+  return Math.max(countDaysBetween(startDate, today), otherTickCount) + 1;
+}
+
 export function getUnlockDate(
-  enrollment: Pick<StoredEnrollment, 'startDate'>,
+  enrollment: ChallengeEnrollment,
   dayNumber: number,
+  today: CalendarDate,
 ): CalendarDate {
-  return addCalendarDays(enrollment.startDate, dayNumber - 1);
+  return addCalendarDays(today, dayNumber - getTodayNumber(enrollment, today));
 }
 
 export function getActivationRefusal(
@@ -48,10 +58,9 @@ export function getDayStatus(
   today: CalendarDate,
 ): ChallengeDayStatus {
   if (isDayTicked(enrollment, dayNumber)) return 'ticked';
-  const unlockDate = getUnlockDate(enrollment, dayNumber);
-  // A challenge starts on the day that it is joined, so day 1 is never locked, whatever the clock.
-  if (unlockDate === today || (dayNumber === 1 && unlockDate > today)) return 'today';
-  return unlockDate < today ? 'open' : 'locked';
+  const todayNumber = getTodayNumber(enrollment, today);
+  if (dayNumber === todayNumber) return 'today';
+  return dayNumber < todayNumber ? 'open' : 'locked';
 }
 
 /**
@@ -63,6 +72,6 @@ export function findNextDayNumber(
   today: CalendarDate,
 ): number | undefined {
   const untickedDays = DAY_NUMBERS.filter((dayNumber) => !isDayTicked(enrollment, dayNumber));
-  const todayNumber = countDaysBetween(enrollment.startDate, today) + 1;
+  const todayNumber = getTodayNumber(enrollment, today);
   return untickedDays.includes(todayNumber) ? todayNumber : untickedDays[0];
 }

@@ -31,7 +31,7 @@ export function loadTicks(
  */
 export function getCreditedDate(
   records: HistoryRecords,
-  enrollment: StoredEnrollment,
+  enrollment: ChallengeEnrollment,
   dayNumber: number,
   today: CalendarDate,
 ): CalendarDate {
@@ -45,6 +45,6 @@ export function getCreditedDate(
     );
   const workout =
     workouts.findLast(({ status }) => status === 'completed') ?? workouts.findLast(hasProgress);
-  const date = workout?.date ?? getUnlockDate(enrollment, dayNumber);
+  const date = workout?.date ?? getUnlockDate(enrollment, dayNumber, today);
   return date < today ? date : today;
 }

@@ -61,7 +61,7 @@ function getChallengeAvailability(
   const enrollment = records.activeEnrollments.find((other) => other.challengeId === challengeId);
   if (!enrollment) return { kind: 'notJoined' };
   if (getDayStatus(enrollment, dayNumber, today) === 'locked') {
-    return { kind: 'later', dueDate: getUnlockDate(enrollment, dayNumber) };
+    return { kind: 'later', dueDate: getUnlockDate(enrollment, dayNumber, today) };
   }
   const draft = getChallengeDraft(records, enrollment, dayNumber, today, catalog);
   const workout = findResumableWorkout(records, draft.source, today);

@@ -13,6 +13,8 @@ export interface Model {
   }[];
   /** The credited day by challenge day number. */
   ticks: Record<number, number>;
+  /** How often the tick was undone, by challenge day number. */
+  undoCounts: Record<number, number>;
 }
 
 const REQUIRED_COUNT = 8;
@@ -51,8 +53,24 @@ export function playWorkout(
   return workout;
 }
 
+function getTodayNumber({ today, ticks }: Model) {
+  return Math.max(today, Object.values(ticks).filter((day) => day !== today).length) + 1;
+}
+
 export function isUnlocked(model: Model, dayNumber: number) {
-  return dayNumber === 1 || dayNumber - 1 <= model.today;
+  return dayNumber <= getTodayNumber(model);
+}
+
+export function undoTick(model: Model, dayNumber: number) {
+  if (!(dayNumber in model.ticks)) return;
+  delete model.ticks[dayNumber];
+  model.undoCounts[dayNumber] = (model.undoCounts[dayNumber] ?? 0) + 1;
+}
+
+export function importTicks(model: Model, { ticks, undoCounts }: Model) {
+  for (const [dayNumber, day] of Object.entries(ticks)) {
+    if (undoCounts[dayNumber] === model.undoCounts[dayNumber]) model.ticks[dayNumber] ??= day;
+  }
 }
 
 export function tickByHand(model: Model, dayNumber: number) {
@@ -63,7 +81,7 @@ export function tickByHand(model: Model, dayNumber: number) {
   const days = (completed.length > 0 ? completed : played).map(({ day }) => day);
   model.ticks[dayNumber] ??= Math.min(
     model.today,
-    days.length > 0 ? Math.max(...days) : dayNumber - 1,
+    days.length > 0 ? Math.max(...days) : model.today + dayNumber - getTodayNumber(model),
   );
 }
 

@@ -88,7 +88,7 @@ const ACTIONS = {
   },
   undo({ runtime, model, enrollment }, index) {
     undoTick(runtime, enrollment.id, (index % 5) + 1);
-    delete model.ticks[(index % 5) + 1];
+    rules.undoTick(model, (index % 5) + 1);
   },
   changeDate(world, index) {
     const day = world.model.today + selectItem([1, 1, 2, 9, -1, -3], index);
@@ -125,12 +125,12 @@ const ACTIONS = {
     )
       return;
     const text = serializeBackup({ exportedOn: FIRST_DATE, records: createSnapshot(records) });
-    world.backup = { text, ticks: copy(world.model.ticks) };
+    world.backup = { text, model: copy(world.model) };
   },
   importBackup({ runtime, model, backup }) {
     if (!backup) return;
     importBackup(runtime, parseBackup(backup.text).backup.records, 'phone');
-    model.ticks = { ...backup.ticks, ...model.ticks };
+    rules.importTicks(model, backup.model);
     rules.endWorkouts(model, 'inProgress');
   },
 };
@@ -138,7 +138,7 @@ const ACTIONS = {
 function createWorld() {
   const { services, switches } = createTestEnvironment();
   const recordStore = createFailingStore(services.recordStore);
-  const model = { today: 0, workouts: [], ticks: {} };
+  const model = { today: 0, workouts: [], ticks: {}, undoCounts: {} };
   const world = {
     services: { ...services, recordStore },
     switches,

@@ -5,13 +5,14 @@ import { getMonthRange } from '@/engines/progress/monthCalendar';
 import { listWeekStripDays } from '@/engines/progress/weekStrip';
 import { listReminderDates } from '@/engines/reminders/reminderDates';
 import { createSnapshot } from '@/stores/backup/backupActions';
-import { tickDay } from '@/stores/challenges/challengeActions';
+import { joinChallenge, tickDay } from '@/stores/challenges/challengeActions';
 import { createRuntime } from '@/stores/createRuntime';
+import { swapExercise } from '@/stores/exercises/preferenceActions';
 import { changePlan } from '@/stores/plan/planActions';
 import { answerWelcomeBack, isWelcomeBackDue } from '@/stores/plan/welcomeBackActions';
 import { createActiveEnrollment } from '@dev/testing/challengeHelpers';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
-import { completeWorkout } from '@dev/testing/workoutHelpers';
+import { completeWorkout, listNextIds } from '@dev/testing/workoutHelpers';
 
 import { startCalendarSync } from '../calendarSync';
 
@@ -37,7 +38,7 @@ function getCorrectedRuntime(dayOffset) {
   return environment.runtime;
 }
 
-describe.each([365, 3])('after the clock was %i days ahead', (dayOffset) => {
+describe.each([365, 30, 3])('after the clock was %i days ahead', (dayOffset) => {
   let runtime;
   let records;
 
@@ -69,6 +70,14 @@ describe.each([365, 3])('after the clock was %i days ahead', (dayOffset) => {
     expect(runtime.records.getState().activeEnrollments.at(-1).ticks).toEqual([
       { dayNumber: 1, date: TODAY },
     ]);
+  });
+
+  it('case 40: a swap for today changes the workout', () => {
+    const [exerciseId] = listNextIds(runtime);
+
+    swapExercise(runtime, { exerciseId, replacementId: 'knee-stirs', date: TODAY });
+
+    expect(listNextIds(runtime)).not.toContain(exerciseId);
   });
 
   it('case 40: the workout is counted', () => {
@@ -106,6 +115,35 @@ describe('records from a clock that was a year ahead', () => {
     startCalendarSync(runtime);
 
     expect(runtime.records.getState().plan.startDate).toBe(TODAY);
+  });
+});
+
+describe.each([
+  ['two days in the future', [365, 366], 0],
+  ['two distant days in the future', [30, 365], 0],
+  ['three days ahead', [3], 0],
+  ['today, with the clock then set back a year', [0], -365],
+])('a challenge that was joined and ticked %s', (_, tickDayOffsets, finalDayOffset) => {
+  it('case 40: goes on at one day a day', () => {
+    const { runtime, switches } = startSixWeeks();
+    const getEnrollment = () => runtime.records.getState().activeEnrollments.at(-1);
+    const tickNextDay = () =>
+      tickDay(runtime, getEnrollment().id, getEnrollment().ticks.length + 1);
+    for (const dayOffset of tickDayOffsets) {
+      switches.setState({ dayOffset });
+      joinChallenge(runtime, 'easy-arms');
+      completeWorkout(runtime);
+      tickNextDay();
+    }
+
+    for (let dayCount = 1; dayCount <= 10; dayCount++) {
+      switches.setState({ dayOffset: finalDayOffset + dayCount });
+      tickNextDay();
+      tickNextDay();
+    }
+
+    expect(getEnrollment().ticks.length).toBeGreaterThanOrEqual(10);
+    expect(getEnrollment().ticks.length).toBeLessThanOrEqual(12);
   });
 });
 
