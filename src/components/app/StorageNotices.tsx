@@ -1,5 +1,5 @@
 import { TrueSheetOverlay } from '@lodev09/react-native-true-sheet';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -18,29 +18,24 @@ export function StorageNotices(): ReactElement | null {
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
   const hasWriteFailed = useRecords(({ writeStatus }) => writeStatus === 'failed');
-  const playingWorkoutId = useStore(runtime.workoutSession, (state) => state.playingWorkoutId);
-  const [quietWorkoutId, setQuietWorkoutId] = useState<string>();
   const { unreadableKeys } = useRecords((records) => records.damage);
-  // A workout saves after every set, so "Not now" in the player lasts until the player closes.
-  const isQuiet = playingWorkoutId !== undefined && playingWorkoutId === quietWorkoutId;
-  const isWriteNoticeShown = hasWriteFailed && !isQuiet;
+  const isPlayerOpen = useStore(
+    runtime.workoutSession,
+    (state) => state.playingWorkoutId !== undefined,
+  );
 
-  function postponeWrite(): void {
-    setQuietWorkoutId(playingWorkoutId);
-    runtime.records.postponeWrite();
-  }
-
-  if (!isWriteNoticeShown && unreadableKeys.length === 0) return null;
+  // A notice waits for the player to close, since it would cover the player's controls and banner.
+  if (isPlayerOpen || (!hasWriteFailed && unreadableKeys.length === 0)) return null;
   return (
     <TrueSheetOverlay>
       <Column style={{ marginTop: insets.top + spacing.xs }}>
-        {isWriteNoticeShown ? (
+        {hasWriteFailed ? (
           <Banner
             tone="error"
             title="Couldn't save"
             text="Your phone may be out of space. Free some up and try again. Until then, keep Matwell open so that your latest changes aren't lost."
           >
-            <Button title="Not now" variant="link" onPress={postponeWrite} />
+            <Button title="Not now" variant="link" onPress={runtime.records.postponeWrite} />
             <Button title="Retry" variant="link" onPress={runtime.records.retryWrite} />
           </Banner>
         ) : (
