@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRecordsStore } from '@/stores/records/recordsStore';
-import { pressControl, pressSystemBack, relaunchApp, renderApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  pressSystemBack,
+  relaunchApp,
+  renderApp,
+} from '@dev/testing/renderApp';
 import { renderStep } from '@dev/testing/renderOnboarding';
-import { typeText } from '@dev/testing/signInHelpers';
+import { SERVER_DELAY_MS, typeText } from '@dev/testing/signInHelpers';
 import { createTestEnvironment, readRecords } from '@dev/testing/testEnvironment';
 
 async function answerQuestion(role, ...names) {
@@ -174,6 +180,19 @@ describe('the reminder', () => {
       reminderTime: '19:55',
       step: 'preview',
     });
+  });
+
+  it('stays on the page that she went back to while the permission was pending', async () => {
+    const { services } = await renderStep('reminder');
+    jest
+      .spyOn(services.reminders, 'requestPermission')
+      .mockReturnValue(new Promise((resolve) => setTimeout(resolve, SERVER_DELAY_MS, 'granted')));
+    await pressControl('Next');
+    await pressSystemBack();
+
+    await advanceTime(SERVER_DELAY_MS);
+
+    expect(screen).toHavePathname('/onboarding/measurements');
   });
 
   it('asks for no permission without a reminder', async () => {

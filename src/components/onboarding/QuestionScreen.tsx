@@ -73,10 +73,11 @@ export function QuestionScreen({
     [form, saveAnswers, selectAnswers],
   );
 
-  async function submitAnswers(values: AnswerValues): Promise<void> {
+  function submitAnswers(values: AnswerValues): Promise<void> {
     Keyboard.dismiss();
-    await onSubmit?.(values);
-    goForward(selectAnswers(values));
+    return runTask('submit', async () => onSubmit?.(values), {
+      onResult: () => goForward(selectAnswers(values)),
+    });
   }
 
   /** Waits a frame for the error to render. Only the weight's is at the end of its page. */
@@ -88,7 +89,7 @@ export function QuestionScreen({
   }
 
   function handleNext(): void {
-    void runTask('submit', form.handleSubmit(submitAnswers, scrollToError));
+    void form.handleSubmit(submitAnswers, scrollToError)();
   }
 
   return (
