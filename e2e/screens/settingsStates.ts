@@ -79,7 +79,7 @@ export const settingsStates: ScreenState[] = [
       await pressControl(page, 'Save');
       await disableLongTimeouts(page);
       await pressControl(page, 'Start new plan');
-      await expectText(page, 'Your new plan is ready');
+      await expectText(page, 'Your plan is updated');
     },
   },
   {

@@ -69,7 +69,7 @@ export function PlanFormScreen(props: PlanFormScreenProps): ReactElement {
 
   function savePlan(values: SettingsValues): void {
     changePlan(runtime, selectPlanChanges(values));
-    showToast('Your new plan is ready');
+    showToast('Your plan is updated');
   }
 
   return (

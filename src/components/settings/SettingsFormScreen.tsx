@@ -19,7 +19,7 @@ export type SettingsValues = AnswerValues & Pick<Plan, 'weekDays'>;
 export interface SettingsFormScreenProps {
   title: string;
   subtitle: string;
-  /** Saves valid values, or throws `RecordWriteError`. */
+  /** Called with valid values only. */
   onSave: (values: SettingsValues) => void;
   /** Returns a sheet that must be confirmed before `onSave` runs. */
   renderConfirmation?: (
