@@ -9,7 +9,7 @@ import type { CalendarDate } from '@/types/calendar';
 import type { Catalog } from '@/types/catalogInterface';
 import type { ClassSelection } from '@/types/classes';
 import type { WorkoutTarget } from '@/types/plan';
-import type { LoadedRecords , PlanRecords } from '@/types/records';
+import type { LoadedRecords, PlanRecords } from '@/types/records';
 import type { Workout, WorkoutDraft, WorkoutExercise } from '@/types/workout';
 
 import { findResumableWorkout } from './openWorkouts';

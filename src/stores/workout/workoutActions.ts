@@ -14,11 +14,10 @@ import {
 } from '@/engines/workout/openWorkouts';
 import { hasProgress } from '@/engines/workout/workout';
 import { getEndChanges, getWeekWith, getWeekWithout } from '@/engines/workout/workoutChanges';
+import { getPlanDraft } from '@/engines/workout/workoutDrafts';
 import { getUser, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
 import type { Workout, WorkoutDraft } from '@/types/workout';
-
-import { getPlanDraft } from './workoutDrafts';
 
 function saveEvent(runtime: Runtime, workoutId: string, event: WorkoutEvent): void {
   const { clock } = runtime.services;
