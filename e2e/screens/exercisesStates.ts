@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
-import { openScenario, pressControl, setSwitch } from '../support/fixtures';
+import { openScenario, pressControl, pressLocator, setSwitch } from '../support/fixtures';
 import { openOnboardingStep } from '../support/onboarding';
 
 function openPath(scenario: ScenarioName, path: string) {
@@ -25,10 +25,7 @@ async function openRestDayOverview(page: Page) {
 }
 
 async function openFirstMainExercise(page: Page) {
-  await page
-    .getByRole('button', { name: /, .*(reps|sec)/ })
-    .nth(1)
-    .click();
+  await pressLocator(page.getByRole('button', { name: /, .*(reps|sec)/ }).nth(1));
   await showText(page, 'Swap exercise');
 }
 

@@ -27,7 +27,7 @@ export const homeStates: ScreenState[] = [
   {
     name: 'home-light-day',
     async open(page) {
-      await openScenario(page, 'history-six-weeks');
+      await openScenario(page, 'subscribed');
       await page.goto('/?dayOffset=21');
       await pressControl(page, 'Restart gently');
       await page.getByText('Light day').scrollIntoViewIfNeeded();

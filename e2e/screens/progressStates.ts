@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ScreenState } from './screenState';
-import { openScenario, pressControl } from '../support/fixtures';
+import { openScenario, pressControl, pressLocator } from '../support/fixtures';
 
 const MONTH_BUTTON_NAME = /^\w+ \d{4}, \d+ active days?$/;
 
@@ -36,10 +36,7 @@ export const progressStates: ScreenState[] = [
     async open(page) {
       await openScenario(page, 'history-six-weeks', { path: '/progress' });
       await pressControl(page, 'Previous month');
-      await page
-        .getByRole('button', { name: /, active$/ })
-        .last()
-        .click();
+      await pressLocator(page.getByRole('button', { name: /, active$/ }).last());
       await expect(page.getByRole('dialog')).toBeVisible();
     },
   },

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { API_PORT } from './addresses';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
@@ -35,14 +35,18 @@ const DOUBLE_TAP_MS = 400;
 let lastPressTimeMs = 0;
 
 /** Waits as a user would, since the app can ignore a press that follows another at once. */
-export async function pressControl(
+export async function pressLocator(locator: Locator) {
+  await setTimeout(Math.max(0, lastPressTimeMs + DOUBLE_TAP_MS - Date.now()));
+  await locator.click();
+  lastPressTimeMs = Date.now();
+}
+
+export function pressControl(
   page: Page,
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) {
-  await setTimeout(Math.max(0, lastPressTimeMs + DOUBLE_TAP_MS - Date.now()));
-  await page.getByRole(role, { name, exact: true }).click();
-  lastPressTimeMs = Date.now();
+  return pressLocator(page.getByRole(role, { name, exact: true }));
 }
 
 export async function expectText(page: Page, text: string | RegExp) {

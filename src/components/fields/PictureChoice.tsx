@@ -7,6 +7,7 @@ import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { radii, spacing } from '@/theme';
 
 interface PictureChoiceProps {
@@ -20,6 +21,7 @@ interface PictureChoiceProps {
 /** A radio row with a large picture, which gives way to large text. */
 export function PictureChoice({ exerciseId, ...choice }: PictureChoiceProps): ReactElement {
   const { title, description, isSelected, onPress } = choice;
+  const isNarrow = useIsNarrow();
   if (useHasLargeText()) return <ChoiceRow {...choice} />;
   return (
     <Choice
@@ -30,7 +32,10 @@ export function PictureChoice({ exerciseId, ...choice }: PictureChoiceProps): Re
       onPress={onPress}
       style={styles.row}
     >
-      <ExercisePicture exerciseId={exerciseId} style={styles.picture} />
+      <ExercisePicture
+        exerciseId={exerciseId}
+        style={[styles.picture, isNarrow && styles.narrowPicture]}
+      />
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textMuted">
@@ -51,5 +56,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   picture: { width: '42%', maxWidth: 150, borderRadius: radii.cell },
+  narrowPicture: { width: '32%' },
   texts: { flex: 1 },
 });

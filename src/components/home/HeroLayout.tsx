@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.xs,
     rowGap: spacing.xxs,
+    paddingTop: 2,
   },
   detail: { flexShrink: 1 },
   actions: { paddingTop: spacing.xxs },

@@ -45,11 +45,11 @@ export function CompletionBadge({ isAnimated }: { isAnimated: boolean }): ReactE
       </Animated.View>
       <Animated.View entering={isAnimated ? tickEntrance : undefined} style={styles.layer}>
         <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
-          <Circle r={39} fill={colors.successSurface} />
+          <Circle r={39} fill={colors.onPrimarySurface} />
           <Path
             d="M-14 2 L-5 12 L15 -12"
             fill="none"
-            stroke={colors.success}
+            stroke={colors.primarySurface}
             strokeWidth={4}
             strokeLinecap="round"
             strokeLinejoin="round"

@@ -8,7 +8,7 @@ const FRAME_MARGIN = 20;
 /** Beyond this multiple of the box's width, a picture looks blurred. */
 const MAX_ZOOM = 1.4;
 /** The space that a trimmed picture keeps around its scene, as a fraction of its height. */
-const TRIM_MARGIN = 0.12;
+const TRIM_MARGIN = 0.16;
 
 export interface Size {
   width: number;
