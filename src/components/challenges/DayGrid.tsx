@@ -117,7 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   target: { padding: HALF_GAP },
   cell: {
     flexGrow: 1,
-    minHeight: 50,
+    minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.cell,

@@ -6,6 +6,7 @@ import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { ProgrammeWeek } from '@/engines/programme/position';
 import { PHASE_LABELS } from '@/text/workoutNames';
 import { spacing } from '@/theme';
@@ -19,11 +20,12 @@ interface ProgrammeOutlineProps {
 
 /** The exercise that the programme leads to, and its three phases. */
 export function ProgrammeOutline({ weeks, target }: ProgrammeOutlineProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <ListCard>
       {target && (
         <View accessible style={styles.target}>
-          <ExerciseThumbnail exerciseId={target.id} width={108} />
+          <ExerciseThumbnail exerciseId={target.id} width={isNarrow ? 72 : 108} />
           <View style={styles.texts}>
             <Text variant="overline">Your target move</Text>
             <Text variant="title">{target.name}</Text>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
 import { PHASE_LABELS } from '@/text/workoutNames';
 import { createThemedStyles, radii, sizes, spacing, type ColorName } from '@/theme';
@@ -46,6 +47,7 @@ function WeekCell({ week }: { week: ProgrammeWeek }): ReactElement {
 /** The three phases with their weeks, and one dot for each planned workout. */
 export function PhaseWeeks({ position }: { position: ProgrammePosition }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <ListCard>
       {PHASES.map((phase) => {
@@ -59,7 +61,7 @@ export function PhaseWeeks({ position }: { position: ProgrammePosition }): React
                 {PHASE_DESCRIPTIONS[phase]}
               </Text>
             </View>
-            <View style={styles.cells}>
+            <View style={[styles.cells, isNarrow && styles.fullWidth]}>
               {position.weeks
                 .filter((week) => week.phase === phase)
                 .map((week) => (
@@ -81,9 +83,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 88 },
+  texts: { flexGrow: 1, flexBasis: 100 },
   cells: { flexDirection: 'row', gap: spacing.xxs },
+  fullWidth: { width: '100%' },
   cell: {
+    flexGrow: 1,
     minWidth: sizes.target,
     minHeight: sizes.target,
     alignItems: 'center',

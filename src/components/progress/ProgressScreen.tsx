@@ -50,12 +50,6 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
   const { history, plan, summary } = requirePlan(records);
   const trends = listExerciseTrends(summary.exercises);
   const isWide = useIsWide();
-  const checkIns = (
-    <>
-      <CheckInCard />
-      <CheckInRow />
-    </>
-  );
 
   const header = (
     <>
@@ -75,12 +69,13 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
               weekStreak={countWeekStreak(records, plan, today)}
               currentWeek={history.getWeek(today)}
             />
-            {isWide && checkIns}
+            {isWide && <CheckInCard />}
           </>
         }
       >
         <MonthCalendar history={history} />
-        {!isWide && checkIns}
+        {!isWide && <CheckInCard />}
+        <CheckInRow />
       </Columns>
       <View style={styles.exercises}>
         <SectionHeader title="Your exercises" />

@@ -64,6 +64,7 @@ interface RatingResultCardProps {
 
 export function RatingResultCard({ result, onChangeAnswer }: RatingResultCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrow = useIsNarrow();
   const { changes } = result;
   const { title, text } = getRatingSummary(result, useToday());
   const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_ROW_COUNT);
@@ -85,7 +86,7 @@ export function RatingResultCard({ result, onChangeAnswer }: RatingResultCardPro
           <Button
             title="Change my answer"
             variant="link"
-            icon="arrow-undo-outline"
+            icon={isNarrow ? undefined : 'arrow-undo-outline'}
             onPress={onChangeAnswer}
             style={styles.action}
           />

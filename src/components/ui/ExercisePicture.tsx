@@ -124,5 +124,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: 'absolute' },
   spanning: { height: '100%' },
   inset: { borderRadius: radii.card },
-  insetBorder: { borderRadius: radii.card, borderWidth: 2, borderColor: colors.track },
+  insetBorder: { borderRadius: radii.card, borderWidth: 3, borderColor: colors.track },
 }));
