@@ -3,6 +3,11 @@ import { Platform } from 'react-native';
 // Babel inlines this variable, except in Expo Router, which Jest does not transform.
 process.env.EXPO_OS = Platform.OS;
 
+// React captures a stack for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+// React reads the clock for each component, and the preset's mock function records every call.
+performance.now = Date.now;
+
 jest.mock('react-native-reanimated', () => require('./reanimatedMock'));
 // Expo Router's testing library replaces the module above with this one.
 jest.mock('react-native-reanimated/mock', () => require('./reanimatedMock'));
