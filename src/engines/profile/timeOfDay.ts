@@ -4,8 +4,11 @@ import type { TimeOfDay } from '@/types/calendar';
 
 export const DEFAULT_REMINDER_TIME: TimeOfDay = '18:00';
 
-/** A day on which no time zone changes its clocks, so that it has every time of day. */
-const REFERENCE_DATE = '2001-01-10';
+/**
+ * A day on which no time zone changes its clocks, so that it has every time of day. It is recent,
+ * so that JavaScript and the system's picker agree on the offset of a zone that has changed.
+ */
+const REFERENCE_DATE = '2026-01-10';
 
 /** Returns the local time of day of `instant`. */
 export function getTimeOfDay(instant: Date): TimeOfDay {
