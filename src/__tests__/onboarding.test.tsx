@@ -45,6 +45,14 @@ describe('the questions', () => {
     expect(readRecords(environment).onboarding.areas).toEqual(['glutes', 'arms']);
   });
 
+  it('case 27: says so on the preview too, and adds the area there', async () => {
+    const environment = await renderStep('preview', { answers: { areas: ['arms'] } });
+
+    await pressControl('Add glutes');
+
+    expect(readRecords(environment).onboarding.areas).toEqual(['arms', 'glutes']);
+  });
+
   it('acceptance check 2: blocks Next without an area', async () => {
     await renderStep('areas', { answers: { areas: undefined } });
 
