@@ -32,13 +32,12 @@ export default function DeleteAccountRoute(): ReactElement {
   const { recipient, openCodePage, closeCodePage } = useCodePage('deleteAccount');
   const [isConfirming, setIsConfirming] = useState(false);
   const texts = email ? ACCOUNT_TEXTS : LOCAL_TEXTS;
-
-  function describeConsequence(): string {
-    return describeFailedDeletion(runtime.account.getState().hasTokens);
-  }
+  const consequence = describeFailedDeletion(!isExpired);
 
   function showUnfinishedToast(): void {
-    showToast("Deletion isn't finished", describeConsequence());
+    // Read from the store, because the screen does not render once she has left it.
+    const { hasTokens } = runtime.account.getState();
+    showToast("Deletion isn't finished", describeFailedDeletion(hasTokens));
   }
 
   function showCodeStep(): void {
@@ -68,7 +67,7 @@ export default function DeleteAccountRoute(): ReactElement {
             await deleteAccountWithCode(runtime, recipient, code);
             showToast(ACCOUNT_TEXTS.result);
           },
-          describeConsequence,
+          consequence,
           onLateFailure: showUnfinishedToast,
         }}
         onCodeResent={openCodePage}
@@ -83,11 +82,7 @@ export default function DeleteAccountRoute(): ReactElement {
       footer={
         <View style={styles.footer}>
           {failure && (
-            <ApiFailureBanner
-              failure={failure}
-              consequence={describeConsequence()}
-              onRetry={requestDeletion}
-            >
+            <ApiFailureBanner failure={failure} consequence={consequence} onRetry={requestDeletion}>
               {isExpired && mayHaveCode(failure) && (
                 <Button title="I have a code" variant="link" onPress={showCodeStep} />
               )}

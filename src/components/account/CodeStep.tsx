@@ -27,8 +27,8 @@ interface CodeAction {
   /** Why a code is needed, where she has not asked for one. */
   reason?: string;
   submitCode(code: string): Promise<void>;
-  /** Returns what a failure of `submitCode` means for her. */
-  describeConsequence?(): string;
+  /** What a failure of `submitCode` means for her. */
+  consequence?: string;
   onSuccess?(): void;
   onLateFailure?(): void;
 }
@@ -128,7 +128,7 @@ export function CodeStep({
       {failure && !isWrongCode && (
         <ApiFailureBanner
           failure={failure}
-          consequence={failure.name === 'submit' ? action.describeConsequence?.() : undefined}
+          consequence={failure.name === 'submit' ? action.consequence : undefined}
           onRetry={failure.name === 'submit' ? submitCode : resendCode}
         >
           {fallbackAction}
