@@ -34,10 +34,17 @@ describe('the questions', () => {
     expect(screen.getByText('17 March 2027')).toBeVisible();
   });
 
-  it('case 27: says on the areas page that Arms alone will not train the goal, and adds its area', async () => {
+  it('case 27: says on the areas page that Arms alone will not train the goal', async () => {
+    await renderStep('areas', { answers: { areas: undefined } });
+
+    await pressControl('Arms', 'checkbox');
+
+    expect(screen.getByText("This plan won't train your goal")).toBeOnTheScreen();
+  });
+
+  it("case 27: adds the goal's area from that notice", async () => {
     const environment = await renderStep('areas', { answers: { areas: undefined } });
     await pressControl('Arms', 'checkbox');
-    expect(screen.getByText("This plan won't train your goal")).toBeOnTheScreen();
 
     await pressControl('Add glutes');
     await pressControl('Next');
