@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Easing, View } from 'react-native';
+import Bar from 'react-native-progress/Bar';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { durationsMs, radii, useTheme, type ColorName } from '@/theme';
+import { durationsMs, useTheme, type ColorName } from '@/theme';
 
 interface ProgressBarProps {
   label: string;
@@ -11,6 +12,8 @@ interface ProgressBarProps {
   color?: ColorName;
   trackColor?: ColorName;
 }
+
+const BAR_HEIGHT = 6;
 
 export function ProgressBar({
   label,
@@ -29,25 +32,19 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={[styles.track, { backgroundColor: colors[trackColor] }]}
     >
-      <Animated.View
-        style={[
-          styles.fill,
-          {
-            width: `${(100 * value) / max}%`,
-            backgroundColor: colors[color],
-            transitionProperty: 'width',
-            transitionDuration: isMotionReduced ? 0 : durationsMs.page,
-            transitionTimingFunction: 'ease-out',
-          },
-        ]}
+      <Bar
+        progress={value / max}
+        width={null}
+        height={BAR_HEIGHT}
+        borderWidth={0}
+        borderRadius={BAR_HEIGHT / 2}
+        color={colors[color]}
+        unfilledColor={colors[trackColor]}
+        animated={!isMotionReduced}
+        animationType="timing"
+        animationConfig={{ duration: durationsMs.page, easing: Easing.out(Easing.ease) }}
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 6, overflow: 'hidden', borderRadius: radii.pill },
-  fill: { height: '100%' },
-});
