@@ -11,13 +11,12 @@ import { hasPlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 
-import { loadMediaFiles } from './mediaActions';
 import { downloadMedia } from './mediaDownloads';
 import { listClipKeys, listMusicKeys, listVideoKeys } from './mediaKeys';
 import { prepareTrack } from './prepareTrack';
 
 /** Keeps the work of a pre-fetch away from the launch or the tap that caused it. */
-export const PREFETCH_DELAY_MS = 500;
+export const PREFETCH_DELAY_MS = 1000;
 
 /** Returns what Start or Resume would play: the next plan workout, then each challenge's next day. */
 function listUpcomingTimelines(runtime: Runtime): Timeline[] {
@@ -103,7 +102,6 @@ export function startMediaSync(runtime: Runtime): () => void {
     }, PREFETCH_DELAY_MS);
   }
 
-  void loadMediaFiles(runtime);
   requestPrefetch();
   const unsubscribeFunctions = [
     records.subscribe((state, previous) => {
