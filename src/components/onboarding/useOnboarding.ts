@@ -10,7 +10,6 @@ import { createPlanRecords, getOnboardingDraft } from '@/stores/onboarding/onboa
 import type { OnboardingDraft, OnboardingStep } from '@/types/profile';
 import type { PlanRecords } from '@/types/records';
 
-
 export function getStepHref(step: OnboardingStep): Href {
   return step === 'welcome' ? '/onboarding' : `/onboarding/${step}`;
 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { RecordsState } from '@/stores/records/recordsStore';

@@ -6,7 +6,7 @@ import { createPlan } from '@/engines/programme/lifeCycle';
 import { getUser } from '@/stores/plan/planSelectors';
 import type { CalendarDate, Timestamp } from '@/types/calendar';
 import { onboardingDraftSchema, type OnboardingDraft } from '@/types/profile';
-import type { PlanRecords , Records } from '@/types/records';
+import type { PlanRecords, Records } from '@/types/records';
 
 const INITIAL_DRAFT: OnboardingDraft = { reminderTime: DEFAULT_REMINDER_TIME };
 

@@ -1,5 +1,5 @@
 import { refreshPlan, type PlanState } from '@/engines/programme/refreshPlan';
-import type { RecordChanges, Records , PlanRecords } from '@/types/records';
+import type { RecordChanges, Records, PlanRecords } from '@/types/records';
 
 import { getUser, hasPlan } from './planSelectors';
 

@@ -8,7 +8,6 @@ import type { Runtime } from '@/stores/runtime';
 import type { TrainingState } from '@/types/training';
 import type { Rating, Workout } from '@/types/workout';
 
-
 /** Saves `workout` with `rating`, and `training` with its effect. */
 function saveRating(
   runtime: Runtime,
