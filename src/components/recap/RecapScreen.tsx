@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { isProgrammeFinished } from '@/engines/programme/position';
 import { getRecap } from '@/engines/programme/recap';
@@ -63,6 +64,7 @@ export function RecapScreen(): ReactElement {
 
   function startProgramme(): void {
     startNextProgramme(runtime);
+    showToast('Your next programme has begun', 'It builds on the moves that you know.');
     router.dismissTo('/');
   }
 
