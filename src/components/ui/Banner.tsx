@@ -64,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     marginBottom: -spacing.xs,
+    marginLeft: -spacing.md,
     marginRight: -spacing.xs,
   },
 }));
