@@ -1,10 +1,16 @@
+import { addCalendarDays } from '@/engines/calendar/dates';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 
 import { formatEnrollmentSummary, formatNextStep } from '../challengeText';
 
+const START_DATE = '2027-01-11';
+
 function createTickedEnrollment(dayNumbers) {
-  const ticks = dayNumbers.map((dayNumber) => ({ dayNumber }));
-  return { startDate: '2027-01-11', finishDate: '2027-02-07', ticks };
+  const ticks = dayNumbers.map((dayNumber) => ({
+    dayNumber,
+    date: addCalendarDays(START_DATE, dayNumber - 1),
+  }));
+  return { startDate: START_DATE, finishDate: '2027-02-07', ticks };
 }
 
 describe('formatNextStep', () => {

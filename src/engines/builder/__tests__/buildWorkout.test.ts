@@ -56,7 +56,7 @@ describe('any mix of areas, length, effort, pace, amounts, cautions and hidden e
       effort: random.pickOne(EFFORTS),
       pace: random.pickOne(['normal', 'relaxed']),
     };
-    return { request, preferences: user.preferences, ...build(request, user) };
+    return { request, preferences: user.preferences, ...buildTestWorkout(request, user) };
   });
 
   it.each(
