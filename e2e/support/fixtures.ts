@@ -57,7 +57,7 @@ export async function expectText(page: Page, text: string | RegExp) {
 export async function setSwitch(page: Page, groupName: string | RegExp, option: string) {
   await pressControl(page, 'Open dev panel');
   const group = page.getByRole('radiogroup', { name: groupName });
-  await group.getByRole('radio', { name: option, exact: true }).click();
+  await pressLocator(group.getByRole('radio', { name: option, exact: true }));
   await pressControl(page, 'Done');
 }
 
