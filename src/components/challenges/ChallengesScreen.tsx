@@ -1,6 +1,5 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -45,13 +44,7 @@ function JoinedChallenges({ enrollments }: { enrollments: ChallengeEnrollment[] 
 
 export function ChallengesScreen(): ReactElement {
   const activeEnrollments = useRecords((records) => records.activeEnrollments);
-  // The finished challenges are below the catalogue, so the first frame does not wait to load them.
-  const isAfterFirstFrame = useDeferredValue(true, false);
-  const finishedEnrollments = useRecords(
-    useShallow((records) =>
-      isAfterFirstFrame ? listFinishedEnrollments(records.enrollments) : [],
-    ),
-  );
+  const finishedEnrollments = listFinishedEnrollments(useRecords((records) => records.enrollments));
 
   const header = (
     <>
@@ -77,6 +70,7 @@ export function ChallengesScreen(): ReactElement {
         <VirtualizedListCard
           header={header}
           hasColumns
+          initialRowCount={1}
           items={finishedEnrollments}
           getKey={(enrollment) => enrollment.id}
           renderRow={(enrollment) => <FinishedChallengeRow enrollment={enrollment} />}

@@ -12,6 +12,8 @@ interface VirtualizedListCardProps<Item> {
   header: ReactElement;
   /** Lets the list take two columns' width in a wide window. */
   hasColumns?: boolean;
+  /** The rows of the first render. Lower it when `header` is taller than the screen. */
+  initialRowCount?: number;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
@@ -25,6 +27,7 @@ export const LIST_WINDOW_SIZE = 5;
 export function VirtualizedListCard<Item>({
   header,
   hasColumns = false,
+  initialRowCount = INITIAL_ROW_COUNT,
   items,
   getKey,
   renderRow,
@@ -35,7 +38,7 @@ export function VirtualizedListCard<Item>({
     <FlatList
       data={items}
       keyExtractor={getKey}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={initialRowCount}
       windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       contentContainerStyle={[columnLayout, styles.content, hasColumns && isWide && styles.wide]}
