@@ -117,10 +117,10 @@ export const settingsStates: ScreenState[] = [
   {
     name: 'settings-render-error',
     async open(page) {
-      await openPath(page, '/settings');
-      // The backup screen formats its counts with this method while it renders.
+      await openScenario(page, 'lapsed', { path: '/settings' });
+      // The paywall formats a price with this method while it renders.
       await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
-      await pressControl(page, 'Backup');
+      await pressControl(page, 'Home', 'tab');
       await expectText(page, 'Something went wrong');
     },
   },
