@@ -1,17 +1,19 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { openScenario, pressControl, setSwitch } from './support/fixtures';
+import { trackRequests } from './support/network';
 import { startWorkout, waitForPlayback } from './support/player';
 
 /** The music is the last file that a pre-fetch requests. */
 async function openPrefetchedApp(page: Page) {
+  const waitUntilIdle = trackRequests(page);
   const musicRequest = page.waitForEvent('requestfinished', {
     predicate: (request) => request.url().endsWith('.m4a') && request.method() === 'GET',
     timeout: 60_000,
   });
   await openScenario(page, 'subscribed', { switches: { networkType: 'wifi' } });
   await musicRequest;
-  await page.waitForLoadState('networkidle');
+  await waitUntilIdle();
 }
 
 /** The audio elements are not in the document, so they are recorded when they play. */
@@ -41,10 +43,10 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
   await openPrefetchedApp(page);
   await setSwitch(page, /network/i, 'none');
   // The files come from storage, not from memory.
-  await page.reload();
+  const waitUntilIdle = trackRequests(page);
   // The preview fetches the clips that a phone has in its bundle.
-  await page.waitForResponse(/\.mp3$/);
-  await page.waitForLoadState('networkidle');
+  await Promise.all([page.waitForResponse(/\.mp3$/), page.reload()]);
+  await waitUntilIdle();
   await context.setOffline(true);
 
   await pressControl(page, /^Start/);
