@@ -17,15 +17,15 @@ const WORKOUT_NAMES: Record<WorkoutFocus, Record<PlanEffort, [string, string, st
   glutes: {
     light: ['Easy hips', 'Gentle glutes', 'Soft lift'],
     normal: ['Steady hips', 'Lift and lower', 'Glute control'],
-    strong: ['Strong hips', 'Glute power', 'Hips in flow'],
+    strong: ['Strong hips', 'Hip power', 'Hips in flow'],
   },
   thighs: {
     light: ['Easy legs', 'Gentle thighs', 'Light legs'],
-    normal: ['Long legs', 'Steady legs', 'Leg control'],
+    normal: ['Long legs', 'Legs in line', 'Leg control'],
     strong: ['Strong legs', 'Thigh power', 'Legs in flow'],
   },
   arms: {
-    light: ['Easy arms', 'Soft shoulders', 'Gentle reach'],
+    light: ['Light arms', 'Soft shoulders', 'Gentle reach'],
     normal: ['Steady arms', 'Long arms', 'Arm control'],
     strong: ['Strong arms', 'Upper-body power', 'Arms in flow'],
   },
