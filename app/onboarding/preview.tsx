@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { getProgrammePosition } from '@/engines/programme/position';
+import { findTarget } from '@/engines/programme/target';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSignInStatus } from '@/hooks/useSignInStatus';
@@ -34,7 +35,7 @@ export default function PlanPreviewRoute(): ReactElement {
   const signInStatus = useSignInStatus();
   const { profile, plan } = usePlanPreview();
   const { weeks } = getProgrammePosition(plan, profile, plan.startDate);
-  const target = catalog.exercises.find(({ id }) => id === plan.targetExerciseId);
+  const target = findTarget(plan, catalog);
   useSystemBack(goBack);
 
   function openNextPage(): void {

@@ -3,7 +3,7 @@ import { isKnown, type User } from '@/engines/training/user';
 import type { Exercise } from '@/types/catalog';
 import type { Programme } from '@/types/programme';
 
-import { isTargetReached, listStepsToTarget } from './target';
+import { findTarget, isTargetReached, listStepsToTarget } from './target';
 
 export interface PathStep {
   exercise: Exercise;
@@ -44,8 +44,8 @@ export function getProgressionPath(exercise: Exercise, user: User): Path {
   return getPath(listUserSteps(exercise, user), user);
 }
 
-export function getTargetPath({ targetExerciseId }: Programme, user: User): TargetPath | undefined {
-  const target = user.catalog.exercises.find(({ id }) => id === targetExerciseId);
+export function getTargetPath(programme: Programme, user: User): TargetPath | undefined {
+  const target = findTarget(programme, user.catalog);
   return (
     target && {
       ...getPath(listStepsToTarget(target, user), user),

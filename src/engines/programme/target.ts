@@ -3,8 +3,9 @@ import { isMain } from '@/engines/exercises/traits';
 import { isUnlocked, listUserSteps } from '@/engines/training/steps';
 import { isAllowed, isKnown, type User } from '@/engines/training/user';
 import type { Area, Exercise } from '@/types/catalog';
+import type { Catalog } from '@/types/catalogInterface';
 import type { PlanAnswers } from '@/types/profile';
-import { PHASES } from '@/types/programme';
+import { PHASES, type Programme } from '@/types/programme';
 
 /** By preference, which is hardest first. */
 const TARGET_IDS: Record<Area, readonly string[]> = {
@@ -19,6 +20,13 @@ const TARGET_IDS: Record<Area, readonly string[]> = {
 /** A plan trains only the chosen areas, so it serves the goal only when the goal's area is one. */
 export function isGoalTrained({ goal, areas }: Pick<PlanAnswers, 'goal' | 'areas'>): boolean {
   return areas.includes(goal);
+}
+
+export function findTarget(
+  { targetExerciseId }: Programme,
+  catalog: Catalog,
+): Exercise | undefined {
+  return targetExerciseId === undefined ? undefined : catalog.findExercise(targetExerciseId);
 }
 
 /** Returns her steps up to and including `target`, easiest first. */

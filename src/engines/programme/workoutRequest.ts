@@ -14,7 +14,7 @@ import type { Rating } from '@/types/workout';
 import type { PlanEffort } from '@/types/workoutName';
 
 import { getPhaseIndex, getProgrammeWeekIndex } from './position';
-import { listStepsToTarget } from './target';
+import { findTarget, listStepsToTarget } from './target';
 
 const LAST_PHASE_INDEX = PHASES.indexOf('flow');
 /** The indexes within a week of its light workouts, by the number of workouts a week. */
@@ -66,7 +66,7 @@ function getStage(programme: Programme, { answers, training, catalog }: User): S
     indexInWeek,
     effort: isLight ? 'light' : fullEffort,
     maxNewDifficulty: wasTooHard ? MAX_NEW_DIFFICULTY_AFTER_TOO_HARD : phaseDifficulty,
-    target: catalog.exercises.find(({ id }) => id === programme.targetExerciseId),
+    target: findTarget(programme, catalog),
     phasesLeftCount: LAST_PHASE_INDEX - phaseIndex,
   };
 }
