@@ -5,9 +5,11 @@ import { describe, expect } from 'vitest';
 import { generateCode } from '../src/auth/codeRules.js';
 import { MINUTE_MS, SECOND_MS } from '../src/clock.js';
 import {
+  countByStatus,
   EMAIL,
   getWrongCode,
   OTHER_EMAIL,
+  sendInParallel,
   submitWrongCodes,
   type ApiClient,
 } from './support/apiClient.js';
@@ -79,7 +81,7 @@ describe('a code', () => {
 
     const responses = await Promise.all([api.verifyCode(code), otherInstance.verifyCode(code)]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
+    expect(countByStatus(responses)).toEqual({ 200: 1, 400: 1 });
   });
 });
 
@@ -106,18 +108,40 @@ describe('several codes', () => {
     await api.verifyCode(firstCode).expect(400);
   });
 
-  test('case 59: a success voids both codes', async ({ api }) => {
-    const [firstCode, secondCode] = await receiveCodes(api, 2);
-    await api.verifyCode(firstCode).expect(200);
+  test.for([
+    [0, 1],
+    [1, 0],
+  ])(
+    'case 59: a success with the code at index %i voids the one at index %i',
+    async ([usedIndex, otherIndex], { api }) => {
+      const codes = await receiveCodes(api, 2);
+      await api.verifyCode(codes[usedIndex]).expect(200);
 
-    await api.verifyCode(secondCode).expect(400);
+      await api.verifyCode(codes[otherIndex]).expect(400);
+    },
+  );
+
+  test('case 59: one of three codes succeeds in parallel on two instances', async ({
+    api,
+    startInstance,
+  }) => {
+    const instances = [api, await startInstance()];
+    const codes = await receiveCodes(api, 3);
+
+    const responses = await sendInParallel(instances, 3, (instance, index) =>
+      instance.verifyCode(codes[index]),
+    );
+
+    expect(countByStatus(responses)).toEqual({ 200: 1, 400: 2 });
   });
 
   test('case 59: both codes share the five tries', async ({ api }) => {
-    const [firstCode, secondCode] = await receiveCodes(api, 2);
+    const [firstCode] = await receiveCodes(api, 1);
     await submitWrongCodes(api, firstCode, 3);
+    const secondCode = await api.receiveCode();
     await submitWrongCodes(api, secondCode, 2);
 
+    await api.verifyCode(firstCode).expect(429);
     await api.verifyCode(secondCode).expect(429);
   });
 
@@ -154,14 +178,15 @@ describe('typed input', () => {
     expect((await dumpTables(databaseUrl)).accounts).toHaveLength(1);
   });
 
-  test.for(['tom&ana@example.com', 'ana@example.xn--p1ai'])(
-    'case 69: the code mailed to %s works',
-    async (email, { api, inbox }) => {
-      await api.requestCode(email).expect(204);
+  // The SMTP receiver reports a Punycode domain in Unicode.
+  test.for([
+    ['tom&ana@example.com', 'tom&ana@example.com'],
+    ['ana@example.xn--p1ai', 'ana@example.рф'],
+  ])('case 69: the code mailed to %s works', async ([email, recipient], { api, inbox }) => {
+    await api.requestCode(email).expect(204);
 
-      await api.verifyCode(inbox.findLatestMail()!.code, email).expect(200);
-    },
-  );
+    await api.verifyCode(inbox.findLatestMail(recipient)!.code, email).expect(200);
+  });
 
   test('a malformed code does not count as a failure', async ({ api }) => {
     const code = await api.receiveCode();

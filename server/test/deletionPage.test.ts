@@ -5,6 +5,7 @@ import { HOUR_MS, SECOND_MS } from '../src/clock.js';
 import {
   EMAIL,
   getWrongCode,
+  OTHER_EMAIL,
   sendInParallel,
   submitWrongCodes,
   type ApiClient,
@@ -65,7 +66,7 @@ describe('the e-mail step', () => {
     startInstance,
   }) => {
     const api = await startInstance({ CODES_PER_IP_PER_HOUR: '1' });
-    await api.submitDeletionForm({ email: 'bea@example.com' }).expect(200);
+    await api.submitDeletionForm({ email: OTHER_EMAIL }).expect(200);
 
     await api.submitDeletionForm({ email: EMAIL }).expect(429, /Try again in 1 hour\./);
   });
@@ -126,7 +127,7 @@ describe('the code step', () => {
     await api.getMedia(accessToken).expect(200);
   });
 
-  test('case 65: reloads after a wrong code use up no try', async ({ api, inbox }) => {
+  test('case 65: reloads after a wrong code use up no further try', async ({ api, inbox }) => {
     const form = await fillCodeForm(api, inbox);
     const wrongForm = { ...form, code: getWrongCode(form.code) };
     await sendInParallel([api], 6, () => api.submitDeletionForm(wrongForm).expect(400, CODE_FIELD));

@@ -138,6 +138,19 @@ describe('the per-IP limit', () => {
     await api.requestCode(OTHER_EMAIL, secondIp).expect(429);
   });
 
+  test('case 66: counts different addresses with the same port separately', async ({
+    startInstance,
+  }) => {
+    const api = await startInstance({ CODES_PER_IP_PER_HOUR: '1' });
+    const ips = ['192.0.2.1', '192.0.2.2', '[2001:db8:0:1::1]', '[2001:db8:0:2::1]'];
+
+    const responses = await sendInParallel([api], ips.length, (_, index) =>
+      api.requestCode(`user${index}@example.com`, `${ips[index]}:4711`),
+    );
+
+    expect(countByStatus(responses)).toEqual({ 204: ips.length });
+  });
+
   test('ignores X-Forwarded-For when TRUST_PROXY is 0', async ({ startInstance }) => {
     const api = await startInstance({ CODES_PER_IP_PER_HOUR: '1', TRUST_PROXY: '0' });
     await api.requestCode(EMAIL, '192.0.2.1').expect(204);
