@@ -75,3 +75,7 @@ test('the dev entry gives a code to the terminal and the browser preview', async
     .expect('Access-Control-Allow-Origin', '*')
     .expect('Cross-Origin-Resource-Policy', 'cross-origin');
 });
+
+test('the production app has no dev route', async ({ api }) => {
+  await api.http.get('/dev/latest-mail').expect(404, /No such route/);
+});

@@ -27,3 +27,16 @@ test('the icon, the stylesheet and its fonts are served', async ({ api }) => {
 
   for (const name of ['icon.png', ...fontNames]) await api.http.get(`/assets/${name}`).expect(200);
 });
+
+test('a page carries the security headers and allows no other origin', async ({ api }) => {
+  const { headers } = await api.http.get('/privacy');
+
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'none'"),
+    'cross-origin-resource-policy': 'same-origin',
+    'strict-transport-security': expect.any(String),
+    'x-content-type-options': 'nosniff',
+  });
+  expect(headers).not.toHaveProperty('access-control-allow-origin');
+  expect(headers).not.toHaveProperty('x-powered-by');
+});

@@ -13,7 +13,7 @@ import type { Config } from '../config.js';
 import type { Database, Queryable } from '../database/database.js';
 
 export interface AccountService {
-  /** Removes every row that holds `email` or its hash. Succeeds without an account too. */
+  /** Removes the account, tokens, codes and counters of `email`. Succeeds without an account too. */
   eraseByEmail(transaction: Queryable, email: string): Promise<void>;
   /** Idempotent until `accessToken` would have expired. */
   eraseByAccessToken(accessToken: string): Promise<void>;

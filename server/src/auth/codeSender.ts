@@ -15,7 +15,7 @@ import {
 } from './codeRules.js';
 import { hashEmail } from './hashing.js';
 import { createLimitPolicy } from './limitPolicy.js';
-import { consumeLimits, refundLimits } from './rateLimitRepository.js';
+import { consumeLimits, refundLimits, type RateLimit } from './rateLimitRepository.js';
 import type { Database } from '../database/database.js';
 import { renderCodeMail } from '../mail/codeMail.js';
 import { isRecipientRejection, type Mailer } from '../mail/mailer.js';
@@ -35,15 +35,16 @@ export function createCodeSender(
   const { authSecret } = config;
   const limitPolicy = createLimitPolicy(config);
 
+  function listSendLimits(request: CodeRequest): RateLimit[] {
+    return [...limitPolicy.getEmailLimits(request), limitPolicy.getIpSendLimit(request)];
+  }
+
   /** A refusal rolls back, so that it counts against no limit, and states the longest wait. */
   async function storeCode(request: CodeRequest, code: HashedCode): Promise<void> {
     const emailHash = hashEmail(authSecret, request.email);
     await database.runTransaction(async (transaction) => {
       const state = await selectCodeStateForUpdate(transaction, emailHash);
-      const limitWaitMs = await consumeLimits(transaction, [
-        ...limitPolicy.getEmailLimits(request),
-        limitPolicy.getIpSendLimit(request),
-      ]);
+      const limitWaitMs = await consumeLimits(transaction, listSendLimits(request));
       const lockWaitMs = getLockWaitMs(state, clock.now());
       if (lockWaitMs > 0) throw createLockError(Math.max(lockWaitMs, limitWaitMs));
       if (limitWaitMs > 0) throw createRateLimitError(limitWaitMs);
@@ -72,8 +73,9 @@ export function createCodeSender(
 
   /** The code stays, because its mail can still arrive. */
   async function recordOutage(request: CodeRequest): Promise<void> {
-    const limits = [...limitPolicy.getEmailLimits(request), limitPolicy.getIpSendLimit(request)];
-    await database.runTransaction((transaction) => refundLimits(transaction, limits));
+    await database.runTransaction((transaction) =>
+      refundLimits(transaction, listSendLimits(request)),
+    );
   }
 
   return {
