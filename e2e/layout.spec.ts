@@ -1,16 +1,12 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { waitUntilSettled } from './support/appearances';
-import { openScenario, pressControl } from './support/fixtures';
+import { expectWhollyInView, openScenario, pressControl } from './support/fixtures';
 
 /** A sheet slides in, and ignores a second tap, before it can be dismissed. */
 const SHEET_SETTLE_MS = 1000;
 
 const SMALL_PHONE = { width: 320, height: 568 };
-
-function expectWhollyInView(locator: Locator) {
-  return expect(locator).toBeInViewport({ ratio: 0.99 });
-}
 
 async function openDiscardSheet(page: Page) {
   await openScenario(page, 'subscribed', { path: '/settings/goal' });

@@ -1,11 +1,12 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { openScenario, pressControl, setSwitch } from './support/fixtures';
+import { expectWhollyInView, openScenario, pressControl, setSwitch } from './support/fixtures';
 import { trackRequests } from './support/network';
 import { startWorkout, waitForPlayback } from './support/player';
 
 /** The music is the last file that a pre-fetch requests. */
 async function openPrefetchedApp(page: Page) {
+  await page.addInitScript(recordPlayingAudio);
   const waitUntilIdle = trackRequests(page);
   const musicRequest = page.waitForEvent('requestfinished', {
     predicate: (request) => request.url().endsWith('.m4a') && request.method() === 'GET',
@@ -25,6 +26,12 @@ function recordPlayingAudio() {
   };
 }
 
+async function startFirstSet(page: Page) {
+  await pressControl(page, /^Start/);
+  await waitForPlayback(page);
+  await pressControl(page, 'Start now');
+}
+
 function getAudioSeconds(page: Page) {
   return page.evaluate<number>('window.playingAudio?.currentTime ?? 0');
 }
@@ -39,7 +46,6 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
   page,
   context,
 }) => {
-  await page.addInitScript(recordPlayingAudio);
   await openPrefetchedApp(page);
   await setSwitch(page, /network/i, 'none');
   // The files come from storage, not from memory.
@@ -49,9 +55,7 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
   await waitUntilIdle();
   await context.setOffline(true);
 
-  await pressControl(page, /^Start/);
-  await waitForPlayback(page);
-  await pressControl(page, 'Start now');
+  await startFirstSet(page);
 
   await expect(page.getByRole('img', { name: /^Video of/ })).toBeVisible();
   const frameCount = await getVideoFrameCount(page);
@@ -62,11 +66,8 @@ test('acceptance check 10: a pre-fetched workout plays video and voice offline',
 });
 
 test('case 4: rotation keeps the same track playing', async ({ page }) => {
-  await page.addInitScript(recordPlayingAudio);
   await openPrefetchedApp(page);
-  await pressControl(page, /^Start/);
-  await waitForPlayback(page);
-  await pressControl(page, 'Start now');
+  await startFirstSet(page);
   const audioSeconds = await getAudioSeconds(page);
   const trackUri = await page.evaluate('window.playingAudio.src');
 
@@ -79,11 +80,8 @@ test('case 4: rotation keeps the same track playing', async ({ page }) => {
 test('a change in the sound sheet applies at the same position, with the new music', async ({
   page,
 }) => {
-  await page.addInitScript(recordPlayingAudio);
   await openPrefetchedApp(page);
-  await pressControl(page, /^Start/);
-  await waitForPlayback(page);
-  await pressControl(page, 'Start now');
+  await startFirstSet(page);
   await pressControl(page, 'Sound');
   const pausedSeconds = await getAudioSeconds(page);
   const trackUri = await page.evaluate('window.playingAudio.src');
@@ -114,5 +112,5 @@ test('case 73: at 667 × 375 the offline banner cuts nothing off', async ({ page
       page.getByRole('button', { name }),
     ),
   ];
-  for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
+  for (const part of parts) await expectWhollyInView(part);
 });

@@ -9,7 +9,7 @@ function openPath(scenario: ScenarioName, path: string) {
   return (page: Page) => openScenario(page, scenario, { path });
 }
 
-async function showText(page: Page, text: string | RegExp) {
+async function scrollToText(page: Page, text: string | RegExp) {
   await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
 }
 
@@ -26,7 +26,7 @@ async function openRestDayOverview(page: Page) {
 
 async function openFirstMainExercise(page: Page) {
   await pressLocator(page.getByRole('button', { name: /, .*(reps|sec)/ }).nth(1));
-  await showText(page, 'Swap exercise');
+  await scrollToText(page, 'Swap exercise');
 }
 
 async function openSwapSheet(page: Page) {
@@ -46,7 +46,7 @@ const OPENERS: Record<string, ScreenState['open']> = {
   async quick(page) {
     await openScenario(page, 'subscribed');
     await pressControl(page, /^Short on time\?/);
-    await showText(page, 'Start short workout');
+    await scrollToText(page, 'Start short workout');
   },
   async detail(page) {
     await openScenario(page, 'subscribed', { path: '/workout' });
@@ -74,18 +74,18 @@ const OPENERS: Record<string, ScreenState['open']> = {
   async 'library-empty'(page) {
     await openScenario(page, 'subscribed', { path: '/exercises' });
     await page.getByRole('textbox', { name: 'Search exercises' }).fill('burpee');
-    await showText(page, 'No exercise by that name');
+    await scrollToText(page, 'No exercise by that name');
   },
   cautions: openPath('subscribed', '/settings/cautions'),
   async 'cautions-all'(page) {
     await openScenario(page, 'all-cautions', { path: '/settings/cautions' });
-    await showText(page, /^Changes are saved/);
+    await scrollToText(page, /^Changes are saved/);
   },
   hidden: openPath('all-cautions', '/settings/hidden-exercises'),
   'hidden-empty': openPath('subscribed', '/settings/hidden-exercises'),
   async 'detail-progression'(page) {
     await openScenario(page, 'history-six-weeks', { path: '/exercise/marching-bridge' });
-    await showText(page, 'Hide from my workouts');
+    await scrollToText(page, 'Hide from my workouts');
   },
   async 'step-back'(page) {
     await openScenario(page, 'history-six-weeks', { path: '/exercise/marching-bridge' });
@@ -100,7 +100,7 @@ const OPENERS: Record<string, ScreenState['open']> = {
   async 'welcome-back'(page) {
     await openScenario(page, 'subscribed');
     await setSwitch(page, /^Add days/, '15');
-    await showText(page, 'Carry on as before');
+    await scrollToText(page, 'Carry on as before');
   },
 };
 

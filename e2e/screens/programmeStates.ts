@@ -5,7 +5,9 @@ import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import { expectText, openScenario, pressControl } from '../support/fixtures';
 import { openOnboardingStep } from '../support/onboarding';
 
-const path = '/programme';
+function openProgramme(page: Page, scenario: ScenarioName) {
+  return openScenario(page, scenario, { path: '/programme' });
+}
 
 async function openRecap(page: Page, scenario: ScenarioName) {
   await openScenario(page, scenario);
@@ -13,12 +15,12 @@ async function openRecap(page: Page, scenario: ScenarioName) {
 }
 
 export const programmeStates: ScreenState[] = [
-  { name: 'programme-first-day', open: (page) => openScenario(page, 'subscribed', { path }) },
+  { name: 'programme-first-day', open: (page) => openProgramme(page, 'subscribed') },
   {
     name: 'programme-six-weeks',
-    open: (page) => openScenario(page, 'history-six-weeks', { path }),
+    open: (page) => openProgramme(page, 'history-six-weeks'),
   },
-  { name: 'programme-one-area', open: (page) => openScenario(page, 'all-cautions', { path }) },
+  { name: 'programme-one-area', open: (page) => openProgramme(page, 'all-cautions') },
   {
     name: 'programme-level-cautions',
     async open(page) {
@@ -40,7 +42,7 @@ export const programmeStates: ScreenState[] = [
   },
   {
     name: 'programme-goal-date-passed',
-    open: (page) => openScenario(page, 'goal-date-passed', { path }),
+    open: (page) => openProgramme(page, 'goal-date-passed'),
   },
   { name: 'programme-recap', open: (page) => openRecap(page, 'programme-finished') },
   {

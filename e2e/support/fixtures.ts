@@ -53,6 +53,10 @@ export async function expectText(page: Page, text: string | RegExp) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
+export function expectWhollyInView(locator: Locator) {
+  return expect(locator).toBeInViewport({ ratio: 0.99 });
+}
+
 /** Sets a switch in the dev panel while the app runs. */
 export async function setSwitch(page: Page, groupName: string | RegExp, option: string) {
   await pressControl(page, 'Open dev panel');
@@ -66,6 +70,6 @@ export async function readMailedCode(page: Page, email: string): Promise<string>
   const response = await page.request.get(`http://localhost:${API_PORT}/dev/latest-mail`, {
     params: { to: email },
   });
-  const { text } = await response.json();
-  return text.match(/\d{6}/)[0];
+  const { code } = await response.json();
+  return code;
 }
