@@ -2,9 +2,10 @@
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
+import { FRAME_BYTES } from '../../../../src/engines/track/mp3';
+
 const SAMPLE_RATE = 24_000;
 const BYTES_PER_SAMPLE = 2;
-const FRAME_BYTES = 144;
 /** The limiter takes the result down to about -14 LUFS. */
 const TARGET_RMS_DBFS = -11;
 const LOUDNESS_WINDOW_SAMPLES = 480;
