@@ -17,7 +17,7 @@ import {
   createSimulation,
   endTrack,
   joinAndTick,
-  playExercises,
+  playPlanWorkout,
   startPlan,
   type Simulation,
 } from './simulation';
@@ -31,8 +31,9 @@ const ANSWERS: PlanAnswers = {
 };
 
 const RISING_RATINGS: (Rating | undefined)[] = ['justRight', undefined, undefined, 'justRight'];
-const LEVEL_RATINGS: Rating[] = ['justRight', 'tooEasy', 'justRight', 'tooHard'];
+const STEADY_RATINGS: Rating[] = ['justRight', 'tooEasy', 'justRight', 'tooHard'];
 const CHECK_IN_SECONDS = [15, 19, 24];
+const TEN_YEARS_PROGRAMME_WEEK_COUNT = 7;
 
 function getChallengeId(area: Area): string {
   const challenge = catalog.challenges.find((entry) => entry.area === area);
@@ -59,12 +60,12 @@ function simulateSixWeeks(simulation: Simulation, today: CalendarDate): void {
 
 function simulateStartedWorkout(simulation: Simulation, today: CalendarDate): void {
   simulateSixWeeks(simulation, today);
-  playExercises(simulation, today, 3);
+  playPlanWorkout(simulation, today, 3);
 }
 
 function simulateEndedWorkout(simulation: Simulation, today: CalendarDate): void {
   simulateSixWeeks(simulation, today);
-  endTrack(simulation.runtime, playExercises(simulation, today));
+  endTrack(simulation.runtime, playPlanWorkout(simulation, today));
 }
 
 /** Completes the last `workoutCount` workouts that were due in the `dayCount` days before today. */
@@ -94,33 +95,44 @@ function simulateExclusions(simulation: Simulation, today: CalendarDate): void {
   swapExercise(runtime, { exerciseId: 'bridge', replacementId: 'bridge-hold' });
 }
 
-/** Plays one 7-week programme, copies it to fill the years, and plays some weeks of the latest. */
+function finishChallenges(simulation: Simulation, startDate: CalendarDate): void {
+  const challengeCount = 100;
+  const intervalDayCount = 34;
+  for (let challengeIndex = 0; challengeIndex < challengeCount; challengeIndex++) {
+    const challengeId = getChallengeId(AREAS[challengeIndex % AREAS.length] ?? 'belly');
+    const joinDate = addCalendarDays(startDate, challengeIndex * intervalDayCount);
+    joinAndTick(simulation, challengeId, joinDate, DAY_NUMBERS);
+  }
+}
+
+/** Plays one programme, copies it to fill the years, and plays some weeks of the latest. */
 function simulateTenYears(simulation: Simulation, today: CalendarDate, latestWeekCount = 3): void {
-  const programmeDayCount = 49;
+  const sessionsPerWeek = 6;
+  const programmeDayCount = TEN_YEARS_PROGRAMME_WEEK_COUNT * DAYS_PER_WEEK;
   const copyCount = 70;
   const latestStartDate = addCalendarDays(today, -latestWeekCount * DAYS_PER_WEEK);
   const startDate = addCalendarDays(latestStartDate, -(copyCount + 1) * programmeDayCount);
-  startPlan(simulation, { ...ANSWERS, sessionsPerWeek: 6 }, startDate);
+  startPlan(simulation, { ...ANSWERS, sessionsPerWeek }, startDate);
   const endDate = addCalendarDays(startDate, programmeDayCount);
-  completeWorkouts(simulation, { endDate, workoutCount: 42, ratings: LEVEL_RATINGS });
+  completeWorkouts(simulation, {
+    endDate,
+    workoutCount: TEN_YEARS_PROGRAMME_WEEK_COUNT * sessionsPerWeek,
+    ratings: STEADY_RATINGS,
+  });
   repeatHistory(simulation.runtime, programmeDayCount, copyCount);
 
   simulation.setDate(latestStartDate);
   startNextProgramme(simulation.runtime);
-  const workoutCount = latestWeekCount * 6;
-  completeWorkouts(simulation, { endDate: today, workoutCount, ratings: LEVEL_RATINGS });
+  const workoutCount = latestWeekCount * sessionsPerWeek;
+  completeWorkouts(simulation, { endDate: today, workoutCount, ratings: STEADY_RATINGS });
 
-  for (let challengeIndex = 0; challengeIndex < 100; challengeIndex++) {
-    const challengeId = getChallengeId(AREAS[challengeIndex % AREAS.length] ?? 'belly');
-    const joinDate = addCalendarDays(startDate, challengeIndex * 34);
-    joinAndTick(simulation, challengeId, joinDate, DAY_NUMBERS);
-  }
+  finishChallenges(simulation, startDate);
   joinTwoChallenges(simulation, today);
 }
 
 function simulateTenYearsToRating(simulation: Simulation, today: CalendarDate): void {
   simulateTenYears(simulation, today);
-  endTrack(simulation.runtime, playExercises(simulation, today));
+  endTrack(simulation.runtime, playPlanWorkout(simulation, today));
 }
 
 interface Scenario {
@@ -141,7 +153,8 @@ export const SCENARIOS = {
   'ten-years-rating-pending': { entitlement: 'active', simulate: simulateTenYearsToRating },
   'ten-years-programme-finished': {
     entitlement: 'active',
-    simulate: (simulation, today) => simulateTenYears(simulation, today, 7),
+    simulate: (simulation, today) =>
+      simulateTenYears(simulation, today, TEN_YEARS_PROGRAMME_WEEK_COUNT),
   },
   'last-workout': { entitlement: 'active', simulate: simulateProgramme(60, 26) },
   'programme-finished': { entitlement: 'active', simulate: simulateProgramme(63, 27) },

@@ -83,7 +83,7 @@ export function endTrack(runtime: Runtime, workoutId: string): void {
 }
 
 /** Starts the plan workout on `date`, finishes all or the first exercises, and returns its id. */
-export function playExercises(
+export function playPlanWorkout(
   { runtime, setDate }: Simulation,
   date: CalendarDate,
   exerciseCount?: number,
@@ -100,7 +100,7 @@ export function completeAndRate(
   date: CalendarDate,
   rating: Rating | undefined,
 ): void {
-  const workoutId = playExercises(simulation, date);
+  const workoutId = playPlanWorkout(simulation, date);
   endTrack(simulation.runtime, workoutId);
   rateWorkout(simulation.runtime, workoutId, rating);
 }

@@ -85,8 +85,8 @@ function createMemoryDirectory() {
     async download({ url }, name, signal) {
       // Like Android, it leaves a partial file when the transfer fails.
       files.set(name, Buffer.alloc(1));
-      const abortion = new Promise((_, reject) => signal.addEventListener('abort', reject));
-      files.set(name, await Promise.race([directory.fetchBytes(url), abortion]));
+      const abortRejection = new Promise((_, reject) => signal.addEventListener('abort', reject));
+      files.set(name, await Promise.race([directory.fetchBytes(url), abortRejection]));
     },
     async rename(name, newName) {
       files.set(newName, files.get(name));

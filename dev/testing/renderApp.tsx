@@ -42,14 +42,23 @@ export async function renderApp({ url = '/', environment, ...options }: RenderOp
   return testEnvironment;
 }
 
-export async function relaunchApp(environment: TestEnvironment) {
+export async function relaunchApp(environment: TestEnvironment, url?: string) {
   screen.unmount();
-  await renderApp({ environment });
+  await renderApp({ environment, url });
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
 }
 
 /** Presses the control that a user would find by this name. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
 

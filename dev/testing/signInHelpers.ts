@@ -1,7 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { signInTestAccount, TEST_EMAIL } from './fakeApi';
-import { advanceTime, pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp, typeText } from './renderApp';
 import { createTestEnvironment } from './testEnvironment';
 
 /** How long `delayNextCall` holds a request. */
@@ -12,11 +10,6 @@ export async function renderSignedIn(url, { hasExpired = false } = {}) {
   signInTestAccount(environment.services);
   if (hasExpired) await environment.services.tokenStore.clear();
   return renderApp({ environment, url });
-}
-
-export async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 export async function requestCode(email = TEST_EMAIL) {

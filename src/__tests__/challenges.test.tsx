@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
-import { joinChallenge } from '@/stores/challenges/challengeActions';
+import { joinChallenge, tickDay } from '@/stores/challenges/challengeActions';
 import { rateWorkout } from '@/stores/workout/ratingActions';
 import {
   advanceToLastDay,
   createActiveEnrollment,
   getDayDraft,
 } from '@dev/testing/challengeHelpers';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, getButton, pressControl, renderApp } from '@dev/testing/renderApp';
 import { tapControl } from '@dev/testing/taps';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
@@ -22,10 +22,6 @@ async function pressAndWait(name) {
   await advanceTime(TAP_INTERVAL_MS);
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 async function renderJoinedChallenge(prepare = () => undefined) {
   const environment = createTestRuntime();
   prepare(environment, createActiveEnrollment(environment.runtime));
@@ -33,7 +29,7 @@ async function renderJoinedChallenge(prepare = () => undefined) {
 }
 
 describe('Challenges', () => {
-  it('acceptance check 6: shows two challenges at 1/28, also on Home', async () => {
+  it('acceptance check 6: shows two challenges at 1/28', async () => {
     await renderApp({ url: '/challenges' });
 
     for (const title of ['Core foundations', 'Easy arms']) {
@@ -43,9 +39,19 @@ describe('Challenges', () => {
       await pressAndWait('Tick day 1');
       await pressControl('Back');
     }
-    expect(screen.getAllByText('1/28')).toHaveLength(2);
 
-    await pressControl('Home', 'tab');
+    expect(screen.getAllByText('1/28')).toHaveLength(2);
+  });
+
+  it('acceptance check 6: shows both at 1/28 on Home', async () => {
+    const environment = createTestRuntime();
+    const { runtime } = environment;
+    for (const challengeId of ['core-foundations', 'easy-arms']) {
+      tickDay(runtime, createActiveEnrollment(runtime, challengeId).id, 1);
+    }
+
+    await renderApp({ environment });
+
     expect(getButton(/^Core foundations, 1 of 28/)).toHaveTextContent(/1\/28/);
     expect(getButton(/^Easy arms, 1 of 28/)).toHaveTextContent(/1\/28/);
   });
@@ -195,11 +201,9 @@ it('case 44: "Already done?" names the date that it credits for a missed day', a
   const environment = createTestRuntime();
   createActiveEnrollment(environment.runtime);
   environment.switches.setState({ dayOffset: 1 });
-  await renderApp({ environment, url: '/challenge/core-foundations' });
+  await renderApp({ environment, url: DETAIL_URL });
 
   await pressControl('Already done? Tick today');
 
-  expect(
-    screen.getByRole('button', { name: 'Already done? Tick day 1 for 13 January' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Already done? Tick day 1 for 13 January')).toBeOnTheScreen();
 });

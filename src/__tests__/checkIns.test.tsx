@@ -125,15 +125,21 @@ describe('a result', () => {
   });
 });
 
-test('a declined offer leaves Home and stays on Progress', async () => {
-  await renderApp({ scenario: 'history-six-weeks' });
+describe('a declined offer', () => {
+  beforeEach(async () => {
+    await renderApp({ scenario: 'history-six-weeks' });
+    await pressControl('No check-in, thanks');
+  });
 
-  await pressControl('No check-in, thanks');
-  const homeOffer = screen.queryByRole('button', { name: OFFER });
-  await pressControl(/^Progress/, 'tab');
+  test('leaves Home', () => {
+    expect(screen.queryByRole('button', { name: OFFER })).toBeNull();
+  });
 
-  expect(homeOffer).toBeNull();
-  expect(screen.getByRole('button', { name: OFFER })).toBeOnTheScreen();
+  test('stays on Progress', async () => {
+    await pressControl(/^Progress/, 'tab');
+
+    expect(screen.getByRole('button', { name: OFFER })).toBeOnTheScreen();
+  });
 });
 
 test('the last check-in is taken from the recap, which then shows the gain', async () => {

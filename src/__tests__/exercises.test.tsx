@@ -1,15 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
 import { formatSets } from '@/text/format';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp, typeText } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft } from '@dev/testing/workoutHelpers';
 
-async function searchLibrary(text) {
-  fireEvent.changeText(screen.getByLabelText('Search exercises'), text);
-  await advanceTime();
+function searchLibrary(text) {
+  return typeText('Search exercises', text);
 }
 
 describe('workout overview', () => {

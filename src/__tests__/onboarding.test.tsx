@@ -7,9 +7,10 @@ import {
   pressSystemBack,
   relaunchApp,
   renderApp,
+  typeText,
 } from '@dev/testing/renderApp';
 import { renderStep } from '@dev/testing/renderOnboarding';
-import { SERVER_DELAY_MS, typeText } from '@dev/testing/signInHelpers';
+import { SERVER_DELAY_MS } from '@dev/testing/signInHelpers';
 import { createTestEnvironment, readRecords } from '@dev/testing/testEnvironment';
 
 async function answerQuestion(role, ...names) {

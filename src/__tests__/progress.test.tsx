@@ -2,13 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { rateWorkout } from '@/stores/workout/ratingActions';
-import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { getButton, pressControl, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { completeWorkout } from '@dev/testing/workoutHelpers';
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
 
 describe('Progress', () => {
   it('acceptance check 9: ticks Tuesday and adds one active day', async () => {

@@ -15,6 +15,10 @@ import {
   readRecords,
 } from '@dev/testing/testEnvironment';
 
+function renderWithDeniedPermission() {
+  return renderApp({ url: '/settings', switches: { reminderPermission: 'denied' } });
+}
+
 async function tapReminder({ services }) {
   act(() => services.reminders.simulateTap());
   await advanceTime();
@@ -22,20 +26,23 @@ async function tapReminder({ services }) {
 
 describe('the reminder', () => {
   it('acceptance check 12: shows as off with a hint when the permission is denied', async () => {
-    const openSettingsSpy = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-    await renderApp({ url: '/settings', switches: { reminderPermission: 'denied' } });
+    await renderWithDeniedPermission();
 
     expect(screen.getByRole('switch', { name: 'Reminder' })).not.toBeChecked();
     expect(screen.getByText('Allow notifications to get your reminder.')).toBeOnTheScreen();
+  });
+
+  it("acceptance check 12: opens the phone's settings from that hint", async () => {
+    const openSettingsSpy = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await renderWithDeniedPermission();
+
     await pressControl(/Open phone settings/);
+
     expect(openSettingsSpy).toHaveBeenCalled();
   });
 
   it('comes back on when the user returns with the permission granted', async () => {
-    const { switches } = await renderApp({
-      url: '/settings',
-      switches: { reminderPermission: 'denied' },
-    });
+    const { switches } = await renderWithDeniedPermission();
 
     act(() => switches.setState({ reminderPermission: 'granted' }));
     await setAppState('active');

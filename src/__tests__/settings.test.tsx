@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { pressControl, renderApp, typeText } from '@dev/testing/renderApp';
 import { readRecords } from '@dev/testing/testEnvironment';
 
 /** Opens a sub-screen the way a user does, from its row in Settings. */
@@ -89,9 +89,8 @@ describe('height and weight', () => {
   it('are saved as people type them', async () => {
     await openSubject(/^Height and weight/);
 
-    fireEvent.changeText(screen.getByLabelText('Height'), ' 168 cm');
-    fireEvent.changeText(screen.getByLabelText('Weight'), '62,5');
-    await advanceTime();
+    await typeText('Height', ' 168 cm');
+    await typeText('Weight', '62,5');
     await pressControl('Save');
 
     expect(screen.getByText('168 cm · 62.5 kg')).toBeOnTheScreen();

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/services/api/api';
 import { TEST_CODE, TEST_EMAIL } from '@dev/testing/fakeApi';
-import { advanceTime, pressControl, relaunchApp, renderApp } from '@dev/testing/renderApp';
 import {
-  delayNextCall,
-  enterCode,
-  requestCode,
-  SERVER_DELAY_MS,
+  advanceTime,
+  pressControl,
+  relaunchApp,
+  renderApp,
   typeText,
-} from '@dev/testing/signInHelpers';
+} from '@dev/testing/renderApp';
+import { delayNextCall, enterCode, requestCode, SERVER_DELAY_MS } from '@dev/testing/signInHelpers';
 import { readRecords } from '@dev/testing/testEnvironment';
 
 function renderSignIn() {

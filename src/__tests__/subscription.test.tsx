@@ -152,11 +152,11 @@ describe('a notice of the store', () => {
   it('case 63: "Nothing to restore" is gone once she has subscribed', async () => {
     const { switches } = await renderLapsed('none', '/settings');
     await pressControl('Restore purchases');
-    screen.getByText('Nothing to restore');
+    const notice = screen.getByText('Nothing to restore');
 
     await act(async () => switches.setState({ entitlement: 'active' }));
 
-    expect(screen.queryByText('Nothing to restore')).toBeNull();
+    expect(notice).not.toBeOnTheScreen();
   });
 
   it('is gone when she returns to its tab', async () => {

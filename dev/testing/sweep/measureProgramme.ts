@@ -50,7 +50,9 @@ function countWeeksWithoutNew(workouts: readonly PlayedState[], sessionsPerWeek:
   const hasNew = ({ items, user }: PlayedState): boolean =>
     countItems(items, (exercise) => !isKnown(exercise, user)) > 0;
   const hasSuitable = ({ plan, user }: PlayedState): boolean =>
-    (getPlanRequest(plan, [], user).requiredChoices ?? []).flat().some((e) => !isKnown(e, user));
+    (getPlanRequest(plan, [], user).requiredChoices ?? [])
+      .flat()
+      .some((exercise) => !isKnown(exercise, user));
   return workouts.filter(
     (first, index) =>
       index % sessionsPerWeek === 0 &&

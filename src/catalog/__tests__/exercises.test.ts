@@ -118,17 +118,16 @@ describe('exercises', () => {
 });
 
 describe('cautions', () => {
-  test.each([
-    ['flexion', 'bones'],
-    ['flexionExtension', 'bones'],
-    ['rotation', 'bones'],
-  ])('every move with spine %s has the %s caution', (spineAction, caution) => {
-    expect(
-      findExerciseIds(
-        ({ spine, cautions }) => spine === spineAction && !cautions.includes(caution),
-      ),
-    ).toEqual([]);
-  });
+  test.each(['flexion', 'flexionExtension', 'rotation'])(
+    'every move with spine %s has the bones caution',
+    (spineAction) => {
+      expect(
+        findExerciseIds(
+          ({ spine, cautions }) => spine === spineAction && !cautions.includes('bones'),
+        ),
+      ).toEqual([]);
+    },
+  );
 
   test('every move on all fours has the knees caution', () => {
     expect(

@@ -5,11 +5,11 @@ import { catalog } from '@/catalog/catalog';
 import { clipAssets } from '@/catalog/clipAssets';
 import { isBundledClip, SAMPLE_CLIP_ID } from '@/catalog/coachCatalog';
 import clips from '@/catalog/coaching/clips.json';
-import { getClipKey, getMusicKey } from '@/engines/script/mediaKeys';
+import { getMusicKey } from '@/engines/script/mediaKeys';
 import { COACH_VOICES, MUSIC_LOOP_IDS } from '@/types/coach';
 import { buildTestTimeline, createExercise } from '@dev/testing/scriptFixtures';
+import { readClipFile } from '@dev/testing/trackFixtures';
 
-const BUNDLED_DIRECTORY = join(__dirname, '../../../assets/voice');
 const MEDIA_DIRECTORY = join(__dirname, '../../../server/media');
 const FRAME_BYTES = 144;
 const FRAME_HEADER = 0xfff364c4;
@@ -18,20 +18,14 @@ const BYTES_PER_SECOND = 6000;
 const bundledIds = Object.keys(clips.bundled);
 const downloadedIds = Object.keys(clips.downloaded);
 
-function readClip(clipId, voice) {
-  return readFileSync(
-    join(isBundledClip(clipId) ? BUNDLED_DIRECTORY : MEDIA_DIRECTORY, getClipKey(clipId, voice)),
-  );
-}
-
 function getTotalBytes(clipIds) {
   return COACH_VOICES.flatMap((voice) =>
-    clipIds.map((clipId) => readClip(clipId, voice).length),
+    clipIds.map((clipId) => readClipFile(clipId, voice).length),
   ).reduce((sum, bytes) => sum + bytes);
 }
 
 function isValidClip(clipId, voice) {
-  const bytes = readClip(clipId, voice);
+  const bytes = readClipFile(clipId, voice);
   const frameOffsets = Array.from(
     { length: bytes.length / FRAME_BYTES },
     (_, index) => index * FRAME_BYTES,

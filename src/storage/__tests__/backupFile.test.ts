@@ -15,6 +15,8 @@ function parseEdited(editRecords, original = sample) {
   return parseBackup(JSON.stringify(file));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('a valid backup', () => {
   it.each([
     ['as exported', serializeBackup(BACKUP)],

@@ -14,7 +14,7 @@ export function createStoreWith(rawValues: Record<string, string>) {
   return store;
 }
 
-/** Returns a record store that holds the hand-written sample of format version 1. */
+/** Returns a record store that holds the small sample of format version 1. */
 export function createVersion1Store() {
   const entries = Object.entries(recordsSample).map(([key, value]) => [key, JSON.stringify(value)]);
   return createStoreWith(Object.fromEntries(entries));

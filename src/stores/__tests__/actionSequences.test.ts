@@ -34,7 +34,7 @@ import { getDayDraft } from '@dev/testing/challengeHelpers';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft, playExercises } from '@dev/testing/workoutHelpers';
 
-const selectItem = (items, index) => items[index % items.length];
+import { createStepsArbitrary, selectItem } from './randomSteps';
 
 function playDraft(runtime, draft, index) {
   const { id } = playExercises(runtime, selectItem([0, 2, Infinity, Infinity], index), draft);
@@ -97,10 +97,7 @@ const ACTIONS = {
     }),
 };
 
-const stepsArbitrary = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(1000)), {
-  minLength: 60,
-  maxLength: 60,
-});
+const stepsArbitrary = createStepsArbitrary(Object.keys(ACTIONS), 60);
 
 function runSteps(scenario, steps) {
   const environment = createTestRuntime({ scenario });

@@ -34,12 +34,12 @@ export function setDay(model: Model, day: number) {
   endWorkouts(model, 'skipped', (workout) => workout.day !== day);
 }
 
-/** Returns the workout, with at least `finishedCount` exercises of `secondsEach` finished. */
+/** Returns the workout, with at least `finishedCount` exercises of `secondsPerExercise` finished. */
 export function playWorkout(
   model: Model,
   dayNumber: number | undefined,
   finishedCount: number,
-  secondsEach: number,
+  secondsPerExercise: number,
 ) {
   let workout = model.workouts.find(
     (other) => other.status === 'inProgress' && other.dayNumber === dayNumber,
@@ -49,7 +49,7 @@ export function playWorkout(
     if (finishedCount > 0) model.workouts.push(workout);
   }
   workout.finishedCount = Math.max(workout.finishedCount, finishedCount);
-  workout.seconds = workout.finishedCount * secondsEach;
+  workout.seconds = workout.finishedCount * secondsPerExercise;
   return workout;
 }
 

@@ -19,29 +19,29 @@ import { TEN_EXERCISES } from '@dev/testing/playerFixtures';
 import { createTestEnvironment } from '@dev/testing/testEnvironment';
 import { getNextPlanDraft } from '@dev/testing/workoutHelpers';
 
+import { createStepsArbitrary, selectItem } from './randomSteps';
 import * as rules from './recordModel';
 
 const FIRST_DATE = '2027-01-13';
-const SECONDS_EACH = 30;
+const SECONDS_PER_EXERCISE = 30;
 /** Further back than this, the app may take the later records for those of a wrong clock. */
 const MAX_DAYS_BACK = 7;
 
-const selectItem = (items, index) => items[index % items.length];
-const copy = (value) => JSON.parse(JSON.stringify(value));
+const cloneJson = (value) => JSON.parse(JSON.stringify(value));
 
-function launchApp(world) {
-  world.stopSync?.();
-  world.runtime = createRuntime(world.services);
-  world.stopSync = startCalendarSync(world.runtime);
-  rules.setDay(world.model, world.switches.getState().dayOffset);
-  rules.endWorkouts(world.model, 'inProgress');
+function launchApp(harness) {
+  harness.stopSync?.();
+  harness.runtime = createRuntime(harness.services);
+  harness.stopSync = startCalendarSync(harness.runtime);
+  rules.setDay(harness.model, harness.switches.getState().dayOffset);
+  rules.endWorkouts(harness.model, 'inProgress');
 }
 
-function setDay(world, day) {
+function setDay(harness, day) {
   // A timestamp that differs from the previous one orders the workouts of a day.
   jest.setSystemTime(Date.now() + 1000);
-  world.switches.setState({ dayOffset: day });
-  rules.setDay(world.model, day);
+  harness.switches.setState({ dayOffset: day });
+  rules.setDay(harness.model, day);
 }
 
 function playModelledWorkout({ runtime, model, enrollment }, dayNumber, finishedCount, reason) {
@@ -53,9 +53,9 @@ function playModelledWorkout({ runtime, model, enrollment }, dayNumber, finished
     finishedExerciseIds: EXERCISE_IDS.slice(0, finishedCount),
     skippedExerciseIds: [],
     partialSets: {},
-    playedSeconds: finishedCount * SECONDS_EACH,
+    playedSeconds: finishedCount * SECONDS_PER_EXERCISE,
   });
-  const workout = rules.playWorkout(model, dayNumber, finishedCount, SECONDS_EACH);
+  const workout = rules.playWorkout(model, dayNumber, finishedCount, SECONDS_PER_EXERCISE);
   if (!reason) return workout;
   dispatchWorkoutEvent(runtime, id, { type: 'ended', reason });
   rules.endWorkouts(
@@ -68,11 +68,11 @@ function playModelledWorkout({ runtime, model, enrollment }, dayNumber, finished
 
 /** Each action changes both the app and the model. `index` selects its input. */
 const ACTIONS = {
-  play(world, index) {
+  play(harness, index) {
     const dayNumber = selectItem([undefined, undefined, 1, 2, 3], index);
-    if (dayNumber && !rules.isUnlocked(world.model, dayNumber)) return;
+    if (dayNumber && !rules.isUnlocked(harness.model, dayNumber)) return;
     const reason = selectItem(['trackEnded', 'left', 'abandoned', undefined], index);
-    playModelledWorkout(world, dayNumber, selectItem([0, 3, 7, 8, 10, 10, 10], index), reason);
+    playModelledWorkout(harness, dayNumber, selectItem([0, 3, 7, 8, 10, 10, 10], index), reason);
   },
   rate({ runtime }, index) {
     rateWorkout(
@@ -90,42 +90,42 @@ const ACTIONS = {
     undoTick(runtime, enrollment.id, (index % 5) + 1);
     rules.undoTick(model, (index % 5) + 1);
   },
-  changeDate(world, index) {
-    const day = world.model.today + selectItem([1, 1, 2, 9, -1, -3], index);
+  changeDate(harness, index) {
+    const day = harness.model.today + selectItem([1, 1, 2, 9, -1, -3], index);
     setDay(
-      world,
+      harness,
       Math.max(
         day,
-        rules.getLatestDay(world.model) - MAX_DAYS_BACK,
-        rules.getLatestDay(world.written) - MAX_DAYS_BACK,
+        rules.getLatestDay(harness.model) - MAX_DAYS_BACK,
+        rules.getLatestDay(harness.written) - MAX_DAYS_BACK,
       ),
     );
   },
-  playUnderWrongClock(world) {
-    const { today } = world.model;
-    if (rules.getLatestDay(world.model) > today) return;
-    setDay(world, today + 365);
-    playModelledWorkout(world, undefined, 10, 'trackEnded').day = today;
-    setDay(world, today);
+  playUnderWrongClock(harness) {
+    const { today } = harness.model;
+    if (rules.getLatestDay(harness.model) > today) return;
+    setDay(harness, today + 365);
+    playModelledWorkout(harness, undefined, 10, 'trackEnded').day = today;
+    setDay(harness, today);
   },
-  toggleDiskFault(world, index) {
+  toggleDiskFault(harness, index) {
     // A commit has at least three writes, so each of these interrupts it.
-    world.successCount = selectItem([0, 1, 2, Infinity, Infinity], index);
+    harness.successCount = selectItem([0, 1, 2, Infinity, Infinity], index);
   },
   retry: ({ runtime }) => runtime.records.retryWrite(),
-  kill(world) {
-    world.model = copy(world.written);
-    launchApp(world);
+  kill(harness) {
+    harness.model = cloneJson(harness.written);
+    launchApp(harness);
   },
-  exportBackup(world) {
-    const records = world.runtime.records.getState();
+  exportBackup(harness) {
+    const records = harness.runtime.records.getState();
     if (
       records.writeStatus !== 'written' ||
-      world.model.workouts.some(({ status }) => status === 'inProgress')
+      harness.model.workouts.some(({ status }) => status === 'inProgress')
     )
       return;
     const text = serializeBackup({ exportedOn: FIRST_DATE, records: createSnapshot(records) });
-    world.backup = { text, model: copy(world.model) };
+    harness.backup = { text, model: cloneJson(harness.model) };
   },
   importBackup({ runtime, model, backup }) {
     if (!backup) return;
@@ -135,19 +135,19 @@ const ACTIONS = {
   },
 };
 
-function createWorld() {
+function createHarness() {
   const { services, switches } = createTestEnvironment();
   const recordStore = createFailingStore(services.recordStore);
   const model = { today: 0, workouts: [], ticks: {}, undoCounts: {} };
-  const world = {
+  const harness = {
     services: { ...services, recordStore },
     switches,
     model,
-    written: copy(model),
+    written: cloneJson(model),
     successCount: Infinity,
   };
-  launchApp(world);
-  return Object.assign(world, { enrollment: createActiveEnrollment(world.runtime) });
+  launchApp(harness);
+  return Object.assign(harness, { enrollment: createActiveEnrollment(harness.runtime) });
 }
 
 function getAppTotals({ records, services }) {
@@ -167,26 +167,23 @@ function getAppTotals({ records, services }) {
   };
 }
 
-const actionArbitrary = fc.constantFrom('play', 'play', 'changeDate', ...Object.keys(ACTIONS));
-const stepsArbitrary = fc.array(fc.tuple(actionArbitrary, fc.nat(1000)), {
-  minLength: 40,
-  maxLength: 40,
-});
+/** A repeated name is drawn more often. */
+const ACTION_NAMES = ['play', 'play', 'changeDate', ...Object.keys(ACTIONS)];
 
 it('loses nothing and miscounts nothing under actions, date changes, failed writes and kills', () => {
-  const property = fc.property(stepsArbitrary, (steps) => {
-    const world = createWorld();
+  const property = fc.property(createStepsArbitrary(ACTION_NAMES, 40), (steps) => {
+    const harness = createHarness();
     for (const [name, index] of steps) {
-      world.services.recordStore.failAfter(world.successCount);
+      harness.services.recordStore.failAfter(harness.successCount);
 
-      ACTIONS[name](world, index);
+      ACTIONS[name](harness, index);
 
-      const records = world.runtime.records.getState();
-      if (records.writeStatus === 'written') world.written = copy(world.model);
-      expect(getAppTotals(world.runtime)).toEqual(rules.getTotals(world.model));
+      const records = harness.runtime.records.getState();
+      if (records.writeStatus === 'written') harness.written = cloneJson(harness.model);
+      expect(getAppTotals(harness.runtime)).toEqual(rules.getTotals(harness.model));
       expect(records.summary).toEqual(summarizeWeeks(createSnapshot(records).weeks));
     }
-    world.stopSync();
+    harness.stopSync();
   });
 
   fc.assert(property, { seed: 1, numRuns: 40, endOnFailure: true });

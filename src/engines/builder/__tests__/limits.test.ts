@@ -36,7 +36,7 @@ const WORKOUTS = [['belly'], ['arms'], ['back', 'posture'], ['glutes', 'thighs']
   });
 
 const isFlexion = (item) => item?.role === 'main' && item.spine === 'flexion';
-const isSorted = (values) => values.every((value, index) => !(value < values[index - 1]));
+const isSorted = (values) => values.slice(1).every((value, index) => values[index] <= value);
 const countBy = (items, key, value) => items.filter((item) => item[key] === value).length;
 /** A repeat keeps the sets that it had before "Too easy", whatever the effort. */
 const hasOwnSets = ({ training }) => training.recentWorkouts[0]?.rating !== 'tooEasy';
@@ -49,7 +49,9 @@ const RULES = {
     isSorted(mains.map((item) => POSITIONS.indexOf(item.position) * 10 + item.difficulty)),
   'ends its warm-ups with the supine ones': ({ items }) =>
     isSorted(
-      items.filter(({ role }) => role === 'warmUp').map((item) => +(item.position === 'supine')),
+      items
+        .filter(({ role }) => role === 'warmUp')
+        .map((item) => Number(item.position === 'supine')),
     ),
   'stays within the number of exercises': ({ items, minutes }) => items.length <= 6 + 0.6 * minutes,
   'limits the changes of position': ({ items, minutes }) =>
@@ -90,8 +92,8 @@ const RULES = {
 };
 
 describe('every plan workout', () => {
-  it.each(Object.entries(RULES))('%s', (_, isKept) => {
-    const violations = WORKOUTS.filter((workout) => !isKept(workout));
+  it.each(Object.entries(RULES))('%s', (_, isSatisfied) => {
+    const violations = WORKOUTS.filter((workout) => !isSatisfied(workout));
 
     expect(violations.map(({ items }) => items.map(({ id }) => id).join()).slice(0, 3)).toEqual([]);
   });

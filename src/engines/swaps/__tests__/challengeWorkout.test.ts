@@ -1,4 +1,6 @@
 import { catalog } from '@/catalog/catalog';
+import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { CAUTIONS } from '@/types/catalog';
 import { CAUTION_SETS, createUser, listIds, START_DATE } from '@dev/testing/programmeFixtures';
 
 import { getChallengeShortfall, getChallengeWorkout } from '../challengeWorkout';
@@ -104,5 +106,38 @@ describe('getChallengeWorkout', () => {
     );
 
     expect(faultyDays).toEqual([]);
+  });
+});
+
+describe('the finale with any one caution', () => {
+  const cases = catalog.challenges.flatMap((challenge) =>
+    CAUTIONS.map((caution) => {
+      const user = createUser({ level: 'new' }, { cautions: [caution] });
+      return {
+        name: `${challenge.id} with the ${caution} caution`,
+        firstDay: getChallengeWorkout(challenge, 1, user),
+        finale: getChallengeWorkout(challenge, 28, user),
+      };
+    }),
+  );
+
+  it('is longer than day 1', () => {
+    const getSeconds = (exercises) => getWorkoutSeconds(exercises, catalog, 'normal');
+
+    const failures = cases.filter(
+      ({ firstDay, finale }) => getSeconds(finale) <= getSeconds(firstDay),
+    );
+
+    expect(failures.map(({ name }) => name)).toEqual([]);
+  });
+
+  it('has a main exercise that day 1 lacks', () => {
+    const failures = cases.filter(({ firstDay, finale }) =>
+      listIds(finale).every(
+        (id) => catalog.getExercise(id).role !== 'main' || listIds(firstDay).includes(id),
+      ),
+    );
+
+    expect(failures.map(({ name }) => name)).toEqual([]);
   });
 });

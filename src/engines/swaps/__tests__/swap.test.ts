@@ -44,8 +44,8 @@ describe('every offered swap in a plan workout', () => {
         !exercises.some(({ role, spine }) => role === 'main' && spine === 'flexion') ||
         exercises.some(({ spine }) => spine === 'extension'),
     }),
-  )('keeps the %s', (_, isKept) => {
-    expect(swaps.filter((swap) => !isKept(swap)).map(({ option }) => option)).toEqual([]);
+  )('keeps the %s', (_, isSatisfied) => {
+    expect(swaps.filter((swap) => !isSatisfied(swap)).map(({ option }) => option)).toEqual([]);
   });
 });
 

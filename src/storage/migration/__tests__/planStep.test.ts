@@ -109,7 +109,7 @@ describe('a version 1 plan', () => {
     expect(preferences).toMatchObject({ hiddenExerciseIds: [], replacements: {} });
   });
 
-  it('announces each exercise that the lower-back caution used to exclude, when it first enters', () => {
+  it('announces each exercise that the lower-back caution excluded in version 1, when it first enters', () => {
     const { plan, training, preferences } = migrateSample({ cautions: ['lowerBack'] });
     let state = { plan, user: createUser(answers, preferences, training) };
     const entries = [];

@@ -1,13 +1,12 @@
 import { catalog } from '@/catalog/catalog';
 import { listFinishedEnrollments } from '@/engines/challenges/finishedChallenges';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
-import { createRuntime } from '@/stores/createRuntime';
 import {
   advanceToLastDay,
   createActiveEnrollment,
   getDayDraft,
 } from '@dev/testing/challengeHelpers';
-import { createTestRuntime } from '@dev/testing/testEnvironment';
+import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { completeWorkout } from '@dev/testing/workoutHelpers';
 
 import { joinChallenge, leaveChallenge, tickDay, undoTick } from '../challengeActions';
@@ -185,7 +184,7 @@ describe('the stored weekly target', () => {
     }
     const plan = { ...getRecords().plan, startDate: '2027-01-18', weekDays: [1, 2, 3, 4, 5, 6] };
 
-    const records = createRuntime(runtime.services).records.getState();
+    const records = readRecords(environment);
 
     expect(countWeekStreak(records, plan, '2027-01-18')).toBe(1);
   });

@@ -7,6 +7,7 @@ import { listCalendarWeeks } from '@/engines/progress/monthCalendar';
 import { listWeekStripDays } from '@/engines/progress/weekStrip';
 import { createRuntime } from '@/stores/createRuntime';
 import { formatDate } from '@/text/formatDate';
+import { createActiveEnrollment } from '@dev/testing/challengeHelpers';
 import {
   createZonedRuntime,
   getDateInZone,
@@ -15,18 +16,12 @@ import {
   timeZoneArbitrary,
 } from '@dev/testing/timeZones';
 
-import { joinChallenge, tickDay } from '../challengeActions';
+import { tickDay } from '../challengeActions';
 
 const SEED = 20270110;
-const CHALLENGE_ID = 'core-foundations';
 
 function assertProperty(property, numRuns = 200) {
   fc.assert(property, { seed: SEED, numRuns });
-}
-
-function joinAndGetEnrollment(runtime) {
-  joinChallenge(runtime, CHALLENGE_ID);
-  return runtime.records.getState().activeEnrollments[0];
 }
 
 describe('dates in a time zone', () => {
@@ -34,7 +29,7 @@ describe('dates in a time zone', () => {
     const instantMs = Date.parse('2027-01-12T20:25-08:00');
     const runtime = createZonedRuntime({ instantMs, timeZone: 'America/Los_Angeles' });
 
-    tickDay(runtime, joinAndGetEnrollment(runtime).id, 1);
+    tickDay(runtime, createActiveEnrollment(runtime).id, 1);
 
     const { history, plan } = runtime.records.getState();
     const days = listWeekStripDays(history.getWeek('2027-01-12'), plan, '2027-01-12');
@@ -46,7 +41,7 @@ describe('dates in a time zone', () => {
   it('case 8: unlocks day 2 at 00:30 after the 23-hour day in Berlin', () => {
     const device = { instantMs: Date.parse('2027-03-28T00:45+01:00'), timeZone: 'Europe/Berlin' };
     const runtime = createZonedRuntime(device);
-    const enrollment = joinAndGetEnrollment(runtime);
+    const enrollment = createActiveEnrollment(runtime);
 
     device.instantMs = Date.parse('2027-03-29T00:30+02:00');
 
@@ -103,7 +98,7 @@ describe('dates in a time zone', () => {
         const runtime = createZonedRuntime({ instantMs, timeZone });
         const today = runtime.services.clock.getToday();
 
-        tickDay(runtime, joinAndGetEnrollment(runtime).id, 1);
+        tickDay(runtime, createActiveEnrollment(runtime).id, 1);
 
         const days = listCalendarWeeks(
           runtime.records.getState().history,
@@ -138,7 +133,7 @@ describe('a change of zone or a clock set back', () => {
           const device = { instantMs, timeZone };
           const runtime = createZonedRuntime(device);
           const date = runtime.services.clock.getToday();
-          tickDay(runtime, joinAndGetEnrollment(runtime).id, 1);
+          tickDay(runtime, createActiveEnrollment(runtime).id, 1);
 
           applyChange(device, change);
 
@@ -161,7 +156,7 @@ describe('a change of zone or a clock set back', () => {
         (instantMs, timeZone, change) => {
           const device = { instantMs, timeZone };
           const runtime = createZonedRuntime(device);
-          const { id, startDate } = joinAndGetEnrollment(runtime);
+          const { id, startDate } = createActiveEnrollment(runtime);
 
           applyChange(device, change);
           DAY_NUMBERS.forEach((dayNumber) => tickDay(runtime, id, dayNumber));

@@ -8,7 +8,7 @@ import { startMediaSync } from '@/stores/media/mediaSync';
 import { createPlayerController } from '@/stores/player/playerController';
 import { updateCoachSettings } from '@/stores/settings/settingsActions';
 import { startWorkout } from '@/stores/workout/workoutActions';
-import { completeWorkout } from '@dev/testing/workoutHelpers';
+import { completeWorkout, getNextPlanDraft } from '@dev/testing/workoutHelpers';
 
 import { advanceTimers, createMediaRuntime } from './mediaFixtures';
 
@@ -22,6 +22,10 @@ function listDraftKeys({ records, services }, ...drafts) {
       ...listVideoKeys(timeline, services.appearance.getThemeName()),
     ]);
   return [...new Set(keys), ...listMusicKeys(records.getState().coach.music)].sort();
+}
+
+function listNextWorkoutKeys(runtime) {
+  return listDraftKeys(runtime, getNextPlanDraft(runtime));
 }
 
 test('it takes the next plan workout and the next day of each challenge', async () => {
@@ -42,21 +46,28 @@ test('it takes the next plan workout and the next day of each challenge', async 
   );
 });
 
-test('it waits for Wi-Fi', async () => {
-  const { runtime, services, switches, listCachedKeys } = createMediaRuntime({
-    switches: { networkType: 'cellular' },
+describe('on mobile data', () => {
+  async function startOnMobileData() {
+    const environment = createMediaRuntime({ switches: { networkType: 'cellular' } });
+    startMediaSync(environment.runtime);
+    await advanceTimers();
+    return environment;
+  }
+
+  test('it requests nothing', async () => {
+    const { services } = await startOnMobileData();
+
+    expect(services.api.getMediaManifest).not.toHaveBeenCalled();
   });
-  startMediaSync(runtime);
-  await advanceTimers();
-  const requestCount = services.api.getMediaManifest.mock.calls.length;
 
-  switches.setState({ networkType: 'wifi' });
-  await advanceTimers();
+  test('it runs once Wi-Fi returns', async () => {
+    const { runtime, switches, listCachedKeys } = await startOnMobileData();
 
-  expect(requestCount).toBe(0);
-  expect(listCachedKeys()).toEqual(
-    listDraftKeys(runtime, getPlanDraft(runtime.records.getState())),
-  );
+    switches.setState({ networkType: 'wifi' });
+    await advanceTimers();
+
+    expect(listCachedKeys()).toEqual(listNextWorkoutKeys(runtime));
+  });
 });
 
 test('it stops when Wi-Fi gives way to mobile data', async () => {
@@ -86,8 +97,7 @@ test.each([
   change(environment);
   await advanceTimers();
 
-  const nextKeys = listDraftKeys(runtime, getPlanDraft(runtime.records.getState()));
-  expect(listCachedKeys()).toEqual(expect.arrayContaining(nextKeys));
+  expect(listCachedKeys()).toEqual(expect.arrayContaining(listNextWorkoutKeys(runtime)));
 });
 
 test('it does not ask for the manifest again while nothing is missing', async () => {
@@ -108,7 +118,7 @@ test('the pre-fetched workout starts without reading a clip', async () => {
   await advanceTimers();
   const readBytes = jest.spyOn(services.mediaCache, 'readBytes');
 
-  const workout = startWorkout(runtime, getPlanDraft(runtime.records.getState()));
+  const workout = startWorkout(runtime, getNextPlanDraft(runtime));
   const controller = createPlayerController(runtime, workout, 'Glutes');
   controller.open();
   await advanceTimers(0);
@@ -130,25 +140,35 @@ test('an expired sign-in stops it without a report, until the next sign-in', asy
   expect(services.errorReporter.reportError).not.toHaveBeenCalled();
 });
 
-test.each([
+describe.each([
   ['stops halfway', () => Promise.reject(new Error('connection reset'))],
   ['never ends', () => new Promise(() => {})],
   ['is a Wi-Fi login page', async () => Buffer.from('<html>Log in</html>')],
   ['has the right size and other bytes', async (bytes) => Buffer.alloc(bytes.length)],
-])('case 19: a download that %s is not kept, and is retried on Wi-Fi', async (_, respond) => {
-  const { runtime, switches, directory, servedFiles, listCachedKeys } = createMediaRuntime();
-  directory.fetchBytes.mockImplementation((key) => respond(servedFiles.get(key)));
-  startMediaSync(runtime);
-  await advanceTimers(3_600_000);
-  const keptNames = [...directory.files.keys(), ...listCachedKeys()];
+])('a download that %s', (_, respond) => {
+  async function failDownloads() {
+    const environment = createMediaRuntime();
+    const { runtime, directory, servedFiles } = environment;
+    directory.fetchBytes.mockImplementation((key) => respond(servedFiles.get(key)));
+    startMediaSync(runtime);
+    await advanceTimers(3_600_000);
+    return environment;
+  }
 
-  directory.fetchBytes.mockImplementation(async (key) => servedFiles.get(key));
-  switches.setState({ networkType: 'none' });
-  switches.setState({ networkType: 'wifi' });
-  await advanceTimers();
+  test('case 19: is not kept', async () => {
+    const { directory, listCachedKeys } = await failDownloads();
 
-  expect(keptNames).toEqual([]);
-  expect(listCachedKeys()).toEqual(
-    listDraftKeys(runtime, getPlanDraft(runtime.records.getState())),
-  );
+    expect([...directory.files.keys(), ...listCachedKeys()]).toEqual([]);
+  });
+
+  test('case 19: is retried on Wi-Fi', async () => {
+    const { runtime, switches, directory, servedFiles, listCachedKeys } = await failDownloads();
+    directory.fetchBytes.mockImplementation(async (key) => servedFiles.get(key));
+
+    switches.setState({ networkType: 'none' });
+    switches.setState({ networkType: 'wifi' });
+    await advanceTimers();
+
+    expect(listCachedKeys()).toEqual(listNextWorkoutKeys(runtime));
+  });
 });

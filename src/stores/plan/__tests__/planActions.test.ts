@@ -2,7 +2,6 @@ import { catalog } from '@/catalog/catalog';
 import { countWeekStreak, getWeeklyTarget } from '@/engines/progress/weekStreak';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { createSnapshot } from '@/stores/backup/backupActions';
-import { createRuntime } from '@/stores/createRuntime';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
 import { completeWorkout } from '@dev/testing/workoutHelpers';
 
@@ -15,7 +14,7 @@ describe('changePlan', () => {
 
     changePlan(runtime, { goal: 'back', areas: ['back'] });
 
-    const snapshot = createSnapshot(createRuntime(services).records.getState());
+    const snapshot = createSnapshot(readRecords({ services }));
     expect(snapshot).toMatchObject(otherRecords);
     expect(snapshot.profile).toEqual({ ...profile, goal: 'back', areas: ['back'] });
     expect(snapshot.plan.id).not.toBe(plan.id);

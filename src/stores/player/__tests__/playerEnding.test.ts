@@ -2,6 +2,7 @@ import { startCalendarSync } from '@/stores/calendar/calendarSync';
 import { dispatchWorkoutEvent } from '@/stores/workout/workoutActions';
 import { hasClip } from '@dev/testing/fakeMediaServices';
 import { BRIDGE, EXERCISE_SECONDS, HOLD, TEN_EXERCISES } from '@dev/testing/playerFixtures';
+import { listIds } from '@dev/testing/programmeFixtures';
 
 import { advanceSeconds, openController, openPlayer } from './openPlayer';
 
@@ -9,7 +10,6 @@ const NINE_EXERCISES = TEN_EXERCISES.slice(0, 9);
 const CLOSING_SECONDS = 6;
 
 const listItemIds = ({ timeline }) => timeline.items.map(({ exercise }) => exercise.id);
-const listIds = (exercises) => exercises.map(({ exerciseId }) => exerciseId);
 const listClosingCues = ({ spokenCues }) => spokenCues.filter(({ kind }) => kind === 'closing');
 
 /** Skips the first two of nine exercises and plays the track to its end. */

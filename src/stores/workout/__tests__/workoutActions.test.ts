@@ -45,7 +45,8 @@ function getHomeKind({ records, services }) {
 function relaunchOn(date, services) {
   jest.setSystemTime(new Date(`${date}T10:00`));
   const runtime = createRuntime(services);
-  startCalendarSync(runtime)();
+  const stopSync = startCalendarSync(runtime);
+  stopSync();
   return runtime;
 }
 
