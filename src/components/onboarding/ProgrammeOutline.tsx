@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { groupWeeksByPhase } from '@/components/programme/groupWeeksByPhase';
 import { PHASE_DESCRIPTIONS } from '@/components/programme/programmeText';
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { ListCard } from '@/components/ui/ListCard';
@@ -11,7 +12,11 @@ import type { ProgrammeWeek } from '@/engines/programme/position';
 import { PHASE_LABELS } from '@/text/workoutNames';
 import { spacing } from '@/theme';
 import type { Exercise } from '@/types/catalog';
-import { PHASES } from '@/types/programme';
+
+/** Returns "Weeks 1–3". */
+function formatWeekRange(weeks: ProgrammeWeek[]): string {
+  return `Weeks ${weeks[0]?.weekNumber}–${weeks.at(-1)?.weekNumber}`;
+}
 
 interface ProgrammeOutlineProps {
   weeks: ProgrammeWeek[];
@@ -35,19 +40,14 @@ export function ProgrammeOutline({ weeks, target }: ProgrammeOutlineProps): Reac
           </View>
         </View>
       )}
-      {PHASES.map((phase) => {
-        const weekNumbers = weeks
-          .filter((week) => week.phase === phase)
-          .map((week) => week.weekNumber);
-        return (
-          <ListRow
-            key={phase}
-            title={PHASE_LABELS[phase]}
-            description={PHASE_DESCRIPTIONS[phase]}
-            value={`Weeks ${weekNumbers[0]}–${weekNumbers.at(-1)}`}
-          />
-        );
-      })}
+      {groupWeeksByPhase(weeks).map(({ phase, weeks: phaseWeeks }) => (
+        <ListRow
+          key={phase}
+          title={PHASE_LABELS[phase]}
+          description={PHASE_DESCRIPTIONS[phase]}
+          value={formatWeekRange(phaseWeeks)}
+        />
+      ))}
     </ListCard>
   );
 }

@@ -7,8 +7,8 @@ import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
 import { PHASE_LABELS } from '@/text/workoutNames';
 import { createThemedStyles, radii, sizes, spacing, type ColorName } from '@/theme';
-import { PHASES } from '@/types/programme';
 
+import { groupWeeksByPhase } from './groupWeeksByPhase';
 import { PHASE_DESCRIPTIONS } from './programmeText';
 
 const DOT_SIZE = 8;
@@ -24,6 +24,7 @@ const WEEK_COLORS: Record<ProgrammeWeek['status'], ColorName> = {
 function WeekCell({ week }: { week: ProgrammeWeek }): ReactElement {
   const styles = useStyles();
   const { weekNumber, completedCount, workoutCount, status } = week;
+  // Four dots form a square, instead of a row of three above a single one.
   const dotsPerRow = workoutCount === 4 ? 2 : DOTS_PER_ROW;
   return (
     <View
@@ -50,7 +51,7 @@ export function PhaseWeeks({ position }: { position: ProgrammePosition }): React
   const isNarrow = useIsNarrow();
   return (
     <ListCard>
-      {PHASES.map((phase) => {
+      {groupWeeksByPhase(position.weeks).map(({ phase, weeks }) => {
         const isCurrent = phase === position.phase && !position.isFinished;
         return (
           <View key={phase} style={styles.row}>
@@ -62,11 +63,9 @@ export function PhaseWeeks({ position }: { position: ProgrammePosition }): React
               </Text>
             </View>
             <View style={[styles.cells, isNarrow && styles.fullWidth]}>
-              {position.weeks
-                .filter((week) => week.phase === phase)
-                .map((week) => (
-                  <WeekCell key={week.weekNumber} week={week} />
-                ))}
+              {weeks.map((week) => (
+                <WeekCell key={week.weekNumber} week={week} />
+              ))}
             </View>
           </View>
         );

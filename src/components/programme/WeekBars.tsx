@@ -5,7 +5,8 @@ import { Text } from '@/components/ui/Text';
 import type { ProgrammePosition, ProgrammeWeek } from '@/engines/programme/position';
 import { PHASE_LABELS } from '@/text/workoutNames';
 import { createThemedStyles, radii, spacing } from '@/theme';
-import { PHASES } from '@/types/programme';
+
+import { groupWeeksByPhase } from './groupWeeksByPhase';
 
 function WeekBar({ week }: { week: ProgrammeWeek }): ReactElement {
   const styles = useStyles();
@@ -27,27 +28,24 @@ export function WeekBars({ position, hasLabels = false }: WeekBarsProps): ReactE
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.phases, hasLabels && styles.labelledPhases]}>
-      {PHASES.map((phase) => {
-        const weeks = position.weeks.filter((week) => week.phase === phase);
-        return (
-          <View key={phase} style={[styles.phase, { flex: hasLabels ? 1 : weeks.length }]}>
-            <View style={styles.weeks}>
-              {weeks.map((week) => (
-                <WeekBar key={week.weekNumber} week={week} />
-              ))}
-            </View>
-            {hasLabels && (
-              <Text
-                variant="micro"
-                color={phase === position.phase ? 'primary' : 'textMuted'}
-                maxFontSizeMultiplier={1.1}
-              >
-                {PHASE_LABELS[phase]}
-              </Text>
-            )}
+      {groupWeeksByPhase(position.weeks).map(({ phase, weeks }) => (
+        <View key={phase} style={[styles.phase, { flex: hasLabels ? 1 : weeks.length }]}>
+          <View style={styles.weeks}>
+            {weeks.map((week) => (
+              <WeekBar key={week.weekNumber} week={week} />
+            ))}
           </View>
-        );
-      })}
+          {hasLabels && (
+            <Text
+              variant="micro"
+              color={phase === position.phase ? 'primary' : 'textMuted'}
+              maxFontSizeMultiplier={1.1}
+            >
+              {PHASE_LABELS[phase]}
+            </Text>
+          )}
+        </View>
+      ))}
     </View>
   );
 }
