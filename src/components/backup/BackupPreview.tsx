@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -28,7 +28,7 @@ export function BackupPreview({
   onPickAnother,
   onImport,
 }: BackupPreviewProps): ReactElement {
-  const backupSummary = useMemo(() => summarizeWeeks(records.weeks), [records]);
+  const backupSummary = summarizeWeeks(records.weeks);
   const hasOwnPlan = useRecords(hasPlan);
   const [isChoosing, setIsChoosing] = useState(false);
 

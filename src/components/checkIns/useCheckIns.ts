@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { findOpenCheckIn, type OpenCheckIn } from '@/engines/checkIns/results';
 import { usePlanRecords, useRecords } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useUser';
@@ -13,5 +11,5 @@ export function useOpenCheckIn(): OpenCheckIn | undefined {
   const results = useCheckInResults();
   const { plan } = usePlanRecords();
   const user = useUser();
-  return useMemo(() => findOpenCheckIn(results, plan, user), [results, plan, user]);
+  return findOpenCheckIn(results, plan, user);
 }

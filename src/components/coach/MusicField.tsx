@@ -27,11 +27,10 @@ export function MusicField(): ReactElement {
   const musicKey = findMusicKey(music);
   const previewKey = isPreviewing ? musicKey : undefined;
   const uri = useMedia(({ files }) => previewKey && files[previewKey]?.uri);
+  // `useSample` restarts for each new object, so the identity must not change with the volume.
+  const sample = useMemo(() => (uri ? { uri } : undefined), [uri]);
   useMediaDownload(previewKey);
-  useSample(
-    useMemo(() => (uri ? { uri } : undefined), [uri]),
-    volume,
-  );
+  useSample(sample, volume);
 
   function selectMusic(newMusic: MusicChoice): void {
     saveMusic(newMusic);

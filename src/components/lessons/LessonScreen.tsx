@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -37,13 +37,14 @@ function LessonProgress({
 export function LessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
   const runtime = useRuntime();
   const session = useTrackSession(() => createLessonSession(runtime, lesson));
-  const lines = useMemo(() => listLessonLines(lesson), [lesson]);
+  const lines = listLessonLines(lesson);
   const line = useStore(session.store, (state) => getLineAt(lines, state.positionSeconds));
   const isPlaying = useStore(session.store, (state) => state.isPlaying);
   const hasEnded = useStore(session.store, (state) => state.phase === 'ended');
   const { isCompact } = usePlayerLayout();
-  const previousLine = lines[lines.indexOf(line) - 1] ?? line;
-  const nextLine = lines[lines.indexOf(line) + 1];
+  const lineIndex = lines.indexOf(line);
+  const previousLine = lines[lineIndex - 1] ?? line;
+  const nextLine = lines[lineIndex + 1];
 
   if (hasEnded) return <LessonDoneScreen lesson={lesson} />;
   return (

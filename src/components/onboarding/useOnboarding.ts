@@ -17,7 +17,7 @@ export function getStepHref(step: OnboardingStep): Href {
 export function useOnboardingDraft(): OnboardingDraft {
   const onboarding = useRecords((records) => records.onboarding);
   const profile = useRecords((records) => records.profile);
-  return useMemo(() => getOnboardingDraft({ onboarding, profile }), [onboarding, profile]);
+  return getOnboardingDraft({ onboarding, profile });
 }
 
 /** Returns the profile and plan that finishing today would save. The draft must be complete. */
@@ -28,6 +28,7 @@ export function usePlanPreview(): PlanRecords {
   const preferences = useRecords((records) => records.preferences);
   const coach = useRecords((records) => records.coach);
   const today = useToday();
+  // Memoized by hand, because each call reads the clock and generates new ids.
   return useMemo(
     () =>
       createPlanRecords(

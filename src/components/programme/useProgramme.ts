@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { getTargetPath, type TargetPath } from '@/engines/programme/path';
 import { getProgrammePosition, type ProgrammePosition } from '@/engines/programme/position';
 import { usePlanRecords } from '@/hooks/useRecords';
@@ -9,11 +7,11 @@ import { useUser } from '@/hooks/useUser';
 export function useProgrammePosition(): ProgrammePosition {
   const { plan, profile } = usePlanRecords();
   const today = useToday();
-  return useMemo(() => getProgrammePosition(plan, profile, today), [plan, profile, today]);
+  return getProgrammePosition(plan, profile, today);
 }
 
 export function useTargetPath(): TargetPath | undefined {
   const { plan } = usePlanRecords();
   const user = useUser();
-  return useMemo(() => getTargetPath(plan, user), [plan, user]);
+  return getTargetPath(plan, user);
 }
