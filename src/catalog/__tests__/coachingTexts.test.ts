@@ -60,10 +60,10 @@ test('the phases of a counted exercise last a whole number of repetitions', () =
 });
 
 test('no phase cue names the opposite breath', () => {
-  const namesOpposite = ({ breath, text }) =>
+  const hasOppositeBreath = ({ breath, text }) =>
     (breath === 'in' ? /^(Breathe out|Out)/ : /^(Breathe in|In)/).test(text);
 
-  expect(findExerciseIds(({ phases }) => phases.some(namesOpposite))).toEqual([]);
+  expect(findExerciseIds(({ phases }) => phases.some(hasOppositeBreath))).toEqual([]);
 });
 
 test('every two-sided exercise names the left side first, as its video shows it', () => {

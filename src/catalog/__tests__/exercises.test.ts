@@ -45,9 +45,12 @@ describe('exercises', () => {
     expect(z.array(exerciseSchema).safeParse(exercises).error?.issues).toBeUndefined();
   });
 
-  test.each(['id', 'name'])('there are 98, each with its own %s', (field) => {
+  test('there are 98', () => {
     expect(exercises).toHaveLength(98);
-    expect(new Set(exercises.map((exercise) => exercise[field])).size).toBe(98);
+  });
+
+  test.each(['id', 'name'])('each has its own %s', (field) => {
+    expect(new Set(exercises.map((exercise) => exercise[field])).size).toBe(exercises.length);
   });
 
   test('media keys derive from the id', () => {

@@ -1,28 +1,13 @@
 /** @jest-environment node */
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
-
 import { createHttpApi } from '@/services/api/httpApi';
 import { createTokenStore } from '@/services/tokenStore/tokenStore';
 
-import { createFakeSecureStore, createMemoryRecordStore } from '../../../../dev/fakeRecordStores';
+import { dropConnection, OLD_TOKENS, replyWith, startServer, stopServer } from './testServer';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
 
-const OLD_TOKENS = { accessToken: 'old-access', refreshToken: 'old-refresh' };
 const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
 const MEDIA_FILE = { key: 'bridge.mp4', size: 10, md5: '0'.repeat(32) };
-
-let server;
-
-function replyWith(status, body?) {
-  return (response) => response.writeHead(status).end(body && JSON.stringify(body));
-}
-
-function dropConnection(response) {
-  response.destroy();
-}
 
 function replyWithPortalPage(response) {
   response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Log in to Wi-Fi</h1>');
@@ -32,32 +17,13 @@ const replyUnauthorized = replyWith(401, { code: 'unauthorized', message: '' });
 
 function replyToNewToken(response, request) {
   const isAuthorized = request.headers.authorization === `Bearer ${NEW_TOKENS.accessToken}`;
-  (isAuthorized ? replyWith(200, { files: [MEDIA_FILE] }) : replyUnauthorized)(response);
-}
-
-/** `routes` lists each path's replies in order. The last one repeats. */
-async function startServer(routes) {
-  const requests = [];
-  server = createServer(async (request, response) => {
-    const body = await text(request);
-    requests.push({ path: request.url, body: body && JSON.parse(body) });
-    const replies = routes[request.url];
-    (replies.length > 1 ? replies.shift() : replies[0])(response, request);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-
-  const secureStore = createFakeSecureStore(createMemoryRecordStore());
-  const tokenStore = createTokenStore(secureStore);
-  tokenStore.set(OLD_TOKENS);
-  const baseUrl = `http://127.0.0.1:${server.address().port}`;
-  const api = createHttpApi(baseUrl, tokenStore, secureStore);
-  return { api, baseUrl, requests, secureStore, tokenStore };
+  const reply = isAuthorized ? replyWith(200, { files: [MEDIA_FILE] }) : replyUnauthorized;
+  reply(response);
 }
 
 afterEach(() => {
   jest.useRealTimers();
-  server.closeAllConnections();
-  server.close();
+  stopServer();
 });
 
 describe('sign-in requests', () => {
@@ -114,18 +80,26 @@ describe('sign-in requests', () => {
 });
 
 describe('an unreachable server', () => {
-  it.each([
+  describe.each([
     ['a dropped connection', dropConnection],
     ['the 200 of a captive portal', replyWithPortalPage],
     ['the 401 of a proxy', replyWith(401)],
-  ])('reports %s as unreachable and keeps the tokens', async (_, reply) => {
-    const { api, tokenStore } = await startServer({ '/account': [reply], '/auth/verify': [reply] });
+  ])('after %s', (_, reply) => {
+    it('rejects a deletion as unreachable and keeps the tokens', async () => {
+      const { api, tokenStore } = await startServer({ '/account': [reply] });
 
-    await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
-    await expect(api.verifyCode('ana@example.com', '012345')).rejects.toMatchObject({
-      code: 'unreachable',
+      await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+      expect(tokenStore.get()).toEqual(OLD_TOKENS);
     });
-    expect(tokenStore.get()).toEqual(OLD_TOKENS);
+
+    it('rejects a sign-in as unreachable and keeps the tokens', async () => {
+      const { api, tokenStore } = await startServer({ '/auth/verify': [reply] });
+
+      const request = api.verifyCode('ana@example.com', '012345');
+
+      await expect(request).rejects.toMatchObject({ code: 'unreachable' });
+      expect(tokenStore.get()).toEqual(OLD_TOKENS);
+    });
   });
 
   it('aborts after 10 s a response that has started and never ends', async () => {
@@ -216,7 +190,7 @@ describe('token refresh', () => {
 describe('account deletion', () => {
   it('case 21: succeeds on a retry after the response was lost', async () => {
     const { api, tokenStore } = await startServer({ '/account': [dropConnection, replyWith(204)] });
-    await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+    await api.deleteAccount().catch(() => undefined);
 
     await api.deleteAccount();
 

@@ -15,8 +15,9 @@ describe('createDeviceClock', () => {
 
   it('stops calling a listener that has unsubscribed', () => {
     const listener = jest.fn();
+    const unsubscribe = createDeviceClock().subscribe(listener);
 
-    createDeviceClock().subscribe(listener)();
+    unsubscribe();
     jest.advanceTimersByTime(120_000);
 
     expect(listener).not.toHaveBeenCalled();

@@ -86,16 +86,23 @@ describe('session', () => {
     expect(musicPlayer.lockScreen).toBeUndefined();
   });
 
-  test('in the background, Android creates no player until the app returns', async () => {
+  test('in the background, Android creates no player', async () => {
     AppState.currentState = 'background';
-    const opening = playTrack();
+
+    void playTrack();
     await waitForPlayers();
-    const backgroundPlayerCount = audioModule.players.length;
+
+    expect(audioModule.players).toHaveLength(IS_IOS ? 2 : 0);
+  });
+
+  test('a track that was opened in the background plays once the app returns', async () => {
+    AppState.currentState = 'background';
+    const playback = playTrack();
+    await waitForPlayers();
 
     for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-    const { player } = await opening;
+    const { player } = await playback;
 
-    expect(backgroundPlayerCount).toBe(IS_IOS ? 2 : 0);
     expect(player.playing).toBe(true);
   });
 
@@ -118,6 +125,12 @@ describe('session', () => {
 });
 
 describe('playback', () => {
+  async function stopAt(player, positionSeconds) {
+    player.currentTime = positionSeconds;
+    player.receiveMediaCommand('stop');
+    await waitForPlayers();
+  }
+
   test('a seek has no tolerance', async () => {
     const { track, player } = await playTrack();
 
@@ -173,16 +186,20 @@ describe('playback', () => {
     expect(statuses).toEqual([]);
   });
 
+  test('a media Stop command is reported as a pause at the same position', async () => {
+    const { player, statuses } = await playTrack();
+
+    await stopAt(player, 95);
+
+    expect(statuses.at(-1)).toEqual({ positionSeconds: 95, isPlaying: false });
+  });
+
   test('after a media Stop command, Play goes on from the same position', async () => {
-    const { track, player, statuses } = await playTrack();
-    player.currentTime = 95;
-    player.receiveMediaCommand('stop');
-    await waitForPlayers();
-    const stoppedStatus = statuses.at(-1);
+    const { track, player } = await playTrack();
+    await stopAt(player, 95);
 
     track.play();
 
-    expect(stoppedStatus).toEqual({ positionSeconds: 95, isPlaying: false });
     expect(player).toMatchObject({ playing: true, currentTime: 95 });
   });
 });

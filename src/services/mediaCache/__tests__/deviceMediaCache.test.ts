@@ -11,21 +11,35 @@ const REQUEST = {
 };
 const { signal } = new AbortController();
 
+/** Stands in for the native download, from a server that requires the token. */
+async function downloadFile(url, { uri }, { headers, signal, idempotent }) {
+  if (signal?.aborted) throw new Error('download aborted');
+  if (url !== REQUEST.url) throw new Error('status 404');
+  if (headers?.Authorization !== REQUEST.headers.Authorization) throw new Error('status 401');
+  if (files.has(uri) && !idempotent) throw new Error(`uri "${uri}" exists`);
+  files.set(uri, Buffer.from('abc'));
+}
+
 beforeEach(() => {
   files.clear();
-  File.downloadFileAsync.mockImplementation(async (_, { uri }) =>
-    files.set(uri, Buffer.from('abc')),
-  );
+  File.downloadFileAsync.mockImplementation(downloadFile);
 });
 
-test('it downloads to a temporary name with the token and the signal', async () => {
+test('a download overwrites the partial file of a killed process', async () => {
+  files.set('documents/media/partial-bridge.mp4', Buffer.from('a'));
+
   await createDeviceMediaCache().download(FILE, REQUEST, signal);
 
-  expect(File.downloadFileAsync).toHaveBeenCalledWith(
-    REQUEST.url,
-    new File('documents/media/partial-bridge.mp4'),
-    { headers: REQUEST.headers, signal, idempotent: true },
-  );
+  expect([...files.keys()]).toEqual([URI]);
+});
+
+test('an aborted download rejects', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  const download = createDeviceMediaCache().download(FILE, REQUEST, controller.signal);
+
+  await expect(download).rejects.toThrow('aborted');
 });
 
 test('the next launch finds a verified file in the documents directory', async () => {
