@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';

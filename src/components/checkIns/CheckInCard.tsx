@@ -18,15 +18,13 @@ const TITLE = 'Your check-in hold';
 /** Leaves room for the figure beside the longest bar. */
 const MAX_BAR_PERCENT = 70;
 
-function ResultBar({
-  result,
-  maxSeconds,
-  isLatest,
-}: {
+interface ResultBarProps {
   result: CheckIn;
   maxSeconds: number;
   isLatest: boolean;
-}): ReactElement {
+}
+
+function ResultBar({ result, maxSeconds, isLatest }: ResultBarProps): ReactElement {
   const styles = useStyles();
   const width = `${(MAX_BAR_PERCENT * result.seconds) / maxSeconds}%` as const;
   return (
@@ -42,7 +40,7 @@ function ResultBar({
   );
 }
 
-/** The first and the latest result of the latest hold, of one programme or by default of any. */
+/** The first and the latest result of the latest hold. `planId` limits it to one programme. */
 export function CheckInCard({ planId }: { planId?: string }): ReactElement | null {
   const styles = useStyles();
   const results = useCheckInResults();
@@ -51,8 +49,8 @@ export function CheckInCard({ planId }: { planId?: string }): ReactElement | nul
 
   const series = listSeries(results, latest);
   const trend = getTrend(series);
-  const shown = series.filter((result, index) => index === 0 || result === latest);
-  const maxSeconds = Math.max(...shown.map((result) => result.seconds));
+  const shownResults = series.filter((result, index) => index === 0 || result === latest);
+  const maxSeconds = Math.max(...shownResults.map((result) => result.seconds));
   const holdName = formatHoldName(latest);
   return (
     <Touchable
@@ -61,7 +59,7 @@ export function CheckInCard({ planId }: { planId?: string }): ReactElement | nul
       style={styles.card}
     >
       <TrendHeading title={TITLE} trend={trend} />
-      {shown.map((result) => (
+      {shownResults.map((result) => (
         <ResultBar
           key={result.weekNumber}
           result={result}
@@ -71,7 +69,7 @@ export function CheckInCard({ planId }: { planId?: string }): ReactElement | nul
       ))}
       <View style={styles.row}>
         <Text variant="caption" color="textMuted" style={styles.fill}>
-          {trend.kind === 'lower' ? `${holdName}. Every day is different.` : holdName}
+          {trend.kind === 'lower' ? `${holdName}. ${formatTrend(trend)}` : holdName}
         </Text>
         <Icon name="chevron-forward" size={18} color="textMuted" />
       </View>

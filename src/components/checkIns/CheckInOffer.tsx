@@ -19,9 +19,9 @@ function openCheckIn(): void {
 export function CheckInOffer(): ReactElement | null {
   const runtime = useRuntime();
   const checkIn = useOpenCheckIn();
-  const declined = useRecords((records) => records.checkIns.declinedMilestone);
+  const declinedMilestone = useRecords((records) => records.checkIns.declinedMilestone);
   if (!checkIn || checkIn.result) return null;
-  if (declined && isSameMilestone(declined, checkIn.milestone)) return null;
+  if (declinedMilestone && isSameMilestone(declinedMilestone, checkIn.milestone)) return null;
   return (
     <OfferRow
       {...formatOffer(checkIn)}

@@ -39,8 +39,8 @@ function useCaption({ store }: CheckInSession): string | undefined {
   return useStore(store, (state) => findCaption(state.spokenCues, state.positionSeconds));
 }
 
-function Introduction({ session }: { session: CheckInSession }): ReactElement {
-  const secondsLeft = useStore(session.store, (state) => Math.max(0, -getHeldSeconds(state)));
+function IntroductionPanel({ session }: { session: CheckInSession }): ReactElement {
+  const remainingSeconds = useStore(session.store, (state) => Math.max(0, -getHeldSeconds(state)));
   const caption = useCaption(session);
   const { scale, isCompact } = usePlayerLayout();
   return (
@@ -55,14 +55,14 @@ function Introduction({ session }: { session: CheckInSession }): ReactElement {
       <View
         accessible
         role="timer"
-        aria-label={`Starts in ${formatCount(secondsLeft, 'second')}`}
+        aria-label={`Starts in ${formatCount(remainingSeconds, 'second')}`}
         style={[styles.counter, styles.countdown]}
       >
         <Text variant="overline" color="success">
           Get ready
         </Text>
         <LargeNumber
-          text={String(secondsLeft)}
+          text={String(remainingSeconds)}
           fontSize={scale * COUNT_FONT_SIZES.introduction}
           color="success"
         />
@@ -77,7 +77,7 @@ function Introduction({ session }: { session: CheckInSession }): ReactElement {
   );
 }
 
-function Hold({ session }: { session: CheckInSession }): ReactElement {
+function HoldPanel({ session }: { session: CheckInSession }): ReactElement {
   const seconds = useStore(session.store, (state) => Math.max(0, getHeldSeconds(state)));
   const caption = useCaption(session);
   const { scale, isCompact } = usePlayerLayout();
@@ -109,7 +109,7 @@ function Hold({ session }: { session: CheckInSession }): ReactElement {
   );
 }
 
-function Paused({ session }: { session: CheckInSession }): ReactElement {
+function PausedPanel({ session }: { session: CheckInSession }): ReactElement {
   return (
     <>
       <Text variant="title" align="center">
@@ -148,9 +148,9 @@ export function CheckInScreen({ checkIn }: { checkIn: OpenCheckIn }): ReactEleme
       onResume={session.restart}
       onPress={session.stopHold}
     >
-      {stage === 'introduction' && <Introduction session={session} />}
-      {stage === 'holding' && <Hold session={session} />}
-      {stage === 'paused' && <Paused session={session} />}
+      {stage === 'introduction' && <IntroductionPanel session={session} />}
+      {stage === 'holding' && <HoldPanel session={session} />}
+      {stage === 'paused' && <PausedPanel session={session} />}
     </TrackScreen>
   );
 }

@@ -16,10 +16,10 @@ export function formatTrend(trend: Trend): string {
   if (trend.kind === 'first') return 'This is your starting point.';
   if (trend.kind === 'lower') return 'Every day is different.';
   const { seconds, weekNumber } = trend.first;
-  const when = weekNumber === 0 ? 'at the start' : `in week ${weekNumber}`;
+  const milestoneText = weekNumber === 0 ? 'at the start' : `in week ${weekNumber}`;
   return trend.kind === 'same'
-    ? `As steady as ${when}.`
-    : `Up from ${formatCount(seconds, 'second')} ${when}.`;
+    ? `As steady as ${milestoneText}.`
+    : `Up from ${formatCount(seconds, 'second')} ${milestoneText}.`;
 }
 
 export function formatOffer({ milestone, hold, isHoldChanged }: OpenCheckIn): {

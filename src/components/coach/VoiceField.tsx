@@ -9,6 +9,8 @@ import { OptionList, type ListOption } from './OptionList';
 import { useCoachSetting } from './useCoachSetting';
 import { useSample } from './useSample';
 
+const FULL_VOLUME = 1;
+
 const OPTIONS: Record<CoachVoice, ListOption> = {
   female: { title: 'Female voice', description: 'Tap to hear', icon: 'play-circle-outline' },
   male: { title: 'Male voice', description: 'Tap to hear', icon: 'play-circle-outline' },
@@ -17,7 +19,7 @@ const OPTIONS: Record<CoachVoice, ListOption> = {
 export function VoiceField(): ReactElement {
   const [voice, saveVoice] = useCoachSetting('voice');
   const [sample, setSample] = useState<SampleSource>();
-  useSample(sample, 1);
+  useSample(sample, FULL_VOLUME);
 
   function selectVoice(newVoice: CoachVoice): void {
     saveVoice(newVoice);

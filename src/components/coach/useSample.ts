@@ -11,15 +11,17 @@ export function useSample(source: SampleSource | undefined, volume: number): voi
 
   useEffect(() => {
     if (!source) return undefined;
-    const opening = coachAudio.openSample(source);
+    const playerPromise = coachAudio.openSample(source);
     let isStopped = false;
     function stopSample(): void {
       if (isStopped) return;
       isStopped = true;
       setPlayer(undefined);
-      void opening.then((openedPlayer) => openedPlayer.release());
+      void playerPromise.then((openedPlayer) => openedPlayer.release());
     }
-    void opening.then((openedPlayer) => isStopped || setPlayer(openedPlayer));
+    void playerPromise.then((openedPlayer) => {
+      if (!isStopped) setPlayer(openedPlayer);
+    });
     const subscription = AppState.addEventListener('change', stopSample);
     return () => {
       subscription.remove();

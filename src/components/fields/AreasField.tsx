@@ -15,6 +15,7 @@ import { AREAS, type Area } from '@/types/catalog';
 
 import type { AnswerValues } from './answerValues';
 import { FieldGroup } from './FieldGroup';
+import { sortAreas } from './sortAreas';
 
 const AREA_EXERCISE_IDS: Record<Area, string> = {
   belly: 'teaser',
@@ -64,7 +65,10 @@ export function AreasField(): ReactElement {
   });
 
   function toggleArea(toggledArea: Area): void {
-    field.onChange(AREAS.filter((area) => field.value.includes(area) !== (area === toggledArea)));
+    const selectedAreas = field.value.includes(toggledArea)
+      ? field.value.filter((area) => area !== toggledArea)
+      : sortAreas([...field.value, toggledArea]);
+    field.onChange(selectedAreas);
   }
 
   return (

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { AREAS, type Area } from '@/types/catalog';
+import type { Area } from '@/types/catalog';
 
 import type { AnswerValues } from './answerValues';
 import { GoalAreaNotice } from './GoalAreaNotice';
+import { sortAreas } from './sortAreas';
 
 /** `GoalAreaNotice` for the goal and the areas of the surrounding form. */
 export function GoalAreaFormNotice(): ReactElement | null {
   const { control, setValue } = useFormContext<AnswerValues>();
   const [goal, areas] = useWatch({ control, name: ['goal', 'areas'] });
 
-  function handleChange(changedAreas: Area[]): void {
-    const orderedAreas = AREAS.filter((area) => changedAreas.includes(area));
-    setValue('areas', orderedAreas, { shouldDirty: true });
+  function setAreas(changedAreas: Area[]): void {
+    setValue('areas', sortAreas(changedAreas), { shouldDirty: true });
   }
 
-  return goal ? <GoalAreaNotice goal={goal} areas={areas} onChange={handleChange} /> : null;
+  return goal ? <GoalAreaNotice goal={goal} areas={areas} onChange={setAreas} /> : null;
 }

@@ -21,6 +21,8 @@ interface ParsedMeasurement {
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 const KG_PER_POUND = 0.45359237;
+const DISPLAYED_DECIMAL_COUNT = 1;
+const STORED_DECIMAL_COUNT = 2;
 
 const HEIGHT_ERRORS: Record<UnitSystem, string> = {
   metric: `Enter a height from ${HEIGHT_RANGE_CM.min} to ${HEIGHT_RANGE_CM.max} cm`,
@@ -55,9 +57,12 @@ function parseQuantity(text: string, unit: keyof typeof UNIT_SUFFIXES): number {
 /** Returns the total in inches, or NaN. A fraction of a foot is refused: `5.6` may mean 5 ft 6 in. */
 function parseFeetAndInches({ feet, inches }: MeasurementValues): number {
   const match = FEET_PATTERN.exec(normalizeText(feet));
-  if (!match || (match[2] && inches.trim())) return NaN;
-  const footCount = Number(match[1]);
-  const inchCount = parseQuantity(match[2] || inches.trim() || '0', 'inches');
+  if (!match) return NaN;
+  const [, feetText, inchesAfterFeet] = match;
+  const inchesText = inches.trim();
+  if (inchesAfterFeet && inchesText) return NaN;
+  const footCount = Number(feetText);
+  const inchCount = parseQuantity(inchesAfterFeet || inchesText || '0', 'inches');
   if (footCount > 0 && inchCount >= INCHES_PER_FOOT) return NaN;
   return footCount * INCHES_PER_FOOT + inchCount;
 }
@@ -72,8 +77,10 @@ function checkRange(
   { min, max }: { min: number; max: number },
   error: string,
 ): ParsedMeasurement {
-  const isInRange = roundToDecimals(value, 1) >= min && roundToDecimals(value, 1) <= max;
-  return isInRange ? { value: Math.min(max, Math.max(min, roundToDecimals(value, 2))) } : { error };
+  const displayedValue = roundToDecimals(value, DISPLAYED_DECIMAL_COUNT);
+  const isInRange = displayedValue >= min && displayedValue <= max;
+  if (!isInRange) return { error };
+  return { value: Math.min(max, Math.max(min, roundToDecimals(value, STORED_DECIMAL_COUNT))) };
 }
 
 export function getHeightText({
@@ -117,7 +124,7 @@ export function parseMeasurements(values: MeasurementValues): Measurements {
 }
 
 function formatDecimal(value: number | undefined): string {
-  return value === undefined ? '' : String(roundToDecimals(value, 1));
+  return value === undefined ? '' : String(roundToDecimals(value, DISPLAYED_DECIMAL_COUNT));
 }
 
 /** Rounds to half an inch. */

@@ -21,8 +21,12 @@ function isConversionCurrent(
   unitSystem: UnitSystem,
   getText: (values: MeasurementValues) => string,
 ): boolean {
-  const target = { ...normalizeValues({ ...values, unitSystem }), unitSystem: values.unitSystem };
-  return getText(target) !== '' && getText(target) === getText(normalizeValues(values));
+  const convertedValues = {
+    ...normalizeValues({ ...values, unitSystem }),
+    unitSystem: values.unitSystem,
+  };
+  const convertedText = getText(convertedValues);
+  return convertedText !== '' && convertedText === getText(normalizeValues(values));
 }
 
 function switchHeight(
@@ -31,10 +35,14 @@ function switchHeight(
 ): Partial<MeasurementValues> {
   if (isConversionCurrent(values, unitSystem, getHeightText)) return {};
   const text = getHeightText(values);
-  const moved = { ...values, unitSystem, centimetres: text, feet: text, inches: '' };
+  const reinterpretedValues = { ...values, unitSystem, centimetres: text, feet: text, inches: '' };
   // No text is a valid height in both unit systems.
-  const valid = [values, moved].find((reading) => parseHeight(reading).value !== undefined);
-  const { centimetres, feet, inches } = valid ? normalizeValues(valid) : moved;
+  const validValues = [values, reinterpretedValues].find(
+    (candidate) => parseHeight(candidate).value !== undefined,
+  );
+  const { centimetres, feet, inches } = validValues
+    ? normalizeValues(validValues)
+    : reinterpretedValues;
   return unitSystem === 'metric' ? { centimetres } : { feet, inches };
 }
 
@@ -45,12 +53,11 @@ function switchWeight(
 ): Partial<MeasurementValues> {
   if (isConversionCurrent(values, unitSystem, getWeightText)) return {};
   const text = getWeightText(values);
-  const moved = { ...values, unitSystem, kilograms: text, pounds: text };
-  const isTyped =
-    text !== getWeightText({ ...values, ...savedValues, unitSystem: values.unitSystem });
-  const readings = isTyped ? [moved, values] : [values];
-  const valid = readings.find((reading) => parseWeight(reading).value !== undefined);
-  const { kilograms, pounds } = valid ? normalizeValues(valid) : moved;
+  const reinterpretedValues = { ...values, unitSystem, kilograms: text, pounds: text };
+  const savedText = getWeightText({ ...values, ...savedValues, unitSystem: values.unitSystem });
+  const candidates = text === savedText ? [values] : [reinterpretedValues, values];
+  const validValues = candidates.find((candidate) => parseWeight(candidate).value !== undefined);
+  const { kilograms, pounds } = validValues ? normalizeValues(validValues) : reinterpretedValues;
   return unitSystem === 'metric' ? { kilograms } : { pounds };
 }
 

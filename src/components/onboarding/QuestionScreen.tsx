@@ -61,7 +61,7 @@ export function QuestionScreen({
   const scrollRef = useRef<ScrollView>(null);
   const selectAnswers = ANSWER_SELECTORS[question];
   const questionNumber = ONBOARDING_QUESTIONS.indexOf(question) + 1;
-  const position = `${questionNumber} of ${ONBOARDING_QUESTIONS.length}`;
+  const positionText = `${questionNumber} of ${ONBOARDING_QUESTIONS.length}`;
   useSystemBack(goBack);
 
   useEffect(
@@ -80,7 +80,10 @@ export function QuestionScreen({
     });
   }
 
-  /** Waits a frame for the error to render. Only the weight's is at the end of its page. */
+  /**
+   * Waits a frame for the error to render. A list's error is at the top of its page, the weight's at
+   * the end, and the height's beside the input that the form focuses.
+   */
   function scrollToError({ kilograms, pounds }: FieldErrors<AnswerValues>): void {
     requestAnimationFrame(() => {
       if (kilograms || pounds) scrollRef.current?.scrollToEnd();
@@ -100,12 +103,12 @@ export function QuestionScreen({
           onLeadingPress={goBack}
           trailing={
             <Text variant="caption" color="textMuted" aria-hidden>
-              {position}
+              {positionText}
             </Text>
           }
         >
           <ProgressBar
-            label={`Question ${position}`}
+            label={`Question ${positionText}`}
             value={questionNumber}
             max={ONBOARDING_QUESTIONS.length}
           />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PathStep } from '@/engines/programme/path';
@@ -24,10 +24,15 @@ interface StepProps {
   isTarget: boolean;
 }
 
+function findMarkIcon(status: PathStep['status'], isTarget: boolean): IconName | undefined {
+  if (status === 'done') return 'checkmark';
+  return isTarget ? 'star' : undefined;
+}
+
 function StepMark({ step: { status }, stepNumber, isTarget }: StepProps): ReactElement {
   const styles = useStyles();
   const isFilled = status === 'done' || status === 'current';
-  const icon = status === 'done' ? 'checkmark' : isTarget && 'star';
+  const icon = findMarkIcon(status, isTarget);
   return (
     <View style={[styles.mark, isFilled && styles[status]]}>
       {icon ? (
@@ -39,6 +44,13 @@ function StepMark({ step: { status }, stepNumber, isTarget }: StepProps): ReactE
       )}
     </View>
   );
+}
+
+/** Half of the line between two marks. It is hidden above the first step and below the last. */
+function Connector({ isHidden, isDone }: { isHidden: boolean; isDone: boolean }): ReactElement {
+  const styles = useStyles();
+  const colorStyle = isDone ? styles.done : styles.upcoming;
+  return <View style={[styles.line, !isHidden && colorStyle]} />;
 }
 
 function getCaption({ step, isTarget }: StepProps): string {
@@ -70,16 +82,9 @@ export function PathSteps({ steps, targetExerciseId, onPress }: PathStepsProps):
             style={[styles.row, index === currentIndex && styles.currentRow]}
           >
             <View style={styles.rail}>
-              <View
-                style={[styles.line, index > 0 && styles[index <= currentIndex ? 'done' : 'ahead']]}
-              />
+              <Connector isHidden={index === 0} isDone={index <= currentIndex} />
               <StepMark {...stepProps} />
-              <View
-                style={[
-                  styles.line,
-                  index < steps.length - 1 && styles[index < currentIndex ? 'done' : 'ahead'],
-                ]}
-              />
+              <Connector isHidden={index === steps.length - 1} isDone={index < currentIndex} />
             </View>
             <ExerciseThumbnail exerciseId={id} />
             <View style={styles.texts}>
@@ -121,6 +126,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   done: { borderColor: colors.success, backgroundColor: colors.success },
   current: { borderColor: colors.primary, backgroundColor: colors.primary },
-  ahead: { backgroundColor: colors.track },
+  upcoming: { backgroundColor: colors.track },
   texts: { flex: 1, paddingVertical: spacing.xxs },
 }));

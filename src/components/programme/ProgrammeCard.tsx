@@ -13,10 +13,10 @@ export function ProgrammeCard(): ReactElement {
   const { plan } = usePlanRecords();
   const position = useProgrammePosition();
   const path = useTargetPath();
-  const pictured = path?.steps[path.stepNumber - 1]?.exercise ?? path?.target;
+  const pictureExercise = path?.steps[path.stepNumber - 1]?.exercise ?? path?.target;
   return (
     <PictureRow
-      exerciseId={pictured?.id ?? plan.nextWorkout.coverExerciseId}
+      exerciseId={pictureExercise?.id ?? plan.nextWorkout.coverExerciseId}
       overline="Programme"
       title={formatWeekPosition(position)}
       description={path ? formatPathPosition(path) : `${formatWorkoutsDone(position)} workouts`}

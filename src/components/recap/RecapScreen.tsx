@@ -53,7 +53,9 @@ export function RecapScreen(): ReactElement {
   const { plan, profile } = usePlanRecords();
   const user = useUser();
   // Read once, so that the screen keeps the finished programme while it closes.
-  const [recap] = useState(() => isProgrammeFinished(plan, profile) && getRecap(plan, user));
+  const [recap] = useState(() =>
+    isProgrammeFinished(plan, profile) ? getRecap(plan, user) : undefined,
+  );
   const [planId] = useState(plan.id);
   const isWide = useIsWide();
 

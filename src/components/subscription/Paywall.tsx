@@ -7,12 +7,13 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { refreshEntitlement } from '@/stores/subscription/subscriptionActions';
 import { spacing } from '@/theme';
 
-import { PaywallIntroduction, usePaywallTitle } from './PaywallIntroduction';
+import { PaywallIntroduction } from './PaywallIntroduction';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 import { ProductOffer } from './ProductOffer';
 import { describeBillingTerms } from './subscriptionText';
 import { TransactionNotice } from './TransactionNotice';
+import { usePaywallTitle } from './usePaywallTitle';
 import { useProducts } from './useProducts';
 import { useTransaction } from './useTransaction';
 

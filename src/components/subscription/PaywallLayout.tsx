@@ -26,7 +26,7 @@ interface PaywallLayoutProps {
   onClose?: () => void;
 }
 
-/** A short window has no picture, which leaves it to the prices. */
+/** A short window has no picture, so that the prices fit. */
 export function PaywallLayout({
   title,
   introduction,

@@ -9,7 +9,7 @@ import { formatDate } from '@/text/formatDate';
 import { createThemedStyles, radii, spacing } from '@/theme';
 import type { Product } from '@/types/subscription';
 
-import { formatMoment, formatPrice } from './subscriptionText';
+import { formatDateTime, formatPrice } from './subscriptionText';
 import { useNow } from './useNow';
 
 export function TrialTimeline({ product }: { product: Product }): ReactElement {
@@ -19,7 +19,7 @@ export function TrialTimeline({ product }: { product: Product }): ReactElement {
     { icon: 'lock-open', title: 'Today', text: 'Your plan and all challenges unlock.' },
     {
       icon: 'calendar-clear-outline',
-      title: formatMoment(getCancellationDeadline(trialEnd)),
+      title: formatDateTime(getCancellationDeadline(trialEnd)),
       text: 'Cancel by this time to pay nothing.',
     },
     {

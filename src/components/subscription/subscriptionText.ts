@@ -45,8 +45,8 @@ export function describeBillingTerms(product: Product): string {
 }
 
 /** Returns "Tuesday 12 January, 09:26". It drops the seconds, so a deadline is never shown late. */
-export function formatMoment(moment: Date): string {
-  return `${formatDate(toCalendarDate(moment), 'weekdayDayMonth')}, ${formatTime(getTimeOfDay(moment))}`;
+export function formatDateTime(instant: Date): string {
+  return `${formatDate(toCalendarDate(instant), 'weekdayDayMonth')}, ${formatTime(getTimeOfDay(instant))}`;
 }
 
 /** Returns the deadline of a running trial, until it has passed. */
@@ -56,7 +56,7 @@ export function describeTrialDeadline(
 ): string | undefined {
   if (!active || !inTrial || !expiresAt) return undefined;
   const deadline = getCancellationDeadline(new Date(expiresAt));
-  return now < deadline ? `Cancel by ${formatMoment(deadline)} to pay nothing.` : undefined;
+  return now < deadline ? `Cancel by ${formatDateTime(deadline)} to pay nothing.` : undefined;
 }
 
 /** `period` is undefined while the store's products are unknown. */
@@ -75,10 +75,10 @@ export function describeEntitlement(
   if (!active) return { title: 'Not subscribed' };
   if (inTrial) {
     const dayCount = endDate ? countDaysBetween(today, endDate) : 0;
-    const remaining = dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Ends today';
-    return { title: 'Free trial', value: endDate && remaining };
+    const remainingText = dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Ends today';
+    return { title: 'Free trial', value: endDate && remainingText };
   }
-  // The store's answer does not say whether renewal is on, so no renewal is promised.
+  // The entitlement does not say whether renewal is on, so no renewal is promised.
   return {
     title: period ? `${PERIOD_LABELS[period]}, active` : 'Active',
     value: endText && `Paid until ${endText}`,

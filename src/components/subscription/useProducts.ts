@@ -24,13 +24,13 @@ export function useProducts(): ProductsState & { reload: () => void } {
   useEffect(() => {
     let isCurrent = true;
     const timer = setTimeout(() => setState(FAILED_STATE), STORE_ANSWER_TIMEOUT_MS);
-    function applyAnswer(answer: ProductsState): void {
+    function applyResult(result: ProductsState): void {
       clearTimeout(timer);
-      if (isCurrent) setState(answer);
+      if (isCurrent) setState(result);
     }
     billing.getProducts().then(
-      (products) => applyAnswer({ status: 'loaded', products }),
-      () => applyAnswer(FAILED_STATE),
+      (products) => applyResult({ status: 'loaded', products }),
+      () => applyResult(FAILED_STATE),
     );
     return () => {
       isCurrent = false;

@@ -38,8 +38,8 @@ export function useTransaction(): Transaction {
   ): Promise<void> {
     setResult(undefined);
     const outcome = await request;
-    if (outcome)
-      setResult({ kind, outcome, entitlement: runtime.subscription.getState().entitlement });
+    if (!outcome) return;
+    setResult({ kind, outcome, entitlement: runtime.subscription.getState().entitlement });
   }
 
   return {

@@ -9,13 +9,13 @@ import { sendWithIdempotencyKey } from './idempotencyKey';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
-type Headers = Record<string, string>;
+type RequestHeaders = Record<string, string>;
 
 const manifestSchema: z.ZodType<Schemas['MediaManifest']> = z.object({
   files: z.array(z.object({ key: z.string(), size: z.number(), md5: z.string() })),
 });
 
-function createAuthorizationHeaders({ accessToken }: TokenPair): Headers {
+function createAuthorizationHeaders({ accessToken }: TokenPair): RequestHeaders {
   return { Authorization: `Bearer ${accessToken}` };
 }
 
@@ -57,7 +57,7 @@ export function createHttpApi(
   }
 
   async function sendAuthorizedRequest<Body>(
-    sendRequest: (headers: Headers) => Promise<Body>,
+    sendRequest: (headers: RequestHeaders) => Promise<Body>,
   ): Promise<Body> {
     const tokens = requireTokens();
     try {

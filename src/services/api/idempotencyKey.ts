@@ -28,10 +28,9 @@ export async function sendWithIdempotencyKey<Body>(
     return key;
   }
 
+  const idempotencyKey = readSecureValue(secureStore, STORAGE_KEY, z.string()) ?? replaceKey();
   try {
-    const body = await sendRequest(
-      readSecureValue(secureStore, STORAGE_KEY, z.string()) ?? replaceKey(),
-    );
+    const body = await sendRequest(idempotencyKey);
     replaceKey();
     return body;
   } catch (error) {

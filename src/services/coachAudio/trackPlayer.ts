@@ -77,10 +77,10 @@ export function createTrackPlayer(
 
   async function reloadAt(positionSeconds: number): Promise<void> {
     reportStatus({ positionSeconds, isPlaying: false });
-    const loading = loadFile();
+    const loadPromise = loadFile();
     // Android accepts a seek while it loads, so the loaded track never reports its start.
     await seek(positionSeconds);
-    await loading;
+    await loadPromise;
   }
 
   function seek(positionSeconds: number): Promise<void> {
@@ -99,9 +99,9 @@ export function createTrackPlayer(
     async replaceTrack(content) {
       const previousFile = file;
       file = platform.writeFile(content);
-      const loading = loadFile();
+      const loadPromise = loadFile();
       previousFile.remove();
-      await loading;
+      await loadPromise;
     },
     setMusic(music) {
       configureAudioSession(music.keepsOtherAudio).catch(onError);

@@ -10,7 +10,7 @@ export class DiskFullError extends Error {
 }
 
 export interface MediaCache {
-  /** Lists one version of each key. Deletes every other file, such as a partial or WAV download. */
+  /** Lists one version of each key. Deletes every other file, such as a partial download. */
   loadFiles(): Promise<CachedFile[]>;
   /**
    * Stores `file` beside any other version of its key. Rejects and keeps nothing new when the

@@ -53,10 +53,14 @@ async function resolvePermission(
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
+function toLocalInstant(date: CalendarDate, time: TimeOfDay): Date {
+  return new Date(`${date}T${time}`);
+}
+
 /** A calendar trigger follows the phone's time zone, but only iOS has one. */
 function createTrigger(time: TimeOfDay, date: CalendarDate): SchedulableNotificationTriggerInput {
   if (Platform.OS === 'android') {
-    const instant = new Date(`${date}T${time}`);
+    const instant = toLocalInstant(date, time);
     return { type: SchedulableTriggerInputTypes.DATE, date: instant, channelId: CHANNEL_ID };
   }
   const [year, month, day] = date.split('-').map(Number);
@@ -75,7 +79,8 @@ async function replaceNotifications(
   for (const { identifier } of await getAllScheduledNotificationsAsync()) {
     if (!identifiers.includes(identifier)) await cancelScheduledNotificationAsync(identifier);
   }
-  for (const date of dates.filter((date) => new Date(`${date}T${time}`) > new Date())) {
+  const futureDates = dates.filter((date) => toLocalInstant(date, time) > new Date());
+  for (const date of futureDates) {
     await scheduleNotificationAsync({
       identifier: getIdentifier(date),
       content: createContent(date === dates[0] ? firstWorkoutName : undefined),
