@@ -75,24 +75,21 @@ export async function deleteFamily(database: Queryable, familyKeyHash: Buffer): 
   });
 }
 
-export async function findAccessToken(
+/** Returns whether the token is valid at `now`. Only its first use writes to the table. */
+export async function recordAccessTokenUse(
   database: Queryable,
   tokenHash: Buffer,
   now: Date,
-): Promise<{ isUsed: boolean } | undefined> {
-  const { rows } = await database.query<{ isUsed: boolean }>({
-    name: 'find-access-token',
-    text: 'SELECT is_used AS "isUsed" FROM access_tokens WHERE token_hash = $1 AND expires_at > $2',
+): Promise<boolean> {
+  const { rowCount } = await database.query({
+    name: 'record-access-token-use',
+    text: `WITH first_use AS (
+             UPDATE access_tokens SET is_used = true
+             WHERE token_hash = $1 AND expires_at > $2 AND NOT is_used)
+           SELECT FROM access_tokens WHERE token_hash = $1 AND expires_at > $2`,
     values: [tokenHash, now],
   });
-  return rows[0];
-}
-
-export async function markAccessTokenUsed(database: Queryable, tokenHash: Buffer): Promise<void> {
-  await database.query({
-    text: 'UPDATE access_tokens SET is_used = true WHERE token_hash = $1',
-    values: [tokenHash],
-  });
+  return rowCount === 1;
 }
 
 /** Returns false, and changes nothing, when the token has been used or revoked. */

@@ -8,10 +8,9 @@ import { createInvalidCodeError } from './codeErrors.js';
 import { computeHmac, hashToken } from './hashing.js';
 import {
   deleteFamily,
-  findAccessToken,
   findRotationSince,
   insertFamily,
-  markAccessTokenUsed,
+  recordAccessTokenUse,
   renewUnusedAccessToken,
   rotateFamily,
   type StoredTokenPair,
@@ -115,10 +114,8 @@ export function createTokenService(
     },
 
     async authenticateToken(accessToken) {
-      const tokenHash = hashToken(accessToken);
-      const storedToken = await findAccessToken(database, tokenHash, clock.now());
-      if (!storedToken) throw createAccessTokenError();
-      if (!storedToken.isUsed) await markAccessTokenUsed(database, tokenHash);
+      const isValid = await recordAccessTokenUse(database, hashToken(accessToken), clock.now());
+      if (!isValid) throw createAccessTokenError();
     },
   };
 }
