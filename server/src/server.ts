@@ -8,6 +8,7 @@ import { createDatabase } from './database/database.js';
 import { assertDatabaseReachable, createPool } from './database/pool.js';
 import { schedulePurge } from './database/purge.js';
 import { startHttpServer, type RunningServer } from './http/httpServer.js';
+import { installMessageClasses } from './http/messageClasses.js';
 import { createSmtpMailer } from './mail/mailer.js';
 
 /** `wrapApp` lets the dev entry mount the app inside another one. */
@@ -19,8 +20,9 @@ export async function startServer(
   await assertDatabaseReachable(config.databaseUrl);
   const pool = createPool(config.databaseUrl, logger);
   const mailer = createSmtpMailer(config);
-  const app = await createApp({ pool, mailer, clock: systemClock, config, logger });
-  const httpServer = await startHttpServer(wrapApp(app), config.port, config.host);
+  const app = wrapApp(await createApp({ pool, mailer, clock: systemClock, config, logger }));
+  const messageClasses = installMessageClasses(app);
+  const httpServer = await startHttpServer(app, config.port, config.host, messageClasses);
   const stopPurge = schedulePurge(createDatabase(pool), systemClock, logger);
   logger.info({ port: httpServer.port }, 'server started');
 

@@ -3,6 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { SECOND_MS } from '../clock.js';
+import type { MessageClasses } from './messageClasses.js';
 import { StartupError } from '../startupError.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15 * SECOND_MS;
@@ -18,9 +19,11 @@ export async function startHttpServer(
   listener: RequestListener,
   port: number,
   host: string | undefined,
+  messageClasses?: MessageClasses,
 ): Promise<RunningServer> {
   const server = createServer(
     {
+      ...messageClasses,
       headersTimeout: 10 * SECOND_MS,
       requestTimeout: 15 * SECOND_MS,
       connectionsCheckingInterval: 5 * SECOND_MS,
