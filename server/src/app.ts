@@ -39,7 +39,7 @@ export async function createApp({
   logger,
 }: AppDependencies): Promise<Express> {
   const database = createDatabase(pool);
-  const codeSender = createCodeSender(database, mailer, clock, config);
+  const codeSender = createCodeSender(database, mailer, clock, config, logger);
   const codeVerifier = createCodeVerifier(database, clock, config);
   const tokenService = createTokenService(database, clock, config);
   const accountService = createAccountService(database, clock, config);

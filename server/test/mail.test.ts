@@ -11,6 +11,7 @@ import {
   type ApiClient,
 } from './support/apiClient.js';
 import { advanceTime, test } from './support/fixtures.js';
+import { dumpTables } from './support/rows.js';
 
 function createSmtpError(responseCode: number) {
   return Object.assign(new Error('Mailbox unavailable'), { responseCode });
@@ -71,6 +72,21 @@ test('case 59: the code of a mail that timed out works after a second one', asyn
   const [[lateMail]] = onMail.mock.calls;
 
   await api.verifyCode(lateMail.code).expect(200);
+});
+
+test('a mail that is accepted after the timeout counts against the limits', async ({
+  api,
+  onMail,
+  databaseUrl,
+}) => {
+  let acceptMail;
+  onMail.mockReturnValueOnce(new Promise((resolve) => (acceptMail = resolve)));
+  await api.requestCode().expect(503);
+
+  acceptMail();
+  await expect.poll(() => dumpTables(databaseUrl)).toHaveProperty('rate_limits');
+
+  await api.requestCode().expect(429);
 });
 
 describe('an SMTP outage', () => {

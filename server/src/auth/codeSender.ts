@@ -1,3 +1,6 @@
+import pTimeout from 'p-timeout';
+import type { Logger } from 'pino';
+
 import { ApiError } from '../apiError.js';
 import type { Clock } from '../clock.js';
 import type { Config } from '../config.js';
@@ -20,6 +23,9 @@ import type { Database } from '../database/database.js';
 import { renderCodeMail } from '../mail/codeMail.js';
 import { isRecipientRejection, type Mailer } from '../mail/mailer.js';
 
+/** Below the app's 10 s timeout, so that the app receives the 503. */
+const MAIL_TIMEOUT_MS = 7000;
+
 /** Reads no account, so neither its responses nor their timing reveal whether one exists. */
 export interface CodeSender {
   sendCode(request: CodeRequest): Promise<void>;
@@ -31,6 +37,7 @@ export function createCodeSender(
   mailer: Mailer,
   clock: Clock,
   config: Config,
+  logger: Logger,
 ): CodeSender {
   const { authSecret } = config;
   const limitPolicy = createLimitPolicy(config);
@@ -78,6 +85,15 @@ export function createCodeSender(
     );
   }
 
+  /** Undoes the refund if `exchange` succeeds after all, so that a slow provider lifts no limit. */
+  async function recordLateMail(request: CodeRequest, exchange: Promise<void>): Promise<void> {
+    const [{ status }] = await Promise.allSettled([exchange]);
+    if (status === 'rejected') return;
+    await database.runTransaction((transaction) =>
+      consumeLimits(transaction, listSendLimits(request)),
+    );
+  }
+
   return {
     async sendCode(request) {
       const code = generateCode();
@@ -85,11 +101,15 @@ export function createCodeSender(
       // Stored first, so that a mailed code works even if this process ends during the exchange.
       await storeCode(request, hashedCode);
 
+      const exchange = mailer.sendMail(renderCodeMail(request.email, code, request.purpose));
       try {
-        await mailer.sendMail(renderCodeMail(request.email, code, request.purpose));
+        await pTimeout(exchange, { milliseconds: MAIL_TIMEOUT_MS });
       } catch (error) {
         if (isRecipientRejection(error)) await recordRejectedRecipient(request, hashedCode);
         else await recordOutage(request);
+        recordLateMail(request, exchange).catch((lateError: unknown) =>
+          logger.error({ error: lateError }, 'late mail not counted'),
+        );
         throw new ApiError('mail_unavailable', 'The mail could not be sent', { cause: error });
       }
       await recordAcceptedMail(request, hashedCode);

@@ -1,14 +1,15 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
-import pTimeout from 'p-timeout';
 
 import type { Config } from '../config.js';
 
-/** Below the app's 10 s timeout, so that the app receives the 503. */
-const SMTP_TIMEOUT_MS = 7000;
+const CONNECT_STEP_TIMEOUT_MS = 7000;
+/** Longer than a request waits, so that a slow provider's answer is still read. */
+const REPLY_TIMEOUT_MS = 20_000;
 
 export type Mail = Pick<SendMailOptions, 'to' | 'subject' | 'text' | 'html' | 'attachments'>;
 
 export interface Mailer {
+  /** Each step of the exchange has a timeout, and the whole has none. */
   sendMail(mail: Mail): Promise<void>;
 }
 
@@ -17,18 +18,15 @@ export function createSmtpMailer(config: Config): Mailer {
     url: config.smtpUrl,
     // Nodemailer lets no parameter of the URL turn this off.
     requireTLS: config.isSmtpTlsRequired,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    dnsTimeout: CONNECT_STEP_TIMEOUT_MS,
+    connectionTimeout: CONNECT_STEP_TIMEOUT_MS,
+    greetingTimeout: CONNECT_STEP_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
 
   return {
     async sendMail(mail) {
-      // The transport's timeouts close the socket, but each covers only one step of the exchange.
-      await pTimeout(transport.sendMail({ ...mail, from: config.mailFrom }), {
-        milliseconds: SMTP_TIMEOUT_MS,
-      });
+      await transport.sendMail({ ...mail, from: config.mailFrom });
     },
   };
 }
