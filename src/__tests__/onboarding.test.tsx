@@ -58,7 +58,7 @@ describe('the questions', () => {
 
     await pressControl('Add glutes');
 
-    expect(readRecords(environment).onboarding.areas).toEqual(['arms', 'glutes']);
+    expect(readRecords(environment).onboarding.areas).toEqual(['glutes', 'arms']);
   });
 
   it('acceptance check 2: blocks Next without an area', async () => {

@@ -5,7 +5,6 @@ import type { Area } from '@/types/catalog';
 
 import type { AnswerValues } from './answerValues';
 import { GoalAreaNotice } from './GoalAreaNotice';
-import { sortAreas } from './sortAreas';
 
 /** `GoalAreaNotice` for the goal and the areas of the surrounding form. */
 export function GoalAreaFormNotice(): ReactElement | null {
@@ -13,7 +12,7 @@ export function GoalAreaFormNotice(): ReactElement | null {
   const [goal, areas] = useWatch({ control, name: ['goal', 'areas'] });
 
   function setAreas(changedAreas: Area[]): void {
-    setValue('areas', sortAreas(changedAreas), { shouldDirty: true });
+    setValue('areas', changedAreas, { shouldDirty: true });
   }
 
   return goal ? <GoalAreaNotice goal={goal} areas={areas} onChange={setAreas} /> : null;

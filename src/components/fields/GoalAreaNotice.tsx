@@ -7,6 +7,8 @@ import { AREA_LABELS, GOAL_LABELS } from '@/text/labels';
 import type { Area } from '@/types/catalog';
 import type { Goal } from '@/types/profile';
 
+import { sortAreas } from './sortAreas';
+
 interface GoalAreaNoticeProps {
   goal: Goal;
   areas: Area[];
@@ -29,7 +31,7 @@ export function GoalAreaNotice({
       <Button
         title={`Add ${areaLabel}`}
         variant="link"
-        onPress={() => onChange([...areas, goal])}
+        onPress={() => onChange(sortAreas([...areas, goal]))}
       />
     </Banner>
   );
