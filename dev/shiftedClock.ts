@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 
+import { addCalendarDays } from '@/engines/calendar/dates';
 import type { Clock } from '@/services/clock/clock';
-import { createDeviceClock, getLocalDate } from '@/services/clock/deviceClock';
+import { createDeviceClock } from '@/services/clock/deviceClock';
 
 import type { SwitchesStore } from './switches';
 
@@ -11,7 +12,7 @@ export function createShiftedClock(switches: SwitchesStore): Clock {
   const getNow = (): Date => addDays(deviceClock.getNow(), switches.getState().dayOffset);
   return {
     getNow,
-    getToday: () => getLocalDate(getNow()),
+    getToday: () => addCalendarDays(deviceClock.getToday(), switches.getState().dayOffset),
     subscribe(listener) {
       const unsubscribeFromClock = deviceClock.subscribe(listener);
       const unsubscribeFromSwitches = switches.subscribe(listener);

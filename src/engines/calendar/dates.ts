@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { formatISO } from 'date-fns/formatISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { CalendarDate, WeekDay } from '@/types/calendar';
@@ -14,11 +13,11 @@ export const WEEK_DAYS: readonly WeekDay[] = [1, 2, 3, 4, 5, 6, 0];
 
 /** Returns local midnight of `date`, for use with date-fns. */
 export function toLocalDate(date: CalendarDate): Date {
-  return parseISO(date);
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
 }
 
 export function toCalendarDate(localDate: Date): CalendarDate {
-  return lightFormat(localDate, 'yyyy-MM-dd');
+  return formatISO(localDate, { representation: 'date' });
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/types/calendar';
 
 import type { Clock } from './clock';
 
+const SECOND_MS = 1000;
 const MINUTE_MS = 60_000;
 
 /** Uses a new formatter on each call, because Hermes caches the time zone of `Date` until restart. */
@@ -34,9 +35,19 @@ function subscribeToMinuteStart(listener: () => void): () => void {
 }
 
 export function createDeviceClock(): Clock {
+  let cached: { second: number; date: CalendarDate } | undefined;
+
+  /** One tap reads the date many times, and a formatter is slow to create. */
+  function getToday(): CalendarDate {
+    const now = new Date();
+    const second = Math.floor(now.getTime() / SECOND_MS);
+    if (cached?.second !== second) cached = { second, date: getLocalDate(now) };
+    return cached.date;
+  }
+
   return {
     getNow: () => new Date(),
-    getToday: () => getLocalDate(new Date()),
+    getToday,
     subscribe(listener) {
       const unsubscribeFromMinutes = subscribeToMinuteStart(listener);
       const unsubscribeFromForeground = subscribeToForeground(listener);
