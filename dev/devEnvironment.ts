@@ -62,6 +62,7 @@ export function createDevEnvironment(): DevEnvironment {
   const services = createDeviceServices(apiUrl, {
     clock,
     billing: createFakeBilling(switches, clock),
+    errorReporter: { reportError: (error) => console.error(error) },
     network: createFakeNetwork(switches),
     recordStore: addStorageFault(createDeviceRecordStore(), switches),
     reminders: createFakeReminders(switches),

@@ -4,7 +4,6 @@ import { createDeviceBackupFileStore } from './backupFileStore/deviceBackupFileS
 import { createUnavailableBilling } from './billing/unavailableBilling';
 import { createDeviceClock } from './clock/deviceClock';
 import { createDeviceCoachAudio } from './coachAudio/deviceCoachAudio';
-import { createSentryErrorReporter } from './errorReporter/sentryErrorReporter';
 import { createDeviceMediaCache } from './mediaCache/deviceMediaCache';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { createDeviceRecordStore } from './recordStore/deviceRecordStore';
@@ -13,10 +12,13 @@ import { createDeviceSecureStore } from './secureStore/deviceSecureStore';
 import type { Services } from './services';
 import { createTokenStore } from './tokenStore/tokenStore';
 
-/** Creates the device adapter of every service that `overrides` does not supply. */
+/**
+ * Creates the device adapter of every service that `overrides` does not supply. The error reporter
+ * comes from the entry, so that only a production bundle contains the Sentry SDK.
+ */
 export function createDeviceServices(
   apiUrl: string | undefined,
-  overrides: Partial<Services> = {},
+  overrides: Partial<Services> & Pick<Services, 'errorReporter'>,
 ): Services {
   const secureStore = overrides.secureStore ?? createDeviceSecureStore();
   const tokenStore = overrides.tokenStore ?? createTokenStore(secureStore);
@@ -27,8 +29,7 @@ export function createDeviceServices(
     billing: overrides.billing ?? createUnavailableBilling(),
     clock: overrides.clock ?? createDeviceClock(),
     coachAudio: overrides.coachAudio ?? createDeviceCoachAudio(),
-    errorReporter:
-      overrides.errorReporter ?? createSentryErrorReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    errorReporter: overrides.errorReporter,
     mediaCache: overrides.mediaCache ?? createDeviceMediaCache(),
     network: overrides.network ?? createDeviceNetwork(),
     recordStore: overrides.recordStore ?? createDeviceRecordStore(),
