@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { CheckInOffer } from '@/components/checkIns/CheckInOffer';
 import { ClassesRow } from '@/components/classes/ClassesRow';
@@ -42,7 +42,9 @@ function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }):
   }
 }
 
-function HomeContent({ planState }: { planState: HomeState }): ReactElement {
+export function HomeScreen(): ReactElement {
+  useRecapPrompt();
+  const planState = useHomeState();
   const ratedWorkout = useJustRatedWorkout();
   const today = useToday();
   const activeDayCount = useRecords((records) => countActiveDays(records, today));
@@ -84,11 +86,4 @@ function HomeContent({ planState }: { planState: HomeState }): ReactElement {
       <HomeShortcuts />
     </Screen>
   );
-}
-
-export function HomeScreen(): ReactElement {
-  useRecapPrompt();
-  // Starting a workout changes the state. Deferring it lets the player's first frame come first.
-  const planState = useDeferredValue(useHomeState());
-  return <HomeContent planState={planState} />;
 }

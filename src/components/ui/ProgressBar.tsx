@@ -42,6 +42,7 @@ export function ProgressBar({
         color={colors[color]}
         unfilledColor={colors[trackColor]}
         animated={!isMotionReduced}
+        useNativeDriver
         animationType="timing"
         animationConfig={{ duration: durationsMs.page, easing: Easing.out(Easing.ease) }}
       />

@@ -110,7 +110,9 @@ export function startMediaSync(runtime: Runtime): () => void {
     media.subscribe((state, previous) => {
       if (state.clearCount !== previous.clearCount) requestPrefetch();
     }),
-    runtime.workoutSession.subscribe(requestPrefetch),
+    runtime.workoutSession.subscribe((state, previous) => {
+      if (state.playingWorkoutId !== previous.playingWorkoutId) requestPrefetch();
+    }),
     runtime.calendar.subscribe(requestPrefetch),
     services.network.subscribe(requestPrefetch),
     services.appearance.subscribe(requestPrefetch),
