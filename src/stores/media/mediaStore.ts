@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clips, Track } from '@/engines/track/composeTrack';
+import type { Timeline } from '@/engines/workout/timeline';
 import type { MediaFile } from '@/services/api/api';
 import type { CachedFile } from '@/services/mediaCache/mediaCache';
 
@@ -28,6 +29,8 @@ export interface MediaStore extends StoreApi<MediaState> {
   abortController: AbortController;
   /** The content of the clips of the script that was read last, by file version. */
   clipContents: ReadonlyMap<string, Uint8Array>;
+  /** The timelines that the pre-fetch built last, by the JSON of their requests. */
+  upcomingTimelines: ReadonlyMap<string, Timeline>;
   /** The track that was composed last, with a key that identifies what it was composed from. */
   composedTrack?: { key: string; clips: Clips; track: Track };
 }
@@ -38,5 +41,6 @@ export function createMediaStore(): MediaStore {
     transfers: new Map(),
     abortController: new AbortController(),
     clipContents: new Map(),
+    upcomingTimelines: new Map(),
   };
 }

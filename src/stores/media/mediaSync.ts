@@ -1,40 +1,17 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { catalog } from '@/catalog/catalog';
-import { findNextDayNumber } from '@/engines/challenges/enrollment';
-import { createDraftRequest, createWorkoutRequest } from '@/engines/script/createRequest';
-import { findResumableWorkout } from '@/engines/workout/openWorkouts';
-import { buildTimeline, type Timeline } from '@/engines/workout/timeline';
-import { getChallengeDraft, getPlanDraft } from '@/engines/workout/workoutDrafts';
+import type { Timeline } from '@/engines/workout/timeline';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
-import { hasPlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 
 import { downloadMedia } from './mediaDownloads';
 import { listClipKeys, listMusicKeys, listVideoKeys } from './mediaKeys';
 import { prepareTrack } from './prepareTrack';
+import { prepareUpcomingTimelines } from './upcomingTimelines';
 
 /** Keeps the work of a pre-fetch away from the launch or the tap that caused it. */
 export const PREFETCH_DELAY_MS = 1000;
-
-/** Returns what Start or Resume would play: the next plan workout, then each challenge's next day. */
-function listUpcomingTimelines(runtime: Runtime): Timeline[] {
-  const records = runtime.records.getState();
-  if (!hasPlan(records)) return [];
-  const { today } = runtime.calendar.getState();
-  const challengeDrafts = records.activeEnrollments.flatMap((enrollment) => {
-    const dayNumber = findNextDayNumber(enrollment, today);
-    return dayNumber ? [getChallengeDraft(records, enrollment, dayNumber, today, catalog)] : [];
-  });
-  return [getPlanDraft(records), ...challengeDrafts].map((draft) => {
-    const workout = findResumableWorkout(records, draft.source, today);
-    const request = workout
-      ? createWorkoutRequest(records, workout)
-      : createDraftRequest(records, draft);
-    return buildTimeline(request, catalog);
-  });
-}
 
 function listUpcomingKeys(
   { records, services }: Runtime,
@@ -74,7 +51,7 @@ function isPlayerOpen({ workoutSession }: Runtime): boolean {
 async function prefetchMedia(runtime: Runtime, signal: AbortSignal): Promise<void> {
   // The player fetches its own media, and saves too often to be followed.
   if (isPlayerOpen(runtime)) return;
-  const timelines = listUpcomingTimelines(runtime);
+  const timelines = prepareUpcomingTimelines(runtime);
   const [nextTimeline] = timelines;
   if (!nextTimeline) return;
   // Composed before the download too, which then replaces any clip that turned out to be damaged.

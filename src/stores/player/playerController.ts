@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { catalog } from '@/catalog/catalog';
 import { createWorkoutRequest } from '@/engines/script/createRequest';
 import type { TimelineRequest } from '@/engines/script/request';
 import { getPreviousItem, isResting } from '@/engines/workout/playbackState';
@@ -10,9 +9,9 @@ import {
   reopenExercise,
   skipExercise,
 } from '@/engines/workout/playerProgress';
-import { buildTimeline } from '@/engines/workout/timeline';
 import { hasReachedCompletion } from '@/engines/workout/workout';
 import { listVideoKeys } from '@/stores/media/mediaKeys';
+import { getTimeline } from '@/stores/media/upcomingTimelines';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { createTrackSession, type TrackSession } from '@/stores/track/trackSession';
@@ -46,7 +45,7 @@ export function createPlayerController(
   title: string,
 ): PlayerController {
   let request = createWorkoutRequest(runtime.records.getState(), initialWorkout);
-  let timeline = buildTimeline(request, catalog);
+  let timeline = getTimeline(runtime, request);
   const session = createTrackSession(runtime, {
     title,
     script: timeline,
@@ -85,7 +84,7 @@ export function createPlayerController(
 
   function setRequest(newRequest: TimelineRequest, positionSeconds?: number): void {
     request = newRequest;
-    timeline = buildTimeline(request, catalog);
+    timeline = getTimeline(runtime, request);
     session.setScript(timeline, positionSeconds);
   }
 
