@@ -4,10 +4,14 @@ import './browser/launchParameters';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { BrowserControls } from './browser/BrowserControls';
 import { DevApp } from './DevApp';
 import { createDevEnvironment, IS_BROWSER } from './devEnvironment';
+
+// Already on for a phone. Without it, the browser lays out and focuses the hidden tabs too.
+enableScreens();
 
 const environment = createDevEnvironment();
 

@@ -1,8 +1,9 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
+import { runWhenIdle } from '@/components/app/runWhenIdle';
 import { readRegionalFormat } from '@/services/regionalFormat/readRegionalFormat';
 import type { Services } from '@/services/services';
 import { setRegionalFormat } from '@/text/formatDate';
@@ -14,6 +15,9 @@ void preventAutoHideAsync();
 setRegionalFormat(readRegionalFormat());
 
 export function App({ services }: { services: Services }): ReactElement {
+  // The router evaluates a screen's modules when it first opens, which would delay that tap.
+  useEffect(() => runWhenIdle(routeContext.keys().map((key) => () => routeContext(key))), []);
+
   return (
     <RuntimeProvider services={services}>
       <ExpoRoot context={routeContext} />

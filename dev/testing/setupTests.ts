@@ -8,6 +8,9 @@ Error.stackTraceLimit = 10;
 // React reads the clock for each component, and the preset's mock function records every call.
 performance.now = Date.now;
 
+// The preset has no idle callbacks. Here the app is idle only when a test says so.
+Object.assign(globalThis, require('./idleCallbacks').idleGlobals);
+
 jest.mock('react-native-reanimated', () => require('./reanimatedMock'));
 // Expo Router's testing library replaces the module above with this one.
 jest.mock('react-native-reanimated/mock', () => require('./reanimatedMock'));

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { columnLayout } from '@/components/ui/Column';
@@ -7,6 +7,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+
+import { runWhenIdle } from './runWhenIdle';
 
 const TABS: { routeName: string; title: string; icon: IconName; selectedIcon: IconName }[] = [
   { routeName: 'index', title: 'Home', icon: 'home-outline', selectedIcon: 'home' },
@@ -20,8 +22,24 @@ const TABS: { routeName: string; title: string; icon: IconName; selectedIcon: Ic
   { routeName: 'settings', title: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
 
+/** Mounts the other tabs while the app is idle, so that a first opening only has to show one. */
+function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
+  useEffect(
+    () =>
+      runWhenIdle(
+        TABS.slice(1).map(
+          ({ routeName }) =>
+            () =>
+              navigation.preload(routeName),
+        ),
+      ),
+    [navigation],
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  usePreloadedTabs(navigation);
   const selectedRouteName = state.routes[state.index]?.name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
@@ -19,9 +19,6 @@ import { CardGrid } from './CardGrid';
 import { openChallenge } from './challengeLinks';
 import { INTENSITY_LABELS } from './challengeText';
 import { useChallengeActions } from './useChallengeActions';
-
-/** As many as a phone shows without scrolling. The rest render right after the first frame. */
-const FIRST_FRAME_CARD_COUNT = 4;
 
 function CatalogCard({ challenge }: { challenge: Challenge }): ReactElement {
   const { cardSurface } = useTheme();
@@ -63,10 +60,8 @@ export function ChallengeCatalog(): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
   const [area, setArea] = useState<Area>();
-  const cardCount = useDeferredValue(catalog.challenges.length, FIRST_FRAME_CARD_COUNT);
-  const challenges = catalog.challenges
-    .filter((challenge) => !area || challenge.area === area)
-    .slice(0, cardCount);
+  const challenges = catalog.challenges.filter((challenge) => !area || challenge.area === area);
+
   return (
     <View style={styles.section}>
       <SectionHeader title={`Find your next ${CHALLENGE_DAY_COUNT} days`} />
