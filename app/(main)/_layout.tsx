@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCodePageRestoration } from '@/components/account/useCodePage';
+import { renderScreenLayout } from '@/components/app/ScreenRecordsProvider';
 import { useReminderTaps } from '@/components/app/useReminderTaps';
 import { useStackOptions } from '@/components/app/useStackOptions';
 
@@ -12,7 +13,7 @@ export default function MainLayout(): ReactElement {
   useReminderTaps();
   useCodePageRestoration();
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={useStackOptions()} screenLayout={renderScreenLayout}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen
         name="player/[workoutId]"

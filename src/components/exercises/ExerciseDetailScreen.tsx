@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -45,8 +45,6 @@ export function ExerciseDetailScreen({
   const isFocused = useIsFocused();
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
   const [isHideSheetOpen, setIsHideSheetOpen] = useState(false);
-  // The progression has up to six pictures and is below the fold, so the screen opens without it.
-  const isAfterFirstFrame = useDeferredValue(true, false);
   const exclusion = getExclusion(exercise, user);
   const removalText = formatRemoval(exclusion);
   const cautionText = formatCautionExclusion(exclusion);
@@ -104,7 +102,7 @@ export function ExerciseDetailScreen({
         onSteppedBack={workoutExercise && goBack}
       />
       <BestAmountRow exercise={exercise} />
-      {isAfterFirstFrame && <ProgressionCard exercise={exercise} />}
+      <ProgressionCard exercise={exercise} />
       {exclusion.removal !== 'hidden' && (
         <Button
           title="Hide from my workouts"

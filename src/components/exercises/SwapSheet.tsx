@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -56,6 +57,7 @@ interface SwapSheetProps {
 /** Returns to the overview after a swap. With no option, it offers to hide the exercise. */
 export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): ReactElement {
   const runtime = useRuntime();
+  const navigation = useNavigation();
   const records = usePlanRecords();
   const options = useMemo(
     () => listSwapOptions(overview.target, exercise, records.plan, getUser(records, overview.date)),
@@ -69,6 +71,8 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
 
   function handleSwap(replacementId: string, scope: SwapScope): void {
     onClose();
+    // Unlike the router's, this call is not queued, so the save does not render the closing screen.
+    navigation.goBack();
     swapExercise(runtime, {
       exerciseId: exercise.id,
       replacementId,
@@ -76,7 +80,6 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
     });
     const { name } = catalog.getExercise(replacementId);
     showToast(`${name} replaces ${exercise.name}`, SCOPE_TEXTS[scope].result);
-    goBack();
   }
 
   if (selected === undefined) {

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { formatCount } from '@/text/format';
 import { formatPastDate } from '@/text/formatDate';
@@ -22,7 +23,6 @@ import type { ExerciseLog } from '@/types/workout';
 import { ChartCard } from './ChartCard';
 import { formatLog } from './progressText';
 import { useExerciseLogs } from './useExerciseLogs';
-import { useFocusedRecords } from './useFocusedRecords';
 
 const LATEST_LOG_COUNT = 10;
 /** Fits the longest word of a name, in points of unscaled text. */
@@ -63,7 +63,7 @@ function ExerciseHistory({ exercise, history, summary }: ExerciseHistoryProps): 
 }
 
 export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): ReactElement {
-  const { history, summary } = useFocusedRecords();
+  const { history, summary } = useRecords((state) => state);
   const exerciseSummary = summary.exercises[exercise.id];
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();

@@ -14,6 +14,7 @@ import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { countActiveDays } from '@/engines/progress/activeDays';
 import { listExerciseTrends } from '@/engines/progress/exerciseTrends';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
+import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { requirePlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
@@ -24,7 +25,6 @@ import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
 import { MonthCalendar } from './MonthCalendar';
 import { TotalsCard } from './TotalsCard';
-import { useFocusedRecords } from './useFocusedRecords';
 import { WeekCard } from './WeekCard';
 
 function Title({ activeDayCount }: { activeDayCount: number }): ReactElement {
@@ -100,7 +100,7 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
 }
 
 export function ProgressScreen(): ReactElement {
-  const records = useFocusedRecords();
+  const records = useRecords((state) => state);
   const { activeDayCount, playedSeconds } = records.summary;
 
   if (activeDayCount > 0 || playedSeconds > 0) {

@@ -2,11 +2,11 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { findWorkoutToRate } from '@/engines/workout/openWorkouts';
-import { useRecords } from '@/hooks/useRecords';
+import { useLatestRecords } from '@/hooks/useRecords';
 
 /** Opens a pending rating whenever the calling screen has the focus. Returns whether one exists. */
 export function useRatingPrompt(): boolean {
-  const isRatingPending = useRecords((records) => findWorkoutToRate(records) !== undefined);
+  const isRatingPending = useLatestRecords((records) => findWorkoutToRate(records) !== undefined);
 
   // A redirect would replace the calling screen, which a link or a reminder then opens on top.
   useFocusEffect(
