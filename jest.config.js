@@ -13,6 +13,20 @@ const TRANSPILED_DIRECTORIES = [
 
 const SHARED_OPTIONS = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts/printProgramme'],
+  // A global is slow to look up in Jest's sandbox. These are the ones that no test replaces.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+    'WeakMap',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -40,8 +54,6 @@ const nodeProject = {
     ...SHARED_OPTIONS.moduleNameMapper,
     '^react-native$': '<rootDir>/dev/testing/reactNativeMock.ts',
   },
-  // A global is slow to look up in Jest's sandbox, and the builder calls Math in its inner loops.
-  sandboxInjectedGlobals: ['Math'],
 };
 
 /** Returns the Jest project that runs the tests of `testMatch` under the preset of `platform`. */

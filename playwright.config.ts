@@ -42,7 +42,8 @@ function listServers(directory: string, { apiPort, previewPort }: BuildPorts): W
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  // The tests wait for playback and between presses, so this suits two cores too.
+  workers: 4,
   forbidOnly: !!process.env.CI,
   timeout: 180_000,
   expect: { timeout: 15_000 },

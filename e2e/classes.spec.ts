@@ -15,7 +15,7 @@ test('a class is chosen, played, rated and counted, and the plan workout is stil
   await expect(page.getByRole('button', { name: /^Just right/ })).toBeVisible({ timeout: 90_000 });
   await pressControl(page, /^Just right/);
 
-  await expect(page.getByText('1 active day')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 active day' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Start/ })).toBeVisible();
 });
 

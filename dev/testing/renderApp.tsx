@@ -3,6 +3,7 @@ import { AppState, BackHandler } from 'react-native';
 
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
 
+import { runIdleCallbacks } from './idleCallbacks';
 import { createTestEnvironment, type TestEnvironment, type TestOptions } from './testEnvironment';
 
 interface RenderOptions extends TestOptions {
@@ -14,6 +15,10 @@ interface RenderOptions extends TestOptions {
 /** Advances the fake timers and lets promises and effects settle. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function becomeIdle() {
+  await act(async () => runIdleCallbacks());
 }
 
 /** Records the listeners that the app adds to `emitter`, for as long as they stay subscribed. */

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, becomeIdle, pressControl, renderApp } from '@dev/testing/renderApp';
 
 describe('navigation', () => {
   it('opens onboarding on first launch', async () => {
@@ -43,6 +43,46 @@ it.each(['/challenges', '/challenge/easy-arms', '/workout?challengeId=wake-up-yo
     expect(screen.getByText('Your subscription has ended')).toBeOnTheScreen();
   },
 );
+
+describe('a hidden tab', () => {
+  const HIDDEN = { includeHiddenElements: true };
+
+  it('is mounted once the app is idle', async () => {
+    await renderApp();
+
+    await becomeIdle();
+
+    expect(screen.getByText('Credits', HIDDEN)).toBeOnTheScreen();
+  });
+
+  async function changeCoachingAboveSettings() {
+    await renderApp({ url: '/settings' });
+    await pressControl('Coach, Full');
+    await pressControl('Brief', 'radio');
+  }
+
+  it('does not render for a save on another screen', async () => {
+    await changeCoachingAboveSettings();
+
+    expect(screen.getByLabelText('Coach, Full', HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('shows that save once the app is idle', async () => {
+    await changeCoachingAboveSettings();
+
+    await becomeIdle();
+
+    expect(screen.getByLabelText('Coach, Brief', HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('shows that save when it gains the focus', async () => {
+    await changeCoachingAboveSettings();
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Coach, Brief')).toBeOnTheScreen();
+  });
+});
 
 /** A workout can be resumed once one of its sets is finished. */
 const FIRST_SET_END_MS = 50_000;
