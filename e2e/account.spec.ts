@@ -4,11 +4,11 @@ import { API_PORT } from './support/addresses';
 import { loseNextResponse } from './support/apiFaults';
 import { openScenario, pressControl, readMailedCode } from './support/fixtures';
 import {
-  completeOnboarding,
   createEmail,
   enterCode,
   openOnboardingStep,
   requestCode,
+  signIn,
 } from './support/onboarding';
 
 async function confirmDeletion(page: Page) {
@@ -24,7 +24,8 @@ async function expectFreshInstall(page: Page) {
 }
 
 test('deleting a new account returns to Welcome', async ({ page }) => {
-  await completeOnboarding(page);
+  await openOnboardingStep(page, 'sign-in');
+  await signIn(page);
   await pressControl(page, 'Settings', 'tab');
   await pressControl(page, /^Delete account/);
   const deletion = page.waitForResponse((response) => response.request().method() === 'DELETE');

@@ -50,7 +50,8 @@ test.describe('in London', () => {
     await expect(page.getByText('23 active days').filter({ visible: true }).first()).toBeVisible();
 
     await pressControl(page, 'Home', 'tab');
-    await pressControl(page, /^Start/);
+    await pressControl(page, /^Short on time/);
+    await pressControl(page, 'Start short workout');
     await page.getByRole('button', { name: /^Just right/ }).click({ timeout: 150_000 });
     await pressControl(page, 'Progress', 'tab');
 

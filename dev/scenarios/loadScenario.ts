@@ -27,7 +27,7 @@ export async function loadScenario(
     storageFault: 'none',
   });
   writeScenarioRecords(name, services.recordStore, services.clock.getToday());
-  if (name === 'first-launch') return;
+  if (SCENARIOS[name].entitlement === 'none') return;
   try {
     await signInTestAccount(environment);
   } catch {

@@ -3,6 +3,7 @@ import { addCalendarDays, DAYS_PER_WEEK } from '@/engines/calendar/dates';
 import { DAY_NUMBERS } from '@/engines/challenges/enrollment';
 import type { RecordStore } from '@/services/recordStore/recordStore';
 import { hideExercise, setCaution, swapExercise } from '@/stores/exercises/preferenceActions';
+import { updateOnboardingDraft } from '@/stores/onboarding/onboardingActions';
 import { startNextProgramme } from '@/stores/plan/planActions';
 import type { CalendarDate } from '@/types/calendar';
 import { AREAS, CAUTIONS, type Area } from '@/types/catalog';
@@ -45,6 +46,11 @@ function joinTwoChallenges(simulation: Simulation, today: CalendarDate): void {
   const tickedDays = [1, 2, 3, 4, 6, 7, 8, 9, 10];
   joinAndTick(simulation, getChallengeId('glutes'), addCalendarDays(today, -10), tickedDays);
   joinAndTick(simulation, getChallengeId('posture'), addCalendarDays(today, -2), [1, 2]);
+}
+
+function simulateAnswers({ runtime }: Simulation): void {
+  const safetyAcknowledgedAt = runtime.services.clock.getNow().toISOString();
+  updateOnboardingDraft(runtime, { ...ANSWERS, safetyAcknowledgedAt, step: 'preview' });
 }
 
 function simulateSixWeeks(simulation: Simulation, today: CalendarDate): void {
@@ -142,6 +148,7 @@ interface Scenario {
 
 export const SCENARIOS = {
   'first-launch': { entitlement: 'none' },
+  'questions-answered': { entitlement: 'none', simulate: simulateAnswers },
   subscribed: {
     entitlement: 'active',
     simulate: (simulation, today) => startPlan(simulation, ANSWERS, today),

@@ -52,13 +52,22 @@ export async function relaunchApp(environment: TestEnvironment, url?: string) {
   await renderApp({ environment, url });
 }
 
+/** Every control has a label. `getByRole` computes the name of each control, which is far slower. */
+function getControl(name: string | RegExp, role: string) {
+  const controls = screen
+    .getAllByLabelText(name)
+    .filter(({ props }) => (props.role ?? props.accessibilityRole) === role);
+  if (controls.length === 1) return controls[0];
+  throw new Error(`expected one ${role} named ${name}, found ${controls.length}`);
+}
+
 export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
+  return getControl(name, 'button');
 }
 
 /** Presses the control that a user would find by this name. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(getControl(name, role));
   await advanceTime();
 }
 

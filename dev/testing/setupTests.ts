@@ -5,8 +5,9 @@ process.env.EXPO_OS = Platform.OS;
 
 // React captures a stack for each element, and Jest raises Node's limit of 10 frames to 100.
 Error.stackTraceLimit = 10;
-// React reads the clock for each component, and the preset's mock function records every call.
-performance.now = Date.now;
+// React reads this clock for each component, and the preset's mock function records every call.
+// While it stands still, React also stops capturing stacks after 10,000 elements.
+performance.now = () => 0;
 
 // The preset has no idle callbacks. Here the app is idle only when a test says so.
 Object.assign(globalThis, require('./idleCallbacks').idleGlobals);

@@ -12,7 +12,7 @@ interface OpenOptions {
 }
 
 /**
- * Opens the preview on a scenario. Every scenario but `first-launch` is signed in. The network is
+ * Opens the preview on a scenario. Every scenario with a plan is signed in. The network is
  * reported as cellular, so that only the tests that ask for Wi-Fi spend time on pre-fetching.
  */
 export async function openScenario(

@@ -32,18 +32,24 @@ const STEP_ACTIONS: Partial<Record<OnboardingStep, (page: Page) => Promise<void>
   paywall: (page) => pressControl(page, 'Start free trial'),
 };
 
-/** Opens a fresh install, and completes every page before `targetStep`. */
+/** Completes the pages from `firstStep`, which is open, up to the one before `targetStep`. */
+async function completeSteps(page: Page, firstStep: OnboardingStep, targetStep: OnboardingStep) {
+  const targetIndex = ONBOARDING_STEPS.indexOf(targetStep);
+  for (let index = ONBOARDING_STEPS.indexOf(firstStep); index < targetIndex; index++) {
+    await STEP_ACTIONS[ONBOARDING_STEPS[index]]?.(page);
+    await page.waitForURL(`**/onboarding/${ONBOARDING_STEPS[index + 1]}`);
+  }
+}
+
+/** Opens `targetStep` of a new user. For the pages after the questions, the answers are stored. */
 export async function openOnboardingStep(
   page: Page,
   targetStep: OnboardingStep,
   switches?: Partial<Switches>,
 ) {
-  await openScenario(page, 'first-launch', { switches });
-  const targetIndex = ONBOARDING_STEPS.indexOf(targetStep);
-  for (const [stepIndex, step] of ONBOARDING_STEPS.slice(0, targetIndex).entries()) {
-    await STEP_ACTIONS[step]?.(page);
-    await page.waitForURL(`**/onboarding/${ONBOARDING_STEPS[stepIndex + 1]}`);
-  }
+  const isAnswered = ONBOARDING_STEPS.indexOf(targetStep) >= ONBOARDING_STEPS.indexOf('preview');
+  await openScenario(page, isAnswered ? 'questions-answered' : 'first-launch', { switches });
+  await completeSteps(page, isAnswered ? 'preview' : 'welcome', targetStep);
 }
 
 export async function requestCode(page: Page, email: string) {
@@ -56,16 +62,21 @@ export async function enterCode(page: Page, code: string, submitName = 'Sign in'
   await pressControl(page, submitName);
 }
 
-/**
- * Goes from Welcome to Home as a new user: glutes and thighs, returning, three 10-minute workouts a
- * week, on a trial, signed in with the code from the received mail. Returns the e-mail address.
- */
-export async function completeOnboarding(page: Page, switches?: Partial<Switches>) {
+/** Signs in on onboarding's last page, with the code from the received mail. */
+export async function signIn(page: Page) {
   const email = createEmail();
-  await openOnboardingStep(page, 'sign-in', switches);
   await requestCode(page, email);
   await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
   await enterCode(page, await readMailedCode(page, email));
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-  return email;
+}
+
+/**
+ * Goes through every page from Welcome to Home: glutes and thighs, returning, three 10-minute
+ * workouts a week, on a trial.
+ */
+export async function completeOnboarding(page: Page, switches?: Partial<Switches>) {
+  await openScenario(page, 'first-launch', { switches });
+  await completeSteps(page, 'welcome', 'sign-in');
+  await signIn(page);
 }
