@@ -50,7 +50,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
-    { name: 'accessibility', testMatch: '*.audit.ts' },
+    { name: 'audits', testMatch: '*.audit.ts' },
     { name: 'screenshots', testMatch: '*.capture.ts' },
     { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.benchmark.ts', workers: 1 },
   ],

@@ -9,20 +9,26 @@ import {
   listWorkSegments,
 } from '@dev/testing/scriptFixtures';
 
+const timelinesByKey = new Map();
+
+/** Several tests read each timeline, so it is built once. */
+function getTimeline(exerciseId, amount, { voice, mode = 'full' }) {
+  const key = [exerciseId, amount, voice, mode].join();
+  if (!timelinesByKey.has(key)) {
+    const exercises = [createExercise(exerciseId, amount, 2)];
+    timelinesByKey.set(key, buildTestTimeline(exercises, { voice, mode }));
+  }
+  return timelinesByKey.get(key);
+}
+
 /** Returns "<exercise id> <amount>" for each amount of each exercise whose timeline has the fault. */
-function listFaults(exercises, overrides, hasFault) {
+function listFaults(exercises, settings, hasFault) {
   return exercises.flatMap((exercise) =>
     Array.from(
       { length: exercise.maxAmount - exercise.minAmount + 1 },
       (_, index) => exercise.minAmount + index,
     )
-      .filter((amount) =>
-        hasFault(
-          buildTestTimeline([createExercise(exercise.id, amount, 2)], overrides),
-          exercise,
-          amount,
-        ),
-      )
+      .filter((amount) => hasFault(getTimeline(exercise.id, amount, settings), exercise, amount))
       .map((amount) => `${exercise.id} ${amount}`),
   );
 }
