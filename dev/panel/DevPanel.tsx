@@ -96,7 +96,7 @@ export function DevPanel({ environment, onSelectScenario, onClose }: DevPanelPro
         onSelect={onSelectScenario}
       />
       <OptionGroup
-        title={`Add days to ${formatDate(today, 'shortWeekdayDayMonth')}`}
+        title={`Add days to ${formatDate(today, 'weekdayDayMonth')}`}
         options={[...DAY_STEPS, 'reset' as const]}
         onSelect={(step) =>
           switches.setState({ dayOffset: step === 'reset' ? 0 : values.dayOffset + step })

@@ -12,7 +12,6 @@ const DATE_PATTERNS = {
   dayMonth: 'd MMMM',
   shortDayMonth: 'd MMM',
   weekdayDayMonth: 'EEEE d MMMM',
-  shortWeekdayDayMonth: 'EEE d MMMM',
   dayMonthYear: 'd MMMM yyyy',
   shortDayMonthYear: 'd MMM yyyy',
   monthYear: 'MMMM yyyy',
@@ -28,7 +27,6 @@ const MONTH_FIRST_PATTERNS: Record<DatePattern, string> = {
   dayMonth: 'MMMM d',
   shortDayMonth: 'MMM d',
   weekdayDayMonth: 'EEEE, MMMM d',
-  shortWeekdayDayMonth: 'EEE, MMMM d',
   dayMonthYear: 'MMMM d, yyyy',
   shortDayMonthYear: 'MMM d, yyyy',
 };

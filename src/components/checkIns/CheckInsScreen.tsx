@@ -17,7 +17,7 @@ import { formatPastDate } from '@/text/formatDate';
 import type { CheckIn } from '@/types/checkIns';
 
 import { CheckInChart } from './CheckInChart';
-import { CheckInRow } from './CheckInOffer';
+import { CheckInRow } from './CheckInRow';
 import { formatHoldName } from './checkInText';
 import { DeleteCheckInSheet } from './DeleteCheckInSheet';
 import { useCheckInResults, useOpenCheckIn } from './useCheckIns';

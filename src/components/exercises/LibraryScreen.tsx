@@ -18,6 +18,9 @@ import type { Area } from '@/types/catalog';
 import { LibraryEmptyState } from './LibraryEmptyState';
 import { LibraryRow } from './LibraryRow';
 
+/** The rows that a phone shows without scrolling. */
+const INITIAL_ROW_COUNT = 8;
+
 export function LibraryScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [area, setArea] = useState<Area>();
@@ -51,6 +54,7 @@ export function LibraryScreen(): ReactElement {
           data={exercises}
           keyExtractor={(exercise) => exercise.id}
           renderItem={({ item }) => <LibraryRow exercise={item} />}
+          initialNumToRender={INITIAL_ROW_COUNT}
           windowSize={LIST_WINDOW_SIZE}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ExerciseThumbnail } from '@/components/ui/ExerciseThumbnail';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import {
+  formatRowLabel,
+  PictureRowContent,
+  type PictureRowContentProps,
+} from '@/components/ui/PictureRowContent';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles, spacing } from '@/theme';
 
 const PICTURE_WIDTH = 72;
 
-interface OfferRowProps {
-  exerciseId: string;
-  title: string;
-  description: string;
+interface OfferRowProps extends Pick<
+  PictureRowContentProps,
+  'exerciseId' | 'title' | 'description'
+> {
   onPress: () => void;
   declineLabel: string;
   onDecline: () => void;
@@ -20,24 +23,16 @@ interface OfferRowProps {
 
 /** Something optional: the row starts it, and the cross removes the offer. */
 export function OfferRow({
-  exerciseId,
-  title,
-  description,
   onPress,
   declineLabel,
   onDecline,
+  ...content
 }: OfferRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Touchable label={`${title}, ${description}`} onPress={onPress} style={styles.row}>
-        <ExerciseThumbnail exerciseId={exerciseId} width={PICTURE_WIDTH} />
-        <View style={styles.texts}>
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {description}
-          </Text>
-        </View>
+      <Touchable label={formatRowLabel(content)} onPress={onPress} style={styles.row}>
+        <PictureRowContent {...content} pictureWidth={PICTURE_WIDTH} />
       </Touchable>
       <IconButton icon="close" label={declineLabel} variant="plain" onPress={onDecline} />
     </View>
@@ -46,13 +41,5 @@ export function OfferRow({
 
 const useStyles = createThemedStyles(({ cardSurface }) => ({
   card: { ...cardSurface, flexDirection: 'row', alignItems: 'center' },
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.xs,
-    paddingRight: 0,
-  },
-  texts: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row', padding: spacing.xs, paddingRight: 0 },
 }));

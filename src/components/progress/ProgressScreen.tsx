@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckInCard } from '@/components/checkIns/CheckInCard';
-import { CheckInRow } from '@/components/checkIns/CheckInOffer';
+import { CheckInRow } from '@/components/checkIns/CheckInRow';
 import { ProgrammeCard } from '@/components/programme/ProgrammeCard';
 import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CheckInCard } from '@/components/checkIns/CheckInCard';
-import { CheckInRow } from '@/components/checkIns/CheckInOffer';
+import { CheckInRow } from '@/components/checkIns/CheckInRow';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Screen } from '@/components/ui/Screen';
