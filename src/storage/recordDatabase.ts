@@ -20,7 +20,7 @@ export interface RecordDatabase {
   /** Returns the records of `RECORD_TABLE` that are stored and readable. */
   loadRecords(): RecordChanges;
   getWeek(date: CalendarDate): HistoryWeek;
-  listWeekStarts(): CalendarDate[];
+  listWeekStarts(): readonly CalendarDate[];
   /** Adds `changes` to the next commit. An empty week is removed. */
   stage(changes: RecordChanges): void;
   /** Writes everything staged atomically. Returns false when the write fails. */
@@ -37,6 +37,8 @@ export function openRecordDatabase(
 ): RecordDatabase {
   const store = createTransactionalStore(recordStore);
   const weeksByStart = new Map<CalendarDate, HistoryWeek>();
+  /** Cached, because Home's selectors read it at every save. Undefined once it may be outdated. */
+  let weekStarts: readonly CalendarDate[] | undefined;
 
   function readRecord<Data>(
     key: string,
@@ -49,6 +51,7 @@ export function openRecordDatabase(
     if (data === undefined) {
       store.stage(`${UNREADABLE_KEY_PREFIX}${key}/${nanoid()}`, rawValue);
       store.stage(key, null);
+      weekStarts = undefined;
       onUnreadable(key);
     }
     return data;
@@ -79,18 +82,21 @@ export function openRecordDatabase(
     return week;
   }
 
-  function listWeekStarts(): CalendarDate[] {
-    return store
+  function listWeekStarts(): readonly CalendarDate[] {
+    weekStarts ??= store
       .listKeys()
       .filter((key) => key.startsWith(WEEK_KEY_PREFIX))
       .map((key) => key.slice(WEEK_KEY_PREFIX.length))
       .sort();
+    return weekStarts;
   }
 
   function stage({ weeks = [], ...records }: RecordChanges): void {
     for (const [key, data] of Object.entries(records)) stageRecord(key, data);
     for (const week of weeks) {
-      stageRecord(WEEK_KEY_PREFIX + week.weekStart, isWeekEmpty(week) ? undefined : week);
+      const isStored = !isWeekEmpty(week);
+      stageRecord(WEEK_KEY_PREFIX + week.weekStart, isStored ? week : undefined);
+      if (weekStarts?.includes(week.weekStart) !== isStored) weekStarts = undefined;
       weeksByStart.set(week.weekStart, week);
     }
   }

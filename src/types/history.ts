@@ -32,7 +32,7 @@ export interface History {
   /** Returns the week that contains `date`; it is empty when nothing is stored for it. */
   getWeek(date: CalendarDate): HistoryWeek;
   /** Returns the Monday of every stored week, oldest first, without loading the weeks. */
-  listWeekStarts(): CalendarDate[];
+  listWeekStarts(): readonly CalendarDate[];
 }
 
 /** Counts the workouts in which at least one set of the exercise was finished. */
