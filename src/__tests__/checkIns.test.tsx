@@ -151,3 +151,11 @@ test('the last check-in is taken from the recap, which then shows the gain', asy
   expect(screen).toHavePathname('/recap');
   expect(screen.getByText('Up 13 sec')).toBeOnTheScreen();
 });
+
+test("a later programme's opening check-in is not called her first", async () => {
+  await renderApp({ scenario: 'programme-finished' });
+
+  await pressControl('Start your next programme');
+
+  expect(screen.getByText('Your starting check-in')).toBeOnTheScreen();
+});

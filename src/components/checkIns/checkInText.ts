@@ -22,13 +22,15 @@ export function formatTrend(trend: Trend): string {
     : `Up from ${formatCount(seconds, 'second')} ${milestoneText}.`;
 }
 
-export function formatOffer({ milestone, hold, isHoldChanged }: OpenCheckIn): {
-  title: string;
-  description: string;
-} {
-  const isFirst = milestone.weekNumber === 0;
+function formatOfferTitle({ milestone, hasAnyResult }: OpenCheckIn): string {
+  if (milestone.weekNumber > 0) return `Week ${milestone.weekNumber} check-in`;
+  return hasAnyResult ? 'Your starting check-in' : 'Your first check-in';
+}
+
+export function formatOffer(checkIn: OpenCheckIn): { title: string; description: string } {
+  const { hold, isHoldChanged } = checkIn;
   return {
-    title: isFirst ? 'Your first check-in' : `Week ${milestone.weekNumber} check-in`,
+    title: formatOfferTitle(checkIn),
     description: isHoldChanged
       ? `${hold.name}: a new hold, as you leave out the last one`
       : `${hold.name}, timed`,

@@ -14,6 +14,8 @@ export interface OpenCheckIn {
   result?: CheckIn;
   /** Whether the programme's earlier hold is excluded, so that this one starts a new series. */
   isHoldChanged: boolean;
+  /** Whether she has a result in any programme. */
+  hasAnyResult: boolean;
 }
 
 function findLatestResult(results: readonly CheckIn[], planId: string): CheckIn | undefined {
@@ -34,6 +36,7 @@ export function findOpenCheckIn(
     hold,
     result: results.find((result) => isSameMilestone(result, milestone)),
     isHoldChanged: latest !== undefined && latest.exerciseId !== hold.id,
+    hasAnyResult: results.length > 0,
   };
 }
 
