@@ -117,10 +117,9 @@ export const settingsStates: ScreenState[] = [
   {
     name: 'settings-render-error',
     async open(page) {
-      await openScenario(page, 'lapsed', { path: '/settings' });
       // The paywall formats a price with this method while it renders.
-      await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
-      await pressControl(page, 'Home', 'tab');
+      await page.addInitScript(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
+      await openScenario(page, 'lapsed');
       await expectText(page, 'Something went wrong');
     },
   },
