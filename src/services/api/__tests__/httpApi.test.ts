@@ -190,7 +190,7 @@ describe('token refresh', () => {
 describe('account deletion', () => {
   it('case 21: succeeds on a retry after the response was lost', async () => {
     const { api, tokenStore } = await startServer({ '/account': [dropConnection, replyWith(204)] });
-    await api.deleteAccount().catch(() => undefined);
+    await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
 
     await api.deleteAccount();
 
