@@ -24,17 +24,10 @@ const TABS: { routeName: string; title: string; icon: IconName; selectedIcon: Ic
 
 /** Mounts the other tabs while the app is idle, so that a first opening only has to show one. */
 function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): void {
-  useEffect(
-    () =>
-      runWhenIdle(
-        TABS.slice(1).map(
-          ({ routeName }) =>
-            () =>
-              navigation.preload(routeName),
-        ),
-      ),
-    [navigation],
-  );
+  useEffect(() => {
+    const otherRouteNames = TABS.slice(1).map((tab) => tab.routeName);
+    return runWhenIdle(otherRouteNames.map((name) => () => navigation.preload(name)));
+  }, [navigation]);
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -63,8 +63,8 @@ function ExerciseHistory({ exercise, history, summary }: ExerciseHistoryProps): 
 }
 
 export function ExerciseProgressScreen({ exercise }: { exercise: Exercise }): ReactElement {
-  const { history, summary } = useRecords((state) => state);
-  const exerciseSummary = summary.exercises[exercise.id];
+  const history = useRecords((records) => records.history);
+  const exerciseSummary = useRecords((records) => records.summary.exercises[exercise.id]);
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columnWidth = Math.min(width, sizes.maxContentWidth) - 2 * sizes.gutter;
