@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -16,10 +16,11 @@ const DAY_SIZE = 34;
 interface DayProps extends CalendarDay {
   joinsPrevious: boolean;
   joinsNext: boolean;
-  onPress: () => void;
+  onPress: (date: CalendarDate) => void;
 }
 
-function Day({
+/** Memoized, because the month is listed again at every checkpoint of a workout. */
+const Day = memo(function Day({
   date,
   isActive,
   isPartlyDone,
@@ -40,7 +41,7 @@ function Day({
     <Touchable
       label={label.filter(Boolean).join(', ')}
       disabled={date > today}
-      onPress={onPress}
+      onPress={() => onPress(date)}
       style={[styles.column, styles.target]}
     >
       {joinsPrevious && <View style={[styles.band, styles.bandStart]} />}
@@ -57,7 +58,7 @@ function Day({
       {isPartlyDone && <View style={styles.dot} />}
     </Touchable>
   );
-}
+});
 
 interface CalendarWeekProps {
   days: CalendarDay[];
@@ -76,7 +77,7 @@ export function CalendarWeek({ days, onDayPress }: CalendarWeekProps): ReactElem
             {...day}
             joinsPrevious={day.isActive && days[dayIndex - 1]?.isActive === true}
             joinsNext={day.isActive && days[dayIndex + 1]?.isActive === true}
-            onPress={() => onDayPress(day.date)}
+            onPress={onDayPress}
           />
         ) : (
           <View key={day.date} style={styles.column} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -41,7 +41,8 @@ function Sparkline({ amounts }: { amounts: number[] }): ReactElement {
   );
 }
 
-export function ExerciseTrendRow({ trend }: { trend: ExerciseTrend }): ReactElement {
+/** Memoized, so that a finished exercise renders only its own row. */
+export const ExerciseTrendRow = memo(function ExerciseTrendRow(trend: ExerciseTrend): ReactElement {
   const exercise = catalog.getExercise(trend.exerciseId);
   const { width, fontScale } = useWindowDimensions();
   const hasPicture = width / fontScale >= MIN_WIDTH_WITH_PICTURE;
@@ -59,7 +60,7 @@ export function ExerciseTrendRow({ trend }: { trend: ExerciseTrend }): ReactElem
       onPress={() => router.navigate(`/exercise-progress/${exercise.id}`)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

@@ -14,10 +14,8 @@ import { VirtualizedListCard } from '@/components/ui/VirtualizedListCard';
 import { countActiveDays } from '@/engines/progress/activeDays';
 import { listExerciseTrends } from '@/engines/progress/exerciseTrends';
 import { countWeekStreak } from '@/engines/progress/weekStreak';
-import { useRecords } from '@/hooks/useRecords';
+import { usePlanRecords, useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { requirePlan } from '@/stores/plan/planSelectors';
-import type { RecordsState } from '@/stores/records/recordsStore';
 import { formatInteger } from '@/text/format';
 import { spacing } from '@/theme';
 
@@ -45,15 +43,17 @@ function Title({ activeDayCount }: { activeDayCount: number }): ReactElement {
   );
 }
 
-function ProgressList({ records }: { records: RecordsState }): ReactElement {
+function ProgressList(): ReactElement {
   const today = useToday();
-  const { history, plan, summary } = requirePlan(records);
+  const { plan } = usePlanRecords();
+  const history = useRecords((records) => records.history);
+  const summary = useRecords((records) => records.summary);
   const trends = listExerciseTrends(summary.exercises);
   const isWide = useIsWide();
 
   const header = (
     <>
-      <Title activeDayCount={countActiveDays(records, today)} />
+      <Title activeDayCount={countActiveDays({ history, summary }, today)} />
       <Columns
         first={
           <>
@@ -66,7 +66,7 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
             />
             <TotalsCard
               summary={summary}
-              weekStreak={countWeekStreak(records, plan, today)}
+              weekStreak={countWeekStreak({ history, summary }, plan, today)}
               currentWeek={history.getWeek(today)}
             />
             {isWide && <CheckInCard />}
@@ -94,18 +94,17 @@ function ProgressList({ records }: { records: RecordsState }): ReactElement {
       hasColumns
       items={trends}
       getKey={(trend) => trend.exerciseId}
-      renderRow={(trend) => <ExerciseTrendRow trend={trend} />}
+      renderRow={(trend) => <ExerciseTrendRow {...trend} />}
     />
   );
 }
 
 export function ProgressScreen(): ReactElement {
-  const records = useRecords((state) => state);
-  const { activeDayCount, playedSeconds } = records.summary;
+  const hasActivity = useRecords(
+    ({ summary }) => summary.activeDayCount > 0 || summary.playedSeconds > 0,
+  );
 
-  if (activeDayCount > 0 || playedSeconds > 0) {
-    return <Screen list={<ProgressList records={records} />} />;
-  }
+  if (hasActivity) return <Screen list={<ProgressList />} />;
   return (
     <Screen title="Progress">
       <CheckInCard />
