@@ -31,7 +31,10 @@ export function WeekDaysField(): ReactElement {
   });
 
   function toggleWeekDay(toggledDay: WeekDay): void {
-    field.onChange(WEEK_DAYS.filter((day) => field.value.includes(day) !== (day === toggledDay)));
+    const selectedDays = field.value.includes(toggledDay)
+      ? field.value.filter((day) => day !== toggledDay)
+      : WEEK_DAYS.filter((day) => day === toggledDay || field.value.includes(day));
+    field.onChange(selectedDays);
   }
 
   return (
