@@ -3,7 +3,7 @@ import { isAllowed, isKnown, type User } from '@/engines/training/user';
 import type { Plan } from '@/types/plan';
 
 import { getPlanUser, planNextWorkout } from './planNextWorkout';
-import { selectTarget } from './target';
+import { findTarget, selectInitialTarget, selectTarget } from './target';
 
 export interface PlanState {
   plan: Plan;
@@ -19,9 +19,17 @@ function getExclusionKey({ preferences }: User): string {
   return [...preferences.cautions, ...preferences.hiddenExerciseIds].join();
 }
 
-/** A target that she has learned stays for as long as it is allowed. */
-function reselectTarget({ plan, user }: PlanState): Plan {
-  const target = user.catalog.findExercise(plan.targetExerciseId ?? '');
+/**
+ * The programme's initial target returns when its exclusion ends. Otherwise, a target that she has
+ * learned stays for as long as it is allowed.
+ */
+function reselectTarget(before: PlanState, { plan, user }: PlanState): Plan {
+  const initialTarget = selectInitialTarget(plan, user);
+  if (initialTarget && !isAllowed(initialTarget, before.user.preferences)) {
+    return { ...plan, targetExerciseId: initialTarget.id };
+  }
+
+  const target = findTarget(plan, user.catalog);
   if (target && isAllowed(target, user.preferences) && isKnown(target, user)) return plan;
   return { ...plan, targetExerciseId: selectTarget(plan.startDifficulty, user)?.id };
 }
@@ -39,7 +47,7 @@ function canPlayNextWorkout({ plan, user }: PlanState): boolean {
  */
 export function refreshPlan(before: PlanState, after: PlanState): Plan {
   const hasNewExclusions = getExclusionKey(before.user) !== getExclusionKey(after.user);
-  const plan = hasNewExclusions ? reselectTarget(after) : after.plan;
+  const plan = hasNewExclusions ? reselectTarget(before, after) : after.plan;
 
   const previousInputs = listInputs(before);
   const hasNewInputs = listInputs(after).some((input, index) => input !== previousInputs[index]);

@@ -67,3 +67,14 @@ export function selectTarget(startDifficulty: number, user: User): Exercise | un
     targets[0]
   );
 }
+
+/** Returns the target for her current exclusions, as if `programme` had taught her nothing yet. */
+export function selectInitialTarget(
+  { startDifficulty, learnedExerciseIds }: Programme,
+  user: User,
+): Exercise | undefined {
+  const points = Object.fromEntries(
+    Object.entries(user.training.points).filter(([id]) => !learnedExerciseIds.includes(id)),
+  );
+  return selectTarget(startDifficulty, { ...user, training: { ...user.training, points } });
+}
