@@ -1,8 +1,9 @@
-import { LEVEL_DIFFICULTY } from '@/engines/training/user';
+import { LEVEL_DIFFICULTY, type User } from '@/engines/training/user';
 import type { Plan } from '@/types/plan';
-import type { PlanAnswers, Profile } from '@/types/profile';
+import type { Level, PlanAnswers, Profile } from '@/types/profile';
 import type { PlanRecords } from '@/types/records';
 
+import { getTargetPath } from './path';
 import { isProgrammeFinished } from './position';
 
 /** An absent property keeps its value. `sessionsPerWeek` follows from `weekDays`. */
@@ -26,8 +27,13 @@ export function needsNewProgramme(before: PlanAnswers, after: PlanAnswers): bool
   );
 }
 
-/** A finished programme raises the next one's difficulty; another level starts from its own. */
-export function getStartDifficulty({ profile, plan }: PlanRecords, { level }: Profile): number {
-  if (level !== profile.level) return LEVEL_DIFFICULTY[level];
-  return plan.startDifficulty + (isProgrammeFinished(plan, profile) ? 1 : 0);
+/**
+ * Returns the next programme's difficulty. Finishing `plan` raises it, unless she has missed its
+ * target. Another `level` than that of `user` starts from its own.
+ */
+export function getStartDifficulty(plan: Plan, user: User, level: Level): number {
+  if (level !== user.answers.level) return LEVEL_DIFFICULTY[level];
+  const isTargetMissed = getTargetPath(plan, user)?.isReached === false;
+  const isRaised = isProgrammeFinished(plan, user.answers) && !isTargetMissed;
+  return plan.startDifficulty + (isRaised ? 1 : 0);
 }

@@ -24,7 +24,7 @@ function createNextPlan(runtime: Runtime, profile: Profile, weekDays: Plan['week
       profileId: profile.id,
       startDate: today,
       weekDays,
-      startDifficulty: getStartDifficulty(records, profile),
+      startDifficulty: getStartDifficulty(records.plan, getUser(records, today), profile.level),
       previousWorkout: records.plan.previousWorkout,
     },
     getUser({ ...records, profile }, today),

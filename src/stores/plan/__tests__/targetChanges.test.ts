@@ -1,6 +1,9 @@
 import { hideExercise, restoreExercises, setCaution } from '@/stores/exercises/preferenceActions';
+import { rateWorkout } from '@/stores/workout/ratingActions';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { createPlanRuntime, completeWorkout } from '@dev/testing/workoutHelpers';
+
+import { startNextProgramme } from '../planActions';
 
 function getTargetId(runtime) {
   return runtime.records.getState().plan.targetExerciseId;
@@ -40,5 +43,21 @@ describe('after an exclusion ends', () => {
     restoreExercises(runtime, ['leg-pull-front']);
 
     expect(getTargetId(runtime)).toBe('roll-up');
+  });
+});
+
+describe('the next programme', () => {
+  it('leads to the same target when she has not reached it', () => {
+    const { runtime } = createPlanRuntime({ goal: 'belly', areas: ['belly'], level: 'new' });
+    for (let index = 0; index < 30; index++) {
+      rateWorkout(runtime, completeWorkout(runtime).id, 'tooHard');
+    }
+
+    startNextProgramme(runtime);
+
+    expect(runtime.records.getState().plan).toMatchObject({
+      completedWorkoutCount: 0,
+      targetExerciseId: 'roll-up',
+    });
   });
 });
