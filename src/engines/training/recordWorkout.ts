@@ -9,7 +9,8 @@ export const FINISHED_POINTS = 1;
 export type PlayedWorkout = Pick<
   Workout,
   'id' | 'source' | 'status' | 'exercises' | 'finishedExerciseIds' | 'rating'
->;
+> &
+  Partial<Pick<Workout, 'isRatingPending'>>;
 
 /** Returns the finished exercises of `workout` that `training` does not know yet. */
 export function listLearnedIds(training: TrainingState, workout: PlayedWorkout): string[] {
@@ -37,13 +38,14 @@ export function recordWorkout(training: TrainingState, workout: PlayedWorkout): 
   for (const exerciseId of workout.finishedExerciseIds) {
     points[exerciseId] = (points[exerciseId] ?? 0) + FINISHED_POINTS;
   }
-  if (workout.status !== 'completed') return { ...training, points };
-
-  const playedLightCount = workout.source.kind === 'plan' ? 1 : 0;
+  const isCompleted = workout.status === 'completed';
+  // A rating steers the next workout through `recentWorkouts`, also that of a skipped workout.
+  const isRecent = isCompleted || workout.rating !== undefined || workout.isRatingPending;
+  const playedLightCount = isCompleted && workout.source.kind === 'plan' ? 1 : 0;
   return {
     ...training,
     points,
-    recentWorkouts: addRecentWorkout(training, workout),
+    recentWorkouts: isRecent ? addRecentWorkout(training, workout) : training.recentWorkouts,
     lightWorkoutCount: Math.max(0, training.lightWorkoutCount - playedLightCount),
   };
 }
