@@ -30,6 +30,16 @@ export function createPlan(options: PlanOptions, user: User): Plan {
   return { ...programme, nextWorkout: planNextWorkout(programme, user) };
 }
 
+/** Adds the exercises that she first finished in `workout`. `training` is the state from before it. */
+export function addLearnedExercises(
+  plan: Plan,
+  workout: PlayedWorkout,
+  training: TrainingState,
+): Plan {
+  const learnedExerciseIds = [...plan.learnedExerciseIds, ...listLearnedIds(training, workout)];
+  return { ...plan, learnedExerciseIds };
+}
+
 /**
  * Counts the completed `workout`. `training` is the state from before it. The result still holds
  * the workout that was played, which `refreshPlan` replaces.
@@ -41,10 +51,9 @@ export function advancePlan(
 ): Plan {
   const { name, coverExerciseId } = plan.nextWorkout;
   return {
-    ...plan,
+    ...addLearnedExercises(plan, workout, training),
     completedWorkoutCount: plan.completedWorkoutCount + 1,
     playedSeconds: plan.playedSeconds + workout.playedSeconds,
-    learnedExerciseIds: [...plan.learnedExerciseIds, ...listLearnedIds(training, workout)],
     previousWorkout: { name, coverExerciseId, date: workout.date },
   };
 }

@@ -1,5 +1,5 @@
 import { getTickChanges } from '@/engines/challenges/tickChanges';
-import { advancePlan } from '@/engines/programme/lifeCycle';
+import { addLearnedExercises, advancePlan } from '@/engines/programme/lifeCycle';
 import { putWorkout } from '@/engines/progress/historyWeek';
 import { putWeeklyTarget } from '@/engines/progress/weekStreak';
 import { recordWorkout } from '@/engines/training/recordWorkout';
@@ -20,10 +20,9 @@ export function getWeekWithout({ history }: LoadedRecords, workout: Workout): Hi
 function getTrainingChanges({ plan, training }: Records, workout: Workout): RecordChanges {
   const { source, status } = workout;
   const changes = { training: recordWorkout(training, workout) };
-  if (status !== 'completed' || source.kind !== 'plan' || source.planId !== plan?.id) {
-    return changes;
-  }
-  return { ...changes, plan: advancePlan(plan, workout, training) };
+  if (source.kind !== 'plan' || source.planId !== plan?.id) return changes;
+  const updatePlan = status === 'completed' ? advancePlan : addLearnedExercises;
+  return { ...changes, plan: updatePlan(plan, workout, training) };
 }
 
 function getChallengeChanges(

@@ -1,4 +1,5 @@
 import { endTrack } from '@dev/scenarios/simulation';
+import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { playExercises } from '@dev/testing/workoutHelpers';
 
@@ -37,5 +38,19 @@ describe('"Too hard" for a workout that she did not complete', () => {
     rateWorkout(runtime, workout.id, 'tooHard');
 
     expect(runtime.records.getState().plan.nextWorkout.name.effort).toBe('normal');
+  });
+});
+
+describe('a skipped plan workout', () => {
+  it("adds its new exercises to the programme's learned ones, and does not advance it", () => {
+    const { runtime, switches } = createTestRuntime();
+    const { exercises } = playExercises(runtime, 3);
+
+    endDay({ runtime, switches });
+
+    expect(runtime.records.getState().plan).toMatchObject({
+      learnedExerciseIds: listIds(exercises.slice(0, 3)),
+      completedWorkoutCount: 0,
+    });
   });
 });
