@@ -47,25 +47,35 @@ function isReachable(exercise: Exercise, startDifficulty: number, user: User): b
   );
 }
 
-/** Returns the exercise that a programme leads to: where possible, one that she has to learn. */
+/** Returns the first of `targets` that she does not know, and that is no easier than a known one. */
+function findNewTarget(targets: readonly Exercise[], user: User): Exercise | undefined {
+  const knownTargets = targets.filter((target) => isKnown(target, user));
+  const knownDifficulty = Math.max(0, ...knownTargets.map((target) => target.difficulty));
+  return targets.find((target) => !isKnown(target, user) && target.difficulty >= knownDifficulty);
+}
+
+/**
+ * Returns the exercise that a programme leads to: where possible, one that she has to learn, if
+ * need be in another chosen area.
+ */
 export function selectTarget(startDifficulty: number, user: User): Exercise | undefined {
   const { answers, catalog } = user;
-  const area = isGoalTrained(answers) ? answers.goal : (answers.areas[0] ?? answers.goal);
+  const mainArea = isGoalTrained(answers) ? answers.goal : (answers.areas[0] ?? answers.goal);
   const isOption = (exercise: Exercise): boolean => isReachable(exercise, startDifficulty, user);
-  const targets = TARGET_IDS[area].map(catalog.getExercise).filter(isOption);
-  if (targets.length === 0) {
+  const listTargets = (area: Area): Exercise[] =>
+    TARGET_IDS[area].map(catalog.getExercise).filter(isOption);
+  const [firstTarget] = listTargets(mainArea);
+  if (firstTarget === undefined) {
     const options = catalog.exercises.filter(
-      (exercise) => isMain(exercise) && exercise.areas.includes(area) && isOption(exercise),
+      (exercise) => isMain(exercise) && exercise.areas.includes(mainArea) && isOption(exercise),
     );
     return findBest(options, (exercise) => exercise.difficulty);
   }
 
-  const knownTargets = targets.filter((target) => isKnown(target, user));
-  const knownDifficulty = Math.max(0, ...knownTargets.map((target) => target.difficulty));
-  return (
-    targets.find((target) => !isKnown(target, user) && target.difficulty >= knownDifficulty) ??
-    targets[0]
+  const [newTarget] = [mainArea, ...answers.areas].flatMap(
+    (area) => findNewTarget(listTargets(area), user) ?? [],
   );
+  return newTarget ?? firstTarget;
 }
 
 /** Returns the target for her current exclusions, as if `programme` had taught her nothing yet. */

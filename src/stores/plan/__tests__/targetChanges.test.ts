@@ -47,6 +47,15 @@ describe('after an exclusion ends', () => {
 });
 
 describe('the next programme', () => {
+  it("leads to another chosen area's target when she knows those of her goal", () => {
+    const { runtime } = createPlanRuntime({ areas: ['glutes', 'back'] });
+    for (let index = 0; index < 27; index++) completeWorkout(runtime);
+
+    startNextProgramme(runtime);
+
+    expect(getTargetId(runtime)).toBe('double-leg-kick');
+  });
+
   it('leads to the same target when she has not reached it', () => {
     const { runtime } = createPlanRuntime({ goal: 'belly', areas: ['belly'], level: 'new' });
     for (let index = 0; index < 30; index++) {
