@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { WorkoutFacts } from '@/components/workout/WorkoutFacts';
-import { buildQuickWorkout } from '@/engines/builder/quickWorkout';
+import { getQuickDraft } from '@/engines/workout/workoutDrafts';
+import { usePlanRecords } from '@/hooks/useRecords';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import { useUser } from '@/hooks/useUser';
 import type { WorkoutDraft } from '@/types/workout';
@@ -17,12 +18,11 @@ interface QuickWorkoutSheetProps {
 
 export function QuickWorkoutSheet({ draft, onClose }: QuickWorkoutSheetProps): ReactElement {
   const startWorkout = useStartWorkout();
-  const newExerciseId = draft.source.kind === 'plan' ? draft.source.newExerciseId : undefined;
-  const exercises = buildQuickWorkout(draft.exercises, newExerciseId, useUser());
+  const quickDraft = getQuickDraft(draft, usePlanRecords().plan, useUser());
 
   function handleStart(): void {
     onClose();
-    startWorkout({ ...draft, exercises });
+    startWorkout(quickDraft);
   }
 
   return (
@@ -34,8 +34,8 @@ export function QuickWorkoutSheet({ draft, onClose }: QuickWorkoutSheetProps): R
       onConfirm={handleStart}
       onCancel={onClose}
     >
-      <WorkoutFacts exercises={exercises} />
-      <WorkoutExerciseList exercises={exercises} />
+      <WorkoutFacts exercises={quickDraft.exercises} />
+      <WorkoutExerciseList exercises={quickDraft.exercises} />
     </ConfirmationSheet>
   );
 }

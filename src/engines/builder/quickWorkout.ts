@@ -12,12 +12,14 @@ export function hasQuickVersion(workout: readonly WorkoutExercise[], user: User)
 
 /**
  * Returns the 5-minute version of `workout`, with one set of each exercise. It has only that
- * workout's exercises, whose media are downloaded already, and keeps `newExerciseId`.
+ * workout's exercises, whose media are downloaded already, and keeps `newExerciseId` and, where
+ * both fit, `goalStepId`.
  */
 export function buildQuickWorkout(
   workout: readonly WorkoutExercise[],
   newExerciseId: string | undefined,
   user: User,
+  goalStepId?: string,
 ): WorkoutExercise[] {
   const candidates = workout.map((item) => user.catalog.getExercise(item.exerciseId));
   const oneSet = { min: 1, max: 1 };
@@ -28,7 +30,9 @@ export function buildQuickWorkout(
       effort: 'normal',
       pace: user.pace,
       candidates,
-      requiredChoices: [candidates.filter((exercise) => exercise.id === newExerciseId)],
+      requiredChoices: [newExerciseId, goalStepId].map((requiredId) =>
+        candidates.filter((exercise) => exercise.id === requiredId),
+      ),
       repeatCount: 1,
       setRanges: Object.fromEntries(candidates.map((exercise) => [exercise.id, oneSet])),
     },

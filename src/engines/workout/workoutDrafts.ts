@@ -1,8 +1,11 @@
+import { buildQuickWorkout } from '@/engines/builder/quickWorkout';
+import { getTargetPath } from '@/engines/programme/path';
 import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
-import { toUser } from '@/engines/training/user';
+import { toUser, type User } from '@/engines/training/user';
 import type { CalendarDate } from '@/types/calendar';
 import type { Catalog } from '@/types/catalogInterface';
 import type { ChallengeEnrollment } from '@/types/challenge';
+import type { Programme } from '@/types/programme';
 import type { PlanRecords } from '@/types/records';
 import type { WorkoutDraft } from '@/types/workout';
 
@@ -11,6 +14,24 @@ export function getPlanDraft({ plan, profile }: PlanRecords): WorkoutDraft {
   return {
     source: { kind: 'plan', planId: plan.id, areas: profile.areas, name, newExerciseId },
     exercises,
+  };
+}
+
+/** Returns the 5-minute version of `draft`. A plan workout keeps its hardest step to the target. */
+export function getQuickDraft(
+  { source, exercises }: WorkoutDraft,
+  programme: Programme,
+  user: User,
+): WorkoutDraft {
+  if (source.kind !== 'plan') {
+    return { source, exercises: buildQuickWorkout(exercises, undefined, user) };
+  }
+  const goalStep = getTargetPath(programme, user)?.steps.findLast((step) =>
+    exercises.some((item) => item.exerciseId === step.exercise.id),
+  );
+  return {
+    source,
+    exercises: buildQuickWorkout(exercises, source.newExerciseId, user, goalStep?.exercise.id),
   };
 }
 
