@@ -53,7 +53,8 @@ export function listAnnouncements(
   return items.map((item, index) => {
     const leadingLines: Line[] = [];
     if (index === 0) {
-      leadingLines.push(...listOpeningLines(speaker, request, durationSeconds));
+      const exercises = items.map(({ exercise }) => exercise);
+      leadingLines.push(...listOpeningLines(speaker, request, exercises, durationSeconds));
     } else if (index === items.length - 1) {
       if (mode !== 'countsOnly')
         leadingLines.push(createLine(speaker, 'progress', phrases.lastExercise));

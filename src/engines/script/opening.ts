@@ -1,4 +1,5 @@
-import type { Area } from '@/types/catalog';
+import { listUncoveredAreas } from '@/engines/exercises/traits';
+import type { Area, Exercise } from '@/types/catalog';
 import type { CoachPhrases } from '@/types/coaching';
 
 import { createLine, listNumberTexts, type Line, type Speaker } from './line';
@@ -8,9 +9,18 @@ const MAX_NAMED_AREAS = 3;
 const MIN_SPOKEN_MINUTES = 2;
 const MAX_SPOKEN_MINUTES = 60;
 
-/** Returns ['for your belly,', 'your arms', 'and your back'] for three areas. */
-function listFocusTexts(phrases: CoachPhrases, areas: readonly Area[]): string[] {
+/**
+ * Returns ['for your belly,', 'your arms', 'and your back'] for three areas, and no text when one of
+ * them is not among the areas of `exercises`.
+ */
+function listFocusTexts(
+  phrases: CoachPhrases,
+  areas: readonly Area[],
+  exercises: readonly Exercise[],
+): string[] {
   if (areas.length > MAX_NAMED_AREAS) return [phrases.wholeBody];
+  // A shorter list could need a clip that the full workout's pre-fetch did not download.
+  if (listUncoveredAreas(exercises, areas).length > 0) return [];
   return areas.map((area, index) => {
     if (index === 0) return phrases.firstAreas[area] + (areas.length > 2 ? ',' : '');
     return index === areas.length - 1 ? phrases.lastAreas[area] : phrases.middleAreas[area];
@@ -21,6 +31,7 @@ function listFocusTexts(phrases: CoachPhrases, areas: readonly Area[]): string[]
 export function listOpeningLines(
   speaker: Speaker,
   { mode, opening }: TimelineRequest,
+  exercises: readonly Exercise[],
   durationSeconds: number,
 ): Line[] {
   const { phrases } = speaker.coach;
@@ -43,6 +54,11 @@ export function listOpeningLines(
     ];
   }
   return [
-    createLine(speaker, 'opening', ...lengthTexts, ...listFocusTexts(phrases, opening.areas)),
+    createLine(
+      speaker,
+      'opening',
+      ...lengthTexts,
+      ...listFocusTexts(phrases, opening.areas, exercises),
+    ),
   ];
 }
