@@ -10,7 +10,7 @@ export default function CautionsRoute(): ReactElement {
     <Screen header={<TopBar title="Go easy on my…" />}>
       <CautionPicker />
       <Text variant="caption" color="textMuted" align="center">
-        Changes are saved as you go. A workout you've already started keeps its exercises.
+        Changes are saved as you go. They also apply to the rest of a workout you've started.
       </Text>
     </Screen>
   );

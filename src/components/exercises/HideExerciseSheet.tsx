@@ -29,7 +29,9 @@ export function HideExerciseSheet({
   const canHide = useRecords(({ preferences }) =>
     canRemoveExercise(preferences, exercise.id, catalog),
   );
+  const isTarget = useRecords(({ plan }) => plan?.targetExerciseId === exercise.id);
   const prefix = reason ? `${reason.text} ` : '';
+  const suffix = isTarget ? " It's your target move, so your programme's target changes too." : '';
 
   function handleHide(): void {
     onClose();
@@ -51,7 +53,7 @@ export function HideExerciseSheet({
   return (
     <ConfirmationSheet
       title={reason?.title ?? `Hide ${exercise.name}?`}
-      text={`${prefix}If you hide it, it leaves your workouts and challenges, and the rest of any workout you've started.`}
+      text={`${prefix}If you hide it, it leaves your workouts and challenges, and the rest of any workout you've started.${suffix}`}
       confirmTitle="Hide exercise"
       cancelTitle="Keep it"
       onConfirm={handleHide}

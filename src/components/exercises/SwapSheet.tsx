@@ -40,6 +40,7 @@ const NO_OPTION_REASON = {
 const DUE_INTRODUCTION = 'These work the same area and fit your time.';
 const LATER_INTRODUCTION =
   "This workout isn't due today, so a swap is for good. On the day, you can swap for that day only.";
+const TARGET_NOTICE = "It's your target move, so a swap for good changes your programme's target.";
 
 /** Returns "8 reps", after "Easier" or "Harder" when the difficulty differs from the original's. */
 function formatOption(candidate: Exercise, option: WorkoutExercise, original: Exercise): string {
@@ -66,6 +67,8 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
   // A swap for today would expire before a workout that is due later.
   const isDue = overview.availability.kind === 'due';
   const scopes: SwapScope[] = isDue ? ['day', 'permanent'] : ['permanent'];
+  const introduction = isDue ? DUE_INTRODUCTION : LATER_INTRODUCTION;
+  const isTarget = records.plan.targetExerciseId === exercise.id;
   const [selectedId, setSelectedId] = useState<string>();
   const selected = options.find((option) => option.exerciseId === selectedId) ?? options[0];
 
@@ -95,7 +98,7 @@ export function SwapSheet({ exercise, overview, onClose }: SwapSheetProps): Reac
   return (
     <Sheet
       title={`Swap ${exercise.name}`}
-      text={isDue ? DUE_INTRODUCTION : LATER_INTRODUCTION}
+      text={isTarget ? `${introduction} ${TARGET_NOTICE}` : introduction}
       onClose={onClose}
       actions={
         <>

@@ -9,6 +9,7 @@ import {
   type PlanChanges,
 } from '@/engines/programme/changeAnswers';
 import { estimateGoalDate, getGoalWeekCount } from '@/engines/programme/schedule';
+import { useHomeState } from '@/hooks/useHomeState';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
@@ -20,6 +21,10 @@ import {
   type SettingsValues,
 } from './SettingsFormScreen';
 
+const NEW_PLAN_TEXT =
+  "It begins today, at week 1. Your history, your challenges, the moves you've learned and the reps and holds you've built up all stay.";
+const STARTED_WORKOUT_NOTICE = "The workout you've started won't count towards the new plan.";
+
 interface PlanChangeSheetProps {
   changes: PlanChanges;
   onConfirm: () => void;
@@ -30,6 +35,7 @@ function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactE
   const records = usePlanRecords();
   const profile = getChangedProfile(records, changes);
   const goalDate = estimateGoalDate(useToday(), profile);
+  const hasStartedWorkout = useHomeState().kind === 'inProgress';
   if (!needsNewProgramme(records.profile, profile)) {
     return (
       <ConfirmationSheet
@@ -44,7 +50,7 @@ function PlanChangeSheet({ changes, ...handlers }: PlanChangeSheetProps): ReactE
     <ConfirmationSheet
       {...handlers}
       title="Start a new plan?"
-      text="It begins today, at week 1. Your history, your challenges, the moves you've learned and the reps and holds you've built up all stay."
+      text={hasStartedWorkout ? `${NEW_PLAN_TEXT} ${STARTED_WORKOUT_NOTICE}` : NEW_PLAN_TEXT}
       confirmTitle="Start new plan"
     >
       <GoalDateCard
