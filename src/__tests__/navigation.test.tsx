@@ -35,14 +35,39 @@ describe('navigation', () => {
   });
 });
 
-it.each(['/challenges', '/challenge/easy-arms', '/workout?challengeId=wake-up-your-glutes&day=5'])(
-  'shows the paywall at %s without an entitlement',
-  async (url) => {
-    await renderApp({ scenario: 'lapsed', url });
+describe('a route that fails to render', () => {
+  const error = new Error('render failed');
 
-    expect(screen.getByText('Your subscription has ended')).toBeOnTheScreen();
-  },
-);
+  /** Opens Settings, whose first render throws `error`. */
+  async function renderWithFailure() {
+    const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const formatSpy = jest
+      .spyOn(require('@/components/settings/settingsLabels'), 'formatSchedule')
+      .mockImplementation(() => {
+        throw error;
+      });
+    const environment = await renderApp({ url: '/settings' });
+    formatSpy.mockRestore();
+    consoleSpy.mockRestore();
+    return environment;
+  }
+
+  it('is shown and reported', async () => {
+    const { services } = await renderWithFailure();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(services.errorReporter.reportError.mock.calls).toEqual([[error]]);
+  });
+
+  it('ends with Retry, without a second report', async () => {
+    const { services } = await renderWithFailure();
+
+    await pressControl('Retry');
+
+    expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    expect(services.errorReporter.reportError).toHaveBeenCalledTimes(1);
+  });
+});
 
 describe('a hidden tab', () => {
   const HIDDEN = { includeHiddenElements: true };

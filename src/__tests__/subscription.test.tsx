@@ -67,6 +67,16 @@ describe('the entitlement', () => {
     expect(screen.getByText('3 days left')).toBeVisible();
   });
 
+  it.each([
+    '/challenges',
+    '/challenge/easy-arms',
+    '/workout?challengeId=wake-up-your-glutes&day=5',
+  ])('shows the paywall at %s without an entitlement', async (url) => {
+    await renderApp({ scenario: 'lapsed', url });
+
+    expect(screen.getByText('Your subscription has ended')).toBeOnTheScreen();
+  });
+
   it('shows the paywall in place of a linked player', async () => {
     await renderLapsed('none', '/player/any-workout');
 
