@@ -13,8 +13,8 @@ export function formatInteger(integer: number): string {
 }
 
 /** Returns "1 day" or "1,200 days". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string): string {
+  return `${formatInteger(count)} ${singular}${count === 1 ? '' : 's'}`;
 }
 
 /** Returns "Neck, wrists and knees". */
