@@ -3,9 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { catalog } from '@/catalog/catalog';
+import { getVideoKey } from '@/catalog/downloadKeys';
 import { getMusicKey } from '@/engines/script/mediaKeys';
 import { createDirectoryMediaCache } from '@/services/mediaCache/directoryMediaCache';
-import { getVideoKey } from '@/stores/media/mediaKeys';
 import { MUSIC_LOOP_IDS } from '@/types/coach';
 
 import { readClipFile } from './trackFixtures';

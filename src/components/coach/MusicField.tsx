@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { findMusicKey } from '@/catalog/downloadKeys';
 import { useMedia } from '@/hooks/useMedia';
 import { useMediaDownload } from '@/hooks/useMediaDownload';
-import { findMusicKey } from '@/stores/media/mediaKeys';
 import { MUSIC_CHOICES, type MusicChoice } from '@/types/coach';
 
 import { CoachSection } from './CoachSection';

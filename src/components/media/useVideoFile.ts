@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { getVideoKey } from '@/catalog/downloadKeys';
 import { useMedia } from '@/hooks/useMedia';
-import { getVideoKey } from '@/stores/media/mediaKeys';
 import { useTheme } from '@/theme';
 import type { Exercise } from '@/types/catalog';
 import type { ThemeName } from '@/types/theme';

@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
 
 import { catalog } from '@/catalog/catalog';
+import { getVideoKey } from '@/catalog/downloadKeys';
 import type { OpenCheckIn } from '@/engines/checkIns/results';
 import { buildCountUpScript } from '@/engines/script/countUp';
 import { INTRODUCTION_SECONDS } from '@/engines/workout/durations';
-import { getVideoKey } from '@/stores/media/mediaKeys';
 import type { Runtime } from '@/stores/runtime';
 import { createTrackSession, type TrackSession } from '@/stores/track/trackSession';
 import type { TrackState } from '@/stores/track/trackState';

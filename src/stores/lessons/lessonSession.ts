@@ -1,6 +1,6 @@
 import { catalog } from '@/catalog/catalog';
+import { getVideoKey } from '@/catalog/downloadKeys';
 import { buildLessonScript } from '@/engines/lessons/lessonScript';
-import { getVideoKey } from '@/stores/media/mediaKeys';
 import type { Runtime } from '@/stores/runtime';
 import { createTrackSession, type TrackSession } from '@/stores/track/trackSession';
 import type { Lesson } from '@/types/lessons';

@@ -1,12 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { listClipKeys, listMusicKeys, listVideoKeys } from '@/catalog/downloadKeys';
 import type { Timeline } from '@/engines/workout/timeline';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 
 import { downloadMedia } from './mediaDownloads';
-import { listClipKeys, listMusicKeys, listVideoKeys } from './mediaKeys';
 import { prepareTrack } from './prepareTrack';
 import { prepareUpcomingTimelines } from './upcomingTimelines';
 

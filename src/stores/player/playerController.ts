@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { listVideoKeys } from '@/catalog/downloadKeys';
 import { createWorkoutRequest } from '@/engines/script/createRequest';
 import type { TimelineRequest } from '@/engines/script/request';
 import { getPreviousItem, isResting } from '@/engines/workout/playbackState';
@@ -10,7 +11,6 @@ import {
   skipExercise,
 } from '@/engines/workout/playerProgress';
 import { hasReachedCompletion } from '@/engines/workout/workout';
-import { listVideoKeys } from '@/stores/media/mediaKeys';
 import { getTimeline } from '@/stores/media/upcomingTimelines';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { listClipKeys } from '@/catalog/downloadKeys';
 import type { Script } from '@/engines/script/script';
 import { listMissingKeys, loadMediaFiles } from '@/stores/media/mediaActions';
 import { downloadMissingMedia } from '@/stores/media/mediaDownloads';
-import { listClipKeys } from '@/stores/media/mediaKeys';
 import type { Runtime } from '@/stores/runtime';
 
 import type { TrackState } from './trackState';

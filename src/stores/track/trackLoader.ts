@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { listClipKeys } from '@/catalog/downloadKeys';
 import type { Cue } from '@/engines/script/cue';
 import type { Script } from '@/engines/script/script';
 import { shouldAddLateCues } from '@/engines/track/lateCues';
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
 import { listMissingKeys } from '@/stores/media/mediaActions';
-import { listClipKeys } from '@/stores/media/mediaKeys';
 import { prepareTrack } from '@/stores/media/prepareTrack';
 import type { Runtime } from '@/stores/runtime';
 

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { findMusicKey } from '@/catalog/downloadKeys';
 import type { Music, TrackOptions, TrackPlayer } from '@/services/coachAudio/coachAudio';
-import { findMusicKey } from '@/stores/media/mediaKeys';
 import type { Runtime } from '@/stores/runtime';
 
 /** Owns the one player of a session, and keeps its music equal to the setting. */

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { listClipKeys, listMusicKeys } from '@/catalog/downloadKeys';
 import type { Script } from '@/engines/script/script';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
-import { listClipKeys, listMusicKeys } from '@/stores/media/mediaKeys';
 import type { Runtime } from '@/stores/runtime';
 import type { ThemeName } from '@/types/theme';
 

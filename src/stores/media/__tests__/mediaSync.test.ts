@@ -1,9 +1,9 @@
 import { catalog } from '@/catalog/catalog';
+import { listClipKeys, listMusicKeys, listVideoKeys } from '@/catalog/downloadKeys';
 import { createDraftRequest } from '@/engines/script/createRequest';
 import { buildTimeline } from '@/engines/workout/timeline';
 import { getChallengeDraft, getPlanDraft } from '@/engines/workout/workoutDrafts';
 import { ApiError } from '@/services/api/api';
-import { listClipKeys, listMusicKeys, listVideoKeys } from '@/stores/media/mediaKeys';
 import { startMediaSync } from '@/stores/media/mediaSync';
 import { createPlayerController } from '@/stores/player/playerController';
 import { updateCoachSettings } from '@/stores/settings/settingsActions';

@@ -1,10 +1,11 @@
-import { isBundledClip } from '@/catalog/coachCatalog';
 import { getClipKey, getMusicKey } from '@/engines/script/mediaKeys';
 import type { Script } from '@/engines/script/script';
 import type { Timeline } from '@/engines/workout/timeline';
 import type { Exercise } from '@/types/catalog';
 import type { MusicChoice } from '@/types/coach';
 import type { ThemeName } from '@/types/theme';
+
+import { isBundledClip } from './coachCatalog';
 
 export function getVideoKey({ id, demoVideoKey }: Exercise, themeName: ThemeName): string {
   return themeName === 'dark' ? `${id}.dark.mp4` : demoVideoKey;
