@@ -19,6 +19,12 @@ it('case 12: with one truncated value, the rest loads and the user is told what 
   expect(screen.getByRole('button', { name: 'Goal, Toned glutes' })).toBeOnTheScreen();
 });
 
+it('names unreadable check-ins as results', async () => {
+  await renderApp({ environment: createDamagedEnvironment('checkIns') });
+
+  expect(screen.getByText(/^This affects your check-in results\./)).toBeOnTheScreen();
+});
+
 it.each([...RECORD_KEYS, 'week/2027-01-11'])(
   'a truncated "%s" is reported, and causes no render error',
   async (key) => {

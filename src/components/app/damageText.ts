@@ -2,12 +2,17 @@ import { WEEK_KEY_PREFIX } from '@/storage/recordFormat';
 import { formatCount } from '@/text/format';
 import { formatDate } from '@/text/formatDate';
 import { calendarDateSchema } from '@/types/primitives';
+import type { RecordKey } from '@/types/records';
 
-/** `progression`, `activeEnrollments` and `pastEnrollments` are keys of format version 1. */
+type Version1Key = 'progression' | 'activeEnrollments' | 'pastEnrollments';
+
+const SETTING_SUBJECT = 'one of your settings';
+
 const SUBJECTS: Record<string, string> = {
   onboarding: 'your answers',
   profile: 'your answers',
   account: 'your sign-in',
+  pendingCode: 'your sign-in',
   plan: 'your plan',
   training: 'your amounts',
   progression: 'your amounts',
@@ -16,7 +21,14 @@ const SUBJECTS: Record<string, string> = {
   activeEnrollments: 'your challenges',
   pastEnrollments: 'your finished challenges',
   summary: 'your totals, which we have counted again',
-};
+  lessons: 'your finished lessons',
+  checkIns: 'your check-in results',
+  lastRating: 'changing your last answer',
+  damage: 'an earlier notice like this one',
+  coach: SETTING_SUBJECT,
+  classChoices: SETTING_SUBJECT,
+  appearance: SETTING_SUBJECT,
+} satisfies Record<RecordKey | Version1Key, string>;
 
 function formatWeeks(weekKeys: readonly string[]): string {
   const weekStart = calendarDateSchema.safeParse(weekKeys[0]?.slice(WEEK_KEY_PREFIX.length)).data;
@@ -30,7 +42,7 @@ export function formatDamage(unreadableKeys: readonly string[]): string {
   const weekKeys = unreadableKeys.filter((key) => key.startsWith(WEEK_KEY_PREFIX));
   const subjects = unreadableKeys
     .filter((key) => !weekKeys.includes(key))
-    .map((key) => SUBJECTS[key] ?? 'one of your settings');
+    .map((key) => SUBJECTS[key] ?? SETTING_SUBJECT);
   if (weekKeys.length > 0) subjects.push(formatWeeks(weekKeys));
   return `This affects ${[...new Set(subjects)].join(' and ')}.`;
 }
