@@ -6,7 +6,7 @@ import type { Plan } from '@/types/plan';
 
 import { listActiveDatesUntil } from './historyWeek';
 
-export type WeekStripStatus = 'active' | 'planned' | 'missed' | 'rest';
+export type WeekStripStatus = 'active' | 'inactive' | 'planned' | 'rest';
 
 export interface WeekStripDay {
   date: CalendarDate;
@@ -23,8 +23,9 @@ export function listWeekStripDays(
 
   function getStatus(date: CalendarDate): WeekStripStatus {
     if (activeDates.includes(date)) return 'active';
-    if (!isWorkoutDay(getStartedSchedule(plan, today), date)) return 'rest';
-    return date < today ? 'missed' : 'planned';
+    // The plan's week days may have changed since, so a past day is neither missed nor a rest.
+    if (date < today) return 'inactive';
+    return isWorkoutDay(getStartedSchedule(plan, today), date) ? 'planned' : 'rest';
   }
 
   return listDates(week.weekStart, DAYS_PER_WEEK).map((date) => ({

@@ -12,11 +12,11 @@ describe('listWeekStripDays', () => {
     expect(getMondayStatus([], MONDAY)).toBe('planned');
   });
 
-  it('shows an earlier workout day without a workout as missed', () => {
-    expect(getMondayStatus([], '2027-01-12')).toBe('missed');
+  it('shows an earlier workout day without a workout as inactive', () => {
+    expect(getMondayStatus([], '2027-01-12')).toBe('inactive');
   });
 
   it.each(['inProgress', 'skipped'])('is not active with only a workout that is %s', (status) => {
-    expect(getMondayStatus([{ date: MONDAY, status }], '2027-01-12')).toBe('missed');
+    expect(getMondayStatus([{ date: MONDAY, status }], '2027-01-12')).toBe('inactive');
   });
 });
