@@ -5,7 +5,10 @@ import { PlanFormScreen } from '@/components/settings/PlanFormScreen';
 
 export default function LevelSettingsRoute(): ReactElement {
   return (
-    <PlanFormScreen title="Level" subtitle="Your level decides how demanding the exercises can be.">
+    <PlanFormScreen
+      title="Level"
+      subtitle="Your level decides how demanding new moves can be. The moves you know stay."
+    >
       <LevelField />
     </PlanFormScreen>
   );
