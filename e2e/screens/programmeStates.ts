@@ -49,4 +49,23 @@ export const programmeStates: ScreenState[] = [
     name: 'programme-recap-target-not-reached',
     open: (page) => openRecap(page, 'target-not-reached'),
   },
+  {
+    name: 'programme-recap-lapsed',
+    async open(page) {
+      await openScenario(page, 'programme-finished', {
+        path: '/recap',
+        switches: { entitlement: 'lapsed' },
+      });
+      await expectText(page, 'Subscribe to carry on');
+    },
+  },
+  {
+    name: 'programme-target-kept-up',
+    async open(page) {
+      await openRecap(page, 'programme-finished');
+      await pressControl(page, 'Start your next programme');
+      await pressControl(page, /^Your programme: /);
+      await page.getByRole('button', { name: 'Add an area' }).scrollIntoViewIfNeeded();
+    },
+  },
 ];

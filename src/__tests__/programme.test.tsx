@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
+import { startNextProgramme } from '@/stores/plan/planActions';
 import { rateWorkout } from '@/stores/workout/ratingActions';
 import { pressControl, pressSystemBack, relaunchApp, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime, readRecords } from '@dev/testing/testEnvironment';
@@ -75,6 +76,22 @@ describe('the programme', () => {
   });
 });
 
+describe('a programme whose target she knew already', () => {
+  beforeEach(async () => {
+    const environment = playWorkouts(WORKOUT_COUNT);
+    startNextProgramme(environment.runtime);
+    await renderApp({ environment, url: '/programme' });
+  });
+
+  it('says that it keeps the target up', () => {
+    expect(screen.getByText('Keeping up: Shoulder bridge kick')).toBeOnTheScreen();
+  });
+
+  it('suggests an area that has a new target', () => {
+    expect(screen.getByText(/Belly would give you a new one/)).toBeOnTheScreen();
+  });
+});
+
 describe('the recap', () => {
   it("follows the last workout's rating", async () => {
     const environment = playWorkouts(WORKOUT_COUNT - 1);
@@ -108,6 +125,17 @@ describe('the recap', () => {
 
     expect(screen.getByText('Foundations · Week 1 of 9')).toBeOnTheScreen();
     expect(readRecords(environment).training.amounts).toEqual(amounts);
+  });
+
+  it('starts no programme without a subscription', async () => {
+    const environment = playWorkouts(WORKOUT_COUNT);
+    environment.switches.setState({ entitlement: 'lapsed' });
+    await renderApp({ environment, url: '/recap' });
+
+    await pressControl('Subscribe to carry on');
+
+    expect(screen).toHavePathname('/');
+    expect(readRecords(environment).plan.completedWorkoutCount).toBe(WORKOUT_COUNT);
   });
 
   it('stays closed after "Not just yet", and Home offers it again', async () => {

@@ -11,12 +11,12 @@ import { useIsWide } from '@/components/ui/useIsWide';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { GOAL_LABELS } from '@/text/labels';
 
+import { AreaSuggestionCard } from './AreaSuggestionCard';
 import { PathSteps } from './PathSteps';
 import { PhaseWeeks } from './PhaseWeeks';
 import { ProgrammeFigures } from './ProgrammeFigures';
 import { ProgrammeNotice } from './ProgrammeNotice';
 import { formatPathPosition, formatWeekPosition } from './programmeText';
-import { SecondAreaCard } from './SecondAreaCard';
 import { useProgrammePosition, useTargetPath } from './useProgramme';
 
 function TargetPathCard(): ReactElement | null {
@@ -65,7 +65,7 @@ export function ProgrammeScreen(): ReactElement {
       {!isWide && phaseWeeks}
       <ProgrammeNotice />
       <TargetPathCard />
-      <SecondAreaCard />
+      <AreaSuggestionCard />
     </Screen>
   );
 }

@@ -13,8 +13,10 @@ export function formatWeekPosition(position: ProgrammePosition): string {
   return position.isFinished ? 'Complete' : `Week ${position.weekNumber} of ${position.weekCount}`;
 }
 
-/** Returns "Roll-up: step 2 of 3", "Roll-up: reached", or "Leads to: Roll-up" before any step. */
-export function formatPathPosition({ target, isReached, stepNumber, steps }: TargetPath): string {
+/** Returns "Leads to: Roll-up", "Roll-up: step 2 of 3", "Roll-up: reached" or "Keeping up: Roll-up". */
+export function formatPathPosition(path: TargetPath): string {
+  const { target, isReached, isKeptUp, stepNumber, steps } = path;
+  if (isKeptUp) return `Keeping up: ${target.name}`;
   if (isReached) return `${target.name}: reached`;
   if (stepNumber === 0) return `Leads to: ${target.name}`;
   return `${target.name}: step\u00a0${stepNumber}\u00a0of\u00a0${steps.length}`;

@@ -12,6 +12,7 @@ import { showToast } from '@/components/ui/Toast';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { isProgrammeFinished } from '@/engines/programme/position';
 import { getRecap } from '@/engines/programme/recap';
+import { useEntitlement } from '@/hooks/useEntitlement';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSystemBack } from '@/hooks/useSystemBack';
@@ -58,6 +59,7 @@ export function RecapScreen(): ReactElement {
   );
   const [planId] = useState(plan.id);
   const isWide = useIsWide();
+  const isSubscribed = useEntitlement().active;
 
   function closeRecap(): void {
     dismissRecap(runtime);
@@ -85,7 +87,12 @@ export function RecapScreen(): ReactElement {
       }
       footer={
         <>
-          <Button title="Start your next programme" onPress={startProgramme} />
+          {isSubscribed ? (
+            <Button title="Start your next programme" onPress={startProgramme} />
+          ) : (
+            // Home shows the paywall. A programme started now would lose days before its goal date.
+            <Button title="Subscribe to carry on" onPress={() => router.dismissTo('/')} />
+          )}
           <Button title="Not just yet" variant="link" onPress={closeRecap} />
         </>
       }

@@ -3,7 +3,7 @@ import { isKnown, type User } from '@/engines/training/user';
 import type { Exercise } from '@/types/catalog';
 import type { Programme } from '@/types/programme';
 
-import { findTarget, isTargetReached, listStepsToTarget } from './target';
+import { findTarget, isTargetKeptUp, isTargetReached, listStepsToTarget } from './target';
 
 export interface PathStep {
   exercise: Exercise;
@@ -22,6 +22,8 @@ export interface TargetPath extends Path {
   /** The last of `steps`. */
   target: Exercise;
   isReached: boolean;
+  /** Reached, but not taught by this programme. */
+  isKeptUp: boolean;
 }
 
 function getPath(exercises: readonly Exercise[], user: User): Path {
@@ -51,6 +53,7 @@ export function getTargetPath(programme: Programme, user: User): TargetPath | un
       ...getPath(listStepsToTarget(target, user), user),
       target,
       isReached: isTargetReached(target, user),
+      isKeptUp: isTargetKeptUp(programme, user),
     }
   );
 }

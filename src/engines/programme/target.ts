@@ -2,7 +2,7 @@ import { findBest } from '@/engines/builder/ranking';
 import { isMain } from '@/engines/exercises/traits';
 import { isUnlocked, listUserSteps } from '@/engines/training/steps';
 import { isAllowed, isKnown, type User } from '@/engines/training/user';
-import type { Area, Exercise } from '@/types/catalog';
+import { AREAS, type Area, type Exercise } from '@/types/catalog';
 import type { Catalog } from '@/types/catalogInterface';
 import type { PlanAnswers } from '@/types/profile';
 import { PHASES, type Programme } from '@/types/programme';
@@ -37,6 +37,16 @@ export function listStepsToTarget(target: Exercise, user: User): Exercise[] {
 
 export function isTargetReached(target: Exercise, user: User): boolean {
   return isKnown(target, user) && isUnlocked(target, user);
+}
+
+/** Returns true when she has reached the target of `programme` without that programme teaching it. */
+export function isTargetKeptUp(programme: Programme, user: User): boolean {
+  const target = findTarget(programme, user.catalog);
+  return (
+    target !== undefined &&
+    isTargetReached(target, user) &&
+    !programme.learnedExerciseIds.includes(target.id)
+  );
 }
 
 function isReachable(exercise: Exercise, startDifficulty: number, user: User): boolean {
@@ -87,4 +97,15 @@ export function selectInitialTarget(
     Object.entries(user.training.points).filter(([id]) => !learnedExerciseIds.includes(id)),
   );
   return selectTarget(startDifficulty, { ...user, training: { ...user.training, points } });
+}
+
+/** While `programme` only keeps its target up, returns an area that would add a target to learn. */
+export function suggestTargetArea(programme: Programme, user: User): Area | undefined {
+  if (!isTargetKeptUp(programme, user)) return undefined;
+  const { answers } = user;
+  return AREAS.filter((area) => !answers.areas.includes(area)).find((area) => {
+    const changedUser = { ...user, answers: { ...answers, areas: [...answers.areas, area] } };
+    const target = selectTarget(programme.startDifficulty, changedUser);
+    return target !== undefined && !isKnown(target, user);
+  });
 }
