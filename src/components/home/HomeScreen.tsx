@@ -21,11 +21,11 @@ import { HomeShortcuts } from './HomeShortcuts';
 import { InProgressHero } from './InProgressHero';
 import { JustFinishedChallenges } from './JustFinishedChallenges';
 import { NextWorkoutRow } from './NextWorkoutRow';
-import { PlanSuggestions } from './PlanSuggestions';
 import { RestDayHero } from './RestDayHero';
 import { SignInPrompt } from './SignInPrompt';
 import { UnfinishedWorkouts } from './UnfinishedWorkouts';
 import { useJustRatedWorkout } from './useJustRatedWorkout';
+import { WelcomeBackCard } from './WelcomeBackCard';
 import { WorkoutDayHero } from './WorkoutDayHero';
 
 function Hero({ state, isJustDone }: { state: HomeState; isJustDone: boolean }): ReactElement {
@@ -68,7 +68,7 @@ export function HomeScreen(): ReactElement {
       <JustFinishedChallenges />
       <LastRating variant="result" />
       <UnfinishedWorkouts />
-      <PlanSuggestions />
+      <WelcomeBackCard />
       <WeekCard
         title={activeDayCount > 0 ? formatCount(activeDayCount, 'active day') : 'This week'}
         formatDetail={(weekCount) =>
