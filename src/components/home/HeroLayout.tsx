@@ -32,7 +32,7 @@ export function HeroLayout({
   const maxHeight = Math.min(height * MAX_PICTURE_HEIGHT_RATIO, height - RESERVED_HEIGHT);
   return (
     <View style={styles.hero}>
-      <Column style={styles.heading}>
+      <Column style={[styles.heading, !!badge && styles.headingWithBadge]}>
         <ProgrammeLink />
         <Text variant="display" role="heading" style={styles.title}>
           {title}
@@ -60,6 +60,7 @@ export function HeroLayout({
 const styles = StyleSheet.create({
   hero: { marginTop: -spacing.xs, paddingBottom: spacing.sm },
   heading: { gap: 0 },
+  headingWithBadge: { paddingBottom: spacing.xs },
   title: { marginTop: -spacing.xxs },
   detailRow: {
     flexDirection: 'row',
