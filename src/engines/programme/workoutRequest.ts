@@ -1,3 +1,4 @@
+import { MAX_SET_COUNT } from '@/engines/builder/limits';
 import { sortByScore } from '@/engines/builder/ranking';
 import {
   EFFORT_RULES,
@@ -130,15 +131,20 @@ function rankNewExercises(stage: Stage, user: User): Exercise[] {
   );
 }
 
-/** A repeated exercise keeps its sets after "Too easy", and gains none after "Too hard". */
-function getSetRanges({ recentWorkouts: [previous] }: Stage): WorkoutRequest['setRanges'] {
-  if (previous?.rating !== 'tooEasy' && previous?.rating !== 'tooHard') return undefined;
-  return Object.fromEntries(
-    Object.entries(previous.setCounts).map(([exerciseId, sets]) => [
-      exerciseId,
-      { min: previous.rating === 'tooEasy' ? sets : 1, max: sets },
-    ]),
-  );
+/**
+ * An exercise gains no set when its latest workout was "Too hard", and one repeated from the
+ * previous workout keeps its sets after "Too easy".
+ */
+function getSetRanges({ recentWorkouts }: Stage): WorkoutRequest['setRanges'] {
+  const setRanges: WorkoutRequest['setRanges'] = {};
+  for (const workout of [...recentWorkouts].reverse()) {
+    const keepsSets = workout.rating === 'tooEasy' && workout === recentWorkouts[0];
+    const isCapped = keepsSets || workout.rating === 'tooHard';
+    for (const [exerciseId, sets] of Object.entries(workout.setCounts)) {
+      setRanges[exerciseId] = { min: keepsSets ? sets : 1, max: isCapped ? sets : MAX_SET_COUNT };
+    }
+  }
+  return setRanges;
 }
 
 /** Returns the request for the programme's next workout, which has to hold `swappedIn`. */

@@ -128,6 +128,18 @@ describe('ratings', () => {
     expect(repeats.filter(({ before, after }) => after.sets > before.sets)).toEqual([]);
   });
 
+  it('give no extra set to an exercise that returns several workouts after "Too hard"', () => {
+    const exercises = listWorkouts(BEGINNER, ['tooHard'], 12).flatMap((item) => item.exercises);
+
+    const grownExercises = exercises.filter(({ exerciseId, sets }, index) =>
+      exercises
+        .slice(0, index)
+        .some((earlier) => earlier.exerciseId === exerciseId && earlier.sets < sets),
+    );
+
+    expect(grownExercises).toEqual([]);
+  });
+
   it('introduce only difficulty 1 after "Too hard"', () => {
     const workouts = listWorkouts({ areas: [...AREAS] }, ['tooHard']).slice(1);
 
