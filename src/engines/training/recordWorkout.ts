@@ -32,6 +32,13 @@ function addRecentWorkout(training: TrainingState, workout: PlayedWorkout): Rece
   return recentWorkouts.filter((other) => !expiredWorkouts.includes(other));
 }
 
+/** A skipped workout is recent only for its rating, so it leaves when that is declined. */
+export function declineRating(training: TrainingState, workout: PlayedWorkout): TrainingState {
+  if (workout.status !== 'skipped') return training;
+  const recentWorkouts = training.recentWorkouts.filter(({ id }) => id !== workout.id);
+  return { ...training, recentWorkouts };
+}
+
 /** Credits the finished exercises. Call it once, when `workout` becomes completed or skipped. */
 export function recordWorkout(training: TrainingState, workout: PlayedWorkout): TrainingState {
   const points = { ...training.points };

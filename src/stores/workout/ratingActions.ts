@@ -1,6 +1,7 @@
 import { catalog } from '@/catalog/catalog';
 import { applyRating } from '@/engines/training/rating';
 import { findRatingResult } from '@/engines/training/ratingResult';
+import { declineRating } from '@/engines/training/recordWorkout';
 import { reduceWorkout } from '@/engines/workout/lifeCycle';
 import { findOpenWorkout } from '@/engines/workout/openWorkouts';
 import { getWeekWith } from '@/engines/workout/workoutChanges';
@@ -25,8 +26,10 @@ function saveRating(
   const { amounts, points, justRightStreak } = training;
   records.save({
     weeks: [getWeekWith(records.getState(), rated)],
+    training: rating
+      ? applyRating(training, rated, rating, catalog)
+      : declineRating(training, rated),
     ...(rating && {
-      training: applyRating(training, rated, rating, catalog),
       lastRating: {
         workoutId: rated.id,
         workoutDate: rated.date,

@@ -1,7 +1,7 @@
 import { endTrack } from '@dev/scenarios/simulation';
 import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
-import { playExercises } from '@dev/testing/workoutHelpers';
+import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { rateWorkout } from '../ratingActions';
 import { expireWorkouts } from '../workoutActions';
@@ -42,6 +42,18 @@ describe('"Too hard" for a workout that she did not complete', () => {
 });
 
 describe('a skipped plan workout', () => {
+  it('leaves an earlier "Too hard" in effect when its rating is declined on the next day', () => {
+    const { runtime, switches } = createTestRuntime({ scenario: 'history-six-weeks' });
+    rateWorkout(runtime, completeWorkout(runtime).id, 'tooHard');
+    const workout = playExercises(runtime, 1);
+    endTrack(runtime, workout.id);
+    endDay({ runtime, switches });
+
+    rateWorkout(runtime, workout.id, undefined);
+
+    expect(runtime.records.getState().plan.nextWorkout.name.effort).toBe('normal');
+  });
+
   it("adds its new exercises to the programme's learned ones, and does not advance it", () => {
     const { runtime, switches } = createTestRuntime();
     const { exercises } = playExercises(runtime, 3);
