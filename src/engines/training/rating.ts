@@ -14,7 +14,25 @@ function getRatingPercent(rating: Rating, justRightStreak: number): number {
   return justRightStreak % 2 === 1 ? UNCHANGED_PERCENT : RATING_PERCENTS[rating];
 }
 
-/** Changes the amount of every exercise of `workout`, and the points of the finished ones. */
+/** Returns `points` with `rating` applied. They must include the `FINISHED_POINTS` of `workout`. */
+export function addRatingPoints(
+  points: TrainingState['points'],
+  workout: PlayedWorkout,
+  rating: Rating,
+): TrainingState['points'] {
+  const result = { ...points };
+  for (const exerciseId of workout.finishedExerciseIds) {
+    const earnedPoints = points[exerciseId];
+    if (earnedPoints === undefined) continue;
+    result[exerciseId] = Math.max(0, earnedPoints - FINISHED_POINTS + RATING_POINTS[rating]);
+  }
+  return result;
+}
+
+/**
+ * Changes the amount of every exercise of `workout`, and the points of the finished ones. A workout
+ * in progress gets its points when it ends.
+ */
 export function applyRating(
   training: TrainingState,
   workout: PlayedWorkout,
@@ -31,13 +49,10 @@ export function applyRating(
     amounts[exerciseId] = scaleAmount(exercise, getCurrentAmount(training, exercise), percent);
   }
 
-  const points = { ...training.points };
-  for (const exerciseId of workout.finishedExerciseIds) {
-    const earnedPoints = points[exerciseId];
-    if (earnedPoints === undefined) continue;
-    points[exerciseId] = Math.max(0, earnedPoints - FINISHED_POINTS + RATING_POINTS[rating]);
-  }
-
+  const points =
+    workout.status === 'inProgress'
+      ? training.points
+      : addRatingPoints(training.points, workout, rating);
   const recentWorkouts = training.recentWorkouts.map((recent) =>
     recent.id === workout.id ? { ...recent, rating } : recent,
   );

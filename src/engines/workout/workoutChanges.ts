@@ -2,6 +2,7 @@ import { getTickChanges } from '@/engines/challenges/tickChanges';
 import { addLearnedExercises, advancePlan } from '@/engines/programme/lifeCycle';
 import { putWorkout } from '@/engines/progress/historyWeek';
 import { putWeeklyTarget } from '@/engines/progress/weekStreak';
+import { addRatingPoints } from '@/engines/training/rating';
 import { recordWorkout } from '@/engines/training/recordWorkout';
 import type { CalendarDate } from '@/types/calendar';
 import type { HistoryWeek } from '@/types/history';
@@ -17,12 +18,24 @@ export function getWeekWithout({ history }: LoadedRecords, workout: Workout): Hi
   return { ...week, workouts: week.workouts.filter(({ id }) => id !== workout.id) };
 }
 
-function getTrainingChanges({ plan, training }: Records, workout: Workout): RecordChanges {
+/** A rating that was given while `workout` was in progress earns its points here. */
+function getTrainingChanges({ training, lastRating }: Records, workout: Workout): RecordChanges {
+  const recorded = recordWorkout(training, workout);
+  if (workout.rating === undefined) return { training: recorded };
+  return {
+    training: { ...recorded, points: addRatingPoints(recorded.points, workout, workout.rating) },
+    // `changeRating` starts from `previous`, which has to include the finished exercises' points.
+    ...(lastRating?.workoutId === workout.id && {
+      lastRating: { ...lastRating, previous: { ...lastRating.previous, points: recorded.points } },
+    }),
+  };
+}
+
+function getPlanChanges({ plan, training }: Records, workout: Workout): RecordChanges {
   const { source, status } = workout;
-  const changes = { training: recordWorkout(training, workout) };
-  if (source.kind !== 'plan' || source.planId !== plan?.id) return changes;
+  if (source.kind !== 'plan' || source.planId !== plan?.id) return {};
   const updatePlan = status === 'completed' ? advancePlan : addLearnedExercises;
-  return { ...changes, plan: updatePlan(plan, workout, training) };
+  return { plan: updatePlan(plan, workout, training) };
 }
 
 function getChallengeChanges(
@@ -51,6 +64,7 @@ export function getEndChanges(
 ): RecordChanges {
   return {
     ...getTrainingChanges(records, workout),
+    ...getPlanChanges(records, workout),
     ...getChallengeChanges(records, workout, today),
   };
 }

@@ -3,7 +3,7 @@ import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
-import { rateWorkout } from '../ratingActions';
+import { changeRating, rateWorkout } from '../ratingActions';
 import { expireWorkouts } from '../workoutActions';
 
 /** The scenario's next workout is strong, and introduces the target. */
@@ -38,6 +38,36 @@ describe('"Too hard" for a workout that she did not complete', () => {
     rateWorkout(runtime, workout.id, 'tooHard');
 
     expect(runtime.records.getState().plan.nextWorkout.name.effort).toBe('normal');
+  });
+});
+
+describe('a rating that is given before the day of an unfinished workout ends', () => {
+  function rateFirstExercise(rating) {
+    const { runtime, switches } = createTestRuntime();
+    const workout = playExercises(runtime, 1);
+    endTrack(runtime, workout.id);
+    rateWorkout(runtime, workout.id, rating);
+    endDay({ runtime, switches });
+    return runtime;
+  }
+
+  it.each([
+    ['tooEasy', 2],
+    ['justRight', 1],
+    ['tooHard', 0],
+  ])('%s gives a new exercise %i points', (rating, expected) => {
+    const { training } = rateFirstExercise(rating).records.getState();
+
+    expect(Object.values(training.points)).toEqual([expected]);
+  });
+
+  it('case 36: can be changed on the next day', () => {
+    const { amounts, points } = rateFirstExercise('tooEasy').records.getState().training;
+    const runtime = rateFirstExercise('tooHard');
+
+    changeRating(runtime, 'tooEasy');
+
+    expect(runtime.records.getState().training).toMatchObject({ amounts, points });
   });
 });
 
