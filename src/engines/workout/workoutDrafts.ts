@@ -1,3 +1,4 @@
+import { toItems, toWorkoutExercise } from '@/engines/builder/items';
 import { buildQuickWorkout } from '@/engines/builder/quickWorkout';
 import { getTargetPath } from '@/engines/programme/path';
 import { getChallengeWorkout } from '@/engines/swaps/challengeWorkout';
@@ -7,7 +8,7 @@ import type { Catalog } from '@/types/catalogInterface';
 import type { ChallengeEnrollment } from '@/types/challenge';
 import type { Programme } from '@/types/programme';
 import type { PlanRecords } from '@/types/records';
-import type { WorkoutDraft } from '@/types/workout';
+import type { Workout, WorkoutDraft } from '@/types/workout';
 
 export function getPlanDraft({ plan, profile }: PlanRecords): WorkoutDraft {
   const { exercises, name, newExerciseId } = plan.nextWorkout;
@@ -33,6 +34,15 @@ export function getQuickDraft(
     source,
     exercises: buildQuickWorkout(exercises, source.newExerciseId, user, goalStep?.exercise.id),
   };
+}
+
+/**
+ * Returns `workout` for Start over, with the lowered amounts after "Too hard". Raised amounts are
+ * not applied, since they could exceed the workout's length.
+ */
+export function getRestartDraft({ source, exercises, rating }: Workout, user: User): WorkoutDraft {
+  if (rating !== 'tooHard') return { source, exercises };
+  return { source, exercises: toItems(exercises, user).map(toWorkoutExercise) };
 }
 
 /** Returns a challenge day as it would be played on `date`. */

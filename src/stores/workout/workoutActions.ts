@@ -14,7 +14,7 @@ import {
 } from '@/engines/workout/openWorkouts';
 import { hasProgress } from '@/engines/workout/workout';
 import { getEndChanges, getWeekWith, getWeekWithout } from '@/engines/workout/workoutChanges';
-import { getPlanDraft } from '@/engines/workout/workoutDrafts';
+import { getPlanDraft, getRestartDraft } from '@/engines/workout/workoutDrafts';
 import { getUser, hasPlan, requirePlan } from '@/stores/plan/planSelectors';
 import type { Runtime } from '@/stores/runtime';
 import type { Workout, WorkoutDraft } from '@/types/workout';
@@ -116,6 +116,7 @@ export function restartWorkout(runtime: Runtime, workout: Workout): Workout {
   const records = requirePlan(runtime.records.getState());
   const { source } = workout;
   const isPlanReplaced = source.kind === 'plan' && source.planId !== records.plan.id;
-  const draft = isPlanReplaced ? getPlanDraft(records) : workout;
+  const user = getUser(records, runtime.services.clock.getToday());
+  const draft = isPlanReplaced ? getPlanDraft(records) : getRestartDraft(workout, user);
   return applyExclusions(runtime, startWorkout(runtime, draft));
 }

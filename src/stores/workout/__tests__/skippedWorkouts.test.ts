@@ -1,10 +1,11 @@
+import { findOpenWorkout } from '@/engines/workout/openWorkouts';
 import { endTrack } from '@dev/scenarios/simulation';
 import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
 import { changeRating, rateWorkout } from '../ratingActions';
-import { expireWorkouts } from '../workoutActions';
+import { expireWorkouts, restartWorkout } from '../workoutActions';
 
 /** The scenario's next workout is strong, and introduces the target. */
 function playThreeExercises() {
@@ -29,6 +30,20 @@ describe('"Too hard" for a workout that she did not complete', () => {
     const { name, newExerciseId } = runtime.records.getState().plan.nextWorkout;
     expect(name.effort).toBe('normal');
     expect(newExerciseId).not.toBe('shoulder-bridge');
+  });
+
+  it('lowers the amounts that Start over plays', () => {
+    const { runtime, workout } = playThreeExercises();
+    rateWorkout(runtime, workout.id, 'tooHard');
+
+    const restarted = restartWorkout(
+      runtime,
+      findOpenWorkout(runtime.records.getState(), workout.id),
+    );
+
+    expect(restarted.exercises).toEqual(
+      workout.exercises.map((item) => ({ ...item, amount: Math.floor(item.amount * 0.85) })),
+    );
   });
 
   it('eases the next workout when she answers on the next day', () => {
