@@ -147,6 +147,13 @@ function getSetRanges({ recentWorkouts }: Stage): WorkoutRequest['setRanges'] {
   return setRanges;
 }
 
+/** `recentWorkouts` also holds rated unfinished workouts, which alone do not end her start. */
+function isStarting(programme: Programme, { recentWorkouts }: Stage): boolean {
+  const hasCompletedWorkout =
+    programme.completedWorkoutCount > 0 || programme.previousWorkout !== undefined;
+  return !hasCompletedWorkout || recentWorkouts.length < GENTLE_START_WORKOUT_COUNT;
+}
+
 /** Returns the request for the programme's next workout, which has to hold `swappedIn`. */
 export function getPlanRequest(
   programme: Programme,
@@ -160,10 +167,7 @@ export function getPlanRequest(
   const needsNewExercise =
     isNewExerciseDue(stage) && required.every((exercise) => isKnown(exercise, user));
   const isShort = sessionMinutes <= SHORT_WORKOUT_MINUTES;
-  const isGentleStart =
-    isShort &&
-    user.answers.level === 'new' &&
-    stage.recentWorkouts.length < GENTLE_START_WORKOUT_COUNT;
+  const isGentleStart = isShort && user.answers.level === 'new' && isStarting(programme, stage);
   return {
     areas,
     minutes: sessionMinutes,

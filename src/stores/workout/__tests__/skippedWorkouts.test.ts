@@ -1,8 +1,15 @@
+import { catalog } from '@/catalog/catalog';
+import { isLoadedFlexion } from '@/engines/exercises/traits';
 import { findOpenWorkout } from '@/engines/workout/openWorkouts';
 import { endTrack } from '@dev/scenarios/simulation';
 import { listIds } from '@dev/testing/programmeFixtures';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
-import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
+import {
+  completeWorkout,
+  createPlanRuntime,
+  listNextIds,
+  playExercises,
+} from '@dev/testing/workoutHelpers';
 
 import { changeRating, rateWorkout } from '../ratingActions';
 import { expireWorkouts, restartWorkout } from '../workoutActions';
@@ -16,7 +23,7 @@ function playThreeExercises() {
 }
 
 function endDay({ runtime, switches }) {
-  switches.setState({ dayOffset: 1 });
+  switches.setState({ dayOffset: switches.getState().dayOffset + 1 });
   expireWorkouts(runtime);
 }
 
@@ -87,6 +94,24 @@ describe('a rating that is given before the day of an unfinished workout ends', 
 });
 
 describe('a skipped plan workout', () => {
+  it("does not end a beginner's gentle start, although it is rated", () => {
+    const environment = createPlanRuntime({
+      goal: 'belly',
+      areas: ['belly', 'back'],
+      level: 'new',
+    });
+    const { runtime } = environment;
+
+    for (const rating of ['tooHard', 'justRight']) {
+      const workout = playExercises(runtime, 1);
+      endTrack(runtime, workout.id);
+      rateWorkout(runtime, workout.id, rating);
+      endDay(environment);
+    }
+
+    expect(listNextIds(runtime).map(catalog.getExercise).filter(isLoadedFlexion)).toHaveLength(1);
+  });
+
   it('leaves an earlier "Too hard" in effect when its rating is declined on the next day', () => {
     const { runtime, switches } = createTestRuntime({ scenario: 'history-six-weeks' });
     rateWorkout(runtime, completeWorkout(runtime).id, 'tooHard');
