@@ -99,13 +99,19 @@ export function selectInitialTarget(
   return selectTarget(startDifficulty, { ...user, training: { ...user.training, points } });
 }
 
-/** While `programme` only keeps its target up, returns an area that would add a target to learn. */
+/**
+ * While `programme` only keeps its target up and her own areas have no other to learn, returns an
+ * area that would add one.
+ */
 export function suggestTargetArea(programme: Programme, user: User): Area | undefined {
-  if (!isTargetKeptUp(programme, user)) return undefined;
   const { answers } = user;
-  return AREAS.filter((area) => !answers.areas.includes(area)).find((area) => {
-    const changedUser = { ...user, answers: { ...answers, areas: [...answers.areas, area] } };
+  function hasNewTarget(areas: Area[]): boolean {
+    const changedUser = { ...user, answers: { ...answers, areas } };
     const target = selectTarget(programme.startDifficulty, changedUser);
     return target !== undefined && !isKnown(target, user);
-  });
+  }
+  if (!isTargetKeptUp(programme, user) || hasNewTarget(answers.areas)) return undefined;
+  return AREAS.find(
+    (area) => !answers.areas.includes(area) && hasNewTarget([...answers.areas, area]),
+  );
 }

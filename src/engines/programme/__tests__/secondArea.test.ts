@@ -1,8 +1,9 @@
 import { CAUTIONS } from '@/types/catalog';
 import { playProgramme } from '@dev/testing/playProgramme';
-import { createUser } from '@dev/testing/programmeFixtures';
+import { createTestPlan, createUser } from '@dev/testing/programmeFixtures';
 
 import { suggestSecondArea } from '../secondArea';
+import { suggestTargetArea } from '../target';
 
 const BEGINNER = { goal: 'belly', areas: ['belly'], level: 'new' };
 
@@ -24,5 +25,14 @@ describe('suggestSecondArea', () => {
     ],
   ])('suggests %s', (_, user, expected) => {
     expect(suggestSecondArea(user)).toBe(expected);
+  });
+});
+
+describe('suggestTargetArea', () => {
+  it('suggests nothing when a class taught her the target and her own area has another', () => {
+    const plan = createTestPlan(createUser(BEGINNER));
+    const user = createUser(BEGINNER, {}, { points: { 'roll-up': 1 } });
+
+    expect(suggestTargetArea(plan, user)).toBeUndefined();
   });
 });
