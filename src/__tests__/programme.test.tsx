@@ -109,6 +109,19 @@ describe('the recap', () => {
     expect(screen.getByText('Shoulder bridge kick reached')).toBeOnTheScreen();
   });
 
+  it('says that she kept up a target that an earlier programme reached', async () => {
+    const environment = playWorkouts(WORKOUT_COUNT);
+    const { runtime } = environment;
+    startNextProgramme(runtime);
+    for (let index = 0; index < WORKOUT_COUNT; index++) {
+      rateWorkout(runtime, completeWorkout(runtime).id, 'justRight');
+    }
+
+    await renderApp({ environment });
+
+    expect(screen.getByText('Kept up: Shoulder bridge kick')).toBeOnTheScreen();
+  });
+
   it('claims no target that she has not reached', async () => {
     await renderApp({ environment: playWorkouts(WORKOUT_COUNT, 'tooHard') });
 

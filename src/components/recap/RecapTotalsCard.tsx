@@ -7,7 +7,12 @@ import { ExercisePicture } from '@/components/ui/ExercisePicture';
 import type { Recap } from '@/engines/programme/recap';
 import { createThemedStyles, spacing } from '@/theme';
 
-/** The furthest step that she reached. It says "reached" of the target only when that is true. */
+/** Says "reached" only of a target that this programme taught her. */
+function formatFurthestStep({ isTargetKeptUp, isTargetReached }: Recap, name: string): string {
+  if (isTargetKeptUp) return `Kept up: ${name}`;
+  return isTargetReached ? `${name} reached` : `Furthest step: ${name}`;
+}
+
 export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
   const styles = useStyles();
   const { furthestStep, isTargetReached } = recap;
@@ -17,11 +22,7 @@ export function RecapTotalsCard({ recap }: { recap: Recap }): ReactElement {
         <View style={styles.stage}>
           <Badge
             icon={isTargetReached ? 'star' : 'trending-up'}
-            title={
-              isTargetReached
-                ? `${furthestStep.name} reached`
-                : `Furthest step: ${furthestStep.name}`
-            }
+            title={formatFurthestStep(recap, furthestStep.name)}
             style={styles.badge}
           />
           <ExercisePicture exerciseId={furthestStep.id} variant="panel" />

@@ -15,6 +15,8 @@ export interface Recap {
   learnedExercises: Exercise[];
   target?: Exercise;
   isTargetReached: boolean;
+  /** Reached, but not taught by this programme. */
+  isTargetKeptUp: boolean;
   /** Her hardest step towards the target, or else the hardest exercise that she learned. */
   furthestStep?: Exercise;
 }
@@ -33,6 +35,7 @@ export function getRecap(programme: Programme, user: User): Recap {
     learnedExercises,
     target: path?.target,
     isTargetReached: path?.isReached ?? false,
+    isTargetKeptUp: path?.isKeptUp ?? false,
     furthestStep: currentStep?.exercise ?? learnedExercises[0],
   };
 }
