@@ -19,7 +19,10 @@ export function getWeeklyTarget(week: HistoryWeek, plan: Schedule): number {
   return week.targetDayCount ?? (countWorkoutDays(week, plan) || plan.weekDays.length);
 }
 
-/** Returns the week of `changeDate`, with a target that counts each plan's own days. */
+/**
+ * Returns the week of `changeDate`, with a target that counts each plan's own days. A met target
+ * stays, and any other rises to at most `newPlan.weekDays.length`.
+ */
 export function adjustWeeklyTarget(
   week: HistoryWeek,
   oldPlan: Schedule,
@@ -28,11 +31,13 @@ export function adjustWeeklyTarget(
 ): HistoryWeek {
   // An empty week is not stored, so it has only the new plan's days.
   if (week.targetDayCount === undefined) return week;
+  if (countDaysToTarget(week, oldPlan, changeDate) === 0) return week;
+  const maxDayCount = Math.max(week.targetDayCount, newPlan.weekDays.length);
   const dayCount =
-    getWeeklyTarget(week, oldPlan) -
+    week.targetDayCount -
     countWorkoutDays(week, oldPlan, changeDate) +
     countWorkoutDays(week, newPlan, changeDate);
-  return { ...week, targetDayCount: Math.min(DAYS_PER_WEEK, Math.max(1, dayCount)) };
+  return { ...week, targetDayCount: Math.min(maxDayCount, Math.max(1, dayCount)) };
 }
 
 /** Returns `week` with its target, for saving. */

@@ -83,6 +83,26 @@ describe('the weekly target after a plan change', () => {
     expect(getWeeklyTarget(history.getWeek('2027-01-11'), plan)).toBe(3);
   });
 
+  it('stays met when she adds workout days', () => {
+    const environment = completeWorkoutsOn([0, 2, 4]);
+    environment.switches.setState({ dayOffset: 5 });
+
+    changePlan(environment.runtime, { weekDays: [1, 3, 5, 6, 0] });
+
+    const records = readRecords(environment);
+    expect(countWeekStreak(records, records.plan, '2027-01-18')).toBe(1);
+  });
+
+  it('stays at three when three workout days move to the end of the week', () => {
+    const environment = completeWorkoutsOn([0, 2]);
+    environment.switches.setState({ dayOffset: 3 });
+
+    changePlan(environment.runtime, { weekDays: [4, 6, 0] });
+
+    const { history, plan } = readRecords(environment);
+    expect(getWeeklyTarget(history.getWeek('2027-01-11'), plan)).toBe(3);
+  });
+
   it('drops a workout day that became a rest day', () => {
     const environment = completeWorkoutsOn([0, 2]);
     environment.switches.setState({ dayOffset: 3 });
