@@ -1,6 +1,8 @@
 import { getTimeOfDay } from '@/engines/profile/timeOfDay';
 import { findCompletedPlanWorkout } from '@/engines/progress/historyWeek';
 import { listReminderDates } from '@/engines/reminders/reminderDates';
+import { listOpenWorkouts } from '@/engines/workout/openWorkouts';
+import { hasProgress } from '@/engines/workout/workout';
 import { subscribeToForeground } from '@/services/appState/subscribeToForeground';
 import type { Runtime } from '@/stores/runtime';
 import { isEntitled } from '@/stores/subscription/subscriptionSelectors';
@@ -13,12 +15,13 @@ interface ReminderSchedule {
   time: TimeOfDay;
   dates: CalendarDate[];
   /** Later workouts are built when their turn comes, so only the first has a name. */
-  firstWorkoutName: string;
+  firstWorkoutName?: string;
 }
 
 /** Returns the reminders that should be pending, or null for none. */
 function getReminderSchedule(runtime: Runtime): ReminderSchedule | null {
-  const { profile, plan, history } = runtime.records.getState();
+  const records = runtime.records.getState();
+  const { profile, plan, history } = records;
   const isPermitted = runtime.reminder.getState().permission === 'granted';
   if (!plan || !profile?.reminderTime || !isPermitted || !isEntitled(runtime)) return null;
 
@@ -34,10 +37,12 @@ function getReminderSchedule(runtime: Runtime): ReminderSchedule | null {
     hasTrainedToday:
       isPlaying || findCompletedPlanWorkout(history.getWeek(today), today) !== undefined,
   });
+  // Ending or rating an open workout builds the next one again, possibly under another name.
+  const isNameFinal = !listOpenWorkouts(records).some(hasProgress);
   return {
     time: profile.reminderTime,
     dates,
-    firstWorkoutName: formatWorkoutName(plan.nextWorkout.name),
+    firstWorkoutName: isNameFinal ? formatWorkoutName(plan.nextWorkout.name) : undefined,
   };
 }
 

@@ -47,6 +47,14 @@ describe('startReminderSync', () => {
     expect(calls[0].firstWorkoutName).toBe(formatWorkoutName(name));
   });
 
+  it('names no workout while an unfinished one can still change the next', async () => {
+    const { runtime, calls } = await startSync();
+
+    playExercises(runtime, 2);
+
+    expect(calls.at(-1).firstWorkoutName).toBeUndefined();
+  });
+
   it("keeps today's reminder when the app opens while it may still arrive", async () => {
     const { calls } = await startSync({ now: `${MONDAY}T18:40` });
 
