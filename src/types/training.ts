@@ -32,7 +32,7 @@ export const trainingSchema = z.object({
   steppedBackIds: z.array(idSchema),
   /** Exercises that the lower-back caution admits only as a workout's announced new exercise. */
   pendingIntroductionIds: z.array(idSchema),
-  /** The latest completed or rated workouts, newest first. */
+  /** The latest workouts that are completed, rated or awaiting a rating, newest first. */
   recentWorkouts: z.array(recentWorkoutSchema),
   /** The number of plan workouts that an easier restart still makes light. */
   lightWorkoutCount: countSchema,

@@ -10,6 +10,7 @@ const SHORTFALL_TEXTS: Record<ShortfallReason, string> = {
   cautionsAndHiddenExercises:
     'Only a few exercises suit what you go easy on, and you have hidden some too.',
   fewExercises: 'Only a few exercises suit this area and effort. Another area would add more.',
+  cappedSets: 'Some of these exercises felt too hard last time, so we have added no sets to them.',
   littleTime: 'Not every area fits in your time, so they take turns.',
 };
 

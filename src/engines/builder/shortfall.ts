@@ -12,6 +12,8 @@ export type ShortfallReason =
   | ExclusionReason
   /** The areas have too few exercises of this effort that she has unlocked. */
   | 'fewExercises'
+  /** Some exercises gain no set after "Too hard". */
+  | 'cappedSets'
   /** The time is filled, and holds no exercise for one of the areas. */
   | 'littleTime';
 

@@ -1,4 +1,3 @@
-import { MAX_SET_COUNT } from '@/engines/builder/limits';
 import { sortByScore } from '@/engines/builder/ranking';
 import {
   EFFORT_RULES,
@@ -15,6 +14,7 @@ import type { Rating } from '@/types/workout';
 import type { PlanEffort } from '@/types/workoutName';
 
 import { getPhaseIndex, getProgrammeWeekIndex } from './position';
+import { getSetRanges, listRecentPlanWorkouts } from './setRanges';
 import { findTarget, listStepsToTarget } from './target';
 
 const LAST_PHASE_INDEX = PHASES.indexOf('flow');
@@ -47,7 +47,7 @@ interface Stage {
 }
 
 function getStage(programme: Programme, { answers, training, catalog }: User): Stage {
-  const recentWorkouts = training.recentWorkouts.filter((workout) => workout.isPlanWorkout);
+  const recentWorkouts = listRecentPlanWorkouts(training);
   const [previous, beforePrevious] = recentWorkouts;
   const hasStreak = (rating: Rating): boolean =>
     previous?.rating === rating && beforePrevious?.rating === rating;
@@ -131,22 +131,6 @@ function rankNewExercises(stage: Stage, user: User): Exercise[] {
   );
 }
 
-/**
- * An exercise gains no set when its latest workout was "Too hard", and one repeated from the
- * previous workout keeps its sets after "Too easy".
- */
-function getSetRanges({ recentWorkouts }: Stage): WorkoutRequest['setRanges'] {
-  const setRanges: WorkoutRequest['setRanges'] = {};
-  for (const workout of [...recentWorkouts].reverse()) {
-    const keepsSets = workout.rating === 'tooEasy' && workout === recentWorkouts[0];
-    const isCapped = keepsSets || workout.rating === 'tooHard';
-    for (const [exerciseId, sets] of Object.entries(workout.setCounts)) {
-      setRanges[exerciseId] = { min: keepsSets ? sets : 1, max: isCapped ? sets : MAX_SET_COUNT };
-    }
-  }
-  return setRanges;
-}
-
 /** `recentWorkouts` also holds rated unfinished workouts, which alone do not end her start. */
 function isStarting(programme: Programme, { recentWorkouts }: Stage): boolean {
   const hasCompletedWorkout =
@@ -181,6 +165,6 @@ export function getPlanRequest(
     repeatCount: isShort ? SHORT_WORKOUT_REPEAT_COUNT : LONG_WORKOUT_REPEAT_COUNT,
     maxUnknownDifficulty: isGentleStart ? GENTLE_START_DIFFICULTY : stage.maxNewDifficulty,
     maxFlexionCount: isGentleStart ? GENTLE_START_FLEXION_COUNT : undefined,
-    setRanges: getSetRanges(stage),
+    setRanges: getSetRanges(user.training),
   };
 }

@@ -2,9 +2,11 @@ import { getShortfall, type Shortfall } from '@/engines/builder/shortfall';
 import { getDayStatus, getUnlockDate } from '@/engines/challenges/enrollment';
 import { getClassWorkout } from '@/engines/classes/classWorkout';
 import { getDueDate, getHomeState } from '@/engines/home/homeState';
+import { getSetCaps } from '@/engines/programme/setRanges';
 import { getChallengeShortfall } from '@/engines/swaps/challengeWorkout';
 import { getTargetWorkout } from '@/engines/swaps/swap';
-import { toUser } from '@/engines/training/user';
+import type { SwappableWorkout } from '@/engines/swaps/swapOptions';
+import { toUser, type User } from '@/engines/training/user';
 import type { CalendarDate } from '@/types/calendar';
 import type { Catalog } from '@/types/catalogInterface';
 import type { ClassSelection } from '@/types/classes';
@@ -90,6 +92,14 @@ function getClassOverview(
   return { target, date, availability: { kind: 'due', draft }, exercises, shortfall };
 }
 
+function getPlanShortfall(workout: SwappableWorkout, user: User): Shortfall | undefined {
+  const shortfall = getShortfall(workout.exercises, workout, user);
+  if (!shortfall?.isShorter || shortfall.reason !== 'fewExercises') return shortfall;
+  const setCaps = getSetCaps(user.training);
+  const isCapped = workout.exercises.some(({ exerciseId }) => setCaps.has(exerciseId));
+  return isCapped ? { ...shortfall, reason: 'cappedSets' } : shortfall;
+}
+
 export function getWorkoutOverview(
   records: OverviewRecords,
   target: WorkoutTarget,
@@ -112,7 +122,7 @@ export function getWorkoutOverview(
   const exercises = [...workout.exercises];
   const shortfall =
     target.kind === 'plan'
-      ? getShortfall(exercises, workout, user)
+      ? getPlanShortfall(workout, user)
       : getChallengeShortfall(
           catalog.getChallenge(target.challengeId),
           target.dayNumber,
