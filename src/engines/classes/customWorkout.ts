@@ -23,13 +23,18 @@ function countWorkoutsSince(exercises: readonly WorkoutExercise[], { training }:
   return index === -1 ? Infinity : index;
 }
 
+/** Returns `user` without her swaps and steps back, which both name a replacement. */
 function undoSwaps(user: User): User {
   const { cautions, hiddenExerciseIds, replacements } = user.preferences;
   const unswappedIds = hiddenExerciseIds.filter((id) => replacements[id] === undefined);
-  return { ...user, preferences: { cautions, hiddenExerciseIds: unswappedIds, replacements: {} } };
+  return {
+    ...user,
+    preferences: { cautions, hiddenExerciseIds: unswappedIds, replacements: {} },
+    training: { ...user.training, steppedBackIds: [] },
+  };
 }
 
-/** Replaces `original` with her choice, or else with the most similar exercise, or drops it. */
+/** Replaces `original` with her choice, or else the most similar one that is no harder, or drops it. */
 function applySwap(
   exercises: readonly WorkoutExercise[],
   original: Exercise,
@@ -40,7 +45,9 @@ function applySwap(
   const replaceWith = (replacement: Exercise | undefined): WorkoutExercise[] | undefined =>
     replacement && replaceExercise(workout, original.id, replacement, user);
   const findSimilar = (): Exercise | undefined =>
-    user.catalog.findExercise(listReplacements(workout, original, user)[0]?.exerciseId ?? '');
+    listReplacements(workout, original, user)
+      .map((item) => user.catalog.getExercise(item.exerciseId))
+      .find((candidate) => candidate.difficulty <= original.difficulty);
   const otherItems = toItems(exercises, user).filter((item) => item.exercise !== original);
   return (
     replaceWith(resolveExercise(original, user)) ??

@@ -1,6 +1,8 @@
 import { catalog } from '@/catalog/catalog';
+import { swapPermanently } from '@/engines/exercises/preferenceChanges';
 import { getSwappedPreferences, listSwapOptions } from '@/engines/swaps/swap';
 import { recordWorkout } from '@/engines/training/recordWorkout';
+import { applyStepBack } from '@/engines/training/steps';
 import { getWorkoutSeconds } from '@/engines/workout/durations';
 import { CAUTIONS } from '@/types/catalog';
 import { CLASS_EFFORTS, CLASS_FOCUSES, CLASS_MINUTES_OPTIONS } from '@/types/classes';
@@ -127,4 +129,27 @@ test.each([
 
   const expectedIds = idsBefore.map((id) => (id === original.id ? replacementId : id));
   expect(listIds(exercises).sort()).toEqual(expectedIds.sort());
+});
+
+test('a step back changes that one exercise, to its previous step', () => {
+  const user = createUser();
+  const idsBefore = listIds(getClassWorkout(BELLY_CLASS, user).exercises);
+  const training = applyStepBack(catalog.getExercise('hundred'), user);
+
+  const { exercises } = getClassWorkout(BELLY_CLASS, { ...user, training });
+
+  expect(idsBefore).toContain('hundred');
+  expect(listIds(exercises)).toEqual(
+    idsBefore.map((id) => (id === 'hundred' ? 'hundred-prep' : id)),
+  );
+});
+
+test('a gentle class gets no harder exercise when it already holds the replacement of a swap', () => {
+  const user = createUser();
+  const preferences = swapPermanently(user.preferences, 'side-plank-on-knees', 'heel-slides');
+  const selection = { ...BELLY_CLASS, minutes: 15, effort: 'light' };
+
+  const { exercises } = getClassWorkout(selection, { ...user, preferences });
+
+  expect(listIds(exercises).filter((id) => catalog.getExercise(id).difficulty > 2)).toEqual([]);
 });
