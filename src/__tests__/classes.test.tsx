@@ -67,6 +67,18 @@ describe('choosing a class', () => {
     expect(screen.getByRole('button', { name: /^Start 1\d-minute class/ })).toBeOnTheScreen();
   });
 
+  test('a shorter class has the same length on its button and in its overview', async () => {
+    const environment = createTestRuntime();
+    setCaution(environment.runtime, 'shoulders', true);
+    await renderApp({ environment, url: '/classes' });
+    await pressControl('Arms', 'radio');
+    expect(screen.getByRole('button', { name: 'Start 12-minute class' })).toBeOnTheScreen();
+
+    await pressControl('See the exercises');
+
+    expect(screen.getByText('12 min')).toBeOnTheScreen();
+  });
+
   test('an exercise can be swapped from the overview', async () => {
     await renderApp({ url: '/ready-made' });
     await pressControl(/^Morning wake-up/);

@@ -46,7 +46,7 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
   const { availability, exercises, shortfall } = useWorkoutOverview(target);
   const { draft } = availability;
   const startWorkout = useStartWorkout();
-  const builtMinutes = Math.ceil(getWorkoutSeconds(exercises, catalog, usePace()) / 60);
+  const builtMinutes = Math.round(getWorkoutSeconds(exercises, catalog, usePace()) / 60);
   const minutes = shortfall?.isShorter ? builtMinutes : choices.minutes;
 
   return (
