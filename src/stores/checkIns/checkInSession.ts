@@ -12,12 +12,15 @@ import { MAX_CHECK_IN_SECONDS } from '@/types/checkIns';
 
 import { recordCheckIn } from './checkInActions';
 
+/** A track that stops for at most this long is buffering, and the hold goes on. */
+const MAX_STALL_MS = 1000;
+
 /** The track's phase is `ended` only once a result is recorded. */
 export interface CheckInSession extends TrackSession {
   startHold(): void;
   /** Records the time held. Does nothing while paused, and before the first full second. */
   stopHold(): void;
-  /** A hold has no pauses, so this plays from the introduction. */
+  /** A hold has no pauses, so this plays from the introduction. `play` does the same. */
   restart(): void;
 }
 
@@ -39,8 +42,25 @@ export function createCheckInSession(runtime: Runtime, checkIn: OpenCheckIn): Ch
     }
   });
 
+  // The lock screen, a headset or the end of a call can resume the track, but not the hold.
+  let pausedAtMs: number | undefined;
+  track.store.subscribe(({ isPlaying }) => {
+    const nowMs = runtime.services.clock.getNow().getTime();
+    if (!isPlaying) pausedAtMs ??= nowMs;
+    else if (pausedAtMs !== undefined && nowMs - pausedAtMs > MAX_STALL_MS) track.pause();
+    else pausedAtMs = undefined;
+  });
+
+  function restart(): void {
+    track.seek(0);
+    pausedAtMs = undefined;
+    track.play();
+  }
+
   return {
     ...track,
+    play: restart,
+    restart,
     open() {
       // Unlike a workout, it must not play on in the background: nobody would be there to stop it.
       const subscription = AppState.addEventListener('change', (appState) => {
@@ -57,10 +77,6 @@ export function createCheckInSession(runtime: Runtime, checkIn: OpenCheckIn): Ch
       track.refresh();
       const state = track.store.getState();
       if (state.isPlaying && getHeldSeconds(state) >= 1) track.end();
-    },
-    restart() {
-      track.seek(0);
-      track.play();
     },
   };
 }
