@@ -1,5 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { findOpenCheckIn } from '@/engines/checkIns/results';
+import { recordCheckIn } from '@/stores/checkIns/checkInActions';
+import { hideExercise } from '@/stores/exercises/preferenceActions';
+import { getUser } from '@/stores/plan/planSelectors';
 import { serveMedia } from '@dev/testing/fakeMediaServices';
 import {
   advanceTime,
@@ -102,6 +106,21 @@ describe('a result', () => {
     await pressControl(STOP);
 
     expect(listStoredSeconds(environment)).toEqual([12]);
+  });
+
+  test.each([
+    ['can be retried from the list while its hold is allowed', [], 1],
+    ['cannot be retried from the list once its hold is hidden', ['bridge-hold'], 0],
+  ])('%s', async (_, hiddenIds, expectedButtonCount) => {
+    const environment = createTestRuntime();
+    const { runtime } = environment;
+    const records = runtime.records.getState();
+    recordCheckIn(runtime, findOpenCheckIn([], records.plan, getUser(records, undefined)), 20);
+    hiddenIds.forEach((id) => hideExercise(runtime, id));
+
+    await renderApp({ environment, url: '/check-ins' });
+
+    expect(screen.queryAllByText('Try the latest again')).toHaveLength(expectedButtonCount);
   });
 
   test('can be deleted at once, which brings the offer back', async () => {

@@ -45,7 +45,9 @@ function ResultRow({ result, onDelete }: { result: CheckIn; onDelete: () => void
 /** Every result of every programme, under the chart of the latest hold. */
 export function CheckInsScreen(): ReactElement {
   const results = useCheckInResults();
-  const canRetry = useOpenCheckIn()?.result !== undefined;
+  const checkIn = useOpenCheckIn();
+  // An attempt at another hold would replace a result that it cannot be compared with.
+  const canRetry = checkIn?.result !== undefined && !checkIn.isHoldChanged;
   const [resultToDelete, setResultToDelete] = useState<CheckIn>();
   const latest = results.at(-1);
   const header = <TopBar title="Check-ins" />;
