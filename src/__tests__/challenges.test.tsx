@@ -207,3 +207,14 @@ it('case 44: "Already done?" names the date that it credits for a missed day', a
 
   expect(getButton('Already done? Tick day 1 for 13 January')).toBeOnTheScreen();
 });
+
+it('offers to resume a ticked day that she is playing again', async () => {
+  await renderJoinedChallenge(({ runtime }, enrollment) => {
+    tickDay(runtime, enrollment.id, 1);
+    playExercises(runtime, 1, getDayDraft(runtime, enrollment, 1));
+  });
+
+  await pressControl(/^Day 1,/);
+
+  expect(getButton('Resume day 1')).toBeOnTheScreen();
+});

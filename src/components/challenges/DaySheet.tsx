@@ -49,7 +49,7 @@ export function DaySheet({ enrollment, dayNumber, onClose }: DaySheetProps): Rea
       onClose={onClose}
       actions={
         <>
-          {!tick && <StartDayButton {...dayProps} />}
+          {(!tick || startedWorkout) && <StartDayButton {...dayProps} />}
           {startedWorkout && <StartOverButton workout={startedWorkout} onNavigate={onClose} />}
           <Button
             title={tick ? 'Undo tick' : `Tick day ${dayNumber}`}
