@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { listVideoKeys } from '@/catalog/downloadKeys';
 import { createWorkoutRequest } from '@/engines/script/createRequest';
 import type { TimelineRequest } from '@/engines/script/request';
+import { isExcluded } from '@/engines/training/steps';
 import { getPreviousItem, isResting } from '@/engines/workout/playbackState';
 import {
   applySegment,
@@ -12,6 +13,7 @@ import {
 } from '@/engines/workout/playerProgress';
 import { hasReachedCompletion } from '@/engines/workout/workout';
 import { getTimeline } from '@/stores/media/upcomingTimelines';
+import { getUser, hasPlan } from '@/stores/plan/planSelectors';
 import type { RecordsState } from '@/stores/records/recordsStore';
 import type { Runtime } from '@/stores/runtime';
 import { createTrackSession, type TrackSession } from '@/stores/track/trackSession';
@@ -73,11 +75,26 @@ export function createPlayerController(
     if (track.phase === 'ended') store.setState({ hasEnded: true });
   }
 
-  function applyRecords({ coach }: RecordsState): void {
+  /** An exclusion leaves a finished exercise in the workout, where Previous can have reached it. */
+  function replaysExcludedExercise(records: RecordsState): boolean {
+    if (!hasPlan(records)) return false;
+    const user = getUser(records, runtime.services.clock.getToday());
+    const { workout, positionSeconds } = store.getState();
+    return timeline.items.some(
+      ({ exercise, endSeconds }) =>
+        endSeconds > positionSeconds &&
+        workout.finishedExerciseIds.includes(exercise.id) &&
+        isExcluded(exercise, user),
+    );
+  }
+
+  function applyRecords(records: RecordsState): void {
+    const { coach } = records;
     const change = recorder.applyStoredWorkout();
     if (change === 'ended') endPlayback();
-    else if (change === 'exercisesChanged') playRemainingExercises();
-    else if (coach.mode !== request.mode || coach.voice !== request.voice) {
+    else if (change === 'exercisesChanged' || replaysExcludedExercise(records)) {
+      playRemainingExercises();
+    } else if (coach.mode !== request.mode || coach.voice !== request.voice) {
       setRequest({ ...request, mode: coach.mode, voice: coach.voice });
     }
   }

@@ -1,5 +1,6 @@
 import { listExerciseLogs } from '@/engines/workout/workout';
 import { TrackWriteError } from '@/services/coachAudio/coachAudio';
+import { hideExercise } from '@/stores/exercises/preferenceActions';
 import { canGoToPrevious } from '@/stores/player/playerState';
 import { BRIDGE, EXERCISE_SECONDS, HOLD, TEN_EXERCISES } from '@dev/testing/playerFixtures';
 
@@ -167,4 +168,17 @@ describe('failures', () => {
 
     expect(getState().phase).toBe('diskFull');
   });
+});
+
+test('a finished exercise that she goes back to and hides is not played again', async () => {
+  const { runtime, controller, getState } = await openPlayer([BRIDGE, HOLD]);
+  await advanceSeconds(EXERCISE_SECONDS + 1);
+  controller.goToPrevious();
+  controller.pause();
+
+  hideExercise(runtime, BRIDGE.exerciseId);
+  await advanceSeconds(0);
+
+  expect(getState().segment.item.exercise.id).toBe(HOLD.exerciseId);
+  expect(getState().workout.finishedExerciseIds).toEqual([BRIDGE.exerciseId]);
 });
