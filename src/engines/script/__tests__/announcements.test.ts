@@ -146,7 +146,7 @@ describe.each(['female', 'male'])('the closing in the %s voice', (voice) => {
 
   test.each([
     [1, 'That’s the end. One more move would complete this workout.'],
-    [2, 'That’s the end. A few more moves would complete this workout.'],
+    [2, 'That’s the end. More moves would complete this workout.'],
   ])(
     'case 34: does not imply that a workout %i short counted',
     (missingExerciseCount, expectedText) => {
