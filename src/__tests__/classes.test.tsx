@@ -143,6 +143,17 @@ test('a part-done class can be resumed from Home', async () => {
   expect(screen).toHavePathname(`/player/${workout.id}`);
 });
 
+test('case 32: a part-done class can be started over from its overview', async () => {
+  const environment = createTestRuntime();
+  playExercises(environment.runtime, 2, getClassDraft(environment.runtime, 'stiff-back'));
+  await renderApp({ environment, url: '/ready-made' });
+  await pressControl(/^Stiff back/);
+
+  await pressControl('Start over');
+
+  expect(listOpenWorkouts(readRecords(environment))).toMatchObject([{ finishedExerciseIds: [] }]);
+});
+
 test('Before bed ends in stillness, without music', async () => {
   const environment = createTestRuntime();
   const draft = getClassDraft(environment.runtime, 'before-bed');

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { StartOverButton } from '@/components/workout/StartOverButton';
 import { hasQuickVersion } from '@/engines/builder/quickWorkout';
 import type { WorkoutOverview } from '@/engines/workout/workoutOverview';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
@@ -44,6 +45,7 @@ export function OverviewActions({ overview }: { overview: WorkoutOverview }): Re
   return (
     <>
       <Button title={START_TITLES[kind]} icon="play" onPress={() => startWorkout(draft)} />
+      {kind === 'started' && <StartOverButton workout={draft} />}
       {kind !== 'started' &&
         draft.source.kind !== 'class' &&
         hasQuickVersion(draft.exercises, user) && (
