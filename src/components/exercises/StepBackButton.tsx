@@ -34,7 +34,7 @@ export function StepBackButton({
   const handleConfirm = (): void => {
     setIsSheetOpen(false);
     stepBack(runtime, exercise.id);
-    showToast(`${previousStep.name} replaces ${exercise.name}`, "It returns when you're ready.");
+    showToast(`${exercise.name} waits for now`, "It returns when you're ready.");
     onSteppedBack?.();
   };
 
