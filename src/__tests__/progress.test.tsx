@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { catalog } from '@/catalog/catalog';
 import { rateWorkout } from '@/stores/workout/ratingActions';
-import { getButton, pressControl, renderApp } from '@dev/testing/renderApp';
+import { becomeIdle, getButton, pressControl, renderApp } from '@dev/testing/renderApp';
 import { createTestRuntime } from '@dev/testing/testEnvironment';
 import { completeWorkout, playExercises } from '@dev/testing/workoutHelpers';
 
@@ -65,6 +65,17 @@ describe('Progress', () => {
 
     const names = exercises.map(({ exerciseId }) => catalog.getExercise(exerciseId).name);
     expect(names.filter((name) => screen.queryByText(name))).toEqual(names.slice(0, 3));
+  });
+
+  it('opens a chart without reading a stored week, once the app has been idle', async () => {
+    const { services } = await renderApp({ scenario: 'history-six-weeks', url: '/progress' });
+    await becomeIdle();
+    const readSpy = jest.spyOn(services.recordStore, 'get');
+
+    fireEvent.press(screen.getAllByLabelText(/ · (up|down|steady)/)[0]);
+
+    expect(screen.getByLabelText(/^Chart of/)).toBeOnTheScreen();
+    expect(readSpy.mock.calls.filter(([key]) => key.startsWith('week/'))).toEqual([]);
   });
 
   it('narrows the chart to the chosen range', async () => {

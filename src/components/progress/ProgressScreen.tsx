@@ -23,6 +23,7 @@ import { EmptyProgress } from './EmptyProgress';
 import { ExerciseTrendRow } from './ExerciseTrendRow';
 import { MonthCalendar } from './MonthCalendar';
 import { TotalsCard } from './TotalsCard';
+import { usePreloadedChartWeeks } from './usePreloadedChartWeeks';
 import { WeekCard } from './WeekCard';
 
 function Title({ activeDayCount }: { activeDayCount: number }): ReactElement {
@@ -50,6 +51,7 @@ function ProgressList(): ReactElement {
   const summary = useRecords((records) => records.summary);
   const trends = listExerciseTrends(summary.exercises);
   const isWide = useIsWide();
+  usePreloadedChartWeeks();
 
   const header = (
     <>
