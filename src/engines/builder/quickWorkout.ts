@@ -12,14 +12,13 @@ export function hasQuickVersion(workout: readonly WorkoutExercise[], user: User)
 
 /**
  * Returns the 5-minute version of `workout`, with one set of each exercise. It has only that
- * workout's exercises, whose media are downloaded already, and keeps `newExerciseId` and, where
- * both fit, `goalStepId`.
+ * workout's exercises, whose media are downloaded already, and keeps those of `requiredIds` that
+ * fit, in that order.
  */
 export function buildQuickWorkout(
   workout: readonly WorkoutExercise[],
-  newExerciseId: string | undefined,
+  requiredIds: readonly (string | undefined)[],
   user: User,
-  goalStepId?: string,
 ): WorkoutExercise[] {
   const candidates = workout.map((item) => user.catalog.getExercise(item.exerciseId));
   const oneSet = { min: 1, max: 1 };
@@ -30,7 +29,7 @@ export function buildQuickWorkout(
       effort: 'normal',
       pace: user.pace,
       candidates,
-      requiredChoices: [newExerciseId, goalStepId].map((requiredId) =>
+      requiredChoices: requiredIds.map((requiredId) =>
         candidates.filter((exercise) => exercise.id === requiredId),
       ),
       repeatCount: 1,

@@ -25,14 +25,14 @@ export function getQuickDraft(
   user: User,
 ): WorkoutDraft {
   if (source.kind !== 'plan') {
-    return { source, exercises: buildQuickWorkout(exercises, undefined, user) };
+    return { source, exercises: buildQuickWorkout(exercises, [], user) };
   }
   const goalStep = getTargetPath(programme, user)?.steps.findLast((step) =>
     exercises.some((item) => item.exerciseId === step.exercise.id),
   );
   return {
     source,
-    exercises: buildQuickWorkout(exercises, source.newExerciseId, user, goalStep?.exercise.id),
+    exercises: buildQuickWorkout(exercises, [source.newExerciseId, goalStep?.exercise.id], user),
   };
 }
 

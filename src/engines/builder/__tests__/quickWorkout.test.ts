@@ -13,7 +13,7 @@ describe('the 5-minute version', () => {
     )
     .map(({ plan: { nextWorkout }, user }) => ({
       full: nextWorkout,
-      quick: buildQuickWorkout(nextWorkout.exercises, nextWorkout.newExerciseId, user),
+      quick: buildQuickWorkout(nextWorkout.exercises, [nextWorkout.newExerciseId], user),
       user,
     }));
 
