@@ -1,4 +1,4 @@
-import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { getWorkoutSeconds, roundToMinutes } from '@/engines/workout/durations';
 import { AREAS, type Area, type Exercise } from '@/types/catalog';
 import type { Catalog } from '@/types/catalogInterface';
 import type { Pace, WorkoutExercise } from '@/types/workout';
@@ -32,7 +32,7 @@ export function formatAreas(areas: readonly Area[]): string {
 
 /** Returns "13 min", and at least "1 min". */
 export function formatMinutes(seconds: number): string {
-  return `${Math.max(1, Math.round(seconds / 60))} min`;
+  return `${Math.max(1, roundToMinutes(seconds))} min`;
 }
 
 /** Returns "8 reps" or "20 sec". */

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useIsNarrow } from '@/components/ui/useIsNarrow';
-import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { getWorkoutSeconds, roundToMinutes } from '@/engines/workout/durations';
 import { useRecords } from '@/hooks/useRecords';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
@@ -46,7 +46,7 @@ function StartActions({ choices }: { choices: ClassChoices }): ReactElement {
   const { availability, exercises, shortfall } = useWorkoutOverview(target);
   const { draft } = availability;
   const startWorkout = useStartWorkout();
-  const builtMinutes = Math.round(getWorkoutSeconds(exercises, catalog, usePace()) / 60);
+  const builtMinutes = roundToMinutes(getWorkoutSeconds(exercises, catalog, usePace()));
   const minutes = shortfall?.isShorter ? builtMinutes : choices.minutes;
 
   return (

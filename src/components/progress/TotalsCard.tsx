@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { countDaysToTarget, getWeeklyTarget } from '@/engines/progress/weekStreak';
+import { roundToMinutes } from '@/engines/workout/durations';
 import { usePlanRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
@@ -26,7 +27,7 @@ export function TotalsCard({ summary, weekStreak, currentWeek }: TotalsCardProps
     <Card>
       <View style={styles.totals}>
         <Total count={summary.completedWorkoutCount} singular="workout" plural="workouts" />
-        <Total count={Math.round(summary.playedSeconds / 60)} singular="minute" plural="minutes" />
+        <Total count={roundToMinutes(summary.playedSeconds)} singular="minute" plural="minutes" />
         <Total count={weekStreak} singular="week in a row" plural="weeks in a row" />
       </View>
       <Divider />

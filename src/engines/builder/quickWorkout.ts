@@ -1,5 +1,5 @@
 import type { User } from '@/engines/training/user';
-import { getWorkoutSeconds } from '@/engines/workout/durations';
+import { getWorkoutSeconds, roundToMinutes } from '@/engines/workout/durations';
 import type { WorkoutExercise } from '@/types/workout';
 
 import { buildWorkout } from './buildWorkout';
@@ -7,7 +7,7 @@ import { buildWorkout } from './buildWorkout';
 const QUICK_MINUTES = 5;
 
 export function hasQuickVersion(workout: readonly WorkoutExercise[], user: User): boolean {
-  return Math.round(getWorkoutSeconds(workout, user.catalog, user.pace) / 60) > QUICK_MINUTES;
+  return roundToMinutes(getWorkoutSeconds(workout, user.catalog, user.pace)) > QUICK_MINUTES;
 }
 
 /**

@@ -1,6 +1,7 @@
 import { sortByScore } from '@/engines/builder/ranking';
 import { isMain } from '@/engines/exercises/traits';
 import type { User } from '@/engines/training/user';
+import { roundToMinutes } from '@/engines/workout/durations';
 import type { Exercise } from '@/types/catalog';
 import type { Programme } from '@/types/programme';
 
@@ -31,7 +32,7 @@ export function getRecap(programme: Programme, user: User): Recap {
   return {
     weekCount: getGoalWeekCount(user.answers),
     completedCount: programme.completedWorkoutCount,
-    minutes: Math.round(programme.playedSeconds / 60),
+    minutes: roundToMinutes(programme.playedSeconds),
     learnedExercises,
     target: path?.target,
     isTargetReached: path?.isReached ?? false,

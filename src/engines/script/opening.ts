@@ -1,4 +1,5 @@
 import { listUncoveredAreas } from '@/engines/exercises/traits';
+import { roundToMinutes } from '@/engines/workout/durations';
 import type { Area, Exercise } from '@/types/catalog';
 import type { CoachPhrases } from '@/types/coaching';
 
@@ -38,7 +39,7 @@ export function listOpeningLines(
   if (mode === 'countsOnly') return [];
   if (opening.kind === 'resume') return [createLine(speaker, 'opening', phrases.resume)];
 
-  const minutes = Math.round(durationSeconds / 60);
+  const minutes = roundToMinutes(durationSeconds);
   if (minutes < MIN_SPOKEN_MINUTES || minutes > MAX_SPOKEN_MINUTES) return [];
   const lengthTexts = [...listNumberTexts(speaker, minutes), phrases.minutes];
   if (mode === 'brief') return [createLine(speaker, 'opening', ...lengthTexts)];

@@ -46,3 +46,8 @@ export function getWorkoutSeconds(
     CLOSING_SECONDS,
   );
 }
+
+/** The one rounding of every length that is shown or spoken, so that they all agree. */
+export function roundToMinutes(seconds: number): number {
+  return Math.round(seconds / 60);
+}
